@@ -1,0 +1,128 @@
+"""Enumerations shared by models, schemas and rules."""
+
+from enum import StrEnum, auto
+
+
+class Collection(StrEnum):
+    ORGS = "orgs"
+    REGIONS = "regions"
+    SITES = "sites"
+    MEMBERS = "members"
+    TEAMS = "teams"
+    TEMPLATES = "templates"
+    TEMPLATE_VERSIONS = "templateVersions"
+    SHIFTS = "shifts"
+    TIME_ENTRIES = "timeEntries"
+    RUNS = "runs"
+    RESPONSES = "responses"
+    TASKS = "tasks"
+    COMMENTS = "comments"
+    INCIDENTS = "incidents"
+    HANDOVERS = "handovers"
+    ACKNOWLEDGEMENTS = "acknowledgements"
+    MEDIA = "media"
+    AUDIT_EVENTS = "auditEvents"
+
+
+class Role(StrEnum):
+    WORKER = auto()
+    SUPERVISOR = auto()
+    ADMIN = auto()
+
+
+class TimeEntryType(StrEnum):
+    IN = auto()
+    OUT = auto()
+
+
+class TimeEntryFlag(StrEnum):
+    OUTSIDE_ZONE = auto()
+    NO_FIX = auto()
+    MOCK_LOCATION = auto()
+    CLOCK_SKEW = auto()
+    MISSED_CLOCK_OUT = auto()
+    OVERLAP = auto()
+
+
+class Schedule(StrEnum):
+    DAILY = auto()
+    ADHOC = auto()
+
+
+class ItemKind(StrEnum):
+    PASSFAIL = auto()
+    NUMBER = auto()
+    TEXT = auto()
+    PHOTO = auto()
+    SIGNATURE = auto()
+    SCAN = auto()
+
+
+class RunStatus(StrEnum):
+    IN_PROGRESS = auto()
+    COMPLETED = auto()
+    ABANDONED = auto()
+
+
+class ResponseResult(StrEnum):
+    PASS = auto()
+    FAIL = auto()
+    NA = auto()
+
+
+class TaskSource(StrEnum):
+    MANUAL = auto()
+    CORRECTIVE = auto()
+    HANDOVER = auto()
+
+
+class TaskStatus(StrEnum):
+    OPEN = auto()
+    IN_PROGRESS = auto()
+    BLOCKED = auto()
+    DONE = auto()
+    CANCELLED = auto()
+
+
+class TaskPriority(StrEnum):
+    LOW = auto()
+    MEDIUM = auto()
+    HIGH = auto()
+    CRITICAL = auto()
+
+
+class IncidentSeverity(StrEnum):
+    LOW = auto()
+    MEDIUM = auto()
+    HIGH = auto()
+
+
+class MediaKind(StrEnum):
+    PHOTO = auto()
+    SIGNATURE = auto()
+
+
+class MediaParent(StrEnum):
+    RESPONSES = auto()
+    TASKS = auto()
+    INCIDENTS = auto()
+
+
+class UploadState(StrEnum):
+    PENDING = auto()
+    UPLOADED = auto()
+
+
+class AuditAction(StrEnum):
+    CREATED = auto()
+    EDITED = auto()
+    DELETED = auto()
+    STATUS_CHANGED = auto()
+    REASSIGNED = auto()
+    ANSWER_CHANGED = auto()
+
+
+class EntryOutcome(StrEnum):
+    APPLIED = auto()
+    SUPERSEDED = auto()
+    REJECTED = auto()

@@ -1,0 +1,52 @@
+"""The API's stable error codes and the exception that carries one."""
+
+from enum import StrEnum, auto
+
+
+class ErrorCode(StrEnum):
+    # Any request
+    INVALID_REQUEST = auto()
+    PAYLOAD_TOO_LARGE = auto()
+    FORBIDDEN = auto()
+    NOT_FOUND = auto()
+
+    # Accounts
+    INVALID_CREDENTIALS = auto()
+    INVALID_TOKEN = auto()
+    EMAIL_TAKEN = auto()
+
+    # Sync
+    USER_MISMATCH = auto()
+    INVALID_ENTRY = auto()
+    INVALID_CURSOR = auto()
+    MISSING_REFERENCE = auto()
+
+    # Media
+    INVALID_MEDIA_FILE = auto()
+
+    # Sites and templates
+    REGION_IN_USE = auto()
+
+    # Clock
+    ALREADY_CLOCKED_IN = auto()
+
+    # Checklists
+    REQUIRED_ITEM_UNANSWERED = auto()
+
+    # Tasks and handover
+    INVALID_STATUS_TRANSITION = auto()
+
+
+class ApiError(Exception):
+    """A refusal with a 4xx status: an HTTP response, or one rejected entry of a push."""
+
+    def __init__(self, status: int, code: ErrorCode, message: str) -> None:
+        super().__init__(message)
+        self.status = status
+        self.code = code
+        self.message = message
+
+
+class ForbiddenError(ApiError):
+    def __init__(self, message: str) -> None:
+        super().__init__(403, ErrorCode.FORBIDDEN, message)

@@ -1,0 +1,48 @@
+"""The API. Start it with `uvicorn --factory shiftproof.main:create_app`."""
+
+from fastapi import APIRouter, FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from shiftproof.database import create_session_factory
+from shiftproof.routers import auth, health, me, orgs, sync
+from shiftproof.routers.error_handlers import register_error_handlers
+from shiftproof.schemas.base import ErrorResponse
+from shiftproof.settings import Settings
+
+ROUTERS: list[APIRouter] = [
+    auth.router,
+    health.router,
+    me.router,
+    orgs.router,
+    sync.router,
+]
+
+
+def create_api() -> FastAPI:
+    """Return the routes without any configuration, which is all that the OpenAPI export needs."""
+    api = FastAPI(
+        title="Shiftproof",
+        version="0.1.0",
+        docs=None,
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorResponse, "description": "The request was refused."}},
+    )
+    register_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    settings = settings or Settings()
+    app = create_api()
+    app.state.settings = settings
+    app.state.session_factory = create_session_factory(settings.database_url)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
+    return app

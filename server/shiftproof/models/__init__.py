@@ -1,0 +1,27 @@
+"""Importing this package registers every table on `Base.metadata`."""
+
+from shiftproof.models import (
+    accounts,
+    attendance,
+    audit,
+    handovers,
+    media,
+    organisation,
+    runs,
+    streams,
+    tasks,
+    templates,
+)
+
+__all__ = [
+    "accounts",
+    "attendance",
+    "audit",
+    "handovers",
+    "media",
+    "organisation",
+    "runs",
+    "streams",
+    "tasks",
+    "templates",
+]

@@ -1,0 +1,35 @@
+"""Logins, which exist outside any organisation."""
+
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from shiftproof.models.base import Base
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    email: Mapped[str | None] = mapped_column(unique=True)
+    email_verified: Mapped[bool] = mapped_column(default=False)
+    display_name: Mapped[str]
+    password_hash: Mapped[str | None]
+    push_token: Mapped[str | None]
+    deletion_requested_at: Mapped[datetime | None]
+    created_at: Mapped[datetime]
+
+
+class AuthSession(Base):
+    """One sign-in on one device."""
+
+    __tablename__ = "auth_sessions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    # The newest refresh token generation that was used. Older generations are refused.
+    used_generation: Mapped[int] = mapped_column(default=0)
+    created_at: Mapped[datetime]
+    revoked_at: Mapped[datetime | None]

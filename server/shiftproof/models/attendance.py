@@ -1,0 +1,63 @@
+"""Planned shifts and recorded clock events."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Index, Text, UniqueConstraint
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Mapped, mapped_column
+
+from shiftproof.domain.enums import Collection, TimeEntryType
+from shiftproof.models.base import (
+    Editable,
+    SiteRow,
+    create_member_foreign_key,
+    create_site_stream_constraints,
+    create_tenant_foreign_key,
+)
+
+
+class Shift(SiteRow, Editable):
+    __tablename__ = "shifts"
+    __table_args__ = (
+        *create_site_stream_constraints(),
+        UniqueConstraint("org_id", "id"),
+        create_member_foreign_key("user_id"),
+        Index(None, "site_id", "scheduled_start"),
+    )
+    collection = Collection.SHIFTS
+
+    user_id: Mapped[UUID | None]
+    scheduled_start: Mapped[datetime]
+    scheduled_end: Mapped[datetime]
+    cancelled: Mapped[bool]
+
+
+class TimeEntry(SiteRow):
+    __tablename__ = "time_entries"
+    __table_args__ = (
+        *create_site_stream_constraints(),
+        UniqueConstraint("org_id", "id"),
+        create_member_foreign_key("user_id"),
+        create_tenant_foreign_key("shift_id", "shifts"),
+        create_tenant_foreign_key("clock_in_id", "time_entries"),
+        Index(None, "user_id", "device_time"),
+        Index(None, "site_id", "device_time"),
+    )
+    collection = Collection.TIME_ENTRIES
+
+    user_id: Mapped[UUID]
+    shift_id: Mapped[UUID | None]
+    type: Mapped[TimeEntryType]
+    clock_in_id: Mapped[UUID | None] = mapped_column(index=True)
+    device_time: Mapped[datetime]
+    server_time: Mapped[datetime]
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    accuracy_m: Mapped[float | None]
+    distance_m: Mapped[float | None]
+    inside_fence: Mapped[bool]
+    reason: Mapped[str | None]
+    flagged: Mapped[bool]
+    # `TimeEntryFlag` values.
+    flags: Mapped[list[str]] = mapped_column(ARRAY(Text))

@@ -1,0 +1,46 @@
+"""Registration, sign-in and token routes."""
+
+from fastapi import APIRouter
+
+from shiftproof.routers.dependencies import ClaimsDependency, SessionDependency, SettingsDependency
+from shiftproof.schemas.accounts import (
+    LoginRequest,
+    RefreshRequest,
+    RegistrationRequest,
+    SignInResponse,
+    TokenPair,
+)
+from shiftproof.services import auth_sessions
+from shiftproof.services.passwords import hash_password
+from shiftproof.services.users import create_user
+
+router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+@router.post("/register", status_code=201)
+def register_user(
+    session: SessionDependency, settings: SettingsDependency, request: RegistrationRequest
+) -> SignInResponse:
+    password_hash = hash_password(settings, request.password)
+    user = create_user(session, request.email, request.display_name, password_hash)
+    return auth_sessions.start_auth_session(session, settings, user)
+
+
+@router.post("/login")
+def sign_in(
+    session: SessionDependency, settings: SettingsDependency, request: LoginRequest
+) -> SignInResponse:
+    user = auth_sessions.authenticate_user(session, settings, request)
+    return auth_sessions.start_auth_session(session, settings, user)
+
+
+@router.post("/refresh")
+def refresh_tokens(
+    session: SessionDependency, settings: SettingsDependency, request: RefreshRequest
+) -> TokenPair:
+    return auth_sessions.refresh_auth_session(session, settings, request.refresh_token)
+
+
+@router.post("/logout", status_code=204)
+def sign_out(session: SessionDependency, claims: ClaimsDependency) -> None:
+    auth_sessions.end_auth_session(session, claims)

@@ -1,0 +1,31 @@
+"""Gives every refusal the `ErrorResponse` body."""
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+
+from shiftproof.errors import ApiError, ErrorCode
+from shiftproof.validation import describe_validation_errors
+
+
+def create_error_response(status: int, code: ErrorCode, message: str) -> JSONResponse:
+    return JSONResponse({"code": code, "message": message}, status)
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+        return create_error_response(error.status, error.code, error.message)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
+        message = describe_validation_errors(error.errors())
+        return create_error_response(422, ErrorCode.INVALID_REQUEST, message)
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
+        code = ErrorCode.NOT_FOUND if error.status_code == 404 else ErrorCode.INVALID_REQUEST
+        response = create_error_response(error.status_code, code, error.detail)
+        response.headers.update(error.headers or {})
+        return response

@@ -1,0 +1,70 @@
+"""Requests and responses of sign-in, the current user and new organisations."""
+
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, EmailStr, Field
+
+from shiftproof.domain.enums import Role
+from shiftproof.schemas.base import ApiModel, Instant, Name
+
+MIN_PASSWORD_LENGTH = 8
+# bcrypt's input limit.
+MAX_PASSWORD_BYTES = 72
+
+
+def validate_password_size(password: str) -> str:
+    if len(password.encode()) > MAX_PASSWORD_BYTES:
+        raise ValueError(f"password must be at most {MAX_PASSWORD_BYTES} bytes in UTF-8")
+    return password
+
+
+EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+NewPassword = Annotated[
+    str, Field(min_length=MIN_PASSWORD_LENGTH), AfterValidator(validate_password_size)
+]
+
+
+class RegistrationRequest(ApiModel):
+    display_name: Name
+    email: EmailAddress
+    password: NewPassword
+
+
+class LoginRequest(ApiModel):
+    email: EmailAddress
+    password: str = Field(max_length=1000)
+
+
+class RefreshRequest(ApiModel):
+    refresh_token: str = Field(max_length=2000, pattern=r"^[\w.-]+$")
+
+
+class TokenPair(ApiModel):
+    access_token: str
+    refresh_token: str
+
+
+class OwnMembership(ApiModel):
+    org_id: UUID
+    org_name: str
+    role: Role
+    site_ids: list[UUID]
+    team_ids: list[UUID]
+
+
+class Me(ApiModel):
+    id: UUID
+    display_name: str
+    email: str | None
+    deletion_requested_at: Instant | None
+    memberships: list[OwnMembership]
+
+
+class SignInResponse(TokenPair):
+    me: Me
+
+
+class OrgCreationRequest(ApiModel):
+    id: UUID = Field(description="Chosen by the device, so that a retry creates no duplicate.")
+    name: Name

@@ -1,0 +1,53 @@
+"""Appending audit events."""
+
+from collections.abc import Mapping
+from datetime import UTC, datetime
+from uuid import UUID, uuid4
+
+from pydantic.alias_generators import to_camel
+from pydantic_core import to_jsonable_python
+
+from shiftproof.domain.enums import AuditAction
+from shiftproof.models.audit import AuditEvent
+from shiftproof.models.base import JsonObject, SyncedRow
+from shiftproof.schemas.base import format_instant
+from shiftproof.streams import StreamWriter
+
+
+def serialize_fields(fields: Mapping[str, object] | None) -> JsonObject | None:
+    if fields is None:
+        return None
+    return {
+        to_camel(name): (
+            format_instant(value) if isinstance(value, datetime) else to_jsonable_python(value)
+        )
+        for name, value in fields.items()
+    }
+
+
+def record_audit_event(
+    writer: StreamWriter,
+    row: SyncedRow,
+    action: AuditAction,
+    *,
+    actor_id: UUID | None,
+    device_time: datetime,
+    before: Mapping[str, object] | None = None,
+    after: Mapping[str, object] | None = None,
+) -> None:
+    """Append an event about `row`. `before` and `after` are keyed by attribute name."""
+    writer.save(
+        AuditEvent(
+            id=uuid4(),
+            org_id=writer.org_id,
+            site_id=writer.site_id,
+            actor_id=actor_id,
+            action=action,
+            doc_collection=row.collection,
+            doc_id=row.id,
+            before=serialize_fields(before),
+            after=serialize_fields(after),
+            device_time=device_time,
+            server_time=datetime.now(UTC),
+        )
+    )

@@ -1,0 +1,69 @@
+"""Starting, refreshing and ending auth sessions."""
+
+from datetime import UTC, datetime
+
+from sqlalchemy import select, update
+from sqlalchemy.orm import Session
+
+from shiftproof.errors import ApiError, ErrorCode
+from shiftproof.models.accounts import AuthSession, User
+from shiftproof.schemas.accounts import LoginRequest, SignInResponse, TokenPair
+from shiftproof.services.passwords import verify_password
+from shiftproof.services.tokens import TokenClaims, decode_token, encode_token
+from shiftproof.services.users import describe_user
+from shiftproof.settings import Settings
+
+
+def create_token_pair(settings: Settings, auth_session: AuthSession, generation: int) -> TokenPair:
+    subject = (auth_session.user_id, auth_session.id, generation)
+    return TokenPair(
+        access_token=encode_token(settings, "access", *subject),
+        refresh_token=encode_token(settings, "refresh", *subject),
+    )
+
+
+def start_auth_session(session: Session, settings: Settings, user: User) -> SignInResponse:
+    auth_session = AuthSession(user_id=user.id, created_at=datetime.now(UTC))
+    session.add(auth_session)
+    session.commit()
+    tokens = create_token_pair(settings, auth_session, generation=0)
+    return SignInResponse(
+        access_token=tokens.access_token,
+        refresh_token=tokens.refresh_token,
+        me=describe_user(session, user),
+    )
+
+
+def authenticate_user(session: Session, settings: Settings, request: LoginRequest) -> User:
+    user = session.scalar(select(User).where(User.email == request.email))
+    is_valid = verify_password(settings, request.password, user.password_hash if user else None)
+    if user is None or not is_valid:
+        raise ApiError(401, ErrorCode.INVALID_CREDENTIALS, "email or password is incorrect")
+    return user
+
+
+def refresh_auth_session(session: Session, settings: Settings, refresh_token: str) -> TokenPair:
+    """Return the next generation of tokens.
+
+    A token stays valid until a newer one is used, so a lost response signs nobody out.
+    """
+    claims = decode_token(settings, "refresh", refresh_token)
+    auth_session = session.get(AuthSession, claims.auth_session_id, with_for_update=True)
+    if (
+        auth_session is None
+        or auth_session.revoked_at is not None
+        or claims.generation < auth_session.used_generation
+    ):
+        raise ApiError(401, ErrorCode.INVALID_TOKEN, "refresh token is revoked or superseded")
+    auth_session.used_generation = claims.generation
+    session.commit()
+    return create_token_pair(settings, auth_session, claims.generation + 1)
+
+
+def end_auth_session(session: Session, claims: TokenClaims) -> None:
+    session.execute(
+        update(AuthSession)
+        .where(AuthSession.id == claims.auth_session_id)
+        .values(revoked_at=datetime.now(UTC))
+    )
+    session.commit()

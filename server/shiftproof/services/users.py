@@ -1,0 +1,58 @@
+"""Creating and describing users."""
+
+from datetime import UTC, datetime
+
+from sqlalchemy import select
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import Session
+
+from shiftproof.errors import ApiError, ErrorCode
+from shiftproof.models.accounts import User
+from shiftproof.models.organisation import Membership, Org, Team
+from shiftproof.schemas.accounts import Me, OwnMembership
+
+
+def create_user(session: Session, email: str, display_name: str, password_hash: str | None) -> User:
+    user = User(
+        email=email,
+        display_name=display_name,
+        password_hash=password_hash,
+        created_at=datetime.now(UTC),
+    )
+    session.add(user)
+    try:
+        session.flush()
+    except IntegrityError as error:
+        raise ApiError(409, ErrorCode.EMAIL_TAKEN, "email already has an account") from error
+    return user
+
+
+def describe_user(session: Session, user: User) -> Me:
+    memberships = session.execute(
+        select(Membership, Org.name)
+        .join(Org, Org.id == Membership.org_id)
+        .where(Membership.user_id == user.id, Membership.active)
+        .order_by(Org.name)
+    ).all()
+    teams = session.scalars(
+        select(Team).where(
+            Team.org_id.in_([membership.org_id for membership, _ in memberships]),
+            Team.member_ids.contains([user.id]),
+        )
+    ).all()
+    return Me(
+        id=user.id,
+        display_name=user.display_name,
+        email=user.email,
+        deletion_requested_at=user.deletion_requested_at,
+        memberships=[
+            OwnMembership(
+                org_id=membership.org_id,
+                org_name=org_name,
+                role=membership.role,
+                site_ids=membership.site_ids,
+                team_ids=[team.id for team in teams if team.org_id == membership.org_id],
+            )
+            for membership, org_name in memberships
+        ],
+    )

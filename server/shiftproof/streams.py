@@ -1,0 +1,93 @@
+"""The one write path to synced tables.
+
+A transaction locks its stream's counter row first and numbers each changed row from it, so
+`sync_version` order is commit order and a pull cursor never skips a row.
+"""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import Text, func, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Session
+
+from shiftproof.errors import ForbiddenError
+from shiftproof.models.base import SyncedRow
+from shiftproof.models.streams import Stream, Tombstone
+from shiftproof.schemas.sync import RealtimeEvent
+
+EVENT_CHANNEL = "shiftproof_events"
+
+
+class StreamWriter:
+    def __init__(self, session: Session, stream: Stream) -> None:
+        self.session = session
+        self.org_id = stream.org_id
+        self.site_id = None if stream.id == stream.org_id else stream.id
+        self.stream_id = stream.id
+        self.version = stream.version
+        self.events: list[RealtimeEvent] = []
+
+    def save(self, row: SyncedRow) -> None:
+        """Insert `row`, or record that it changed. Call this after every change to a row."""
+        self.version += 1
+        row.sync_version = self.version
+        self.session.add(row)
+
+    def delete(self, row: SyncedRow) -> None:
+        self.version += 1
+        self.session.add(
+            Tombstone(
+                stream_id=self.stream_id,
+                sync_version=self.version,
+                org_id=self.org_id,
+                collection=row.collection,
+                doc_id=row.id,
+            )
+        )
+        if row in self.session.new:
+            self.session.expunge(row)
+        else:
+            self.session.delete(row)
+
+    def publish(
+        self,
+        event_type: Literal["sync.changed", "task.assigned", "task.updated", "handover.created"],
+        doc_id: UUID | None = None,
+    ) -> None:
+        """Send an event to the stream's sockets when the transaction commits."""
+        self.events.append(
+            RealtimeEvent(type=event_type, org_id=self.org_id, site_id=self.site_id, doc_id=doc_id)
+        )
+
+
+def notify_listeners(session: Session, events: list[RealtimeEvent]) -> None:
+    """Queue `events` in one statement. PostgreSQL delivers them on commit."""
+    payloads = literal([event.model_dump_json() for event in events], ARRAY(Text))
+    session.execute(select(func.pg_notify(EVENT_CHANNEL, func.unnest(payloads))))
+
+
+@contextmanager
+def write_stream(session: Session, org_id: UUID, site_id: UUID | None) -> Iterator[StreamWriter]:
+    """Lock the stream of `site_id`, or of `org_id` when `site_id` is None, and flush on exit.
+
+    The caller commits. Read the rows to change after entering, and lock one stream per transaction.
+    """
+    stream = session.scalar(
+        select(Stream)
+        .where(Stream.id == (site_id or org_id), Stream.org_id == org_id)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    if stream is None:
+        raise ForbiddenError(f"site_id {site_id} is not a site of org_id {org_id}")
+    writer = StreamWriter(session, stream)
+    yield writer
+    if writer.version != stream.version:
+        stream.version = writer.version
+        writer.publish("sync.changed")
+    session.flush()
+    if writer.events:
+        notify_listeners(session, writer.events)

@@ -1,0 +1,91 @@
+"""What the push engine gives to a collection's handler."""
+
+from collections.abc import Callable, Iterable, Mapping, Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from typing import Generic, TypeVar
+from uuid import UUID
+
+from shiftproof.domain.enums import AuditAction, EntryOutcome
+from shiftproof.errors import ForbiddenError
+from shiftproof.models.base import SyncedRow
+from shiftproof.models.organisation import Membership, Site
+from shiftproof.schemas.base import Entry
+from shiftproof.services.audit import record_audit_event
+from shiftproof.services.tenancy import Caller
+from shiftproof.streams import StreamWriter
+from shiftproof.sync.cache import RowCache
+
+EntryT = TypeVar("EntryT", bound=Entry)
+
+
+@dataclass(frozen=True)
+class PushContext:
+    caller: Caller
+    writer: StreamWriter
+    rows: RowCache
+    server_time: datetime
+    # Server time minus device time, at the moment of the push.
+    clock_skew: timedelta
+
+    def get_site(self) -> Site:
+        """Return the site whose stream is being written."""
+        return self.rows.get(Site, self.writer.stream_id)
+
+    def load_members(self, user_ids: Iterable[UUID | None]) -> None:
+        self.rows.load_by(Membership, Membership.user_id, user_ids)
+
+    def get_member(self, user_id: UUID) -> Membership:
+        """Return the membership of `user_id`, active or not. A stranger raises 403."""
+        memberships = self.rows.list_by(Membership, Membership.user_id, user_id)
+        if not memberships:
+            raise ForbiddenError(f"user_id {user_id} is not in org_id {self.caller.org_id}")
+        return memberships[0]
+
+    def save(self, row: SyncedRow) -> None:
+        self.writer.save(row)
+        self.rows.add(row)
+
+    def delete(self, row: SyncedRow) -> None:
+        self.writer.delete(row)
+        self.rows.remove(row)
+
+    def correct_time(self, entry: Entry, device_time: datetime) -> datetime:
+        """Convert `device_time` to the server's clock, for ordering concurrent writes."""
+        corrected_time = device_time + self.clock_skew
+        if corrected_time <= self.server_time:
+            return corrected_time
+        return min(entry.last_server_contact_at or self.server_time, self.server_time)
+
+    def record_audit_event(
+        self,
+        entry: Entry,
+        row: SyncedRow,
+        action: AuditAction,
+        before: Mapping[str, object] | None = None,
+        after: Mapping[str, object] | None = None,
+    ) -> None:
+        record_audit_event(
+            self.writer,
+            row,
+            action,
+            actor_id=self.caller.user_id,
+            device_time=entry.created_at,
+            before=before,
+            after=after,
+        )
+
+
+@dataclass(frozen=True)
+class Handler(Generic[EntryT]):
+    """The business rules of one collection.
+
+    `preload` runs once per batch with the collection's entries, after the engine has loaded each
+    entry's own document, and loads what else `apply` reads. `apply` runs once per entry, in order.
+    It rejects the entry by raising `ApiError`, and must do so before it changes any row: the batch
+    has no savepoints.
+    """
+
+    model: type[SyncedRow]
+    apply: Callable[[PushContext, EntryT], EntryOutcome]
+    preload: Callable[[PushContext, Sequence[EntryT]], None] | None = None

@@ -1,0 +1,146 @@
+"""Applies a batch of outbox entries in one transaction. Business rules are in the handlers."""
+
+from collections import defaultdict
+from datetime import UTC, datetime
+from typing import Any
+from uuid import UUID
+
+from pydantic import TypeAdapter, ValidationError
+from sqlalchemy import insert, select
+from sqlalchemy.orm import Session
+
+from shiftproof.domain.enums import EntryOutcome
+from shiftproof.errors import ApiError, ErrorCode
+from shiftproof.models.streams import AppliedEntry
+from shiftproof.schemas.sync import (
+    DocumentSet,
+    EntryError,
+    EntryResult,
+    PushEntry,
+    PushRequest,
+    PushResponse,
+)
+from shiftproof.services.tenancy import Caller
+from shiftproof.streams import write_stream
+from shiftproof.sync.cache import RowCache
+from shiftproof.sync.context import Handler, PushContext
+from shiftproof.sync.registry import ORG_STREAM_HANDLERS, SITE_STREAM_HANDLERS
+from shiftproof.validation import describe_validation_errors
+
+Handlers = dict[str, Handler[Any]]
+
+ENTRY_ADAPTER: TypeAdapter[PushEntry] = TypeAdapter(PushEntry)
+
+
+def create_rejection(entry_id: object, error: ApiError) -> EntryResult:
+    return EntryResult(
+        entry_id=None if entry_id is None else str(entry_id),
+        outcome=EntryOutcome.REJECTED,
+        error=EntryError(status=error.status, code=error.code, message=error.message),
+    )
+
+
+def parse_entry(raw_entry: object, handlers: Handlers) -> PushEntry | EntryResult:
+    """Return the validated entry, or its rejection."""
+    try:
+        entry = ENTRY_ADAPTER.validate_python(raw_entry)
+    except ValidationError as error:
+        problem = describe_validation_errors(error.errors())
+    else:
+        if entry.collection not in handlers:
+            problem = f"collection {entry.collection} does not belong to this stream"
+        elif (entry.op == "delete") != (entry.payload is None):
+            problem = "payload must be null if and only if op is delete"
+        else:
+            return entry
+    entry_id = raw_entry.get("id") if isinstance(raw_entry, dict) else None
+    return create_rejection(entry_id, ApiError(422, ErrorCode.INVALID_ENTRY, problem))
+
+
+def load_outcomes(context: PushContext, entries: list[PushEntry]) -> dict[UUID, EntryOutcome]:
+    """Return the recorded outcome of each of `entries` that an earlier push processed."""
+    rows = context.writer.session.execute(
+        select(AppliedEntry.entry_id, AppliedEntry.outcome).where(
+            AppliedEntry.stream_id == context.writer.stream_id,
+            AppliedEntry.entry_id.in_([entry.id for entry in entries]),
+        )
+    )
+    return {row.entry_id: row.outcome for row in rows}
+
+
+def store_outcomes(context: PushContext, outcomes: dict[UUID, EntryOutcome]) -> None:
+    if not outcomes:
+        return
+    shared_values = {
+        "stream_id": context.writer.stream_id,
+        "org_id": context.caller.org_id,
+        "applied_at": context.server_time,
+    }
+    context.writer.session.execute(
+        insert(AppliedEntry),
+        [
+            {**shared_values, "entry_id": entry_id, "outcome": outcome}
+            for entry_id, outcome in outcomes.items()
+        ],
+    )
+
+
+def preload_rows(context: PushContext, entries: list[PushEntry], handlers: Handlers) -> None:
+    entries_by_collection: defaultdict[str, list[PushEntry]] = defaultdict(list)
+    for entry in entries:
+        entries_by_collection[entry.collection].append(entry)
+    for collection, group in entries_by_collection.items():
+        context.rows.load(handlers[collection].model, [entry.doc_id for entry in group])
+    for collection, group in entries_by_collection.items():
+        if preload := handlers[collection].preload:
+            preload(context, group)
+
+
+def apply_entries(
+    context: PushContext, parsed_entries: list[PushEntry | EntryResult], handlers: Handlers
+) -> list[EntryResult]:
+    entries = [entry for entry in parsed_entries if not isinstance(entry, EntryResult)]
+    earlier_outcomes = load_outcomes(context, entries)
+    preload_rows(
+        context, [entry for entry in entries if entry.id not in earlier_outcomes], handlers
+    )
+
+    new_outcomes: dict[UUID, EntryOutcome] = {}
+    results: list[EntryResult] = []
+    for entry in parsed_entries:
+        if isinstance(entry, EntryResult):
+            results.append(entry)
+            continue
+        outcome = earlier_outcomes.get(entry.id) or new_outcomes.get(entry.id)
+        if outcome is None:
+            try:
+                outcome = handlers[entry.collection].apply(context, entry)
+            except ApiError as error:
+                results.append(create_rejection(entry.id, error))
+                continue
+            new_outcomes[entry.id] = outcome
+        results.append(EntryResult(entry_id=str(entry.id), outcome=outcome, error=None))
+    store_outcomes(context, new_outcomes)
+    return results
+
+
+def push_entries(session: Session, caller: Caller, request: PushRequest) -> PushResponse:
+    # The skew is measured before the stream lock, whose wait is not a clock error.
+    server_time = datetime.now(UTC)
+    if request.site_id:
+        caller.require_sites([request.site_id])
+    stream_handlers = SITE_STREAM_HANDLERS if request.site_id else ORG_STREAM_HANDLERS
+    handlers: Handlers = {handler.model.collection: handler for handler in stream_handlers}
+    parsed_entries = [parse_entry(raw_entry, handlers) for raw_entry in request.entries]
+
+    with write_stream(session, caller.org_id, request.site_id) as writer:
+        context = PushContext(
+            caller=caller,
+            writer=writer,
+            rows=RowCache(session, caller.org_id, request.site_id),
+            server_time=server_time,
+            clock_skew=server_time - request.device_time,
+        )
+        results = apply_entries(context, parsed_entries, handlers)
+    session.commit()
+    return PushResponse(results=results, documents=DocumentSet(), server_time=server_time)
