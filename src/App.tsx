@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import type { Adapters } from './adapters/types';
+import { AppProviders } from './components/app/AppProviders';
+import { NavigationRoot } from './navigation/NavigationRoot';
+import { RootNavigator } from './navigation/RootNavigator';
+import { getRuntime } from './store/runtime';
+
+interface AppProps {
+  adapters: Adapters;
+}
+
+export function App({ adapters }: AppProps): ReactElement {
+  return (
+    <AppProviders runtime={getRuntime(adapters)}>
+      <NavigationRoot>
+        <RootNavigator />
+      </NavigationRoot>
+    </AppProviders>
+  );
+}

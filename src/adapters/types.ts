@@ -1,0 +1,144 @@
+import type { ComponentType } from 'react';
+
+export type Unsubscribe = () => void;
+
+export type SqlValue = string | number | null;
+
+export interface SqlDriver {
+  /** Runs one statement, and resolves to its rows as arrays of column values. */
+  execute(sql: string, parameters: SqlValue[]): Promise<SqlValue[][]>;
+}
+
+export interface StoredTokens {
+  /** The server that issued the tokens. They are never sent to another. */
+  serverUrl: string;
+  userId: string;
+  accessToken: string;
+  refreshToken: string;
+}
+
+export interface TokenStore {
+  /** Resolves to null when nothing is stored. A rejection means unavailable, not signed out. */
+  load(): Promise<StoredTokens | null>;
+  save(tokens: StoredTokens): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface LocationReading {
+  lat: number;
+  lng: number;
+  accuracyM: number;
+  mocked: boolean;
+  /** When the position was measured, in milliseconds since the epoch. It may be cached and old. */
+  timestampMs: number;
+}
+
+export type LocationFailure = 'permission_denied' | 'services_disabled' | 'unavailable';
+
+export interface LocationProvider {
+  /** Reports readings until unsubscribed. The caller enforces freshness, accuracy and timeouts. */
+  watch(
+    onReading: (reading: LocationReading) => void,
+    onFailure: (failure: LocationFailure) => void,
+  ): Unsubscribe;
+}
+
+export type PermissionName = 'location' | 'camera' | 'notifications';
+
+/**
+ * `requestable`: not granted, and the system may still show its prompt.
+ * `blocked`: only Settings can grant it. On Android only `request` reports this.
+ * `approximate`: location is granted without precise accuracy.
+ * `unavailable`: the device lacks the feature, or it is switched off.
+ */
+export type PermissionStatus =
+  'granted' | 'requestable' | 'blocked' | 'approximate' | 'unavailable';
+
+export interface PermissionGateway {
+  check(name: PermissionName): Promise<PermissionStatus>;
+  request(name: PermissionName): Promise<PermissionStatus>;
+  openSettings(): Promise<void>;
+}
+
+/** An image in a temporary location, which the system may empty at any time. */
+export interface TemporaryImage {
+  uri: string;
+  width: number;
+  height: number;
+  sizeBytes: number;
+}
+
+export interface Camera {
+  /** Opens the system camera. Resolves to the photo's temporary URI, or to null on cancel. */
+  takePhoto(): Promise<string | null>;
+  /** Encodes a JPEG that fits in `maxSidePx` and is never enlarged. `quality` is 0 to 100. */
+  resizeImage(uri: string, maxSidePx: number, quality: number): Promise<TemporaryImage>;
+}
+
+/** Every `path` is relative to the documents directory, whose location changes between updates. */
+export interface FileStore {
+  /** Moves a temporary file to `path`, creating directories as needed. */
+  moveIn(temporaryUri: string, path: string): Promise<void>;
+  writeBase64(path: string, base64: string): Promise<void>;
+  /** Resolves to a URI that an image can display, or to null when the file does not exist. */
+  getUri(path: string): Promise<string | null>;
+  /** Appends the file to `formData` in the form that the platform's networking uploads. */
+  appendToForm(
+    formData: FormData,
+    fieldName: string,
+    path: string,
+    mimeType: string,
+  ): Promise<void>;
+  /** Removes a file or a directory. A missing one is not an error. */
+  remove(path: string): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  /** Reports the current state, then each change. It is a hint: a request is the real test. */
+  subscribe(serverUrl: string, onChange: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface TimeProvider {
+  now(): Date;
+  getTimeZone(): string;
+  uses24HourClock(): boolean;
+}
+
+export interface Scan {
+  value: string;
+  /** A code type of react-native-vision-camera, such as `qr`, `ean-13` or `upc-e`. */
+  format: string;
+}
+
+export interface CodeScannerProps {
+  isActive: boolean;
+  isTorchOn: boolean;
+  /** Called per camera frame that holds at least one code. One frame may be a misread. */
+  onFrame: (scans: Scan[]) => void;
+  onError: (error: Error) => void;
+}
+
+export interface DateTimePickerProps {
+  visible: boolean;
+  label: string;
+  mode: 'date' | 'time';
+  /** `YYYY-MM-DD` in date mode and `HH:mm` in time mode. */
+  value: string;
+  onConfirm: (value: string) => void;
+  onCancel: () => void;
+}
+
+export interface Adapters {
+  /** Opens or creates the SQLite file `name`. The same name resolves to the same data. */
+  openSqlDriver(name: string): Promise<SqlDriver>;
+  tokenStore: TokenStore;
+  location: LocationProvider;
+  permissions: PermissionGateway;
+  camera: Camera;
+  files: FileStore;
+  network: NetworkMonitor;
+  timeProvider: TimeProvider;
+  /** A camera view that fills its parent. */
+  CodeScanner: ComponentType<CodeScannerProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}

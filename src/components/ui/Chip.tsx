@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Check } from 'react-native-feather';
+import { radius, sizes, spacing } from '../../styles/metrics';
+import { createThemedStyles } from '../../styles/theme';
+import { Icon, type IconSource } from './Icon';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  role?: 'button' | 'radio' | 'checkbox';
+  selected?: boolean;
+  icon?: IconSource;
+}
+
+export function Chip({
+  label,
+  onPress,
+  role = 'button',
+  selected = false,
+  icon = selected ? Check : undefined,
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const color = selected ? 'primary' : 'text';
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'button' ? undefined : selected}
+      onPress={() => onPress()}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      {icon && <Icon source={icon} size={16} color={color} />}
+      <Typography variant="label" color={color} style={styles.label}>
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    chip: {
+      minHeight: sizes.touchTarget,
+      maxWidth: '100%',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+      paddingHorizontal: spacing.lg,
+      borderRadius: radius.pill,
+      borderWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+    label: { flexShrink: 1 },
+  }),
+);

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { AlertCircle, CloudOff, RefreshCw } from 'react-native-feather';
+import { describeError } from '../../utils/errorMessages';
+import { getErrorCode } from '../../utils/errors';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  error: unknown;
+  onRetry: () => void;
+  compact?: boolean;
+}
+
+/** Stands in for content that could not be loaded from the server. */
+export function ErrorState({ error, onRetry, compact }: ErrorStateProps): ReactElement {
+  const isOffline = getErrorCode(error) === 'network_unavailable';
+  return (
+    <EmptyState
+      icon={isOffline ? CloudOff : AlertCircle}
+      tone={isOffline ? 'warning' : 'danger'}
+      title={isOffline ? 'This needs a connection' : 'This did not load'}
+      message={describeError(error)}
+      compact={compact}
+    >
+      <Button label="Retry" variant="secondary" icon={RefreshCw} compact onPress={onRetry} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { ChevronRight } from 'react-native-feather';
+import type { ColorName, Tone } from '../../styles/colors';
+import { sizes, spacing } from '../../styles/metrics';
+import { Icon, type IconSource } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+interface ListRowProps extends AccessibilityProps {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorName;
+  subtitleColor?: ColorName;
+  icon?: IconSource;
+  tone?: Tone;
+  /** Replaces the icon tile, for example with an avatar. */
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row. Pass null for neither. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  disabled?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  titleColor = 'text',
+  subtitleColor = 'textMuted',
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  disabled,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const chevron = onPress && <Icon source={ChevronRight} color="textMuted" />;
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <View style={styles.text}>
+        <Typography variant="rowTitle" color={titleColor}>
+          {title}
+        </Typography>
+        {subtitle ? (
+          <Typography variant="detail" color={subtitleColor}>
+            {subtitle}
+          </Typography>
+        ) : null}
+      </View>
+      {trailing === undefined ? chevron : trailing}
+    </>
+  );
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={styles.row}
+      {...accessibilityProps}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Search, X } from 'react-native-feather';
+import { spacing } from '../../styles/metrics';
+import { IconButton } from './IconButton';
+import { TextField } from './TextField';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
+  return (
+    <TextField
+      label={label}
+      hideLabel
+      placeholder={label}
+      icon={Search}
+      value={value}
+      onChangeText={onChange}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      trailing={
+        value !== '' && (
+          <View style={styles.clearButton}>
+            <IconButton
+              icon={X}
+              label="Clear search"
+              color="textMuted"
+              onPress={() => onChange('')}
+            />
+          </View>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  clearButton: { marginHorizontal: -spacing.md },
+});

@@ -1,0 +1,8 @@
+// The server enforces the same limits in server/shiftproof/schemas/.
+export const MAX_NAME_LENGTH = 100;
+export const MAX_TITLE_LENGTH = 200;
+export const MAX_PARAGRAPH_LENGTH = 2000;
+export const MAX_PHOTO_COUNT = 5;
+export const MAX_TEMPLATE_ITEM_COUNT = 500;
+export const MIN_RADIUS_M = 25;
+export const MAX_RADIUS_M = 1000;

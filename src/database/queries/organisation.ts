@@ -1,0 +1,55 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { Connection } from '../client';
+import {
+  type Member,
+  members,
+  type Org,
+  orgs,
+  type Region,
+  regions,
+  type Site,
+  sites,
+} from '../schema/organisation';
+
+/** An organisation that the user belongs to, with all of its regions and sites. */
+export interface OrgDirectory {
+  org: Org;
+  member: Member;
+  regions: Region[];
+  sites: Site[];
+}
+
+export async function listOrgDirectories(
+  connection: Connection,
+  userId: string,
+): Promise<OrgDirectory[]> {
+  const memberships = await connection
+    .select({ org: orgs, member: members })
+    .from(members)
+    .innerJoin(orgs, eq(orgs.id, members.orgId))
+    .where(and(eq(members.userId, userId), eq(members.active, true)))
+    .orderBy(sql`${orgs.name} collate nocase`);
+  const allRegions = await connection
+    .select()
+    .from(regions)
+    .orderBy(sql`${regions.name} collate nocase`);
+  const allSites = await connection
+    .select()
+    .from(sites)
+    .orderBy(sql`${sites.name} collate nocase`);
+  return memberships.map(({ org, member }) => ({
+    org,
+    member,
+    regions: allRegions.filter(region => region.orgId === org.id),
+    sites: allSites.filter(site => site.orgId === org.id),
+  }));
+}
+
+/** Includes removed members, whose names still appear on their records. */
+export function listMembers(connection: Connection, orgId: string): Promise<Member[]> {
+  return connection
+    .select()
+    .from(members)
+    .where(eq(members.orgId, orgId))
+    .orderBy(sql`${members.displayName} collate nocase`);
+}

@@ -1,0 +1,48 @@
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { Schemas } from '../../types/api';
+import { siteDocumentColumns } from './columns';
+
+export const shifts = sqliteTable(
+  'shifts',
+  {
+    ...siteDocumentColumns,
+    userId: text(),
+    scheduledStart: text().notNull(),
+    scheduledEnd: text().notNull(),
+    cancelled: integer({ mode: 'boolean' }).notNull(),
+    updatedAt: text().notNull(),
+  },
+  table => [
+    index('shifts_site_start').on(table.siteId, table.scheduledStart),
+    index('shifts_user_start').on(table.userId, table.scheduledStart),
+  ],
+);
+
+export const timeEntries = sqliteTable(
+  'time_entries',
+  {
+    ...siteDocumentColumns,
+    userId: text().notNull(),
+    shiftId: text(),
+    type: text().$type<Schemas['TimeEntryType']>().notNull(),
+    clockInId: text(),
+    deviceTime: text().notNull(),
+    serverTime: text(),
+    lat: real(),
+    lng: real(),
+    accuracyM: real(),
+    distanceM: real(),
+    insideFence: integer({ mode: 'boolean' }).notNull(),
+    reason: text(),
+    flagged: integer({ mode: 'boolean' }).notNull(),
+    flags: text({ mode: 'json' }).$type<Schemas['TimeEntryFlag'][]>().notNull(),
+  },
+  table => [
+    index('time_entries_user_time').on(table.userId, table.deviceTime),
+    index('time_entries_site_time').on(table.siteId, table.deviceTime),
+    index('time_entries_clock_in').on(table.clockInId),
+  ],
+);
+
+export type Shift = typeof shifts.$inferSelect;
+export type TimeEntry = typeof timeEntries.$inferSelect;

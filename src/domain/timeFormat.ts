@@ -1,0 +1,66 @@
+import { format, parseISO } from 'date-fns';
+import { addDaysToDate, getSiteDate, getSiteTimeOfDay } from './siteTime';
+
+/** A `Date` or an ISO timestamp. */
+type Instant = Date | string;
+
+export interface TimeFormat {
+  /** `14:00` to "14:00" or "2:00 pm". */
+  formatTimeOfDay: (timeOfDay: string) => string;
+  /** An instant to its wall-clock time at the site. */
+  formatTime: (instant: Instant) => string;
+  /** `YYYY-MM-DD` to "Mon 4 Jan", with the year when it is not this one. */
+  formatDate: (date: string) => string;
+  /** `YYYY-MM-DD` to "today", "yesterday", "tomorrow" or "Mon 4 Jan". */
+  formatDay: (date: string) => string;
+  /** An instant to "today 06:24" or "Mon 4 Jan 06:24". */
+  formatDayAndTime: (instant: Instant) => string;
+}
+
+/** Returns "3 h 41 min", "8 h" or "12 min". */
+export function formatDuration(durationMs: number): string {
+  const totalMinutes = Math.max(0, Math.floor(durationMs / 60_000));
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) {
+    return `${minutes} min`;
+  }
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** `today` is the calendar date in `timeZone`. */
+export function createTimeFormat(
+  timeZone: string,
+  uses24HourClock: boolean,
+  today: string,
+): TimeFormat {
+  const dayNames = {
+    [addDaysToDate(today, -1)]: 'yesterday',
+    [today]: 'today',
+    [addDaysToDate(today, 1)]: 'tomorrow',
+  };
+
+  function formatTimeOfDay(timeOfDay: string): string {
+    // A date on which no zone changes its offset, so that every wall-clock time exists.
+    return uses24HourClock ? timeOfDay : format(parseISO(`2001-01-10T${timeOfDay}`), 'h:mm aaa');
+  }
+
+  function formatTime(instant: Instant): string {
+    return formatTimeOfDay(getSiteTimeOfDay(new Date(instant), timeZone));
+  }
+
+  function formatDate(date: string): string {
+    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+    return format(parseISO(date), isThisYear ? 'EEE d MMM' : 'EEE d MMM yyyy');
+  }
+
+  function formatDay(date: string): string {
+    return dayNames[date] ?? formatDate(date);
+  }
+
+  function formatDayAndTime(instant: Instant): string {
+    return `${formatDay(getSiteDate(new Date(instant), timeZone))} ${formatTime(instant)}`;
+  }
+
+  return { formatTimeOfDay, formatTime, formatDate, formatDay, formatDayAndTime };
+}

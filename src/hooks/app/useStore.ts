@@ -1,0 +1,5 @@
+import { useDispatch, useSelector } from 'react-redux';
+import type { StoreDispatch, StoreState } from '../../store/createStore';
+
+export const useAppDispatch = useDispatch.withTypes<StoreDispatch>();
+export const useAppSelector = useSelector.withTypes<StoreState>();

@@ -1,0 +1,44 @@
+import type { StackNavigationOptions } from '@react-navigation/stack';
+import { type ReactElement, useContext } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useAppSelector } from '../hooks/app/useStore';
+import { WorkspaceContext } from '../hooks/sites/useWorkspace';
+import { accountRoutes, signedOutRoutes } from './routes/accountRoutes';
+import { checklistRoutes } from './routes/checklistRoutes';
+import { clockRoutes } from './routes/clockRoutes';
+import { manageRoutes, siteEditorRoutes } from './routes/manageRoutes';
+import { runRoutes } from './routes/runRoutes';
+import { syncRoutes } from './routes/syncRoutes';
+import { Stack } from './Stack';
+import { TabNavigator } from './TabNavigator';
+
+export function RootNavigator(): ReactElement {
+  const isSignedIn = useAppSelector(state => state.account.me !== null);
+  const hasActiveSite = useContext(WorkspaceContext) !== null;
+  const screenOptions: StackNavigationOptions = {
+    headerShown: false,
+    animation: useReducedMotion() ? 'none' : undefined,
+    cardStyle: { flex: 1 },
+  };
+
+  if (!isSignedIn) {
+    return <Stack.Navigator screenOptions={screenOptions}>{signedOutRoutes}</Stack.Navigator>;
+  }
+  // The first screen is the initial one: the tabs, or the site picker while no site is active.
+  return (
+    <Stack.Navigator screenOptions={screenOptions}>
+      {hasActiveSite && (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {clockRoutes}
+          {runRoutes}
+          {checklistRoutes}
+          {manageRoutes}
+        </>
+      )}
+      {accountRoutes}
+      {siteEditorRoutes}
+      {syncRoutes}
+    </Stack.Navigator>
+  );
+}

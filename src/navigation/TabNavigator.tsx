@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { isManager } from '../domain/permissions';
+import { useWorkspace } from '../hooks/sites/useWorkspace';
+import { ChecklistsScreen } from '../screens/checklists/ChecklistsScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { ManageScreen } from '../screens/manage/ManageScreen';
+import type { TabParams } from '../types/navigation';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactElement {
+  const { member } = useWorkspace();
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Checklists" component={ChecklistsScreen} />
+      {isManager(member) && <Tab.Screen name="Manage" component={ManageScreen} />}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+export const signedOutRoutes = <></>;
+
+export const accountRoutes = <></>;

@@ -1,0 +1,3 @@
+export const manageRoutes = <></>;
+
+export const siteEditorRoutes = <></>;

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { TabHeader } from '../../components/app/TabHeader';
+import { Screen } from '../../components/ui/Screen';
+
+export function ChecklistsScreen(): ReactElement {
+  return <Screen header={<TabHeader />} />;
+}

@@ -1,0 +1,89 @@
+import type { AxiosRequestConfig } from 'axios';
+import type { StoredTokens, TokenStore } from '../../adapters/types';
+import type { Schemas } from '../../types/api';
+import { RefusalError } from '../../utils/errors';
+import { sendRequest } from './transport';
+
+export interface ApiClientOptions {
+  serverUrl: string;
+  userId: string;
+  tokenStore: TokenStore;
+  /** Called when the server definitely refuses the refresh token, or none is stored. */
+  onAuthSessionEnded: (error: RefusalError) => void;
+}
+
+/** Sends requests as one user to one server, and never with anyone else's tokens. */
+export interface ApiClient {
+  serverUrl: string;
+  /** A 401 triggers one refresh and one retry. Rejects as `sendRequest` does. */
+  request<Body>(config: AxiosRequestConfig): Promise<Body>;
+  getAccessToken(): Promise<string>;
+}
+
+function isUnauthorized(error: unknown): error is RefusalError {
+  return error instanceof RefusalError && error.status === 401;
+}
+
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  const { serverUrl, userId, tokenStore, onAuthSessionEnded } = options;
+  let pendingRefresh: Promise<string> | null = null;
+
+  async function loadTokens(): Promise<StoredTokens> {
+    const tokens = await tokenStore.load();
+    if (tokens?.userId === userId && tokens.serverUrl === serverUrl) {
+      return tokens;
+    }
+    const error = new RefusalError(401, 'invalid_token', `no tokens are stored for ${userId}`);
+    onAuthSessionEnded(error);
+    throw error;
+  }
+
+  async function refreshAccessToken(refusedAccessToken: string): Promise<string> {
+    const tokens = await loadTokens();
+    if (tokens.accessToken !== refusedAccessToken) {
+      return tokens.accessToken;
+    }
+    try {
+      const { accessToken, refreshToken } = await sendRequest<Schemas['TokenPair']>({
+        baseURL: serverUrl,
+        method: 'POST',
+        url: '/auth/refresh',
+        data: { refreshToken: tokens.refreshToken },
+      });
+      // Loading again fails if the user signed out while the request was in flight.
+      await tokenStore.save({ ...(await loadTokens()), accessToken, refreshToken });
+      return accessToken;
+    } catch (error) {
+      if (isUnauthorized(error)) {
+        onAuthSessionEnded(error);
+      }
+      throw error;
+    }
+  }
+
+  function sendWithToken<Body>(config: AxiosRequestConfig, accessToken: string): Promise<Body> {
+    const headers = { ...config.headers, Authorization: `Bearer ${accessToken}` };
+    return sendRequest<Body>({ ...config, baseURL: serverUrl, headers });
+  }
+
+  async function getAccessToken(): Promise<string> {
+    return (await loadTokens()).accessToken;
+  }
+
+  async function request<Body>(config: AxiosRequestConfig): Promise<Body> {
+    const accessToken = await getAccessToken();
+    try {
+      return await sendWithToken<Body>(config, accessToken);
+    } catch (error) {
+      if (!isUnauthorized(error)) {
+        throw error;
+      }
+      pendingRefresh ??= refreshAccessToken(accessToken).finally(() => {
+        pendingRefresh = null;
+      });
+      return sendWithToken<Body>(config, await pendingRefresh);
+    }
+  }
+
+  return { serverUrl, request, getAccessToken };
+}

@@ -1,0 +1,51 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type TabParams = {
+  Home: undefined;
+  Checklists: undefined;
+  Manage: undefined;
+};
+
+export type RouteParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  // Accounts
+  SignIn: undefined;
+  Register: undefined;
+  ChangeServer: undefined;
+  AcceptInvite: { code?: string } | undefined;
+  CreateOrganisation: undefined;
+  SitePicker: undefined;
+  Profile: undefined;
+  NewInvite: undefined;
+
+  // Sync and media
+  SyncQueue: undefined;
+  PhotoViewer: { mediaIds: string[]; initialIndex: number };
+
+  // Sites and templates
+  Sites: undefined;
+  SiteEditor: { orgId: string; siteId?: string };
+  Regions: undefined;
+  Templates: undefined;
+  TemplateEditor: { templateId?: string };
+
+  // Clock
+  ClockIn: undefined;
+  ClockOut: undefined;
+
+  // Checklists
+  ChecklistRun: { runId: string };
+  RunSummary: { runId: string };
+  RunRecord: { runId: string };
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = StackScreenProps<RouteParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
+    interface RootParamList extends RouteParams {}
+  }
+}

@@ -1,0 +1,52 @@
+import { type ErrorCode, getErrorCode } from './errors';
+
+const ERROR_MESSAGES: Record<ErrorCode, string> = {
+  // Any request
+  network_unavailable: 'We could not reach the server. Check your connection and try again.',
+  request_timeout: 'The server took too long to answer. Try again.',
+  server_failure: 'The server is having trouble. Try again in a few minutes.',
+  unexpected_response: 'This network may need you to sign in to it first. Check it and try again.',
+  invalid_request: 'The server could not accept these details. Check them and try again.',
+  payload_too_large: 'This is too large to send.',
+  forbidden: 'You do not have access to this. Ask your admin if you need it.',
+  not_found: 'This is no longer available.',
+
+  // Accounts
+  invalid_credentials: 'That email and password do not match. Check them and try again.',
+  invalid_token: 'You have been signed out. Sign in again to continue.',
+  email_taken: 'This email already has an account. Sign in instead.',
+
+  // Sync
+  user_mismatch: 'This change belongs to another account. It will sync when they sign in.',
+  invalid_entry: 'The server could not accept this change.',
+  invalid_cursor: 'This phone needs to download its data again.',
+  missing_reference: 'Something that this change depends on is no longer on the server.',
+
+  // Media
+  invalid_media_file: 'This image could not be read. Take it again.',
+  camera_unavailable: 'The camera could not be opened. Close other camera apps and try again.',
+  photo_too_large: 'This photo could not be made small enough. Take it again.',
+
+  // Sites and templates
+  region_in_use: 'Move the sites in this region to another one first.',
+
+  // Clock
+  already_clocked_in: 'You were already clocked in at that time.',
+
+  // Checklists
+  required_item_unanswered: 'A required item has no answer yet.',
+
+  // Tasks and handover
+  invalid_status_transition: 'This task cannot be moved to that status.',
+};
+
+const FALLBACK_MESSAGE = 'Something went wrong. Your saved work is safe. Try again.';
+
+export function describeErrorCode(code: string | undefined): string {
+  return code && code in ERROR_MESSAGES ? ERROR_MESSAGES[code as ErrorCode] : FALLBACK_MESSAGE;
+}
+
+/** Returns what happened and what to do next, in the user's words. */
+export function describeError(error: unknown): string {
+  return describeErrorCode(getErrorCode(error));
+}

@@ -1,0 +1,46 @@
+import type { Schemas } from '../types/api';
+
+/** The request got no answer from our API, so it may or may not have been applied. */
+export type TransportErrorCode =
+  'network_unavailable' | 'request_timeout' | 'server_failure' | 'unexpected_response';
+
+type DeviceErrorCode = 'camera_unavailable' | 'photo_too_large';
+
+export type ErrorCode = Schemas['ErrorCode'] | TransportErrorCode | DeviceErrorCode;
+
+/** An expected failure. `message` is for developers; `describeError` words `code` for the user. */
+export class AppError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** A definite refusal: a 4xx response with our API's error body. */
+export class RefusalError extends AppError {
+  constructor(
+    readonly status: number,
+    code: Schemas['ErrorCode'],
+    message: string,
+  ) {
+    super(code, message);
+  }
+}
+
+export class TransportError extends AppError {
+  constructor(
+    code: TransportErrorCode,
+    message: string,
+    readonly status?: number,
+  ) {
+    super(code, message);
+  }
+}
+
+/** Reads the code of an `AppError`, or of the plain copy of one that RTK Query stores. */
+export function getErrorCode(error: unknown): string | undefined {
+  const hasCode = typeof error === 'object' && error !== null && 'code' in error;
+  return hasCode && typeof error.code === 'string' ? error.code : undefined;
+}

@@ -1,0 +1,30 @@
+export function getInitials(name: string): string {
+  const words = name.trim().split(/\s+/);
+  const outerWords = words.length > 1 ? [words[0], words[words.length - 1]] : words;
+  return outerWords.map(word => Array.from(word ?? '')[0]?.toUpperCase()).join('');
+}
+
+/** Returns "1 item" or "3 items". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the parts of a subtitle, leaving out those that do not apply. */
+export function joinDetails(...details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+function removeCaseAndAccents(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+export function includesSearchText(text: string, searchText: string): boolean {
+  return removeCaseAndAccents(text).includes(removeCaseAndAccents(searchText.trim()));
+}
+
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
