@@ -1,0 +1,37 @@
+import type { ComponentType, ReactElement } from 'react';
+import type { Adapters } from '../../src/adapters/types';
+import { App } from '../../src/App';
+import { getRuntime } from '../../src/store/runtime';
+import { createDeviceAdapters } from '../standIns/deviceAdapters';
+import { installAirplaneMode } from './airplaneMode';
+import { createBrowserCamera } from './browserCamera';
+import { createBrowserDevice } from './browserDevice';
+import { patchReactNativeWeb } from './browserPatches';
+import { browserFileStore, browserTokenStore, openBrowserSqlDriver } from './browserStorage';
+import { createPreviewControls } from './previewControls';
+
+export function createPreviewApp(): ComponentType {
+  const device = createBrowserDevice();
+  patchReactNativeWeb();
+  installAirplaneMode(device);
+
+  const adapters: Adapters = {
+    ...createDeviceAdapters(device),
+    openSqlDriver: openBrowserSqlDriver,
+    tokenStore: browserTokenStore,
+    files: browserFileStore,
+    camera: createBrowserCamera(device),
+  };
+
+  // The controls appear only after the stored state has loaded, which would overwrite their changes.
+  const runtime = getRuntime(adapters);
+  runtime.persistor.subscribe(() => {
+    if (runtime.persistor.getState().bootstrapped) {
+      window.preview = createPreviewControls(runtime, device);
+    }
+  });
+
+  return function PreviewApp(): ReactElement {
+    return <App adapters={adapters} />;
+  };
+}

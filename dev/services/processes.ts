@@ -1,0 +1,50 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
+
+export type ProcessDefinition = Exclude<ConcurrentlyCommandInput, string>;
+
+export interface ProcessGroup {
+  /** Resolves when every process has ended. One that ends stops the others. */
+  ended: Promise<unknown>;
+  stop(): Promise<unknown>;
+}
+
+/** Keeps Expo's command line from downloading anything. */
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
+const STARTUP_TIMEOUT_MS = 120_000;
+
+export function startProcesses(definitions: ProcessDefinition[]): ProcessGroup {
+  const { result, commands } = concurrently(definitions, {
+    prefix: 'name',
+    killOthersOn: ['failure', 'success'],
+  });
+  // A stopped process counts as failed, and concurrently has already printed how each one ended.
+  const ended = result.catch(() => undefined);
+  return {
+    ended,
+    stop() {
+      commands.forEach(command => command.kill());
+      return ended;
+    },
+  };
+}
+
+export async function waitForUrl(url: string): Promise<void> {
+  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
+  while (
+    !(await fetch(url).then(
+      response => response.ok,
+      () => false,
+    ))
+  ) {
+    if (Date.now() > deadline) {
+      throw new Error(`${url} did not answer within ${STARTUP_TIMEOUT_MS} ms`);
+    }
+    await sleep(200);
+  }
+}

@@ -1,0 +1,69 @@
+import type { Browser, Page } from '@playwright/test';
+import type { Account } from '../../dev/api/account';
+import type { DeviceChanges } from '../../dev/standIns/simulatedDevice';
+import { PREVIEW_URL, SERVER_URL } from './environment';
+
+export interface PhoneOptions {
+  /** Starts signed in. */
+  account?: Account;
+  /** Starts with this site active. */
+  site?: { orgId: string; siteId: string };
+  device?: DeviceChanges;
+}
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+async function waitForPreview(page: Page) {
+  await page.waitForFunction(() => window.preview !== undefined);
+}
+
+export async function updateDevice(page: Page, changes: DeviceChanges) {
+  await page.evaluate(deviceChanges => window.preview.device.update(deviceChanges), changes);
+}
+
+/** Ends the app's process and starts it again. Its database, files and tokens stay. */
+export async function restartApp(page: Page) {
+  await page.reload();
+  await waitForPreview(page);
+}
+
+/** Opens the app in a browser profile of its own, as on a separate phone. */
+export async function launchPhone(browser: Browser, { account, site, device }: PhoneOptions = {}) {
+  const context = await browser.newContext({
+    viewport: PHONE_VIEWPORT,
+    reducedMotion: 'reduce',
+    timezoneId: 'Europe/London',
+  });
+  const page = await context.newPage();
+  page.on('pageerror', error => console.error(`Uncaught error in the app: ${error.stack}`));
+  await page.goto(PREVIEW_URL);
+  await waitForPreview(page);
+  await updateDevice(page, device ?? {});
+  await page.evaluate(serverUrl => window.preview.setServerUrl(serverUrl), SERVER_URL);
+  if (account) {
+    const login = { email: account.email, password: account.password };
+    const activeSite = site && { orgId: site.orgId, siteId: site.siteId };
+    await page.evaluate(values => window.preview.signIn(values.login, values.activeSite), {
+      login,
+      activeSite,
+    });
+  }
+  return page;
+}
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getField(page: Page, name: string | RegExp) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
+/** Finds text on the current screen. Screens lower in the stack stay in the document, hidden. */
+export function getText(page: Page, text: string | RegExp) {
+  return page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)'));
+}
+
+export async function openTab(page: Page, name: string | RegExp) {
+  await page.getByRole('tab', { name }).click();
+}
