@@ -14,6 +14,8 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   icon?: IconSource;
   /** Content at the end of the box, such as a unit or an `IconButton`. */
   trailing?: ReactNode;
+  /** Outlines the box in red where a surrounding `Field` shows the error. */
+  invalid?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -22,6 +24,7 @@ export function TextField({
   hideLabel,
   hint,
   error,
+  invalid = Boolean(error),
   icon,
   trailing,
   secureTextEntry,
@@ -46,7 +49,7 @@ export function TextField({
         style={[
           boxStyles.box,
           isFocused && boxStyles.focused,
-          Boolean(error) && boxStyles.invalid,
+          invalid && boxStyles.invalid,
           inputProps.readOnly && boxStyles.disabled,
         ]}
       >
