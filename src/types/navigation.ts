@@ -20,9 +20,8 @@ export type RouteParams = {
   Profile: undefined;
   NewInvite: undefined;
 
-  // Sync and media
+  // Sync
   SyncQueue: undefined;
-  PhotoViewer: { mediaIds: string[]; initialIndex: number };
 
   // Sites and templates
   Sites: undefined;

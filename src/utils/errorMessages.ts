@@ -24,6 +24,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
 
   // Media
   invalid_media_file: 'This image could not be read. Take it again.',
+  camera_denied: 'Shiftproof needs the camera to take photos as evidence. Allow it in Settings.',
   camera_unavailable: 'The camera could not be opened. Close other camera apps and try again.',
   photo_too_large: 'This photo could not be made small enough. Take it again.',
 

@@ -4,7 +4,7 @@ import type { Schemas } from '../types/api';
 export type TransportErrorCode =
   'network_unavailable' | 'request_timeout' | 'server_failure' | 'unexpected_response';
 
-type DeviceErrorCode = 'camera_unavailable' | 'photo_too_large';
+type DeviceErrorCode = 'camera_denied' | 'camera_unavailable' | 'photo_too_large';
 
 export type ErrorCode = Schemas['ErrorCode'] | TransportErrorCode | DeviceErrorCode;
 

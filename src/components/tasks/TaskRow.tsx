@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import type { Task } from '../../database/schema/tasks';
+import {
+  describeTaskTiming,
+  isTaskOverdue,
+  PRIORITY_BADGES,
+  SOURCE_LABELS,
+} from '../../domain/tasks';
+import { useNow } from '../../hooks/app/useNow';
+import { useTimeFormat } from '../../hooks/app/useTimeFormat';
+import { joinDetails } from '../../utils/text';
+import { Badge } from '../ui/Badge';
+import { ListRow } from '../ui/ListRow';
+
+interface TaskRowProps {
+  task: Task;
+}
+
+/** A task in one row of a `ListGroup`. */
+export function TaskRow({ task }: TaskRowProps): ReactElement {
+  const now = useNow();
+  const timeFormat = useTimeFormat();
+  return (
+    <ListRow
+      title={task.title}
+      subtitle={joinDetails(
+        task.source !== 'manual' && SOURCE_LABELS[task.source],
+        describeTaskTiming(task, now, timeFormat),
+      )}
+      subtitleColor={isTaskOverdue(task, now) ? 'danger' : 'textMuted'}
+      trailing={<Badge {...PRIORITY_BADGES[task.priority]} />}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import { inArray } from 'drizzle-orm';
+import type { Connection } from '../client';
+import { type Media, media } from '../schema/media';
+
+/** Returns the photos and signatures of the given responses, tasks or incidents, oldest first. */
+export function listMedia(connection: Connection, parentIds: string[]): Promise<Media[]> {
+  return connection
+    .select()
+    .from(media)
+    .where(inArray(media.parentId, parentIds))
+    .orderBy(media.capturedAt);
+}
