@@ -3,7 +3,7 @@ import { v5 as uuidV5 } from 'uuid';
 const DERIVED_ID_NAMESPACE = '6f0c1d52-7a44-4b0e-9d0b-5c3a8e21f7a9';
 
 /** Returns the same id on every device and on the server, so that replays create no duplicate. */
-function deriveId(...parts: string[]): string {
+export function deriveId(...parts: string[]): string {
   return uuidV5(parts.join(':').toLowerCase(), DERIVED_ID_NAMESPACE);
 }
 

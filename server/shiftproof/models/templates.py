@@ -1,6 +1,7 @@
 """Checklist templates and their immutable versions."""
 
 from datetime import datetime
+from functools import cached_property
 from uuid import UUID
 
 from sqlalchemy import Integer, UniqueConstraint
@@ -16,6 +17,7 @@ from shiftproof.models.base import (
     create_org_stream_constraints,
     create_tenant_foreign_key,
 )
+from shiftproof.schemas.templates import TemplateItem
 
 
 class Template(SyncedRow, Editable):
@@ -54,3 +56,8 @@ class TemplateVersion(SyncedRow):
     items: Mapped[list[JsonObject]]
     created_by: Mapped[UUID]
     created_at: Mapped[datetime]
+
+    @cached_property
+    def items_by_id(self) -> dict[UUID, TemplateItem]:
+        """The parsed items, in display order. A version never changes, so this is cached."""
+        return {item.id: item for item in map(TemplateItem.model_validate, self.items)}

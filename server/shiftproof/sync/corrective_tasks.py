@@ -1,0 +1,65 @@
+"""Creates the corrective tasks of a run that has ended."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import asdict
+from datetime import datetime
+from uuid import UUID
+
+from shiftproof.domain.enums import TaskSource, TaskStatus
+from shiftproof.domain.run_results import CorrectiveTaskPlan, GradedAnswer, plan_corrective_tasks
+from shiftproof.models.runs import Run
+from shiftproof.models.tasks import Task
+from shiftproof.schemas.base import Entry
+from shiftproof.services.tenancy import create_caller
+from shiftproof.sync.context import PushContext
+
+
+def preload_corrective_tasks(context: PushContext, run_ids: Sequence[UUID]) -> None:
+    if run_ids:
+        context.rows.load_by(Task, Task.source_run_id, run_ids)
+
+
+def find_assignee_id(context: PushContext) -> UUID | None:
+    """Return the site's supervisor, unless that person has since lost access to the site."""
+    site = context.get_site()
+    if site.supervisor_id is None:
+        return None
+    supervisor = context.get_member(site.supervisor_id)
+    has_access = supervisor.active and create_caller(supervisor).can_access_site(site.id)
+    return supervisor.user_id if has_access else None
+
+
+def create_task(
+    context: PushContext, entry: Entry, run: Run, plan: CorrectiveTaskPlan, created_at: datetime
+) -> None:
+    updated_at = context.correct_time(entry, created_at)
+    task = Task(
+        **asdict(plan),
+        org_id=run.org_id,
+        site_id=run.site_id,
+        source=TaskSource.CORRECTIVE,
+        source_run_id=run.id,
+        status=TaskStatus.OPEN,
+        status_updated_at=updated_at,
+        assignee_id=find_assignee_id(context),
+        created_by=context.caller.user_id,
+        created_at=created_at,
+        updated_at=updated_at,
+        field_updated_at={},
+    )
+    context.save(task)
+    context.writer.publish("task.assigned" if task.assignee_id else "task.updated", task.id)
+
+
+def create_corrective_tasks(
+    context: PushContext,
+    entry: Entry,
+    run: Run,
+    answers: Iterable[GradedAnswer],
+    ended_at: datetime,
+) -> None:
+    """Create the task of each failed critical item among `answers` that has none yet."""
+    for plan in plan_corrective_tasks(run.id, answers, ended_at):
+        existing_tasks = context.rows.list_by(Task, Task.source_run_id, run.id)
+        if all(task.id != plan.id for task in existing_tasks):
+            create_task(context, entry, run, plan, ended_at)
