@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { Check, Clipboard, Clock, Edit3, Slash, X } from 'react-native-feather';
+import type { RunOverview } from '../../database/queries/checklists';
+import { getSiteDate } from '../../domain/siteTime';
+import { useTimeFormat } from '../../hooks/app/useTimeFormat';
+import type { ChecklistRow, ChecklistState } from '../../hooks/checklists/checklistRows';
+import { useMembers } from '../../hooks/sites/useMembers';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import type { Tone } from '../../styles/colors';
+import { formatCount, joinDetails } from '../../utils/text';
+import { Badge } from '../ui/Badge';
+import type { IconSource } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+
+interface ChecklistListRowProps {
+  row: ChecklistRow;
+  onPress?: (row: ChecklistRow) => void;
+}
+
+const APPEARANCES: Record<ChecklistState, { icon: IconSource; tone: Tone; label?: string }> = {
+  due: { icon: Clipboard, tone: 'primary' },
+  overdue: { icon: Clock, tone: 'danger', label: 'Overdue' },
+  done: { icon: Check, tone: 'success', label: 'Done' },
+  missed: { icon: X, tone: 'danger', label: 'Missed' },
+  inProgress: { icon: Edit3, tone: 'primary' },
+  abandoned: { icon: Slash, tone: 'neutral', label: 'Abandoned' },
+};
+
+const GOOD_SCORE_PERCENT = 80;
+
+function describeProgress({ answeredCount, itemCount }: RunOverview): string {
+  return `${answeredCount} of ${itemCount} answered`;
+}
+
+function useSubtitle({ state, date, dueTime, checklist, overview }: ChecklistRow): string {
+  const { formatTime, formatTimeOfDay, formatDayAndTime } = useTimeFormat();
+  const { site, member } = useWorkspace();
+  const { getName } = useMembers();
+  const due = dueTime ? `Due ${formatTimeOfDay(dueTime)}` : 'Any time';
+
+  if (!overview) {
+    const size = formatCount(checklist?.itemCount ?? 0, 'item');
+    return joinDetails(due, state === 'missed' ? 'not started' : size);
+  }
+  const { run } = overview;
+  const { failCount } = overview.score;
+  const actorId = run.endedBy ?? run.userId;
+  const byActor = `by ${actorId === member.userId ? 'you' : getName(actorId)}`;
+  if (run.completedAt) {
+    const isLaterDay = getSiteDate(new Date(run.completedAt), site.timezone, site.dayStart) > date;
+    const time = isLaterDay ? formatDayAndTime(run.completedAt) : formatTime(run.completedAt);
+    return joinDetails(`Done ${time} ${byActor}`, failCount > 0 && `${failCount} failed`);
+  }
+  if (run.status === 'abandoned') {
+    return joinDetails(`Abandoned ${byActor}`, describeProgress(overview));
+  }
+  const lead = checklist ? due : `Started ${formatDayAndTime(run.startedAt)} ${byActor}`;
+  return joinDetails(lead, describeProgress(overview));
+}
+
+export function ChecklistListRow({ row, onPress }: ChecklistListRowProps): ReactElement {
+  const { icon, tone, label } = APPEARANCES[row.state];
+  const score = row.state === 'done' ? (row.overview?.score.percent ?? null) : null;
+  const badge =
+    score === null ? (
+      label && <Badge label={label} tone={tone} />
+    ) : (
+      <Badge label={`${score}%`} tone={score >= GOOD_SCORE_PERCENT ? 'success' : 'warning'} />
+    );
+  return (
+    <ListRow
+      title={row.name}
+      subtitle={useSubtitle(row)}
+      icon={icon}
+      tone={tone}
+      trailing={badge}
+      onPress={onPress && (() => onPress(row))}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Clipboard, Plus } from 'react-native-feather';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+
+interface NoChecklistsStateProps {
+  title: string;
+  message: string;
+  compact?: boolean;
+}
+
+/** An empty list of checklists. It offers to create one when the user's role allows that. */
+export function NoChecklistsState(emptyStateProps: NoChecklistsStateProps): ReactElement {
+  const navigation = useNavigation();
+  const { member } = useWorkspace();
+  return (
+    <EmptyState icon={Clipboard} {...emptyStateProps}>
+      {member.role !== 'worker' && (
+        <Button
+          label="Create a checklist"
+          variant="secondary"
+          icon={Plus}
+          compact
+          onPress={() => navigation.navigate('TemplateEditor', {})}
+        />
+      )}
+    </EmptyState>
+  );
+}
