@@ -41,7 +41,14 @@ function createMe(role: Role): Schemas['Me'] {
     email: 'maya@example.com',
     deletionRequestedAt: null,
     memberships: [
-      { orgId: ORG_ID, orgName: 'Harbour Foods', role, siteIds: [SITE_ID], teamIds: [] },
+      {
+        orgId: ORG_ID,
+        orgName: 'Harbour Foods',
+        role,
+        siteIds: [SITE_ID],
+        teamIds: [],
+        openClockIn: null,
+      },
     ],
   };
 }

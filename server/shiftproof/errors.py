@@ -29,6 +29,9 @@ class ErrorCode(StrEnum):
 
     # Clock
     ALREADY_CLOCKED_IN = auto()
+    ALREADY_CLOCKED_OUT = auto()
+    CLOCK_OUT_BEFORE_CLOCK_IN = auto()
+    CLOCK_REASON_REQUIRED = auto()
 
     # Checklists
     REQUIRED_ITEM_UNANSWERED = auto()

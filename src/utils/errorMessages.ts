@@ -33,6 +33,9 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
 
   // Clock
   already_clocked_in: 'You were already clocked in at that time.',
+  already_clocked_out: 'You have already clocked out of this shift.',
+  clock_out_before_clock_in: 'The time you left cannot be before the time you clocked in.',
+  clock_reason_required: 'A reason is needed when you are outside the zone or have no location.',
 
   // Checklists
   required_item_unanswered: 'A required item has no answer yet.',

@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import AfterValidator, EmailStr, Field
 
 from shiftproof.domain.enums import Role
+from shiftproof.schemas.attendance import TimeEntryDocument
 from shiftproof.schemas.base import ApiModel, Instant, Name
 
 MIN_PASSWORD_LENGTH = 8
@@ -51,6 +52,7 @@ class OwnMembership(ApiModel):
     role: Role
     site_ids: list[UUID]
     team_ids: list[UUID]
+    open_clock_in: TimeEntryDocument | None
 
 
 class Me(ApiModel):

@@ -10,6 +10,8 @@ from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.models.accounts import User
 from shiftproof.models.organisation import Membership, Org, Team
 from shiftproof.schemas.accounts import Me, OwnMembership
+from shiftproof.services.tenancy import create_caller
+from shiftproof.services.work_sessions import find_open_clock_in, list_open_clock_ins
 
 
 def create_user(session: Session, email: str, display_name: str, password_hash: str | None) -> User:
@@ -40,6 +42,7 @@ def describe_user(session: Session, user: User) -> Me:
             Team.member_ids.contains([user.id]),
         )
     ).all()
+    open_clock_ins = list_open_clock_ins(session, user.id)
     return Me(
         id=user.id,
         display_name=user.display_name,
@@ -52,6 +55,7 @@ def describe_user(session: Session, user: User) -> Me:
                 role=membership.role,
                 site_ids=membership.site_ids,
                 team_ids=[team.id for team in teams if team.org_id == membership.org_id],
+                open_clock_in=find_open_clock_in(create_caller(membership), open_clock_ins),
             )
             for membership, org_name in memberships
         ],

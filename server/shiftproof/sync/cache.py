@@ -86,6 +86,10 @@ class RowCache:
         self.load_by(model, column, [value])
         return cast(list[RowT], list(self.groups[model][column.key][value]))
 
+    def list_loaded(self, model: type[RowT]) -> list[RowT]:
+        """Return the cached rows without a query. They may belong to any organisation or site."""
+        return cast(list[RowT], [row for row in self.rows[model].values() if row])
+
     def add(self, row: SyncedRow) -> None:
         model = type(row)
         if self.rows[model].get(row.id) is row:

@@ -1,0 +1,159 @@
+import { and, asc, desc, eq, gt, gte, lte, notExists, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+import { canAccessSite } from '../../domain/permissions';
+import { findNearestShift, MAX_SHIFT_OFFSET_MS } from '../../domain/workSession';
+import type { Connection } from '../client';
+import { type Shift, shifts, timeEntries, type TimeEntry } from '../schema/attendance';
+import { members, type Site, sites } from '../schema/organisation';
+import { findLocalValue } from './localValues';
+
+export interface OpenWorkSession {
+  clockIn: TimeEntry;
+  /** Where the user clocked in, which may not be the active site. */
+  site: Site;
+  shift: Shift | null;
+}
+
+export interface UserInOrg {
+  userId: string;
+  orgId: string;
+}
+
+/** The key of the id of the last clock-in that this device clocked out of. */
+export function getClosedClockInKey(orgId: string): string {
+  return `closedClockInId:${orgId}`;
+}
+
+export function getHandoverDraftKey(clockInId: string): string {
+  return `handoverDraft:${clockInId}`;
+}
+
+export async function findHandoverDraft(
+  connection: Connection,
+  clockInId: string,
+): Promise<string> {
+  return (await findLocalValue<string>(connection, getHandoverDraftKey(clockInId))) ?? '';
+}
+
+export async function findTimeEntry(connection: Connection, id: string): Promise<TimeEntry | null> {
+  return (await connection.select().from(timeEntries).where(eq(timeEntries.id, id)).get()) ?? null;
+}
+
+export async function findClockOut(
+  connection: Connection,
+  clockInId: string,
+): Promise<TimeEntry | null> {
+  const condition = eq(timeEntries.clockInId, clockInId);
+  return (await connection.select().from(timeEntries).where(condition).get()) ?? null;
+}
+
+function listOpenClockIns(
+  connection: Connection,
+  { userId, orgId }: UserInOrg,
+): Promise<TimeEntry[]> {
+  const clockOuts = alias(timeEntries, 'clock_outs');
+  return connection
+    .select()
+    .from(timeEntries)
+    .where(
+      and(
+        eq(timeEntries.userId, userId),
+        eq(timeEntries.orgId, orgId),
+        eq(timeEntries.type, 'in'),
+        notExists(
+          connection.select().from(clockOuts).where(eq(clockOuts.clockInId, timeEntries.id)),
+        ),
+      ),
+    )
+    .orderBy(desc(timeEntries.deviceTime));
+}
+
+/** The stored id covers a clock-out whose row has left the device with its site's stream. */
+async function isClockedOut(connection: Connection, clockIn: TimeEntry): Promise<boolean> {
+  const closedId = await findLocalValue<string>(connection, getClosedClockInKey(clockIn.orgId));
+  return closedId === clockIn.id || (await findClockOut(connection, clockIn.id)) !== null;
+}
+
+async function findShift(connection: Connection, id: string): Promise<Shift | null> {
+  return (await connection.select().from(shifts).where(eq(shifts.id, id)).get()) ?? null;
+}
+
+/**
+ * Returns the user's open work session at any of their sites in the organisation.
+ * `reportedClockIn` is the one from the last `GET /me`, which may not be on this device.
+ */
+export async function findOpenWorkSession(
+  connection: Connection,
+  user: UserInOrg,
+  reportedClockIn: TimeEntry | null,
+): Promise<OpenWorkSession | null> {
+  const clockIns = await listOpenClockIns(connection, user);
+  if (reportedClockIn && !(await isClockedOut(connection, reportedClockIn))) {
+    clockIns.push(reportedClockIn);
+  }
+  const member = await connection
+    .select()
+    .from(members)
+    .where(and(eq(members.orgId, user.orgId), eq(members.userId, user.userId)))
+    .get();
+  // A session at a site that the user has lost cannot be closed, so it must not block them.
+  const clockIn = clockIns.find(({ siteId }) => member && canAccessSite(member, siteId));
+  if (!clockIn) {
+    return null;
+  }
+  const site = await connection.select().from(sites).where(eq(sites.id, clockIn.siteId)).get();
+  const shift = clockIn.shiftId ? await findShift(connection, clockIn.shiftId) : null;
+  return site ? { clockIn, site, shift } : null;
+}
+
+function createOwnShiftFilter(userId: string, siteId: string): SQL | undefined {
+  return and(eq(shifts.userId, userId), eq(shifts.siteId, siteId), eq(shifts.cancelled, false));
+}
+
+/** Returns the shift that a clock-in at the ISO time `clockInTime` belongs to. */
+export async function findShiftForClockIn(
+  connection: Connection,
+  userId: string,
+  siteId: string,
+  clockInTime: string,
+): Promise<Shift | null> {
+  const clockInMs = Date.parse(clockInTime);
+  const candidates = await connection
+    .select()
+    .from(shifts)
+    .where(
+      and(
+        createOwnShiftFilter(userId, siteId),
+        lte(shifts.scheduledStart, new Date(clockInMs + MAX_SHIFT_OFFSET_MS).toISOString()),
+        gte(shifts.scheduledEnd, new Date(clockInMs - MAX_SHIFT_OFFSET_MS).toISOString()),
+      ),
+    );
+  return findNearestShift(candidates, new Date(clockInMs));
+}
+
+/** Returns the user's first shift at the site that has neither ended nor been clocked in to. */
+export async function findNextShift(
+  connection: Connection,
+  userId: string,
+  siteId: string,
+  now: string,
+): Promise<Shift | null> {
+  const ownEntries = connection
+    .select()
+    .from(timeEntries)
+    .where(and(eq(timeEntries.userId, userId), eq(timeEntries.shiftId, shifts.id)));
+  const shift = await connection
+    .select()
+    .from(shifts)
+    .where(
+      and(
+        createOwnShiftFilter(userId, siteId),
+        gt(shifts.scheduledEnd, now),
+        notExists(ownEntries),
+      ),
+    )
+    .orderBy(asc(shifts.scheduledStart))
+    .limit(1)
+    .get();
+  return shift ?? null;
+}

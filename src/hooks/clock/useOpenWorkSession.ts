@@ -1,0 +1,21 @@
+import { findOpenWorkSession, type OpenWorkSession } from '../../database/queries/attendance';
+import type { TimeEntry } from '../../database/schema/attendance';
+import { useLiveQuery } from '../app/useLiveQuery';
+import { useAppSelector } from '../app/useStore';
+import { useWorkspace } from '../sites/useWorkspace';
+
+/** Returns the open clock-in that `GET /me` last reported for the active organisation. */
+export function useReportedClockIn(): TimeEntry | null {
+  const { org } = useWorkspace();
+  return useAppSelector(
+    state =>
+      state.account.me?.memberships.find(({ orgId }) => orgId === org.id)?.openClockIn ?? null,
+  );
+}
+
+/** Returns the session at any site of the active organisation, null if none, undefined at first. */
+export function useOpenWorkSession(): OpenWorkSession | null | undefined {
+  const { org, member } = useWorkspace();
+  const user = { userId: member.userId, orgId: org.id };
+  return useLiveQuery(findOpenWorkSession, user, useReportedClockIn());
+}

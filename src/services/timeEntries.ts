@@ -1,0 +1,222 @@
+import { v4 as uuidV4 } from 'uuid';
+import type { Connection } from '../database/client';
+import {
+  findClockOut,
+  findOpenWorkSession,
+  findShiftForClockIn,
+  findTimeEntry,
+  getClosedClockInKey,
+  getHandoverDraftKey,
+  type OpenWorkSession,
+} from '../database/queries/attendance';
+import { deleteLocalValue, saveLocalValue } from '../database/queries/localValues';
+import { timeEntries, type TimeEntry } from '../database/schema/attendance';
+import { handovers } from '../database/schema/handovers';
+import type { Site } from '../database/schema/organisation';
+import {
+  ABSENT_LOCATION,
+  type ClockLocation,
+  evaluateClockLocation,
+  getElapsedMs,
+  isClockOutMissed,
+} from '../domain/workSession';
+import type { LocationFix } from '../types/api';
+import { AppError } from '../utils/errors';
+import { enqueueChange } from './sync/enqueue';
+import type { WriteContext } from './writeContext';
+
+export interface ClockEvidence {
+  locationFix: LocationFix | null;
+  /** Required without a fix or outside the geofence, and discarded otherwise. */
+  reason: string;
+}
+
+export interface ClockInInput extends ClockEvidence {
+  id: string;
+  site: Site;
+  /** The open clock-in that `GET /me` last reported. */
+  reportedClockIn: TimeEntry | null;
+}
+
+/** Leaving now, from a location, or at a time that the user states after a missed clock-out. */
+export type Departure = ClockEvidence | { statedTime: Date };
+
+export interface ClockOutInput {
+  id: string;
+  workSession: OpenWorkSession;
+  departure: Departure;
+  note: string;
+}
+
+type EvidenceColumns = ClockLocation & { reason: string | null };
+
+function evaluateEvidence(site: Site, { locationFix, reason }: ClockEvidence): EvidenceColumns {
+  const location = evaluateClockLocation(site, locationFix);
+  if (location.insideFence) {
+    return { ...location, reason: null };
+  }
+  if (!reason.trim()) {
+    throw new AppError('clock_reason_required', `reason is required for flags ${location.flags}`);
+  }
+  return { ...location, reason: reason.trim() };
+}
+
+/** A second call with the same `id` changes nothing. */
+export function clockIn(context: WriteContext, input: ClockInInput): Promise<void> {
+  const { id, site, locationFix } = input;
+  const { userId, orgId } = context;
+  return context.database.write(async transaction => {
+    if (await findTimeEntry(transaction, id)) {
+      return;
+    }
+    const openSession = await findOpenWorkSession(transaction, context, input.reportedClockIn);
+    if (openSession) {
+      throw new AppError('already_clocked_in', `clock-in ${openSession.clockIn.id} is open`);
+    }
+    const evidence = evaluateEvidence(site, input);
+    const deviceTime = context.timeProvider.now().toISOString();
+    const shift = await findShiftForClockIn(transaction, userId, site.id, deviceTime);
+    await transaction.insert(timeEntries).values({
+      ...evidence,
+      id,
+      orgId,
+      siteId: site.id,
+      userId,
+      shiftId: shift?.id,
+      type: 'in',
+      deviceTime,
+      flagged: evidence.flags.length > 0,
+    });
+    await enqueueChange(transaction, context, {
+      collection: 'timeEntries',
+      docId: id,
+      siteId: site.id,
+      payload: { action: 'clockIn', deviceTime, locationFix, reason: evidence.reason },
+      label: `Clock-in at ${site.name}`,
+    });
+  });
+}
+
+function getClockOutTime({ workSession, departure }: ClockOutInput, now: Date): Date {
+  const clockInMs = Date.parse(workSession.clockIn.deviceTime);
+  if (!('statedTime' in departure)) {
+    // A device clock that was set back must not block the clock-out.
+    return new Date(clockInMs + getElapsedMs(workSession.clockIn, now));
+  }
+  if (departure.statedTime.getTime() < clockInMs) {
+    throw new AppError(
+      'clock_out_before_clock_in',
+      `statedTime must be at or after ${workSession.clockIn.deviceTime}`,
+    );
+  }
+  return departure.statedTime;
+}
+
+function getClockOutLabel(site: Site): string {
+  return `Clock-out at ${site.name}`;
+}
+
+async function insertClockOut(
+  transaction: Connection,
+  context: WriteContext,
+  input: ClockOutInput,
+): Promise<void> {
+  const { id, departure } = input;
+  const { clockIn: clockInEntry, site } = input.workSession;
+  const clockOutTime = getClockOutTime(input, context.timeProvider.now());
+  const deviceTime = clockOutTime.toISOString();
+  const missed = 'statedTime' in departure;
+  const evidence: EvidenceColumns = missed
+    ? { ...ABSENT_LOCATION, reason: null, flags: [] }
+    : evaluateEvidence(site, departure);
+  if (missed || isClockOutMissed(clockInEntry, clockOutTime)) {
+    evidence.flags.push('missed_clock_out');
+  }
+
+  await transaction.insert(timeEntries).values({
+    ...evidence,
+    id,
+    orgId: context.orgId,
+    siteId: site.id,
+    userId: context.userId,
+    shiftId: clockInEntry.shiftId,
+    type: 'out',
+    clockInId: clockInEntry.id,
+    deviceTime,
+    flagged: evidence.flags.length > 0,
+  });
+  await enqueueChange(transaction, context, {
+    collection: 'timeEntries',
+    docId: id,
+    siteId: site.id,
+    payload: {
+      action: 'clockOut',
+      clockInId: clockInEntry.id,
+      deviceTime,
+      locationFix: missed ? null : departure.locationFix,
+      reason: evidence.reason,
+      missed,
+    },
+    parentIds: [clockInEntry.id],
+    label: getClockOutLabel(site),
+  });
+}
+
+async function insertHandover(
+  transaction: Connection,
+  context: WriteContext,
+  { id: clockOutId, workSession, note }: ClockOutInput,
+): Promise<void> {
+  const id = uuidV4();
+  const fields = {
+    fromTimeEntryId: clockOutId,
+    note: note.trim(),
+    carriedTaskIds: [],
+    incidentIds: [],
+    createdAt: context.timeProvider.now().toISOString(),
+  };
+  await transaction.insert(handovers).values({
+    ...fields,
+    id,
+    orgId: context.orgId,
+    siteId: workSession.site.id,
+    fromUserId: context.userId,
+    periodStart: workSession.clockIn.deviceTime,
+  });
+  await enqueueChange(transaction, context, {
+    collection: 'handovers',
+    docId: id,
+    siteId: workSession.site.id,
+    payload: { action: 'create', ...fields },
+    parentIds: [clockOutId],
+    label: getClockOutLabel(workSession.site),
+  });
+}
+
+/** Saves the time entry and its handover together. A second call with the same `id` changes nothing. */
+export function clockOut(context: WriteContext, input: ClockOutInput): Promise<void> {
+  const clockInId = input.workSession.clockIn.id;
+  return context.database.write(async transaction => {
+    const existingClockOut = await findClockOut(transaction, clockInId);
+    if (existingClockOut?.id === input.id) {
+      return;
+    }
+    if (existingClockOut) {
+      throw new AppError('already_clocked_out', `clock-in ${clockInId} has a clock-out`);
+    }
+    await insertClockOut(transaction, context, input);
+    await insertHandover(transaction, context, input);
+    await saveLocalValue(transaction, getClosedClockInKey(context.orgId), clockInId);
+    await deleteLocalValue(transaction, getHandoverDraftKey(clockInId));
+  });
+}
+
+export function saveHandoverDraft(
+  context: WriteContext,
+  clockInId: string,
+  note: string,
+): Promise<void> {
+  return context.database.write(transaction =>
+    saveLocalValue(transaction, getHandoverDraftKey(clockInId), note),
+  );
+}
