@@ -12,7 +12,8 @@ def create_session_factory(database_url: str) -> sessionmaker[Session]:
         pool_pre_ping=True,
         # Bound parameters contain password hashes and user text, which must not reach the log.
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC"},
+        # JIT compilation of a pull's statement takes longer than running it.
+        connect_args={"options": "-c timezone=UTC -c jit=off"},
     )
     # A push applies its whole batch in memory and flushes once, so autoflush is off.
     return sessionmaker(engine, autoflush=False, expire_on_commit=False)

@@ -2,9 +2,11 @@
 
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 
 from shiftproof.database import create_session_factory
 from shiftproof.routers import auth, health, me, orgs, sync
+from shiftproof.routers.body_limit import BodyLimitMiddleware
 from shiftproof.routers.error_handlers import register_error_handlers
 from shiftproof.schemas.base import ErrorResponse
 from shiftproof.settings import Settings
@@ -39,6 +41,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app = create_api()
     app.state.settings = settings
     app.state.session_factory = create_session_factory(settings.database_url)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

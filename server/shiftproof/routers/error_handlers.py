@@ -8,6 +8,8 @@ from starlette.exceptions import HTTPException
 from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.validation import describe_validation_errors
 
+HTTP_ERROR_CODES = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.PAYLOAD_TOO_LARGE}
+
 
 def create_error_response(status: int, code: ErrorCode, message: str) -> JSONResponse:
     return JSONResponse({"code": code, "message": message}, status)
@@ -25,7 +27,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
-        code = ErrorCode.NOT_FOUND if error.status_code == 404 else ErrorCode.INVALID_REQUEST
+        code = HTTP_ERROR_CODES.get(error.status_code, ErrorCode.INVALID_REQUEST)
         response = create_error_response(error.status_code, code, error.detail)
         response.headers.update(error.headers or {})
         return response

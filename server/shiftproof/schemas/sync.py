@@ -67,6 +67,13 @@ PushEntry = Annotated[
 ]
 
 
+class EntryTarget(ApiModel):
+    """The fields of an entry that name its document."""
+
+    collection: Collection
+    doc_id: UUID
+
+
 class DocumentSet(ApiModel):
     """Documents by collection. A collection with no document may be absent."""
 

@@ -1,6 +1,8 @@
 """Applies a batch of outbox entries in one transaction. Business rules are in the handlers."""
 
 from collections import defaultdict
+from collections.abc import Sequence
+from contextlib import suppress
 from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
@@ -11,11 +13,13 @@ from sqlalchemy.orm import Session
 
 from shiftproof.domain.enums import EntryOutcome
 from shiftproof.errors import ApiError, ErrorCode
+from shiftproof.models.base import SyncedRow
 from shiftproof.models.streams import AppliedEntry
 from shiftproof.schemas.sync import (
     DocumentSet,
     EntryError,
     EntryResult,
+    EntryTarget,
     PushEntry,
     PushRequest,
     PushResponse,
@@ -24,6 +28,7 @@ from shiftproof.services.tenancy import Caller
 from shiftproof.streams import write_stream
 from shiftproof.sync.cache import RowCache
 from shiftproof.sync.context import Handler, PushContext
+from shiftproof.sync.documents import encode_response, read_documents
 from shiftproof.sync.registry import ORG_STREAM_HANDLERS, SITE_STREAM_HANDLERS
 from shiftproof.validation import describe_validation_errors
 
@@ -124,7 +129,22 @@ def apply_entries(
     return results
 
 
-def push_entries(session: Session, caller: Caller, request: PushRequest) -> PushResponse:
+def list_doc_ids(
+    raw_entries: Sequence[object], handlers: Handlers
+) -> dict[type[SyncedRow], set[UUID]]:
+    """Return the documents that the entries name, including entries with an invalid payload."""
+    doc_ids: defaultdict[type[SyncedRow], set[UUID]] = defaultdict(set)
+    for raw_entry in raw_entries:
+        # `parse_entry` has already rejected an entry whose target is invalid.
+        with suppress(ValidationError):
+            target = EntryTarget.model_validate(raw_entry)
+            if target.collection in handlers:
+                doc_ids[handlers[target.collection].model].add(target.doc_id)
+    return doc_ids
+
+
+def push_entries(session: Session, caller: Caller, request: PushRequest) -> bytes:
+    """Apply the request's entries, commit, and return a `PushResponse` as JSON."""
     # The skew is measured before the stream lock, whose wait is not a clock error.
     server_time = datetime.now(UTC)
     if request.site_id:
@@ -142,5 +162,8 @@ def push_entries(session: Session, caller: Caller, request: PushRequest) -> Push
             clock_skew=server_time - request.device_time,
         )
         results = apply_entries(context, parsed_entries, handlers)
+    doc_ids = list_doc_ids(request.entries, handlers)
+    documents = read_documents(session, caller, request.site_id, doc_ids)
     session.commit()
-    return PushResponse(results=results, documents=DocumentSet(), server_time=server_time)
+    response = PushResponse(results=results, documents=DocumentSet(), server_time=server_time)
+    return encode_response(response, documents)

@@ -1,7 +1,7 @@
 """Builds outbox entries and sends them as a device would."""
 
 from datetime import UTC, datetime
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from pydantic_core import to_jsonable_python
 
@@ -72,3 +72,19 @@ def pull_documents(member, collection):
         if not page["hasMore"]:
             return documents
         params["since"] = page["cursor"]
+
+
+def pull_page(member, since=None, **params):
+    """Return one page of the member's active site. `siteId=None` selects the org stream."""
+    params = {"siteId": member.site_id, "since": since} | params
+    response = member.get(
+        "/sync/pull", params={name: str(value) for name, value in params.items() if value}
+    )
+    assert response.status_code == 200, response.text
+    return response.json()
+
+
+def list_page_ids(page):
+    return {
+        UUID(document["id"]) for documents in page["documents"].values() for document in documents
+    }
