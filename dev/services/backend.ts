@@ -5,10 +5,16 @@ export interface BackendOptions {
   mediaDirectory: string;
   previewUrl: string;
   apiPort: number;
+  smtpPort: number;
+  /** The port of maildev's web inbox and its API. */
+  inboxPort: number;
 }
 
+const LOOPBACK_ADDRESS = '127.0.0.1';
+const CELERY_COMMAND = 'poetry run celery --quiet --app shiftproof.jobs.celery_app';
+
 export function getLoopbackUrl(port: number): string {
-  return `http://127.0.0.1:${port}`;
+  return `http://${LOOPBACK_ADDRESS}:${port}`;
 }
 
 function createServerEnvironment(options: BackendOptions): Record<string, string> {
@@ -18,6 +24,11 @@ function createServerEnvironment(options: BackendOptions): Record<string, string
     MEDIA_DIRECTORY: options.mediaDirectory,
     CORS_ORIGINS: JSON.stringify([options.previewUrl]),
     BCRYPT_ROUNDS: '4',
+    JOB_POLL_INTERVAL_SECONDS: '0.5',
+    MAIL_FROM: 'Shiftproof <shiftproof@example.com>',
+    SMTP_HOST: LOOPBACK_ADDRESS,
+    SMTP_PORT: String(options.smtpPort),
+    SMTP_SECURITY: 'none',
   };
 }
 
@@ -30,6 +41,12 @@ export function listBackendProcesses(options: BackendOptions): ProcessDefinition
       command: `poetry run uvicorn --factory shiftproof.main:create_app --port ${options.apiPort} --log-level warning`,
       cwd: 'server',
       env,
+    },
+    { name: 'worker', command: `${CELERY_COMMAND} worker --concurrency 2`, cwd: 'server', env },
+    { name: 'beat', command: `${CELERY_COMMAND} beat`, cwd: 'server', env },
+    {
+      name: 'mail',
+      command: `npx maildev --silent --ip ${LOOPBACK_ADDRESS} --smtp ${options.smtpPort} --web-ip ${LOOPBACK_ADDRESS} --web ${options.inboxPort}`,
     },
   ];
 }

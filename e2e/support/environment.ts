@@ -3,6 +3,7 @@ import { delimiter, join } from 'node:path';
 
 // globalSetup.ts sets these before any worker starts.
 export const SERVER_URL = process.env.E2E_SERVER_URL as string;
+export const INBOX_URL = process.env.E2E_INBOX_URL as string;
 export const PREVIEW_URL = process.env.E2E_PREVIEW_URL as string;
 
 export function findChromium() {

@@ -34,6 +34,8 @@ export default async function startEnvironment() {
     mediaDirectory: await mkdtemp(join(tmpdir(), 'shiftproof-media-')),
     previewUrl: getLoopbackUrl(previewPort),
     apiPort: await getPort({ host: '127.0.0.1' }),
+    smtpPort: await getPort({ host: '127.0.0.1' }),
+    inboxPort: await getPort({ host: '127.0.0.1' }),
   };
   const backend = startProcesses(listBackendProcesses(options));
   const previewServer = createServer(sirv(PREVIEW_DIRECTORY, { single: true }));
@@ -41,7 +43,9 @@ export default async function startEnvironment() {
 
   process.env.E2E_PREVIEW_URL = options.previewUrl;
   process.env.E2E_SERVER_URL = getLoopbackUrl(options.apiPort);
+  process.env.E2E_INBOX_URL = getLoopbackUrl(options.inboxPort);
   await waitForUrl(`${process.env.E2E_SERVER_URL}/health`);
+  await waitForUrl(`${process.env.E2E_INBOX_URL}/api/healthz`);
 
   return async () => {
     previewServer.close();

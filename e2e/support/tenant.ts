@@ -6,9 +6,10 @@ import {
   pushEntries,
   registerAccount,
 } from '../../dev/api/account';
+import { inviteAndJoin } from '../../dev/api/invites';
 import { DEFAULT_SITE_CENTRE } from '../../dev/standIns/simulatedDevice';
 import type { Schemas } from '../../src/types/api';
-import { SERVER_URL } from './environment';
+import { INBOX_URL, SERVER_URL } from './environment';
 
 export const TEST_PASSWORD = 'correct horse battery';
 
@@ -56,4 +57,18 @@ export async function createTenant(orgName = 'Harbour Foods'): Promise<Tenant> {
   const admin = await createAccount('Priya Shah');
   const orgId = await createOrg(admin, orgName);
   return { admin, orgId, siteId: await createSite({ admin, orgId }) };
+}
+
+/** Invites a new user, who joins with the mailed code. `siteIds` defaults to the tenant's site. */
+export function addMember(
+  tenant: Tenant,
+  member: { displayName: string; role: Schemas['Role']; siteIds?: string[] },
+) {
+  return inviteAndJoin(INBOX_URL, tenant.admin, tenant.orgId, {
+    displayName: member.displayName,
+    role: member.role,
+    siteIds: member.siteIds ?? [tenant.siteId],
+    email: createEmailAddress(),
+    password: TEST_PASSWORD,
+  });
 }

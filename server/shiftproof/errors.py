@@ -14,6 +14,11 @@ class ErrorCode(StrEnum):
     INVALID_CREDENTIALS = auto()
     INVALID_TOKEN = auto()
     EMAIL_TAKEN = auto()
+    REGISTRATION_CLOSED = auto()
+    ALREADY_MEMBER = auto()
+    INVITE_INVALID = auto()
+    INVITE_EXPIRED = auto()
+    INVITE_USED = auto()
 
     # Sync
     USER_MISMATCH = auto()

@@ -5,7 +5,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
 from shiftproof.database import create_session_factory
-from shiftproof.routers import auth, health, me, orgs, sync
+from shiftproof.routers import auth, health, invites, me, orgs, sync
 from shiftproof.routers.body_limit import BodyLimitMiddleware
 from shiftproof.routers.error_handlers import register_error_handlers
 from shiftproof.schemas.base import ErrorResponse
@@ -14,6 +14,7 @@ from shiftproof.settings import Settings
 ROUTERS: list[APIRouter] = [
     auth.router,
     health.router,
+    invites.router,
     me.router,
     orgs.router,
     sync.router,

@@ -1,6 +1,7 @@
 """Server configuration, read from environment variables."""
 
 from pathlib import Path
+from typing import Literal
 
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings
@@ -22,5 +23,21 @@ class DatabaseSettings(BaseSettings):
 class Settings(DatabaseSettings):
     jwt_secret: SecretStr = Field(min_length=32)
     media_directory: Path
+    # When false, an account needs an invite and nobody can create an organisation.
+    registration_open: bool = True
     cors_origins: list[str] = []
     bcrypt_rounds: int = Field(default=12, ge=4, le=20)
+
+
+class JobSettings(Settings):
+    """The settings of the Celery worker and beat."""
+
+    # None selects the PostgreSQL broker, in the database of `database_url`.
+    celery_broker_url: str | None = None
+    job_poll_interval_seconds: float = Field(default=5, gt=0)
+    mail_from: str = Field(pattern="@")
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None

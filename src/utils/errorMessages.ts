@@ -15,6 +15,11 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   invalid_credentials: 'That email and password do not match. Check them and try again.',
   invalid_token: 'You have been signed out. Sign in again to continue.',
   email_taken: 'This email already has an account. Sign in instead.',
+  registration_closed: 'This server is by invite only. Ask your admin for an invite.',
+  already_member: 'This email already belongs to a member of the organisation.',
+  invite_invalid: 'That code does not match. Check it, and use the email that it was sent to.',
+  invite_expired: 'This invite has expired. Ask your admin for a new one.',
+  invite_used: 'This invite has already been used. If that was you, sign in.',
 
   // Sync
   user_mismatch: 'This change belongs to another account. It will sync when they sign in.',

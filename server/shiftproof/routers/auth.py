@@ -10,9 +10,9 @@ from shiftproof.schemas.accounts import (
     SignInResponse,
     TokenPair,
 )
-from shiftproof.services import auth_sessions
+from shiftproof.services import auth_sessions, invites
 from shiftproof.services.passwords import hash_password
-from shiftproof.services.users import create_user
+from shiftproof.services.users import create_user, require_open_registration
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -21,8 +21,12 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 def register_user(
     session: SessionDependency, settings: SettingsDependency, request: RegistrationRequest
 ) -> SignInResponse:
+    if request.invite_code is None:
+        require_open_registration(settings)
     password_hash = hash_password(settings, request.password)
     user = create_user(session, request.email, request.display_name, password_hash)
+    if request.invite_code is not None:
+        invites.accept_invite(session, settings, user, request.invite_code)
     return auth_sessions.start_auth_session(session, settings, user)
 
 
@@ -31,6 +35,8 @@ def sign_in(
     session: SessionDependency, settings: SettingsDependency, request: LoginRequest
 ) -> SignInResponse:
     user = auth_sessions.authenticate_user(session, settings, request)
+    if request.invite_code is not None:
+        invites.accept_invite(session, settings, user, request.invite_code)
     return auth_sessions.start_auth_session(session, settings, user)
 
 

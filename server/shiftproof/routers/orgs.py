@@ -2,15 +2,21 @@
 
 from fastapi import APIRouter
 
-from shiftproof.routers.dependencies import SessionDependency, UserDependency
+from shiftproof.routers.dependencies import SessionDependency, SettingsDependency, UserDependency
 from shiftproof.schemas.accounts import Me, OrgCreationRequest
 from shiftproof.services import orgs
-from shiftproof.services.users import describe_user
+from shiftproof.services.users import describe_user, require_open_registration
 
 router = APIRouter(prefix="/orgs", tags=["orgs"])
 
 
 @router.post("", status_code=201)
-def create_org(session: SessionDependency, user: UserDependency, request: OrgCreationRequest) -> Me:
+def create_org(
+    session: SessionDependency,
+    settings: SettingsDependency,
+    user: UserDependency,
+    request: OrgCreationRequest,
+) -> Me:
+    require_open_registration(settings)
     orgs.create_org(session, user, request)
     return describe_user(session, user)

@@ -21,6 +21,7 @@ def validate_password_size(password: str) -> str:
 
 
 EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+OneTimeCode = Annotated[str, Field(min_length=1, max_length=100)]
 NewPassword = Annotated[
     str, Field(min_length=MIN_PASSWORD_LENGTH), AfterValidator(validate_password_size)
 ]
@@ -30,11 +31,13 @@ class RegistrationRequest(ApiModel):
     display_name: Name
     email: EmailAddress
     password: NewPassword
+    invite_code: OneTimeCode | None = None
 
 
 class LoginRequest(ApiModel):
     email: EmailAddress
     password: str = Field(max_length=1000)
+    invite_code: OneTimeCode | None = None
 
 
 class RefreshRequest(ApiModel):

@@ -12,6 +12,12 @@ from shiftproof.models.organisation import Membership, Org, Team
 from shiftproof.schemas.accounts import Me, OwnMembership
 from shiftproof.services.tenancy import create_caller
 from shiftproof.services.work_sessions import find_open_clock_in, list_open_clock_ins
+from shiftproof.settings import Settings
+
+
+def require_open_registration(settings: Settings) -> None:
+    if not settings.registration_open:
+        raise ApiError(403, ErrorCode.REGISTRATION_CLOSED, "registration_open is false")
 
 
 def create_user(session: Session, email: str, display_name: str, password_hash: str | None) -> User:

@@ -1,0 +1,27 @@
+"""The periodic jobs.
+
+A broker can lose a message, so a message carries no work: a service writes a pending row, and a
+job here polls for it. Every job is safe to run twice and on several workers at once.
+"""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+
+from sqlalchemy.orm import Session
+
+from shiftproof.jobs.broker import purge_broker_messages
+from shiftproof.jobs.mail import send_pending_mail
+from shiftproof.settings import JobSettings
+
+
+@dataclass(frozen=True)
+class Job:
+    run: Callable[[Session, JobSettings], None]
+    interval_seconds: float
+
+
+def list_jobs(settings: JobSettings) -> list[Job]:
+    return [
+        Job(send_pending_mail, settings.job_poll_interval_seconds),
+        Job(purge_broker_messages, 60),
+    ]
