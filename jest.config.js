@@ -4,6 +4,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   'expo',
   '@expo',
+  '@formatjs',
   '@gorhom',
   '@shopify',
   '@reduxjs',
@@ -17,7 +18,7 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver',
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
   testMatch: ['**/__tests__/**/*.test.ts?(x)'],
   testTimeout: 60_000,
   setupFiles: ['react-native-gesture-handler/jestSetup'],

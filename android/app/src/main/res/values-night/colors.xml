@@ -1,0 +1,4 @@
+<resources>
+  <color name="primary">#7DBBEB</color>
+  <color name="background">#0D141B</color>
+</resources>

@@ -1,0 +1,26 @@
+import type { Adapters } from '../types';
+import { CodeScanner } from './CodeScanner';
+import { DateTimePicker } from './DateTimePicker';
+import { camera } from './camera';
+import { files } from './files';
+import { createLocationProvider } from './location';
+import { createNetworkMonitor } from './network';
+import { permissions } from './permissions';
+import { openSqlDriver } from './sqlDriver';
+import { timeProvider } from './timeProvider';
+import { createTokenStore } from './tokenStore';
+
+export function createNativeAdapters(): Adapters {
+  return {
+    openSqlDriver,
+    tokenStore: createTokenStore(),
+    location: createLocationProvider(),
+    permissions,
+    camera,
+    files,
+    network: createNetworkMonitor(),
+    timeProvider,
+    CodeScanner,
+    DateTimePicker,
+  };
+}
