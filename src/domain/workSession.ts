@@ -9,7 +9,7 @@ export const MAX_WORK_SESSION_DURATION_MS = 16 * HOUR_MS;
 /** A clock-in further than this outside a shift's scheduled hours does not belong to it. */
 export const MAX_SHIFT_OFFSET_MS = 4 * HOUR_MS;
 
-interface ShiftHours {
+export interface ShiftHours {
   scheduledStart: string;
   scheduledEnd: string;
 }

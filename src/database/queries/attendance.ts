@@ -131,29 +131,26 @@ export async function findShiftForClockIn(
   return findNearestShift(candidates, new Date(clockInMs));
 }
 
-/** Returns the user's first shift at the site that has neither ended nor been clocked in to. */
-export async function findNextShift(
+/** Returns the user's shifts at the site that end after `since` and have no clock-in, in order. */
+export function listUpcomingShifts(
   connection: Connection,
   userId: string,
   siteId: string,
-  now: string,
-): Promise<Shift | null> {
+  since: string,
+): Promise<Shift[]> {
   const ownEntries = connection
     .select()
     .from(timeEntries)
     .where(and(eq(timeEntries.userId, userId), eq(timeEntries.shiftId, shifts.id)));
-  const shift = await connection
+  return connection
     .select()
     .from(shifts)
     .where(
       and(
         createOwnShiftFilter(userId, siteId),
-        gt(shifts.scheduledEnd, now),
+        gt(shifts.scheduledEnd, since),
         notExists(ownEntries),
       ),
     )
-    .orderBy(asc(shifts.scheduledStart))
-    .limit(1)
-    .get();
-  return shift ?? null;
+    .orderBy(asc(shifts.scheduledStart));
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { findOpenWorkSession, type OpenWorkSession } from '../../database/queries/attendance';
 import type { TimeEntry } from '../../database/schema/attendance';
 import { useLiveQuery } from '../app/useLiveQuery';
@@ -17,5 +18,12 @@ export function useReportedClockIn(): TimeEntry | null {
 export function useOpenWorkSession(): OpenWorkSession | null | undefined {
   const { org, member } = useWorkspace();
   const user = { userId: member.userId, orgId: org.id };
-  return useLiveQuery(findOpenWorkSession, user, useReportedClockIn());
+  const workSession = useLiveQuery(findOpenWorkSession, user, useReportedClockIn());
+
+  // A new report restarts the query. The last result bridges the gap, so no open form unmounts.
+  const [last, setLast] = useState({ orgId: org.id, workSession });
+  if (workSession !== undefined && (workSession !== last.workSession || org.id !== last.orgId)) {
+    setLast({ orgId: org.id, workSession });
+  }
+  return last.orgId === org.id ? last.workSession : undefined;
 }

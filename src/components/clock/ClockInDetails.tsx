@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Calendar, MapPin } from 'react-native-feather';
+import { findShiftForClockIn } from '../../database/queries/attendance';
+import { describeShiftTiming, formatShiftDayAndHours } from '../../domain/clockText';
+import { useLiveQuery } from '../../hooks/app/useLiveQuery';
+import { useNow } from '../../hooks/app/useNow';
+import { useTimeFormat } from '../../hooks/app/useTimeFormat';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { capitalize } from '../../utils/text';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+
+/** The site and the shift that a clock-in now belongs to. */
+export function ClockInDetails(): ReactElement {
+  const { site, member } = useWorkspace();
+  const now = useNow();
+  const timeFormat = useTimeFormat();
+  const shift = useLiveQuery(findShiftForClockIn, member.userId, site.id, now.toISOString());
+  return (
+    <ListGroup>
+      <ListRow icon={MapPin} title={site.name} subtitle={`Zone radius ${site.radiusM} m`} />
+      {shift && (
+        <ListRow
+          icon={Calendar}
+          title={capitalize(formatShiftDayAndHours(shift, timeFormat))}
+          subtitle={describeShiftTiming(shift, now)}
+        />
+      )}
+      {shift === null && (
+        <ListRow
+          icon={Calendar}
+          tone="neutral"
+          title="No shift planned now"
+          subtitle="Your hours are still recorded"
+        />
+      )}
+    </ListGroup>
+  );
+}

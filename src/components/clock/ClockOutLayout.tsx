@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { MapPin } from 'react-native-feather';
+import type { Site } from '../../database/schema/organisation';
+import { useAppSelector } from '../../hooks/app/useStore';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+
+interface ClockOutLayoutProps {
+  site: Site;
+  isSubmitting: boolean;
+  onSubmit: () => void;
+  children: ReactNode;
+}
+
+export function ClockOutLayout({
+  site,
+  isSubmitting,
+  onSubmit,
+  children,
+}: ClockOutLayoutProps): ReactElement {
+  const activeSiteId = useAppSelector(state => state.workspace.siteId);
+  return (
+    <Screen
+      header={<ScreenHeader title="Clock out" />}
+      footer={
+        <Button label="Hand over and clock out" arrow loading={isSubmitting} onPress={onSubmit} />
+      }
+    >
+      {site.id !== activeSiteId && (
+        <Banner icon={MapPin} message={`This ends your shift at ${site.name}.`} />
+      )}
+      {children}
+    </Screen>
+  );
+}

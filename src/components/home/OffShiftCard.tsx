@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { LogIn } from 'react-native-feather';
+import { describeShiftTiming, formatShiftDayAndHours } from '../../domain/clockText';
+import { useNow } from '../../hooks/app/useNow';
+import { useTimeFormat } from '../../hooks/app/useTimeFormat';
+import { useNextShift } from '../../hooks/home/useNextShift';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { capitalize } from '../../utils/text';
+import { ShiftCardButton } from './ShiftCardButton';
+import { ShiftCardFrame } from './ShiftCardFrame';
+
+const COUNTDOWN_LIMIT_MS = 24 * 3_600_000;
+
+export function OffShiftCard(): ReactElement {
+  const navigation = useNavigation();
+  const { site } = useWorkspace();
+  const now = useNow();
+  const timeFormat = useTimeFormat();
+  const shift = useNextShift();
+
+  let headline = 'Ready to start?';
+  let detail = `Clock in when you arrive at ${site.name}`;
+  if (shift) {
+    const isNear = Date.parse(shift.scheduledStart) - now.getTime() < COUNTDOWN_LIMIT_MS;
+    headline = capitalize(formatShiftDayAndHours(shift, timeFormat));
+    detail = isNear ? describeShiftTiming(shift, now) : `Your next shift at ${site.name}`;
+  }
+  return (
+    <ShiftCardFrame status="off" headline={headline} detail={detail}>
+      <ShiftCardButton
+        label="Clock in"
+        icon={LogIn}
+        onPress={() => navigation.navigate('ClockIn')}
+      />
+    </ShiftCardFrame>
+  );
+}
