@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Adapters } from './adapters/types';
 import { AppProviders } from './components/app/AppProviders';
+import { SyncController } from './components/sync/SyncController';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { RootNavigator } from './navigation/RootNavigator';
 import { getRuntime } from './store/runtime';
@@ -12,6 +13,7 @@ interface AppProps {
 export function App({ adapters }: AppProps): ReactElement {
   return (
     <AppProviders runtime={getRuntime(adapters)}>
+      <SyncController />
       <NavigationRoot>
         <RootNavigator />
       </NavigationRoot>

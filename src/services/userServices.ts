@@ -2,6 +2,7 @@ import { v5 as uuidV5 } from 'uuid';
 import type { Adapters } from '../adapters/types';
 import { type Database, openDatabase } from '../database/client';
 import { type ApiClient, type ApiClientOptions, createApiClient } from './api/client';
+import { createSyncEngine, type SyncEngine } from './sync/engine';
 
 /** What exists once per user and server. */
 export interface UserServices {
@@ -10,6 +11,8 @@ export interface UserServices {
   storageName: string;
   database: Database;
   apiClient: ApiClient;
+  /** Idle until it is started. */
+  syncEngine: SyncEngine;
 }
 
 export interface UserServicesRegistry {
@@ -28,7 +31,12 @@ async function createUserServices(
   const storageName = getStorageName(options.serverUrl, options.userId);
   const database = await openDatabase(await adapters.openSqlDriver(`${storageName}.sqlite`));
   const apiClient = createApiClient(options);
-  return { userId: options.userId, storageName, database, apiClient };
+  const { files, network, timeProvider } = adapters;
+  const services = { userId: options.userId, storageName, database, apiClient };
+  return {
+    ...services,
+    syncEngine: createSyncEngine({ ...services, files, network, timeProvider }),
+  };
 }
 
 export function createUserServicesRegistry(

@@ -1,8 +1,14 @@
 import type { Schemas } from '../types/api';
 
 /** The request got no answer from our API, so it may or may not have been applied. */
-export type TransportErrorCode =
-  'network_unavailable' | 'request_timeout' | 'server_failure' | 'unexpected_response';
+export const TRANSPORT_ERROR_CODES = [
+  'network_unavailable',
+  'request_timeout',
+  'server_failure',
+  'unexpected_response',
+] as const;
+
+export type TransportErrorCode = (typeof TRANSPORT_ERROR_CODES)[number];
 
 type DeviceErrorCode = 'camera_denied' | 'camera_unavailable' | 'photo_too_large';
 
@@ -43,4 +49,8 @@ export class TransportError extends AppError {
 export function getErrorCode(error: unknown): string | undefined {
   const hasCode = typeof error === 'object' && error !== null && 'code' in error;
   return hasCode && typeof error.code === 'string' ? error.code : undefined;
+}
+
+export function isTransportErrorCode(code: string | null): boolean {
+  return TRANSPORT_ERROR_CODES.some(transportCode => transportCode === code);
 }

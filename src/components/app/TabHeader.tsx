@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ChevronDown } from 'react-native-feather';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { sizes, spacing } from '../../styles/metrics';
+import { SyncBadge } from '../sync/SyncBadge';
 import { Avatar } from '../ui/Avatar';
 import { HeaderBar } from '../ui/HeaderBar';
 import { Icon } from '../ui/Icon';
@@ -48,6 +49,7 @@ export function TabHeader({ children }: TabHeaderProps): ReactElement {
           <Icon source={ChevronDown} size={16} />
         </Row>
       </Touchable>
+      <SyncBadge />
       <Touchable
         aria-label="Profile"
         onPress={() => navigation.navigate('Profile')}

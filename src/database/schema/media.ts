@@ -35,6 +35,8 @@ export const mediaUploads = sqliteTable(
     attempts: integer().notNull().default(0),
     lastError: text(),
     createdAt: text().notNull(),
+    /** By the server's clock. */
+    uploadedAt: text(),
   },
   table => [index('media_uploads_state').on(table.state)],
 );

@@ -1,0 +1,132 @@
+import { and, eq, inArray, isNotNull, lt, max, ne, notInArray, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { HISTORY_WINDOW_MS, PRUNE_INTERVAL_MS } from '../../config/sync';
+import type { Connection } from '../../database/client';
+import { findLocalValue, saveLocalValue } from '../../database/queries/localValues';
+import { listEntrySummaries, listUnsentUploads } from '../../database/queries/outbox';
+import { shifts, timeEntries } from '../../database/schema/attendance';
+import { auditEvents } from '../../database/schema/audit';
+import { acknowledgements, handovers, incidents } from '../../database/schema/handovers';
+import { media } from '../../database/schema/media';
+import { responses, runs } from '../../database/schema/runs';
+import { comments, tasks } from '../../database/schema/tasks';
+import { matchStream, SYNCED_TABLES, type SyncedTable } from '../../database/syncedTables';
+import type { Collection } from '../../types/api';
+import type { SyncTransaction } from './context';
+import { deleteRows } from './documents';
+import { LAST_SERVER_CONTACT_KEY } from './enqueue';
+import { deleteExpiredSentEntries } from './streamRows';
+import { listStoredStreams } from './subscriptions';
+
+const LAST_PRUNE_KEY = 'lastPrunedAt';
+
+type PruneRule = [Collection, SQL | undefined];
+
+/** Root records that closed before `cutoff`. Each rule sees what the earlier ones left. */
+function listRootRules(connection: Connection, siteId: string, cutoff: string): PruneRule[] {
+  const isOldTimeEntry = and(
+    lt(timeEntries.deviceTime, cutoff),
+    lt(timeEntries.serverTime, cutoff),
+  );
+  const isOldClockOut = and(isNotNull(timeEntries.clockInId), isOldTimeEntry);
+  const closedClockInIds = connection
+    .select({ id: timeEntries.clockInId })
+    .from(timeEntries)
+    .where(isOldClockOut);
+  const sourceRunIds = connection
+    .select({ id: tasks.sourceRunId })
+    .from(tasks)
+    .where(isNotNull(tasks.sourceRunId));
+  const lastHandoverTime = connection
+    .select({ createdAt: max(handovers.createdAt) })
+    .from(handovers)
+    .where(eq(handovers.siteId, siteId));
+  return [
+    ['shifts', lt(shifts.scheduledEnd, cutoff)],
+    ['timeEntries', inArray(timeEntries.id, closedClockInIds)],
+    ['timeEntries', isOldClockOut],
+    ['tasks', and(inArray(tasks.status, ['done', 'cancelled']), lt(tasks.statusUpdatedAt, cutoff))],
+    [
+      'runs',
+      and(
+        ne(runs.status, 'in_progress'),
+        sql`coalesce(${runs.completedAt}, ${runs.abandonedAt}) < ${cutoff}`,
+        lt(runs.serverTime, cutoff),
+        notInArray(runs.id, sourceRunIds),
+      ),
+    ],
+    ['incidents', and(eq(incidents.resolved, true), lt(incidents.resolvedAt, cutoff))],
+    [
+      'handovers',
+      and(lt(handovers.createdAt, cutoff), notInArray(handovers.createdAt, lastHandoverTime)),
+    ],
+  ];
+}
+
+/** Records whose parent is gone. */
+function listChildRules(connection: Connection, cutoff: string): PruneRule[] {
+  function matchOrphans(parentId: SQLiteColumn, parentTables: SyncedTable[]): SQL | undefined {
+    return and(
+      ...parentTables.map(table =>
+        notInArray(parentId, connection.select({ id: table.id }).from(table)),
+      ),
+    );
+  }
+  const auditedTables = [shifts, timeEntries, runs, responses, tasks, incidents, handovers];
+  return [
+    ['responses', matchOrphans(responses.runId, [runs])],
+    ['comments', matchOrphans(comments.taskId, [tasks])],
+    ['acknowledgements', matchOrphans(acknowledgements.handoverId, [handovers])],
+    [
+      'media',
+      and(
+        lt(media.capturedAt, cutoff),
+        matchOrphans(media.parentId, [responses, tasks, incidents]),
+      ),
+    ],
+    [
+      'auditEvents',
+      and(lt(auditEvents.serverTime, cutoff), matchOrphans(auditEvents.docId, auditedTables)),
+    ],
+  ];
+}
+
+/**
+ * Deletes what has left the history window, at most once a day and by the server's clock. Call it
+ * only when every stream is up to date. A site that has unsent work is left as it is.
+ */
+export async function pruneHistory(transaction: SyncTransaction): Promise<void> {
+  const { connection } = transaction;
+  const serverTime = await findLocalValue<string>(connection, LAST_SERVER_CONTACT_KEY);
+  const lastPrunedAtMs = (await findLocalValue<number>(connection, LAST_PRUNE_KEY)) ?? 0;
+  if (!serverTime || Date.parse(serverTime) - lastPrunedAtMs < PRUNE_INTERVAL_MS) {
+    return;
+  }
+  const cutoff = new Date(Date.parse(serverTime) - HISTORY_WINDOW_MS).toISOString();
+  const unsentWork = [
+    ...(await listEntrySummaries(connection)),
+    ...(await listUnsentUploads(connection)),
+  ];
+  for (const stream of await listStoredStreams(connection)) {
+    if (!stream.siteId || unsentWork.some(({ siteId }) => siteId === stream.siteId)) {
+      continue;
+    }
+    const rules = [
+      ...listRootRules(connection, stream.siteId, cutoff),
+      ...listChildRules(connection, cutoff),
+    ];
+    for (const [collection, condition] of rules) {
+      const table = SYNCED_TABLES[collection];
+      const rows = await connection
+        .select({ id: table.id })
+        .from(table)
+        .where(and(matchStream(table, stream), condition));
+      await deleteRows(
+        transaction,
+        rows.map(({ id }) => ({ collection, id })),
+      );
+    }
+  }
+  await deleteExpiredSentEntries(connection, serverTime);
+  await saveLocalValue(connection, LAST_PRUNE_KEY, Date.parse(serverTime));
+}

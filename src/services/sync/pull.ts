@@ -1,0 +1,164 @@
+import { eq } from 'drizzle-orm';
+import type { Connection } from '../../database/client';
+import { saveLocalValue } from '../../database/queries/localValues';
+import { listUnsentDocIds } from '../../database/queries/outbox';
+import { type StreamCursor, streamCursors } from '../../database/schema/sync';
+import { COLLECTIONS, getStreamId, type StreamAddress } from '../../database/syncedTables';
+import type { Schemas } from '../../types/api';
+import { RefusalError } from '../../utils/errors';
+import {
+  requestValidated,
+  type SyncContext,
+  type SyncTransaction,
+  writeAndRemoveFiles,
+} from './context';
+import { listDerivedTasks } from './derivedRows';
+import { deleteRows, storeDeletions, storeDocuments } from './documents';
+import { LAST_SERVER_CONTACT_KEY } from './enqueue';
+import { deleteStream, deleteStreamRows, startNewEpoch } from './streamRows';
+
+type Page = Schemas['PullResponse'];
+
+/** After `newEpoch`, the outbox must be drained before any stream is pulled again. */
+export type PullOutcome = 'finished' | 'newEpoch';
+
+function requestPage(context: SyncContext, stream: StreamAddress, cursor: string): Promise<Page> {
+  const params = { orgId: stream.orgId, siteId: stream.siteId, since: cursor || null };
+  return requestValidated<Page>(
+    context,
+    { url: '/sync/pull', params },
+    page => typeof page.cursor === 'string' && Array.isArray(page.deletions),
+  );
+}
+
+function findCursor(
+  context: SyncContext,
+  stream: StreamAddress,
+): Promise<StreamCursor | undefined> {
+  return context.database.read(connection =>
+    connection
+      .select()
+      .from(streamCursors)
+      .where(eq(streamCursors.streamId, getStreamId(stream)))
+      .get(),
+  );
+}
+
+async function saveCursor(
+  connection: Connection,
+  stream: StreamAddress,
+  changes: Pick<StreamCursor, 'cursor'> & Partial<StreamCursor>,
+): Promise<void> {
+  await connection
+    .insert(streamCursors)
+    .values({ streamId: getStreamId(stream), orgId: stream.orgId, isLoaded: false, ...changes })
+    .onConflictDoUpdate({ target: streamCursors.streamId, set: changes });
+}
+
+function voidCursor(context: SyncContext, stream: StreamAddress): Promise<void> {
+  return context.database.write(connection =>
+    saveCursor(connection, stream, { cursor: '', needsReload: true }),
+  );
+}
+
+async function storePage(transaction: SyncTransaction, page: Page): Promise<void> {
+  await storeDeletions(transaction, page.deletions);
+  await storeDocuments(transaction.connection, page.documents);
+  await saveLocalValue(transaction.connection, LAST_SERVER_CONTACT_KEY, page.serverTime);
+}
+
+/** A task that is still unconfirmed after its completion was settled does not exist on the server. */
+async function deleteOrphanedTasks(
+  transaction: SyncTransaction,
+  stream: StreamAddress,
+): Promise<void> {
+  const derivedTasks = await listDerivedTasks(transaction.connection, stream.siteId);
+  const unsentDocIds = await listUnsentDocIds(transaction.connection);
+  await deleteRows(
+    transaction,
+    derivedTasks.filter(task => !task.isAwaited && !unsentDocIds.has(task.id)),
+  );
+}
+
+/** Resolves to the last page, which is not stored if it is a reset. */
+async function pullChanges(
+  context: SyncContext,
+  stream: StreamAddress,
+  cursor: string,
+): Promise<Page> {
+  const page = await requestPage(context, stream, cursor);
+  if (page.reset) {
+    return page;
+  }
+  await writeAndRemoveFiles(context, async transaction => {
+    await storePage(transaction, page);
+    const progress = page.hasMore ? {} : { isLoaded: true };
+    await saveCursor(transaction.connection, stream, { cursor: page.cursor, ...progress });
+    if (!page.hasMore) {
+      await deleteOrphanedTasks(transaction, stream);
+    }
+  });
+  return page.hasMore ? pullChanges(context, stream, page.cursor) : page;
+}
+
+/**
+ * Pulls the stream from the beginning over the stored rows, and only then deletes those that did
+ * not arrive, so that no screen is ever blank. An interrupted reload starts again.
+ */
+async function reloadStream(context: SyncContext, stream: StreamAddress): Promise<void> {
+  const receivedIds = new Set<string>();
+  let page: Page | undefined;
+  while (!page || page.hasMore || page.reset) {
+    if (page?.reset) {
+      receivedIds.clear();
+    }
+    const nextPage = await requestPage(context, stream, !page || page.reset ? '' : page.cursor);
+    for (const collection of COLLECTIONS) {
+      nextPage.documents[collection]?.forEach(({ id }) => receivedIds.add(id));
+    }
+    await writeAndRemoveFiles(context, transaction => storePage(transaction, nextPage));
+    page = nextPage;
+  }
+  const changes = { cursor: page.cursor, isLoaded: true, needsReload: false };
+  await writeAndRemoveFiles(context, async transaction => {
+    await deleteStreamRows(transaction, stream, receivedIds);
+    await saveCursor(transaction.connection, stream, changes);
+  });
+}
+
+async function pullOrReload(context: SyncContext, stream: StreamAddress): Promise<PullOutcome> {
+  const { cursor = '', needsReload = false } = (await findCursor(context, stream)) ?? {};
+  // Before a reload, a valid cursor is still sent, because only its answer reveals a new epoch.
+  const page = cursor || !needsReload ? await pullChanges(context, stream, cursor) : null;
+  if (page?.reset === 'epoch') {
+    await context.database.write(connection => startNewEpoch(connection, page.serverTime));
+    return 'newEpoch';
+  }
+  if (page?.reset) {
+    await voidCursor(context, stream);
+  }
+  if (page?.reset || needsReload) {
+    await reloadStream(context, stream);
+  }
+  return 'finished';
+}
+
+/** Brings the stream's rows up to date, or deletes them if the user has lost access. */
+export async function pullStream(
+  context: SyncContext,
+  stream: StreamAddress,
+): Promise<PullOutcome> {
+  try {
+    return await pullOrReload(context, stream);
+  } catch (error) {
+    if (error instanceof RefusalError && error.status === 403) {
+      await writeAndRemoveFiles(context, transaction => deleteStream(transaction, stream));
+    } else if (error instanceof RefusalError && error.code === 'invalid_cursor') {
+      await voidCursor(context, stream);
+      await reloadStream(context, stream);
+    } else {
+      throw error;
+    }
+    return 'finished';
+  }
+}

@@ -1,0 +1,67 @@
+import { inArray } from 'drizzle-orm';
+import { saveLocalValue } from '../../database/queries/localValues';
+import { outbox, type OutboxEntry, sentEntries, syncNotices } from '../../database/schema/sync';
+import type { Schemas } from '../../types/api';
+import { groupBy } from '../../utils/arrays';
+import type { SyncTransaction } from './context';
+import { deleteUploads, releaseHeldDocuments, storeDeletions, storeDocuments } from './documents';
+import { LAST_SERVER_CONTACT_KEY } from './enqueue';
+import { failEntries } from './outboxState';
+
+/** Two people who start the same daily run share it, so the later start loses nothing. */
+function isLostChange(entry: OutboxEntry): boolean {
+  return entry.payload?.action !== 'start';
+}
+
+/** Stores the server's answer to `batch`, and resolves to the entries that lost a conflict. */
+export async function storePushResults(
+  transaction: SyncTransaction,
+  batch: OutboxEntry[],
+  response: Schemas['PushResponse'],
+): Promise<OutboxEntry[]> {
+  const { connection } = transaction;
+  const results = new Map(response.results.map(result => [result.entryId, result]));
+  const entriesByOutcome = groupBy(batch, entry => results.get(entry.id)?.outcome);
+  const applied = entriesByOutcome.get('applied') ?? [];
+  const superseded = entriesByOutcome.get('superseded') ?? [];
+  const rejected = entriesByOutcome.get('rejected') ?? [];
+
+  // The entries are still in the outbox here, so their documents are held and then released.
+  const deletions = applied
+    .filter(entry => entry.op === 'delete')
+    .map(({ collection, docId }) => ({ collection, id: docId }));
+  await storeDeletions(transaction, deletions);
+  await deleteUploads(
+    transaction,
+    deletions.map(({ id }) => id),
+  );
+  await storeDocuments(connection, response.documents);
+  const acknowledgedIds = [...applied, ...superseded].map(entry => entry.id);
+  await connection.delete(outbox).where(inArray(outbox.id, acknowledgedIds));
+  await releaseHeldDocuments(transaction);
+
+  const getCode = (entry: OutboxEntry): string =>
+    results.get(entry.id)?.error?.code ?? 'invalid_entry';
+  for (const [errorCode, entries] of groupBy(rejected, getCode)) {
+    await failEntries(
+      connection,
+      entries.map(entry => entry.id),
+      errorCode,
+    );
+  }
+  if (applied.length > 0) {
+    await connection
+      .insert(sentEntries)
+      .values(applied.map(entry => ({ ...entry, appliedAt: response.serverTime })))
+      .onConflictDoNothing();
+  }
+  const lostEntries = superseded.filter(isLostChange);
+  if (lostEntries.length > 0) {
+    await connection
+      .insert(syncNotices)
+      .values(lostEntries.map(entry => ({ ...entry, entryId: entry.id })))
+      .onConflictDoNothing();
+  }
+  await saveLocalValue(connection, LAST_SERVER_CONTACT_KEY, response.serverTime);
+  return lostEntries;
+}

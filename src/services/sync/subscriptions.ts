@@ -1,0 +1,84 @@
+import { MAX_SITE_STREAM_COUNT } from '../../config/sync';
+import type { Connection } from '../../database/client';
+import { listEntrySummaries } from '../../database/queries/outbox';
+import { streamCursors } from '../../database/schema/sync';
+import { getStreamId, type StreamAddress } from '../../database/syncedTables';
+import { canAccessSite } from '../../domain/permissions';
+import type { Schemas } from '../../types/api';
+import type { SyncTransaction } from './context';
+import { isSiteCreation } from './dependencies';
+import { deleteStream } from './streamRows';
+
+type Membership = Schemas['OwnMembership'];
+
+/**
+ * Returns the streams to pull, most urgent first: every organisation, the active site, the user's
+ * own sites, and then other sites that are already on the device.
+ */
+export function selectStreams(
+  memberships: Membership[],
+  activeSite: StreamAddress | null,
+  storedStreams: StreamAddress[],
+): StreamAddress[] {
+  const ownSites = memberships.flatMap(({ orgId, siteIds }) =>
+    siteIds.map(siteId => ({ orgId, siteId })),
+  );
+  const candidates = [
+    ...(activeSite ? [activeSite] : []),
+    ...ownSites.filter(site => site.orgId === activeSite?.orgId),
+    ...ownSites,
+    ...storedStreams,
+  ].filter(({ orgId, siteId }) =>
+    memberships.some(
+      membership => membership.orgId === orgId && siteId && canAccessSite(membership, siteId),
+    ),
+  );
+  const siteStreams = [...new Map(candidates.map(site => [site.siteId, site])).values()];
+  return [
+    ...memberships.map(({ orgId }) => ({ orgId, siteId: null })),
+    ...siteStreams.slice(0, MAX_SITE_STREAM_COUNT),
+  ];
+}
+
+export async function listStoredStreams(connection: Connection): Promise<StreamAddress[]> {
+  const rows = await connection.select().from(streamCursors);
+  return rows.map(({ orgId, streamId }) => ({
+    orgId,
+    siteId: streamId === orgId ? null : streamId,
+  }));
+}
+
+/** Deletes the stored streams that are no longer subscribed, and resolves to those that are. */
+export async function updateSubscriptions(
+  transaction: SyncTransaction,
+  memberships: Membership[],
+  activeSite: StreamAddress | null,
+): Promise<StreamAddress[]> {
+  const storedStreams = await listStoredStreams(transaction.connection);
+  const streams = selectStreams(memberships, activeSite, storedStreams);
+  const streamIds = new Set(streams.map(getStreamId));
+  for (const stream of storedStreams.filter(stored => !streamIds.has(getStreamId(stored)))) {
+    await deleteStream(transaction, stream);
+  }
+  return streams;
+}
+
+/** The server would answer 403 for these sites, because it does not know them yet. */
+export async function listUnsentSites(connection: Connection): Promise<StreamAddress[]> {
+  const entries = await listEntrySummaries(connection);
+  return entries.filter(isSiteCreation).map(({ orgId, docId }) => ({ orgId, siteId: docId }));
+}
+
+/** A site created on this device has nothing to download, so its screens need not wait. */
+export async function markSitesLoaded(
+  connection: Connection,
+  sites: StreamAddress[],
+): Promise<void> {
+  const rows = sites.map(site => ({
+    streamId: getStreamId(site),
+    orgId: site.orgId,
+    cursor: '',
+    isLoaded: true,
+  }));
+  await connection.insert(streamCursors).values(rows).onConflictDoNothing();
+}
