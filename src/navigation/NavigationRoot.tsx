@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   type InitialState,
@@ -6,6 +5,7 @@ import {
   type Theme,
 } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useContext, useMemo } from 'react';
+import { SheetHost } from '../components/ui/SheetHost';
 import { WorkspaceContext } from '../hooks/sites/useWorkspace';
 import { ColorSchemeContext, useColors } from '../styles/theme';
 
@@ -45,7 +45,7 @@ export function NavigationRoot({ initialState, children }: NavigationRootProps):
       initialState={initialState}
       documentTitle={{ enabled: false }}
     >
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetHost>{children}</SheetHost>
     </NavigationContainer>
   );
 }

@@ -9,11 +9,13 @@ import { createContext, type ReactElement, type ReactNode, useEffect, useRef } f
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { X } from 'react-native-feather';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/app/useAnnouncement';
 import { useBackButton } from '../../hooks/app/useBackButton';
 import { radius, sizes, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { useHideScreenFromReader } from './SheetHost';
 import { Typography } from './Typography';
 
 interface SheetProps {
@@ -52,6 +54,8 @@ function PresentedSheet({ title, onClose, children }: Omit<SheetProps, 'visible'
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   useBackButton(onClose);
+  useHideScreenFromReader();
+  useAnnouncement(title);
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -78,6 +82,8 @@ function PresentedSheet({ title, onClose, children }: Omit<SheetProps, 'visible'
       accessibilityLabel={null}
       animationConfigs={ANIMATION_CONFIG}
       stackBehavior="push"
+      // Edge-to-edge windows do not resize for the keyboard, so the sheet has to move itself.
+      android_keyboardInputMode="adjustPan"
       keyboardBlurBehavior="restore"
       topInset={insets.top}
       maxDynamicContentSize={height - insets.top - sizes.touchTarget}

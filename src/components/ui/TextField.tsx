@@ -19,6 +19,9 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+// Once revealed, a password is plain text that the keyboard would capitalise and correct.
+const PASSWORD_PROPS: TextInputProps = { autoCapitalize: 'none', autoCorrect: false };
+
 export function TextField({
   label,
   hideLabel,
@@ -56,9 +59,11 @@ export function TextField({
         {icon && <Icon source={icon} color="textMuted" />}
         <Input
           aria-label={label}
+          accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.textMuted}
           secureTextEntry={secureTextEntry && !isRevealed}
+          {...(secureTextEntry && PASSWORD_PROPS)}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);

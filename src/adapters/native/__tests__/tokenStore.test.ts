@@ -6,7 +6,8 @@ import {
 import { createTokenStore } from '../tokenStore';
 
 jest.mock('react-native-keychain', () => ({
-  ...jest.requireActual('react-native-keychain'),
+  ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
+  STORAGE_TYPE: { AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth' },
   getGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
   resetGenericPassword: jest.fn(),
