@@ -38,10 +38,6 @@ export const files: FileStore = {
   },
 
   async appendToForm(formData, fieldName, path, mimeType) {
-    // The upload would fail as a network error, which is retried forever.
-    if (!(await exists(getAbsolutePath(path)))) {
-      throw new Error(`No file exists at path "${path}"`);
-    }
     // React Native's XMLHttpRequest streams a part of this shape from disk. DOM types lack it.
     const filePart = { uri: getFileUri(path), name: path.split('/').pop(), type: mimeType };
     formData.append(fieldName, filePart as unknown as Blob);
