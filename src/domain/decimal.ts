@@ -11,3 +11,8 @@ export function parseDecimal(text: string): number | null {
   // Adding 0 turns -0 into 0.
   return Number.isFinite(value) ? value + 0 : null;
 }
+
+/** Returns whether `text` is neither empty nor a number. */
+export function isInvalidDecimal(text: string): boolean {
+  return text.trim() !== '' && parseDecimal(text) === null;
+}

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { isManager } from '../domain/permissions';
+import { useReopenInterruptedRun } from '../hooks/runs/useRunRecovery';
 import { useWorkspace } from '../hooks/sites/useWorkspace';
 import { ChecklistsScreen } from '../screens/checklists/ChecklistsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -12,6 +13,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactElement {
   const { member } = useWorkspace();
+  useReopenInterruptedRun();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -1,13 +1,19 @@
 import { eq } from 'drizzle-orm';
 import { v4 as uuidV4 } from 'uuid';
+import type { Connection } from '../database/client';
+import { buildRunFormRows, getAnswerDrafts, listProblemIndexes } from '../database/queries/runForm';
+import { findRunDetail, type RunDetail } from '../database/queries/runs';
 import type { Site } from '../database/schema/organisation';
 import { type Run, runs } from '../database/schema/runs';
+import { tasks } from '../database/schema/tasks';
 import type { Template } from '../database/schema/templates';
 import { evaluateGeofence } from '../domain/geofence';
 import { deriveDailyRunId } from '../domain/ids';
+import { planCorrectiveTasks } from '../domain/runResults';
 import { getSiteDate } from '../domain/siteTime';
 import type { LocationFix, Schemas } from '../types/api';
 import { AppError } from '../utils/errors';
+import { commitDrafts } from './responses';
 import { enqueueChange } from './sync/enqueue';
 import type { WriteContext } from './writeContext';
 
@@ -32,6 +38,59 @@ function buildLocationColumns(
   return { locatedBy: userId, lat, lng, accuracyM, ...evaluateGeofence(site, locationFix) };
 }
 
+async function getRunDetail(connection: Connection, runId: string): Promise<RunDetail> {
+  const detail = await findRunDetail(connection, runId);
+  if (!detail) {
+    throw new AppError('not_found', `run ${runId} or its template version is not stored`);
+  }
+  return detail;
+}
+
+async function updateRun(
+  transaction: Connection,
+  context: WriteContext,
+  { run, version }: RunDetail,
+  columns: Partial<Run>,
+  payload: Schemas['RunEntry']['payload'],
+): Promise<void> {
+  await transaction.update(runs).set(columns).where(eq(runs.id, run.id));
+  await enqueueChange(transaction, context, {
+    collection: 'runs',
+    docId: run.id,
+    siteId: run.siteId,
+    payload,
+    label: version.name,
+  });
+}
+
+export function canResumeRun({ status, schedule }: Run): boolean {
+  return status === 'abandoned' && schedule === 'daily';
+}
+
+async function resumeIfAbandoned(
+  transaction: Connection,
+  context: WriteContext,
+  runId: string,
+): Promise<void> {
+  const detail = await getRunDetail(transaction, runId);
+  if (!canResumeRun(detail.run)) {
+    return;
+  }
+  const { templateVersionId, schedule, forDate } = detail.run;
+  const startedAt = context.timeProvider.now().toISOString();
+  await updateRun(
+    transaction,
+    context,
+    detail,
+    { status: 'in_progress', abandonedAt: null, abandonReason: null, endedBy: null },
+    { action: 'start', templateVersionId, schedule, forDate, startedAt, locationFix: null },
+  );
+}
+
+export function resumeRun(context: WriteContext, runId: string): Promise<void> {
+  return context.database.write(transaction => resumeIfAbandoned(transaction, context, runId));
+}
+
 /**
  * Resolves to the id of the run to open. A site has one daily run per template and date: this
  * starts it, resumes it if it was abandoned, and otherwise leaves it as it is.
@@ -39,48 +98,122 @@ function buildLocationColumns(
 export function startRun(context: WriteContext, input: RunStartInput): Promise<string> {
   const { site, template, schedule, locationFix, adhocRunId = uuidV4() } = input;
   const now = context.timeProvider.now();
-  const startedAt = now.toISOString();
   const forDate = getSiteDate(now, site.timezone, site.dayStart);
   const runId = schedule === 'daily' ? deriveDailyRunId(template.id, site.id, forDate) : adhocRunId;
 
   return context.database.write(async transaction => {
-    const run = await transaction.select().from(runs).where(eq(runs.id, runId)).get();
-    if (run && !(run.status === 'abandoned' && run.schedule === 'daily')) {
+    if (await transaction.select().from(runs).where(eq(runs.id, runId)).get()) {
+      await resumeIfAbandoned(transaction, context, runId);
       return runId;
     }
-    const templateVersionId = run?.templateVersionId ?? template.currentVersionId;
+    const templateVersionId = template.currentVersionId;
     if (templateVersionId === null) {
       throw new AppError('not_found', `template ${template.id} has no current version`);
     }
-    if (run) {
-      await transaction
-        .update(runs)
-        .set({ status: 'in_progress', abandonedAt: null, abandonReason: null, endedBy: null })
-        .where(eq(runs.id, runId));
-    } else {
-      await transaction.insert(runs).values({
-        id: runId,
-        orgId: context.orgId,
-        siteId: site.id,
-        templateId: template.id,
-        templateVersionId,
-        templateVersion: template.version,
-        schedule,
-        forDate,
-        userId: context.userId,
-        status: 'in_progress',
-        startedAt,
-        ...buildLocationColumns(site, context.userId, locationFix),
-      });
-    }
+    const fields = { templateVersionId, schedule, forDate, startedAt: now.toISOString() };
+    await transaction.insert(runs).values({
+      ...fields,
+      id: runId,
+      orgId: context.orgId,
+      siteId: site.id,
+      templateId: template.id,
+      templateVersion: template.version,
+      userId: context.userId,
+      status: 'in_progress',
+      ...buildLocationColumns(site, context.userId, locationFix),
+    });
     await enqueueChange(transaction, context, {
       collection: 'runs',
       docId: runId,
       siteId: site.id,
-      payload: { action: 'start', templateVersionId, schedule, forDate, startedAt, locationFix },
+      payload: { action: 'start', ...fields, locationFix },
       parentIds: [site.id, template.id, templateVersionId],
       label: template.name,
     });
     return runId;
+  });
+}
+
+/** These rows get no outbox entry: the server creates the same tasks under the same ids. */
+async function storeCorrectiveTasks(
+  transaction: Connection,
+  context: WriteContext,
+  site: Site,
+  { run, answers }: RunDetail,
+  endedAt: string,
+): Promise<void> {
+  const rows = planCorrectiveTasks(run.id, answers, new Date(endedAt)).map(
+    (plan): typeof tasks.$inferInsert => ({
+      ...plan,
+      orgId: run.orgId,
+      siteId: run.siteId,
+      source: 'corrective',
+      sourceRunId: run.id,
+      status: 'open',
+      statusUpdatedAt: endedAt,
+      assigneeId: site.supervisorId,
+      createdBy: context.userId,
+      createdAt: endedAt,
+      updatedAt: endedAt,
+    }),
+  );
+  if (rows.length > 0) {
+    await transaction.insert(tasks).values(rows).onConflictDoNothing();
+  }
+}
+
+/**
+ * Saves any typed text, then completes the run. If items prevent that, resolves to their indexes
+ * and leaves the run in progress. A run that has already ended stays as it is.
+ */
+export function completeRun(
+  context: WriteContext,
+  { site, runId, locationFix }: { site: Site; runId: string; locationFix: LocationFix | null },
+): Promise<number[]> {
+  return context.database.write(async transaction => {
+    await commitDrafts(transaction, context, runId);
+    const detail = await getRunDetail(transaction, runId);
+    if (detail.run.status !== 'in_progress') {
+      return [];
+    }
+    const drafts = await getAnswerDrafts(transaction, runId);
+    const problemIndexes = listProblemIndexes(buildRunFormRows(detail, context.userId), drafts);
+    if (problemIndexes.length > 0) {
+      return problemIndexes;
+    }
+    const completedAt = context.timeProvider.now().toISOString();
+    const location = buildLocationColumns(site, context.userId, locationFix);
+    await updateRun(
+      transaction,
+      context,
+      detail,
+      { status: 'completed', completedAt, endedBy: context.userId, ...location },
+      { action: 'complete', templateVersionId: detail.version.id, completedAt, locationFix },
+    );
+    await storeCorrectiveTasks(transaction, context, site, detail, completedAt);
+    return [];
+  });
+}
+
+/** Saves any typed text, then abandons the run. A run that has already ended stays as it is. */
+export function abandonRun(
+  context: WriteContext,
+  { site, runId, reason }: { site: Site; runId: string; reason: string },
+): Promise<void> {
+  return context.database.write(async transaction => {
+    await commitDrafts(transaction, context, runId);
+    const detail = await getRunDetail(transaction, runId);
+    if (detail.run.status !== 'in_progress') {
+      return;
+    }
+    const abandonedAt = context.timeProvider.now().toISOString();
+    await updateRun(
+      transaction,
+      context,
+      detail,
+      { status: 'abandoned', abandonedAt, abandonReason: reason, endedBy: context.userId },
+      { action: 'abandon', abandonedAt, reason },
+    );
+    await storeCorrectiveTasks(transaction, context, site, detail, abandonedAt);
   });
 }

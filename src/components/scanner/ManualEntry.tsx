@@ -5,6 +5,7 @@ import { Camera } from 'react-native-feather';
 import { z } from 'zod';
 import type { Scan } from '../../adapters/types';
 import { MAX_PARAGRAPH_LENGTH } from '../../config/limits';
+import { MANUAL_SCAN_FORMAT } from '../../domain/barcode';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
 import { Screen } from '../ui/Screen';
@@ -36,7 +37,9 @@ export function ManualEntry({
     resolver: zodResolver(codeSchema),
     defaultValues: { code: '' },
   });
-  const submitCode = handleSubmit(({ code }) => onSubmit({ value: code, format: 'manual' }));
+  const submitCode = handleSubmit(({ code }) =>
+    onSubmit({ value: code, format: MANUAL_SCAN_FORMAT }),
+  );
 
   return (
     <Screen

@@ -1,1 +1,10 @@
-export const runRoutes = <></>;
+import { ChecklistRunScreen } from '../../screens/checklists/ChecklistRunScreen';
+import { RunSummaryScreen } from '../../screens/checklists/RunSummaryScreen';
+import { Stack } from '../Stack';
+
+export const runRoutes = (
+  <>
+    <Stack.Screen name="ChecklistRun" component={ChecklistRunScreen} />
+    <Stack.Screen name="RunSummary" component={RunSummaryScreen} />
+  </>
+);

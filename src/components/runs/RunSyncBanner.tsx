@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { AlertCircle, CheckCircle, CloudOff, UploadCloud } from 'react-native-feather';
+import { getRunSyncState } from '../../database/queries/runSync';
+import { useLiveQuery } from '../../hooks/app/useLiveQuery';
+import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
+import { Banner } from '../ui/Banner';
+import { TextButton } from '../ui/TextButton';
+
+interface RunSyncBannerProps {
+  runId: string;
+}
+
+export function RunSyncBanner({ runId }: RunSyncBannerProps): ReactElement | null {
+  const navigation = useNavigation();
+  const syncState = useLiveQuery(getRunSyncState, runId);
+  const { isOnline } = useSyncStatus();
+
+  if (syncState === undefined) {
+    return null;
+  }
+  if (syncState === 'synced') {
+    return <Banner tone="success" icon={CheckCircle} message="Synced. Your team can see it." />;
+  }
+  if (syncState === 'failed') {
+    return (
+      <Banner
+        tone="danger"
+        icon={AlertCircle}
+        message="Saved on this phone, but part of it could not be sent."
+        action={<TextButton label="Review" onPress={() => navigation.navigate('SyncQueue')} />}
+      />
+    );
+  }
+  return isOnline ? (
+    <Banner icon={UploadCloud} message="Saved on this phone. Syncing now." />
+  ) : (
+    <Banner icon={CloudOff} message="Saved on this phone. It will sync when you are back online." />
+  );
+}
