@@ -1,4 +1,4 @@
-import { AlertTriangle, Check, CloudOff, RefreshCw, UploadCloud } from 'react-native-feather';
+import { AlertTriangle, Check, CloudOff, Info, RefreshCw, UploadCloud } from 'react-native-feather';
 import type { SyncStatus } from '../../hooks/sync/useSyncStatus';
 import type { Tone } from '../../styles/colors';
 import { describeErrorCode } from '../../utils/errorMessages';
@@ -58,6 +58,15 @@ export function summarizeSyncStatus(status: SyncStatus): SyncSummary {
       message: 'You can keep working while they are sent.',
       tone: 'primary',
       icon: UploadCloud,
+    };
+  }
+  if (status.noticeCount > 0) {
+    return {
+      badgeLabel: `${formatBadgeCount(status.noticeCount)} to check`,
+      title: `${formatCount(status.noticeCount, 'change was', 'changes were')} replaced`,
+      message: 'The rest of your work on this phone has reached the server.',
+      tone: 'warning',
+      icon: Info,
     };
   }
   if (!lastSyncedAt) {

@@ -71,17 +71,20 @@ export async function storeDocuments(
   }
 }
 
-/** Deletes upload records and their files, whether or not they were sent. */
-export async function deleteUploads(
-  { connection, obsoletePaths }: SyncTransaction,
-  mediaIds: string[],
+/** Deletes files and their upload records, sent or not. Their media rows may already be gone. */
+export async function deleteMediaFiles(
+  { connection, storageName, obsoletePaths }: SyncTransaction,
+  keys: DocumentKey[],
 ): Promise<void> {
+  const mediaIds = keys.filter(key => key.collection === 'media').map(key => key.id);
   for (const ids of splitForStatements(mediaIds)) {
-    const uploads = await connection
-      .delete(mediaUploads)
-      .where(inArray(mediaUploads.mediaId, ids))
-      .returning();
-    obsoletePaths.push(...uploads.map(upload => upload.localPath));
+    await connection.delete(mediaUploads).where(inArray(mediaUploads.mediaId, ids));
+  }
+  for (const id of mediaIds) {
+    obsoletePaths.push(
+      getMediaPath(storageName, { id, kind: 'photo' }),
+      getMediaPath(storageName, { id, kind: 'signature' }),
+    );
   }
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, lt, max, ne, notInArray, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lt, ne, notInArray, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { HISTORY_WINDOW_MS, PRUNE_INTERVAL_MS } from '../../config/sync';
 import type { Connection } from '../../database/client';
@@ -22,13 +22,9 @@ const LAST_PRUNE_KEY = 'lastPrunedAt';
 
 type PruneRule = [Collection, SQL | undefined];
 
-/** Root records that closed before `cutoff`. Each rule sees what the earlier ones left. */
-function listRootRules(connection: Connection, siteId: string, cutoff: string): PruneRule[] {
-  const isOldTimeEntry = and(
-    lt(timeEntries.deviceTime, cutoff),
-    lt(timeEntries.serverTime, cutoff),
-  );
-  const isOldClockOut = and(isNotNull(timeEntries.clockInId), isOldTimeEntry);
+/** Roots that closed before `cutoff`, as in the server's sync/window.py. The order matters. */
+function listRootRules(connection: Connection, cutoff: string): PruneRule[] {
+  const isOldClockOut = and(isNotNull(timeEntries.clockInId), lt(timeEntries.deviceTime, cutoff));
   const closedClockInIds = connection
     .select({ id: timeEntries.clockInId })
     .from(timeEntries)
@@ -37,10 +33,6 @@ function listRootRules(connection: Connection, siteId: string, cutoff: string): 
     .select({ id: tasks.sourceRunId })
     .from(tasks)
     .where(isNotNull(tasks.sourceRunId));
-  const lastHandoverTime = connection
-    .select({ createdAt: max(handovers.createdAt) })
-    .from(handovers)
-    .where(eq(handovers.siteId, siteId));
   return [
     ['shifts', lt(shifts.scheduledEnd, cutoff)],
     ['timeEntries', inArray(timeEntries.id, closedClockInIds)],
@@ -51,15 +43,12 @@ function listRootRules(connection: Connection, siteId: string, cutoff: string): 
       and(
         ne(runs.status, 'in_progress'),
         sql`coalesce(${runs.completedAt}, ${runs.abandonedAt}) < ${cutoff}`,
-        lt(runs.serverTime, cutoff),
+        lt(runs.forDate, cutoff.slice(0, 'YYYY-MM-DD'.length)),
         notInArray(runs.id, sourceRunIds),
       ),
     ],
     ['incidents', and(eq(incidents.resolved, true), lt(incidents.resolvedAt, cutoff))],
-    [
-      'handovers',
-      and(lt(handovers.createdAt, cutoff), notInArray(handovers.createdAt, lastHandoverTime)),
-    ],
+    ['handovers', lt(handovers.createdAt, cutoff)],
   ];
 }
 
@@ -111,10 +100,7 @@ export async function pruneHistory(transaction: SyncTransaction): Promise<void> 
     if (!stream.siteId || unsentWork.some(({ siteId }) => siteId === stream.siteId)) {
       continue;
     }
-    const rules = [
-      ...listRootRules(connection, stream.siteId, cutoff),
-      ...listChildRules(connection, cutoff),
-    ];
+    const rules = [...listRootRules(connection, cutoff), ...listChildRules(connection, cutoff)];
     for (const [collection, condition] of rules) {
       const table = SYNCED_TABLES[collection];
       const rows = await connection

@@ -4,7 +4,12 @@ import { outbox, type OutboxEntry, sentEntries, syncNotices } from '../../databa
 import type { Schemas } from '../../types/api';
 import { groupBy } from '../../utils/arrays';
 import type { SyncTransaction } from './context';
-import { deleteUploads, releaseHeldDocuments, storeDeletions, storeDocuments } from './documents';
+import {
+  deleteMediaFiles,
+  releaseHeldDocuments,
+  storeDeletions,
+  storeDocuments,
+} from './documents';
 import { LAST_SERVER_CONTACT_KEY } from './enqueue';
 import { failEntries } from './outboxState';
 
@@ -31,10 +36,7 @@ export async function storePushResults(
     .filter(entry => entry.op === 'delete')
     .map(({ collection, docId }) => ({ collection, id: docId }));
   await storeDeletions(transaction, deletions);
-  await deleteUploads(
-    transaction,
-    deletions.map(({ id }) => id),
-  );
+  await deleteMediaFiles(transaction, deletions);
   await storeDocuments(connection, response.documents);
   const acknowledgedIds = [...applied, ...superseded].map(entry => entry.id);
   await connection.delete(outbox).where(inArray(outbox.id, acknowledgedIds));

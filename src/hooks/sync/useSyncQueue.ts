@@ -1,0 +1,42 @@
+import { discardGroup } from '../../services/sync/discard';
+import {
+  dismissNotice,
+  type QueueGroup,
+  readSyncQueue,
+  requeueGroup,
+  type SyncQueue,
+} from '../../services/sync/queue';
+import { type Action, useAction } from '../app/useAction';
+import { useAdapters } from '../app/useAdapters';
+import { useLiveQuery } from '../app/useLiveQuery';
+import { useToast } from '../app/useToast';
+import { useUserServices } from '../app/useUserServices';
+
+export interface SyncQueueControls {
+  /** Undefined while it is being read. */
+  queue: SyncQueue | undefined;
+  sync: Action<[]>;
+  retry: Action<[QueueGroup]>;
+  discard: Action<[QueueGroup]>;
+  dismiss: Action<[entryId: string]>;
+}
+
+export function useSyncQueue(): SyncQueueControls {
+  const { database, storageName, syncEngine } = useUserServices();
+  const { files } = useAdapters();
+  const { showSuccess } = useToast();
+  return {
+    queue: useLiveQuery(readSyncQueue),
+    sync: useAction(syncEngine.syncNow),
+    retry: useAction(async (group: QueueGroup) => {
+      await requeueGroup(database, group);
+      void syncEngine.syncNow();
+    }),
+    discard: useAction(async (group: QueueGroup) => {
+      await discardGroup({ database, files, storageName }, group);
+      showSuccess('Discarded');
+      void syncEngine.syncNow();
+    }),
+    dismiss: useAction((entryId: string) => dismissNotice(database, entryId)),
+  };
+}

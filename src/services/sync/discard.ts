@@ -1,0 +1,101 @@
+import { eq, inArray } from 'drizzle-orm';
+import type { Connection } from '../../database/client';
+import {
+  type EntrySummary,
+  listEntrySummaries,
+  listUnsentUploads,
+} from '../../database/queries/outbox';
+import { heldDocuments, outbox, streamCursors } from '../../database/schema/sync';
+import { getStreamId, splitForStatements, SYNCED_TABLES } from '../../database/syncedTables';
+import { type DeviceStorage, type SyncTransaction, writeAndRemoveFiles } from './context';
+import { listDerivedTasks } from './derivedRows';
+import { deleteMediaFiles, deleteRows, type DocumentKey, releaseHeldDocuments } from './documents';
+import type { QueueGroup } from './queue';
+
+interface DiscardPlan {
+  entries: EntrySummary[];
+  /** The documents that would exist only if those entries were sent. */
+  removedDocuments: DocumentKey[];
+}
+
+async function isMissingOnServer(connection: Connection, key: DocumentKey): Promise<boolean> {
+  const held = await connection
+    .select()
+    .from(heldDocuments)
+    .where(eq(heldDocuments.docId, key.id))
+    .get();
+  if (held) {
+    return held.document === null;
+  }
+  const table = SYNCED_TABLES[key.collection];
+  const row = await connection
+    .select({ syncVersion: table.syncVersion })
+    .from(table)
+    .where(eq(table.id, key.id))
+    .get();
+  return row?.syncVersion === 0;
+}
+
+/** Later entries survive unless their document, or one that they depend on, is removed. */
+async function planDiscard(connection: Connection, entryIds: Set<string>): Promise<DiscardPlan> {
+  const entries: EntrySummary[] = [];
+  const removedDocuments = new Map<string | null, DocumentKey>();
+  const keptDocIds = new Set<string>();
+
+  for (const entry of await listEntrySummaries(connection)) {
+    const { collection, docId, siteId, parentIds } = entry;
+    // An entry that was queued again in the meantime may be in flight.
+    const isChosen = entryIds.has(entry.id) && entry.state === 'failed';
+    if (!isChosen && ![docId, siteId, ...parentIds].some(id => removedDocuments.has(id))) {
+      keptDocIds.add(docId);
+      continue;
+    }
+    entries.push(entry);
+    const derivedTasks =
+      entry.action === 'complete' ? await listDerivedTasks(connection, siteId) : [];
+    const candidates: DocumentKey[] = [
+      { collection, id: docId },
+      ...derivedTasks.filter(task => task.sourceRunId === docId),
+    ];
+    for (const key of candidates) {
+      if (!keptDocIds.has(key.id) && (await isMissingOnServer(connection, key))) {
+        removedDocuments.set(key.id, key);
+      }
+    }
+  }
+  return { entries, removedDocuments: [...removedDocuments.values()] };
+}
+
+async function discardEntries(transaction: SyncTransaction, entryIds: string[]): Promise<void> {
+  const { connection } = transaction;
+  const { entries, removedDocuments } = await planDiscard(connection, new Set(entryIds));
+  for (const ids of splitForStatements(entries.map(entry => entry.id))) {
+    await connection.delete(outbox).where(inArray(outbox.id, ids));
+  }
+  await deleteMediaFiles(transaction, removedDocuments);
+  await deleteRows(transaction, removedDocuments);
+  await releaseHeldDocuments(transaction);
+  // A refusal of a whole batch returns no documents, so some rows may have no held version.
+  await connection
+    .update(streamCursors)
+    .set({ needsReload: true })
+    .where(inArray(streamCursors.streamId, [...new Set(entries.map(getStreamId))]));
+}
+
+async function discardUploads(transaction: SyncTransaction, mediaIds: string[]): Promise<void> {
+  const uploads = await listUnsentUploads(transaction.connection);
+  await deleteMediaFiles(
+    transaction,
+    uploads
+      .filter(upload => upload.state === 'failed' && mediaIds.includes(upload.mediaId))
+      .map(upload => ({ collection: 'media', id: upload.mediaId })),
+  );
+}
+
+/** Gives up a failed group, and returns its rows to the server's state. The caller starts a cycle. */
+export function discardGroup(storage: DeviceStorage, group: QueueGroup): Promise<void> {
+  return writeAndRemoveFiles(storage, async transaction => {
+    await discardEntries(transaction, group.entryIds);
+    await discardUploads(transaction, group.mediaIds);
+  });
+}
