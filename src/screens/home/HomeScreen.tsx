@@ -6,11 +6,13 @@ import { OffShiftCard } from '../../components/home/OffShiftCard';
 import { OnShiftCard } from '../../components/home/OnShiftCard';
 import { Screen } from '../../components/ui/Screen';
 import { useOpenWorkSession } from '../../hooks/clock/useOpenWorkSession';
+import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
 
 export function HomeScreen(): ReactElement {
   const workSession = useOpenWorkSession();
+  const refreshControl = useSyncRefreshControl();
   return (
-    <Screen header={<TabHeader />}>
+    <Screen header={<TabHeader />} refreshControl={refreshControl}>
       {workSession !== undefined && (
         <>
           {workSession ? <OnShiftCard workSession={workSession} /> : <OffShiftCard />}

@@ -1,0 +1,103 @@
+import { createEntry, pushEntries } from '../../dev/api/account';
+import { createItem, createTemplate } from '../../dev/api/templates';
+import { createPosition } from '../../dev/standIns/simulatedDevice';
+import { clockIn, openClockIn, openClockOut } from '../support/clockSteps';
+import { expect, test } from '../support/fixtures';
+import { getButton, getField, getText, updateDevice } from '../support/phone';
+import { captureScreen } from '../support/screenshots';
+import type { Tenant } from '../support/tenant';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+
+function formatOffsetFromNow(offsetMs: number) {
+  return new Date(Date.now() + offsetMs).toISOString();
+}
+
+async function planDay(tenant: Tenant) {
+  const { admin, orgId, siteId } = tenant;
+  const now = formatOffsetFromNow(0);
+  const templates = [
+    { name: 'Fridge temperatures', dueTime: '09:00' },
+    { name: 'Closing checks', dueTime: null },
+  ];
+  for (const template of templates) {
+    await createTemplate(admin, orgId, {
+      ...template,
+      siteIds: [siteId],
+      items: [createItem(), createItem()],
+      createdAt: formatOffsetFromNow(-24 * HOUR_MS),
+    });
+  }
+  await pushEntries(admin, tenant, [
+    createEntry('shifts', {
+      action: 'create',
+      userId: admin.userId,
+      scheduledStart: formatOffsetFromNow(5 * MINUTE_MS),
+      scheduledEnd: formatOffsetFromNow(5 * MINUTE_MS + 8 * HOUR_MS),
+      cancelled: false,
+      updatedAt: now,
+    }),
+  ]);
+}
+
+test('a planned shift from clock-in to clock-out', async ({ tenant, openPhone }) => {
+  await planDay(tenant);
+  const page = await openPhone({ account: tenant.admin, site: tenant });
+  await expect(getText(page, /^Your shift starts/)).toBeVisible();
+  await captureScreen(page, 'home-off-shift');
+
+  await openClockIn(page);
+  await expect(getText(page, '40 m from site, inside zone')).toBeVisible();
+  await captureScreen(page, 'clock-in-inside');
+
+  await getButton(page, /^Clock in at /).click();
+  await expect(getText(page, /^On shift$/)).toBeVisible();
+  await updateDevice(page, { clockOffsetMs: 3 * HOUR_MS + 42 * MINUTE_MS });
+  await expect(getText(page, 'Clocked in at Canal Street')).toBeHidden();
+  await captureScreen(page, 'home-on-shift');
+
+  await openClockOut(page);
+  await getField(page, 'Note for next shift').fill('Dairy fridge engineer is booked for 16:00.');
+  await captureScreen(page, 'clock-out-inside');
+
+  await getField(page, 'Note for next shift').fill('');
+  await updateDevice(page, { position: createPosition(1300) });
+  await getButton(page, 'Hand over and clock out').click();
+  await captureScreen(page, 'clock-out-invalid');
+});
+
+test('clock-in without a fix inside the zone', async ({ tenant, openPhone }) => {
+  const page = await openPhone({ account: tenant.admin, site: tenant, device: { position: null } });
+  await expect(getText(page, 'No checklists today')).toBeVisible();
+  await captureScreen(page, 'home-empty');
+
+  await openClockIn(page);
+  await captureScreen(page, 'clock-in-locating');
+
+  await expect(getButton(page, 'Try again')).toBeVisible({ timeout: 30_000 });
+  await captureScreen(page, 'clock-in-no-fix');
+
+  await updateDevice(page, { position: createPosition(500) });
+  await captureScreen(page, 'clock-in-outside');
+
+  await updateDevice(page, { locationFailure: 'services_disabled' });
+  await captureScreen(page, 'clock-in-switched-off');
+
+  await getButton(page, 'Back').click();
+  await updateDevice(page, { permissions: { location: 'blocked' } });
+  await openClockIn(page);
+  await captureScreen(page, 'clock-in-denied');
+});
+
+test('a missed clock-out', async ({ tenant, openPhone }) => {
+  const page = await openPhone({ account: tenant.admin, site: tenant });
+  await clockIn(page);
+  await updateDevice(page, { clockOffsetMs: 20 * HOUR_MS, isOnline: false });
+  await expect(getText(page, 'Did you forget to clock out?')).toBeVisible();
+  await captureScreen(page, 'home-missed-clock-out');
+
+  await getButton(page, 'Enter when I left').click();
+  await getButton(page, 'Hand over and clock out').click();
+  await captureScreen(page, 'clock-out-missed');
+});
