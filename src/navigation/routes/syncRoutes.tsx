@@ -1,1 +1,4 @@
-export const syncRoutes = <></>;
+import { SyncQueueScreen } from '../../screens/sync/SyncQueueScreen';
+import { Stack } from '../Stack';
+
+export const syncRoutes = <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />;
