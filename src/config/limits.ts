@@ -6,3 +6,6 @@ export const MAX_PHOTO_COUNT = 5;
 export const MAX_TEMPLATE_ITEM_COUNT = 500;
 export const MIN_RADIUS_M = 25;
 export const MAX_RADIUS_M = 1000;
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_BYTES = 72;
+export const MAX_CODE_LENGTH = 100;

@@ -1,6 +1,6 @@
 import type { Role } from '../types/api';
 
-interface Access {
+export interface Access {
   role: Role;
   siteIds: readonly string[];
 }

@@ -3,7 +3,12 @@ import { type ReactElement, useContext } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAppSelector } from '../hooks/app/useStore';
 import { WorkspaceContext } from '../hooks/sites/useWorkspace';
-import { accountRoutes, signedOutRoutes } from './routes/accountRoutes';
+import {
+  accountRoutes,
+  memberRoutes,
+  serverSetupRoutes,
+  signedOutRoutes,
+} from './routes/accountRoutes';
 import { checklistRoutes } from './routes/checklistRoutes';
 import { clockRoutes } from './routes/clockRoutes';
 import { manageRoutes, siteEditorRoutes } from './routes/manageRoutes';
@@ -13,6 +18,7 @@ import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
 export function RootNavigator(): ReactElement {
+  const hasServer = useAppSelector(state => state.account.serverUrl !== '');
   const isSignedIn = useAppSelector(state => state.account.me !== null);
   const hasActiveSite = useContext(WorkspaceContext) !== null;
   const screenOptions: StackNavigationOptions = {
@@ -22,7 +28,11 @@ export function RootNavigator(): ReactElement {
   };
 
   if (!isSignedIn) {
-    return <Stack.Navigator screenOptions={screenOptions}>{signedOutRoutes}</Stack.Navigator>;
+    return (
+      <Stack.Navigator screenOptions={screenOptions}>
+        {hasServer ? signedOutRoutes : serverSetupRoutes}
+      </Stack.Navigator>
+    );
   }
   // The first screen is the initial one: the tabs, or the site picker while no site is active.
   return (
@@ -34,6 +44,7 @@ export function RootNavigator(): ReactElement {
           {runRoutes}
           {checklistRoutes}
           {manageRoutes}
+          {memberRoutes}
         </>
       )}
       {accountRoutes}

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { Schemas } from './api';
 
 export type TabParams = {
   Home: undefined;
@@ -11,12 +12,14 @@ export type RouteParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
   // Accounts
+  ConnectServer: undefined;
   SignIn: undefined;
   Register: undefined;
   ChangeServer: undefined;
   AcceptInvite: { code?: string } | undefined;
+  InviteAccount: Schemas['InviteLookupRequest'] & Schemas['InviteLookupResponse'];
   CreateOrganisation: undefined;
-  SitePicker: undefined;
+  SitePicker: { orgId: string } | undefined;
   Profile: undefined;
   NewInvite: undefined;
 

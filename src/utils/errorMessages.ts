@@ -15,6 +15,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   invalid_credentials: 'That email and password do not match. Check them and try again.',
   invalid_token: 'You have been signed out. Sign in again to continue.',
   email_taken: 'This email already has an account. Sign in instead.',
+  server_not_found: 'No Shiftproof server answered. Check the address and your connection.',
   registration_closed: 'This server is by invite only. Ask your admin for an invite.',
   already_member: 'This email already belongs to a member of the organisation.',
   invite_invalid: 'That code does not match. Check it, and use the email that it was sent to.',

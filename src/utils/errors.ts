@@ -10,7 +10,8 @@ export const TRANSPORT_ERROR_CODES = [
 
 export type TransportErrorCode = (typeof TRANSPORT_ERROR_CODES)[number];
 
-type DeviceErrorCode = 'camera_denied' | 'camera_unavailable' | 'photo_too_large';
+type DeviceErrorCode =
+  'server_not_found' | 'camera_denied' | 'camera_unavailable' | 'photo_too_large';
 
 export type ErrorCode = Schemas['ErrorCode'] | TransportErrorCode | DeviceErrorCode;
 

@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from shiftproof.routers.dependencies import ClaimsDependency, SessionDependency, SettingsDependency
 from shiftproof.schemas.accounts import (
+    AuthOptions,
     LoginRequest,
     RefreshRequest,
     RegistrationRequest,
@@ -15,6 +16,11 @@ from shiftproof.services.passwords import hash_password
 from shiftproof.services.users import create_user, require_open_registration
 
 router = APIRouter(prefix="/auth", tags=["auth"])
+
+
+@router.get("/options")
+async def get_auth_options(settings: SettingsDependency) -> AuthOptions:
+    return AuthOptions(registration_open=settings.registration_open)
 
 
 @router.post("/register", status_code=201)

@@ -27,6 +27,12 @@ NewPassword = Annotated[
 ]
 
 
+class AuthOptions(ApiModel):
+    """The ways in that this server offers."""
+
+    registration_open: bool
+
+
 class RegistrationRequest(ApiModel):
     display_name: Name
     email: EmailAddress

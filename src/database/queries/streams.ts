@@ -10,3 +10,11 @@ export async function isStreamLoaded(connection: Connection, streamId: string): 
     .get();
   return row?.isLoaded ?? false;
 }
+
+export async function listLoadedStreamIds(connection: Connection): Promise<string[]> {
+  const rows = await connection
+    .select({ streamId: streamCursors.streamId })
+    .from(streamCursors)
+    .where(eq(streamCursors.isLoaded, true));
+  return rows.map(row => row.streamId);
+}

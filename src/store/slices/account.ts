@@ -18,6 +18,7 @@ export const accountSlice = createSlice({
   reducers: {
     serverChanged(state, action: PayloadAction<string>) {
       state.serverUrl = action.payload;
+      state.signOutCause = null;
     },
     signedIn(state, action: PayloadAction<Schemas['Me']>) {
       state.me = action.payload;

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import {
+  MAX_CODE_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_PASSWORD_BYTES,
+  MIN_PASSWORD_LENGTH,
+} from '../config/limits';
+import { isSecureServerUrl, parseServerUrl } from './serverUrl';
+
+function createNameSchema(emptyMessage: string): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(1, emptyMessage)
+    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer`);
+}
+
+const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Enter an email like name@example.com');
+
+const passwordSchema = z.string().min(1, 'Enter your password');
+
+const newPasswordSchema = z
+  .string()
+  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`)
+  .refine(
+    password => new TextEncoder().encode(password).length <= MAX_PASSWORD_BYTES,
+    'This password is too long. Choose a shorter one',
+  );
+
+const inviteCodeSchema = z
+  .string()
+  .trim()
+  .min(1, 'Enter the code from your invite email')
+  .max(MAX_CODE_LENGTH, 'Enter only the code, like ABCDE-23456');
+
+export const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
+
+export const registrationSchema = z.object({
+  displayName: createNameSchema('Enter your name'),
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+
+export const inviteLookupSchema = z.object({ email: emailSchema, code: inviteCodeSchema });
+
+export const inviteAcceptanceSchema = z.object({ code: inviteCodeSchema });
+
+export const orgCreationSchema = z.object({
+  name: createNameSchema('Enter a name for your organisation'),
+});
+
+export const newInviteSchema = z
+  .object({
+    email: emailSchema,
+    role: z.enum(['worker', 'supervisor', 'admin']),
+    siteIds: z.array(z.string()),
+  })
+  .refine(({ role, siteIds }) => role === 'admin' || siteIds.length > 0, {
+    path: ['siteIds'],
+    message: 'Choose at least one site',
+  });
+
+export const serverAddressSchema = z.object({
+  address: z
+    .string()
+    .transform(parseServerUrl)
+    .pipe(
+      z
+        .string('Enter an address like shifts.example.com')
+        .refine(isSecureServerUrl, 'Use an https:// address, so that your password stays private'),
+    ),
+});

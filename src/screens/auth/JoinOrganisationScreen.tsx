@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { AccountFormScreen } from '../../components/auth/AccountFormScreen';
+import { INVITE_CODE_ERROR_FIELDS, INVITE_CODE_FIELD } from '../../components/auth/fieldPresets';
+import { FormTextField } from '../../components/ui/FormTextField';
+import { inviteAcceptanceSchema } from '../../domain/accountForms';
+import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
+import { useOnlineSubmit } from '../../hooks/app/useOnlineSubmit';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/useStore';
+import { useToast } from '../../hooks/app/useToast';
+import { useAcceptInviteMutation } from '../../store/api/accountApi';
+import { meReceived } from '../../store/slices/account';
+import type { ScreenProps } from '../../types/navigation';
+
+/** Uses an invite while signed in. */
+export function JoinOrganisationScreen({
+  navigation,
+  route,
+}: ScreenProps<'AcceptInvite'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const email = useAppSelector(state => state.account.me?.email);
+  const { showSuccess } = useToast();
+  const [acceptInvite] = useAcceptInviteMutation();
+  const form = useForm({
+    resolver: zodResolver(inviteAcceptanceSchema),
+    defaultValues: { code: route.params?.code ?? '' },
+  });
+  const guard = useLeaveGuard(form.formState.isDirty);
+  const submission = useOnlineSubmit(
+    form,
+    async request => {
+      const { me } = await acceptInvite(request).unwrap();
+      dispatch(meReceived(me));
+      showSuccess('Invite accepted');
+      guard.allowLeave();
+      navigation.goBack();
+    },
+    INVITE_CODE_ERROR_FIELDS,
+  );
+
+  return (
+    <AccountFormScreen
+      title="Use an invite"
+      heading="Join your team"
+      description={`Enter the code from the invite that was sent to ${email}.`}
+      submitLabel="Join"
+      submission={submission}
+      guard={guard}
+    >
+      <FormTextField
+        {...INVITE_CODE_FIELD}
+        control={form.control}
+        name="code"
+        onSubmitEditing={submission.submit}
+      />
+    </AccountFormScreen>
+  );
+}

@@ -1,0 +1,90 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { AlertCircle, LogOut } from 'react-native-feather';
+import { BrandHeader } from '../../components/auth/BrandHeader';
+import { EMAIL_FIELD, PASSWORD_FIELD } from '../../components/auth/fieldPresets';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { FormTextField } from '../../components/ui/FormTextField';
+import { Column, Row } from '../../components/ui/Layout';
+import { Screen } from '../../components/ui/Screen';
+import { TextButton } from '../../components/ui/TextButton';
+import { Typography } from '../../components/ui/Typography';
+import { signInSchema } from '../../domain/accountForms';
+import { formatServerUrl } from '../../domain/serverUrl';
+import { useOnlineSubmit } from '../../hooks/app/useOnlineSubmit';
+import { useAppSelector } from '../../hooks/app/useStore';
+import { useAuthSession } from '../../hooks/auth/useAuthSession';
+import { useGetAuthOptionsQuery } from '../../store/api/accountApi';
+import { spacing } from '../../styles/metrics';
+import { describeErrorCode } from '../../utils/errorMessages';
+
+export function SignInScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { serverUrl, signOutCause } = useAppSelector(state => state.account);
+  const canRegister = useGetAuthOptionsQuery(serverUrl).currentData?.registrationOpen ?? true;
+  const { signIn } = useAuthSession();
+  const form = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const { submit, isSubmitting, errorMessage } = useOnlineSubmit(
+    form,
+    data => signIn({ url: '/auth/login', data }),
+    { invalid_credentials: 'password' },
+  );
+
+  return (
+    <Screen background="surface">
+      <BrandHeader tagline="Sign in to start your shift" />
+      <Column gap="lg" style={styles.form}>
+        {signOutCause ? (
+          <Banner tone="warning" icon={LogOut} message={describeErrorCode(signOutCause)} />
+        ) : null}
+        <FormTextField
+          {...EMAIL_FIELD}
+          control={form.control}
+          name="email"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <FormTextField
+          {...PASSWORD_FIELD}
+          control={form.control}
+          name="password"
+          onSubmitEditing={submit}
+        />
+        {errorMessage ? <Banner tone="danger" icon={AlertCircle} message={errorMessage} /> : null}
+        <Column gap="xs" style={styles.actions}>
+          <Button label="Sign in" arrow loading={isSubmitting} onPress={submit} />
+          <Row gap="none" justify="center" wrap>
+            <Typography color="textMuted">{formatServerUrl(serverUrl)}</Typography>
+            <TextButton label="Change server" onPress={() => navigation.navigate('ChangeServer')} />
+          </Row>
+        </Column>
+      </Column>
+      <Column gap="none" align="center">
+        <Typography color="textMuted">New here?</Typography>
+        <Row gap="none" justify="center" wrap>
+          <TextButton label="Use an invite" onPress={() => navigation.navigate('AcceptInvite')} />
+          {canRegister && (
+            <>
+              <Typography color="textMuted">or</Typography>
+              <TextButton
+                label="Create an account"
+                onPress={() => navigation.navigate('Register')}
+              />
+            </>
+          )}
+        </Row>
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { flexGrow: 2, paddingHorizontal: spacing.sm },
+  actions: { paddingTop: spacing.sm },
+});
