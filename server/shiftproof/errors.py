@@ -28,6 +28,9 @@ class ErrorCode(StrEnum):
 
     # Media
     INVALID_MEDIA_FILE = auto()
+    MEDIA_ALREADY_UPLOADED = auto()
+    MEDIA_LIMIT_REACHED = auto()
+    EVIDENCE_LOCKED = auto()
 
     # Sites and templates
     REGION_IN_USE = auto()
@@ -43,6 +46,9 @@ class ErrorCode(StrEnum):
 
     # Tasks and handover
     INVALID_STATUS_TRANSITION = auto()
+    TASK_PHOTO_REQUIRED = auto()
+    TASK_ALREADY_ASSIGNED = auto()
+    ASSIGNEE_UNAVAILABLE = auto()
 
 
 class ApiError(Exception):

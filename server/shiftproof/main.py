@@ -5,7 +5,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
 from shiftproof.database import create_session_factory
-from shiftproof.routers import auth, health, invites, me, orgs, sync
+from shiftproof.routers import auth, health, invites, me, media, orgs, sync, tasks, ws
 from shiftproof.routers.body_limit import BodyLimitMiddleware
 from shiftproof.routers.error_handlers import register_error_handlers
 from shiftproof.schemas.base import ErrorResponse
@@ -18,6 +18,9 @@ ROUTERS: list[APIRouter] = [
     me.router,
     orgs.router,
     sync.router,
+    media.router,
+    tasks.router,
+    ws.router,
 ]
 
 

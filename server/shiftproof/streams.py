@@ -4,7 +4,7 @@ A transaction locks its stream's counter row first and numbers each changed row 
 `sync_version` order is commit order and a pull cursor never skips a row.
 """
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from typing import Literal
 from uuid import UUID
@@ -15,10 +15,12 @@ from sqlalchemy.orm import Session
 
 from shiftproof.errors import ForbiddenError
 from shiftproof.models.base import SyncedRow
+from shiftproof.models.organisation import Membership
 from shiftproof.models.streams import Stream, Tombstone
 from shiftproof.schemas.sync import RealtimeEvent
 
 EVENT_CHANNEL = "shiftproof_events"
+ACCESS_CHANNEL = "shiftproof_access"
 
 
 class StreamWriter:
@@ -29,12 +31,15 @@ class StreamWriter:
         self.stream_id = stream.id
         self.version = stream.version
         self.events: list[RealtimeEvent] = []
+        self.changed_member_ids: set[UUID] = set()
 
     def save(self, row: SyncedRow) -> None:
         """Insert `row`, or record that it changed. Call this after every change to a row."""
         self.version += 1
         row.sync_version = self.version
         self.session.add(row)
+        if isinstance(row, Membership):
+            self.changed_member_ids.add(row.user_id)
 
     def delete(self, row: SyncedRow) -> None:
         self.version += 1
@@ -63,10 +68,16 @@ class StreamWriter:
         )
 
 
-def notify_listeners(session: Session, events: list[RealtimeEvent]) -> None:
-    """Queue `events` in one statement. PostgreSQL delivers them on commit."""
-    payloads = literal([event.model_dump_json() for event in events], ARRAY(Text))
-    session.execute(select(func.pg_notify(EVENT_CHANNEL, func.unnest(payloads))))
+def notify_listeners(session: Session, channel: str, payloads: list[str]) -> None:
+    """Queue `payloads` in one statement. PostgreSQL delivers them on commit."""
+    if payloads:
+        payload_column = func.unnest(literal(payloads, ARRAY(Text)))
+        session.execute(select(func.pg_notify(channel, payload_column)))
+
+
+def notify_access_change(session: Session, user_ids: Iterable[UUID]) -> None:
+    """Make the users' sockets recheck their auth session and memberships after the commit."""
+    notify_listeners(session, ACCESS_CHANNEL, [str(user_id) for user_id in user_ids])
 
 
 @contextmanager
@@ -89,5 +100,5 @@ def write_stream(session: Session, org_id: UUID, site_id: UUID | None) -> Iterat
         stream.version = writer.version
         writer.publish("sync.changed")
     session.flush()
-    if writer.events:
-        notify_listeners(session, writer.events)
+    notify_access_change(session, writer.changed_member_ids)
+    notify_listeners(session, EVENT_CHANNEL, [event.model_dump_json() for event in writer.events])

@@ -30,6 +30,9 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
 
   // Media
   invalid_media_file: 'This image could not be read. Take it again.',
+  media_already_uploaded: 'A different copy of this image is already on the server.',
+  media_limit_reached: 'You can add up to 5 photos. Remove one to add another.',
+  evidence_locked: 'This photo is proof of finished work, so it cannot be removed.',
   camera_denied: 'Shiftproof needs the camera to take photos as evidence. Allow it in Settings.',
   camera_unavailable: 'The camera could not be opened. Close other camera apps and try again.',
   photo_too_large: 'This photo could not be made small enough. Take it again.',
@@ -48,6 +51,9 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
 
   // Tasks and handover
   invalid_status_transition: 'This task cannot be moved to that status.',
+  task_photo_required: 'Add a photo of the fix before you mark this task done.',
+  task_already_assigned: 'Someone else has already taken this task.',
+  assignee_unavailable: 'That person no longer works at this site. Choose someone else.',
 };
 
 const FALLBACK_MESSAGE = 'Something went wrong. Your saved work is safe. Try again.';

@@ -24,3 +24,7 @@ def derive_corrective_task_id(run_id: UUID, item_id: UUID) -> UUID:
 
 def derive_acknowledgement_id(handover_id: UUID, user_id: UUID) -> UUID:
     return derive_id(handover_id, user_id)
+
+
+def is_derived_id(row_id: UUID) -> bool:
+    return row_id.version == 5

@@ -12,6 +12,7 @@ from shiftproof.services.passwords import verify_password
 from shiftproof.services.tokens import TokenClaims, decode_token, encode_token
 from shiftproof.services.users import describe_user
 from shiftproof.settings import Settings
+from shiftproof.streams import notify_access_change
 
 
 def create_token_pair(settings: Settings, auth_session: AuthSession, generation: int) -> TokenPair:
@@ -66,4 +67,5 @@ def end_auth_session(session: Session, claims: TokenClaims) -> None:
         .where(AuthSession.id == claims.auth_session_id)
         .values(revoked_at=datetime.now(UTC))
     )
+    notify_access_change(session, [claims.user_id])
     session.commit()

@@ -97,3 +97,12 @@ def load_caller(session: Session, claims: TokenClaims, org_id: UUID) -> Caller:
     if row.Membership is None:
         raise ForbiddenError(f"user_id {claims.user_id} is not a member of org_id {org_id}")
     return create_caller(row.Membership)
+
+
+def load_callers(session: Session, claims: TokenClaims) -> dict[UUID, Caller]:
+    """Check the auth session and return the user's active memberships by `org_id`."""
+    user = load_user(session, claims)
+    memberships = session.scalars(
+        select(Membership).where(Membership.user_id == user.id, Membership.active)
+    )
+    return {membership.org_id: create_caller(membership) for membership in memberships}

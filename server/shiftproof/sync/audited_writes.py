@@ -3,13 +3,14 @@
 from collections.abc import Mapping
 
 from shiftproof.domain.enums import AuditAction, EntryOutcome
-from shiftproof.models.organisation import Org, Region, Site
+from shiftproof.models.attendance import Shift
+from shiftproof.models.organisation import Org, Region, Site, Team
 from shiftproof.models.templates import Template
 from shiftproof.schemas.base import Entry
 from shiftproof.sync.context import PushContext
 from shiftproof.sync.edits import Edit, apply_edit
 
-AuditedRow = Org | Region | Site | Template
+AuditedRow = Org | Region | Shift | Site | Team | Template
 
 
 def save_creation(

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from typing import Any, TypeVar, cast
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
@@ -59,6 +59,12 @@ class RowCache:
         for row in rows.values():
             if row and row.org_id == self.org_id and getattr(row, column.key) in missing_values:
                 groups[getattr(row, column.key)].append(row)
+
+    def load_where(self, model: type[SyncedRow], *conditions: ColumnElement[bool]) -> None:
+        """Load the organisation's rows that match `conditions`, for `list_loaded`."""
+        query = select(model).where(model.org_id == self.org_id, *conditions)
+        for row in self.session.scalars(query):
+            self.rows[model].setdefault(row.id, row)
 
     def find(self, model: type[RowT], row_id: UUID) -> RowT | None:
         """Return the row or None. A row of another organisation or site raises 403."""

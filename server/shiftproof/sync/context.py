@@ -7,12 +7,12 @@ from typing import Generic, TypeVar
 from uuid import UUID
 
 from shiftproof.domain.enums import AuditAction, EntryOutcome
-from shiftproof.errors import ForbiddenError
+from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
 from shiftproof.models.base import SyncedRow
 from shiftproof.models.organisation import Membership, Site
 from shiftproof.schemas.base import Entry
 from shiftproof.services.audit import record_audit_event
-from shiftproof.services.tenancy import Caller
+from shiftproof.services.tenancy import Caller, create_caller
 from shiftproof.streams import StreamWriter
 from shiftproof.sync.cache import RowCache
 
@@ -42,6 +42,16 @@ class PushContext:
             raise ForbiddenError(f"user_id {user_id} is not in org_id {self.caller.org_id}")
         return memberships[0]
 
+    def can_be_assigned(self, user_id: UUID) -> bool:
+        """Return whether `user_id` has access to the stream's site. A stranger raises 403."""
+        member = self.get_member(user_id)
+        return member.active and create_caller(member).can_access_site(self.writer.stream_id)
+
+    def check_assignee(self, user_id: UUID | None) -> None:
+        if user_id and not self.can_be_assigned(user_id):
+            message = f"user_id {user_id} has no access to site_id {self.writer.stream_id}"
+            raise ApiError(409, ErrorCode.ASSIGNEE_UNAVAILABLE, message)
+
     def save(self, row: SyncedRow) -> None:
         self.writer.save(row)
         self.rows.add(row)
@@ -53,9 +63,12 @@ class PushContext:
     def correct_time(self, entry: Entry, device_time: datetime) -> datetime:
         """Convert `device_time` to the server's clock, for ordering concurrent writes."""
         corrected_time = device_time + self.clock_skew
-        if corrected_time <= self.server_time:
-            return corrected_time
-        return min(entry.last_server_contact_at or self.server_time, self.server_time)
+        if entry.last_server_contact_at is None:
+            return min(corrected_time, self.server_time)
+        # The write happened after the last contact, even if the device's clock has since moved.
+        last_contact_at = min(entry.last_server_contact_at, self.server_time)
+        is_possible = last_contact_at <= corrected_time <= self.server_time
+        return corrected_time if is_possible else last_contact_at
 
     def record_audit_event(
         self,

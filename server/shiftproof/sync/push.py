@@ -39,7 +39,7 @@ ENTRY_ADAPTER: TypeAdapter[PushEntry] = TypeAdapter(PushEntry)
 
 def create_rejection(entry_id: object, error: ApiError) -> EntryResult:
     return EntryResult(
-        entry_id=None if entry_id is None else str(entry_id),
+        entry_id=None if entry_id is None else str(entry_id).encode(errors="replace").decode(),
         outcome=EntryOutcome.REJECTED,
         error=EntryError(status=error.status, code=error.code, message=error.message),
     )

@@ -123,7 +123,7 @@ def select_changed_old_root_ids() -> CompoundSelect[Any]:
 
     A device may have pruned such a record or never received it, so it needs every row again.
     """
-    references = [
+    references: list[tuple[type[SyncedRow], Any]] = [
         *PARENT_IDS.items(),
         (TimeEntry, TimeEntry.clock_in_id),
         (Task, Task.source_run_id),

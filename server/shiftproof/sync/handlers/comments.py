@@ -1,14 +1,34 @@
-"""Applies outbox entries of comments."""
+"""Applies outbox entries of task comments, which are never edited."""
+
+from collections.abc import Sequence
 
 from shiftproof.domain.enums import EntryOutcome
-from shiftproof.errors import ForbiddenError
-from shiftproof.models.tasks import Comment
+from shiftproof.models.tasks import Comment, Task
 from shiftproof.schemas.tasks import CommentEntry
 from shiftproof.sync.context import Handler, PushContext
 
 
+def preload_entries(context: PushContext, entries: Sequence[CommentEntry]) -> None:
+    context.rows.load(Task, [entry.payload.task_id for entry in entries])
+
+
 def apply_entry(context: PushContext, entry: CommentEntry) -> EntryOutcome:
-    raise ForbiddenError(f"collection {entry.collection} accepts no writes")
+    task = context.rows.get(Task, entry.payload.task_id)
+    if context.rows.find(Comment, entry.doc_id):
+        return EntryOutcome.SUPERSEDED
+    context.save(
+        Comment(
+            id=entry.doc_id,
+            org_id=task.org_id,
+            site_id=task.site_id,
+            task_id=task.id,
+            author_id=context.caller.user_id,
+            body=entry.payload.body,
+            created_at=entry.payload.created_at,
+        )
+    )
+    context.writer.publish("task.updated", task.id)
+    return EntryOutcome.APPLIED
 
 
-HANDLER = Handler(Comment, apply_entry)
+HANDLER = Handler(Comment, apply_entry, preload_entries)

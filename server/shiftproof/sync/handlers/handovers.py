@@ -1,14 +1,66 @@
-"""Applies outbox entries of handovers."""
+"""Applies outbox entries of handovers, which are never edited."""
+
+from collections.abc import Sequence
+from uuid import UUID
 
 from shiftproof.domain.enums import EntryOutcome
-from shiftproof.errors import ForbiddenError
-from shiftproof.models.handovers import Handover
+from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
+from shiftproof.models.attendance import TimeEntry
+from shiftproof.models.base import SiteRow
+from shiftproof.models.handovers import Handover, Incident
+from shiftproof.models.tasks import Task
 from shiftproof.schemas.handovers import HandoverEntry
 from shiftproof.sync.context import Handler, PushContext
 
 
+def preload_entries(context: PushContext, entries: Sequence[HandoverEntry]) -> None:
+    payloads = [entry.payload for entry in entries]
+    rows = context.rows
+    rows.load(Task, [task_id for payload in payloads for task_id in payload.carried_task_ids])
+    rows.load(Incident, [row_id for payload in payloads for row_id in payload.incident_ids])
+    rows.load(TimeEntry, [payload.from_time_entry_id for payload in payloads])
+    rows.load(TimeEntry, [time_entry.clock_in_id for time_entry in rows.list_loaded(TimeEntry)])
+
+
+def get_clock_in(context: PushContext, clock_out_id: UUID) -> TimeEntry:
+    clock_out = context.rows.get(TimeEntry, clock_out_id)
+    if clock_out.user_id != context.caller.user_id:
+        raise ForbiddenError(f"fromTimeEntryId {clock_out_id} belongs to another user")
+    if clock_out.clock_in_id is None:
+        message = f"fromTimeEntryId {clock_out_id} is not a clock-out"
+        raise ApiError(422, ErrorCode.INVALID_ENTRY, message)
+    return context.rows.get(TimeEntry, clock_out.clock_in_id)
+
+
+def list_existing_ids(
+    context: PushContext, model: type[SiteRow], row_ids: list[UUID]
+) -> list[UUID]:
+    """Omit ids with no row, so that a discarded task or incident does not cost the note."""
+    return [row_id for row_id in dict.fromkeys(row_ids) if context.rows.find(model, row_id)]
+
+
 def apply_entry(context: PushContext, entry: HandoverEntry) -> EntryOutcome:
-    raise ForbiddenError(f"collection {entry.collection} accepts no writes")
+    payload = entry.payload
+    clock_in = get_clock_in(context, payload.from_time_entry_id)
+    if context.rows.find(Handover, entry.doc_id):
+        return EntryOutcome.SUPERSEDED
+    context.save(
+        Handover(
+            id=entry.doc_id,
+            org_id=clock_in.org_id,
+            site_id=clock_in.site_id,
+            from_user_id=clock_in.user_id,
+            from_time_entry_id=payload.from_time_entry_id,
+            period_start=clock_in.device_time,
+            note=payload.note,
+            carried_task_ids=list_existing_ids(context, Task, payload.carried_task_ids),
+            incident_ids=list_existing_ids(context, Incident, payload.incident_ids),
+            created_at=payload.created_at,
+            acknowledged_by=[],
+        )
+    )
+    context.writer.publish("handover.created", entry.doc_id)
+    return EntryOutcome.APPLIED
 
 
-HANDLER = Handler(Handover, apply_entry)
+HANDLER = Handler(Handover, apply_entry, preload_entries)

@@ -1,14 +1,54 @@
-"""Applies outbox entries of incidents."""
+"""Applies outbox entries of incidents. The first resolution stands."""
 
-from shiftproof.domain.enums import EntryOutcome
-from shiftproof.errors import ForbiddenError
+from shiftproof.domain.enums import AuditAction, EntryOutcome
 from shiftproof.models.handovers import Incident
-from shiftproof.schemas.handovers import IncidentEntry
+from shiftproof.schemas.handovers import IncidentCreate, IncidentEntry, IncidentResolution
 from shiftproof.sync.context import Handler, PushContext
 
 
+def create_incident(
+    context: PushContext, entry: IncidentEntry, payload: IncidentCreate
+) -> EntryOutcome:
+    if context.rows.find(Incident, entry.doc_id):
+        return EntryOutcome.SUPERSEDED
+    context.save(
+        Incident(
+            id=entry.doc_id,
+            org_id=context.caller.org_id,
+            site_id=context.writer.stream_id,
+            reporter_id=context.caller.user_id,
+            severity=payload.severity,
+            description=payload.description,
+            media_ids=[],
+            created_at=payload.created_at,
+            resolved=False,
+        )
+    )
+    return EntryOutcome.APPLIED
+
+
+def resolve_incident(
+    context: PushContext, entry: IncidentEntry, resolution: IncidentResolution
+) -> EntryOutcome:
+    context.caller.require_manager()
+    incident = context.rows.get(Incident, entry.doc_id)
+    if incident.resolved:
+        return EntryOutcome.SUPERSEDED
+    incident.resolved = True
+    incident.resolved_by = context.caller.user_id
+    incident.resolved_at = resolution.resolved_at
+    incident.resolution_note = resolution.note
+    context.save(incident)
+    context.record_audit_event(
+        entry, incident, AuditAction.STATUS_CHANGED, {"resolved": False}, {"resolved": True}
+    )
+    return EntryOutcome.APPLIED
+
+
 def apply_entry(context: PushContext, entry: IncidentEntry) -> EntryOutcome:
-    raise ForbiddenError(f"collection {entry.collection} accepts no writes")
+    if entry.payload.action == "create":
+        return create_incident(context, entry, entry.payload)
+    return resolve_incident(context, entry, entry.payload)
 
 
 HANDLER = Handler(Incident, apply_entry)

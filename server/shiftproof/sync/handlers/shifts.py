@@ -1,14 +1,65 @@
-"""Applies outbox entries of shifts."""
+"""Applies outbox entries of planned shifts."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from typing import cast
+from uuid import UUID
 
 from shiftproof.domain.enums import EntryOutcome
-from shiftproof.errors import ForbiddenError
+from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.models.attendance import Shift
-from shiftproof.schemas.attendance import ShiftEntry
+from shiftproof.schemas.attendance import ShiftCreate, ShiftEdit, ShiftEntry
+from shiftproof.sync.audited_writes import save_creation, save_edit
 from shiftproof.sync.context import Handler, PushContext
+from shiftproof.sync.edits import plan_edit
+
+
+def get_requested_user_id(entry: ShiftEntry) -> UUID | None:
+    payload = entry.payload
+    return payload.user_id if payload.action == "create" else payload.changes.get("user_id")
+
+
+def preload_entries(context: PushContext, entries: Sequence[ShiftEntry]) -> None:
+    context.load_members(get_requested_user_id(entry) for entry in entries)
+
+
+def check_period(scheduled_start: datetime, scheduled_end: datetime) -> None:
+    if scheduled_end <= scheduled_start:
+        message = f"scheduledEnd {scheduled_end} must be after scheduledStart {scheduled_start}"
+        raise ApiError(422, ErrorCode.INVALID_ENTRY, message)
+
+
+def create_shift(context: PushContext, entry: ShiftEntry, payload: ShiftCreate) -> EntryOutcome:
+    if context.rows.find(Shift, entry.doc_id):
+        return EntryOutcome.SUPERSEDED
+    check_period(payload.scheduled_start, payload.scheduled_end)
+    fields = payload.model_dump(by_alias=False, exclude={"action", "updated_at"})
+    shift = Shift(
+        id=entry.doc_id,
+        org_id=context.caller.org_id,
+        site_id=context.writer.stream_id,
+        updated_at=context.correct_time(entry, payload.updated_at),
+        **fields,
+    )
+    return save_creation(context, entry, shift, fields)
+
+
+def edit_shift(context: PushContext, entry: ShiftEntry, payload: ShiftEdit) -> EntryOutcome:
+    shift = context.rows.get(Shift, entry.doc_id)
+    edit = plan_edit(shift, payload.changes, context.correct_time(entry, payload.updated_at))
+    check_period(
+        cast(datetime, edit.after.get("scheduled_start", shift.scheduled_start)),
+        cast(datetime, edit.after.get("scheduled_end", shift.scheduled_end)),
+    )
+    return save_edit(context, entry, shift, edit)
 
 
 def apply_entry(context: PushContext, entry: ShiftEntry) -> EntryOutcome:
-    raise ForbiddenError(f"collection {entry.collection} accepts no writes")
+    context.caller.require_manager()
+    context.check_assignee(get_requested_user_id(entry))
+    if entry.payload.action == "create":
+        return create_shift(context, entry, entry.payload)
+    return edit_shift(context, entry, entry.payload)
 
 
-HANDLER = Handler(Shift, apply_entry)
+HANDLER = Handler(Shift, apply_entry, preload_entries)

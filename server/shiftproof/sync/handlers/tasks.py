@@ -1,14 +1,130 @@
-"""Applies outbox entries of tasks."""
+"""Applies outbox entries of tasks. Status moves are in `task_moves.py`."""
 
-from shiftproof.domain.enums import EntryOutcome
-from shiftproof.errors import ForbiddenError
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from shiftproof.domain.enums import AuditAction, EntryOutcome, TaskSource, TaskStatus
+from shiftproof.domain.ids import is_derived_id
+from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
+from shiftproof.models.handovers import Handover
 from shiftproof.models.tasks import Task
-from shiftproof.schemas.tasks import TaskEntry
+from shiftproof.schemas.tasks import TaskCreate, TaskEdit, TaskEntry
 from shiftproof.sync.context import Handler, PushContext
+from shiftproof.sync.edits import Edit, apply_edit, plan_edit
+from shiftproof.sync.task_moves import move_task, preload_moves
+
+
+def get_requested_assignee_id(entry: TaskEntry) -> UUID | None:
+    if entry.payload.action == "create":
+        return entry.payload.assignee_id
+    return entry.payload.changes.get("assignee_id") if entry.payload.action == "edit" else None
+
+
+def preload_entries(context: PushContext, entries: Sequence[TaskEntry]) -> None:
+    context.load_members(get_requested_assignee_id(entry) for entry in entries)
+    moved_ids = [entry.doc_id for entry in entries if entry.payload.action == "changeStatus"]
+    preload_moves(context, moved_ids)
+    edited_ids = [entry.doc_id for entry in entries if entry.payload.action == "edit"]
+    if edited_ids and not context.caller.is_manager:
+        context.rows.load_where(
+            Handover,
+            Handover.site_id == context.writer.stream_id,
+            Handover.carried_task_ids.overlap(edited_ids),
+        )
+
+
+def create_task(context: PushContext, entry: TaskEntry, payload: TaskCreate) -> EntryOutcome:
+    caller = context.caller
+    if payload.source != "handover" or payload.assignee_id not in (None, caller.user_id):
+        caller.require_manager()
+    if context.rows.find(Task, entry.doc_id):
+        return EntryOutcome.SUPERSEDED
+    if is_derived_id(entry.doc_id):
+        message = f"docId {entry.doc_id} is a UUIDv5, which is reserved for corrective tasks"
+        raise ApiError(422, ErrorCode.INVALID_ENTRY, message)
+    # If the assignee left the site while the device was offline, the task stands unassigned.
+    is_assigned = payload.assignee_id is not None and context.can_be_assigned(payload.assignee_id)
+    updated_at = context.correct_time(entry, payload.created_at)
+    task = Task(
+        id=entry.doc_id,
+        org_id=caller.org_id,
+        site_id=context.writer.stream_id,
+        title=payload.title,
+        description=payload.description,
+        source=TaskSource(payload.source),
+        status=TaskStatus.OPEN,
+        status_updated_at=updated_at,
+        priority=payload.priority,
+        assignee_id=payload.assignee_id if is_assigned else None,
+        created_by=caller.user_id,
+        created_at=payload.created_at,
+        due_at=payload.due_at,
+        updated_at=updated_at,
+        field_updated_at={},
+    )
+    context.save(task)
+    context.writer.publish("task.assigned" if is_assigned else "task.updated", task.id)
+    return EntryOutcome.APPLIED
+
+
+def is_carried(context: PushContext, task: Task) -> bool:
+    """Return whether a handover has carried `task` over since it was last reassigned."""
+    reassigned_at = task.field_updated_at.get("assignee_id")
+    return any(
+        task.id in handover.carried_task_ids
+        and (reassigned_at is None or datetime.fromisoformat(reassigned_at) <= handover.created_at)
+        for handover in context.rows.list_loaded(Handover)
+    )
+
+
+def authorize_worker_edit(context: PushContext, task: Task, payload: TaskEdit) -> None:
+    """A worker's only edit is to take an unassigned or carried task."""
+    user_id = context.caller.user_id
+    if payload.changes != {"assignee_id": user_id}:
+        raise ForbiddenError("a worker's changes must only set assigneeId to the caller")
+    if task.assignee_id not in (None, user_id) and not is_carried(context, task):
+        message = f"task {task.id} is assigned to user_id {task.assignee_id} and is not carried"
+        raise ApiError(409, ErrorCode.TASK_ALREADY_ASSIGNED, message)
+
+
+def record_edit(context: PushContext, entry: TaskEntry, task: Task, edit: Edit) -> None:
+    before = {name: value for name, value in edit.before.items() if value != edit.after[name]}
+    after = {name: edit.after[name] for name in before}
+    is_reassigned = "assignee_id" in before
+    if is_reassigned:
+        context.record_audit_event(
+            entry,
+            task,
+            AuditAction.REASSIGNED,
+            {"assignee_id": before.pop("assignee_id")},
+            {"assignee_id": after.pop("assignee_id")},
+        )
+    if after:
+        context.record_audit_event(entry, task, AuditAction.EDITED, before, after)
+    is_assigned = is_reassigned and task.assignee_id is not None
+    context.writer.publish("task.assigned" if is_assigned else "task.updated", task.id)
+
+
+def edit_task(context: PushContext, entry: TaskEntry, payload: TaskEdit) -> EntryOutcome:
+    task = context.rows.get(Task, entry.doc_id)
+    if not context.caller.is_manager:
+        authorize_worker_edit(context, task, payload)
+    context.check_assignee(payload.changes.get("assignee_id"))
+    edit = plan_edit(task, payload.changes, context.correct_time(entry, payload.updated_at))
+    if edit.after:
+        apply_edit(task, edit)
+        context.save(task)
+        record_edit(context, entry, task, edit)
+    return edit.outcome
 
 
 def apply_entry(context: PushContext, entry: TaskEntry) -> EntryOutcome:
-    raise ForbiddenError(f"collection {entry.collection} accepts no writes")
+    if entry.payload.action == "create":
+        return create_task(context, entry, entry.payload)
+    if entry.payload.action == "edit":
+        return edit_task(context, entry, entry.payload)
+    return move_task(context, entry, entry.payload)
 
 
-HANDLER = Handler(Task, apply_entry)
+HANDLER = Handler(Task, apply_entry, preload_entries)

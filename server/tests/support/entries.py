@@ -1,0 +1,76 @@
+"""Outbox entries of tasks, comments, incidents and media. Overrides are camelCase."""
+
+from datetime import UTC, datetime, timedelta
+
+from tests.support.sync import apply_entries, create_entry
+
+
+def get_past_time(**duration):
+    return datetime.now(UTC) - timedelta(**duration)
+
+
+def create_task_entry(**overrides):
+    payload = {
+        "action": "create",
+        "title": "Restock the chiller",
+        "description": "",
+        "source": "manual",
+        "priority": "medium",
+        "assigneeId": None,
+        "dueAt": None,
+        "createdAt": get_past_time(hours=3),
+    }
+    return create_entry("tasks", payload | overrides)
+
+
+def push_task(member, **overrides):
+    """Create a task and return its id."""
+    entry = create_task_entry(**overrides)
+    apply_entries(member, [entry])
+    return entry["docId"]
+
+
+def create_task_edit(task_id, changes, updated_at=None, **entry_overrides):
+    payload = {"action": "edit", "changes": changes, "updatedAt": updated_at or datetime.now(UTC)}
+    return create_entry("tasks", payload, task_id, **entry_overrides)
+
+
+def create_move(task_id, from_status, status, **overrides):
+    payload = {
+        "action": "changeStatus",
+        "fromStatus": from_status,
+        "status": status,
+        "changedAt": datetime.now(UTC),
+        "locationFix": None,
+    }
+    return create_entry("tasks", payload | overrides, task_id)
+
+
+def create_completion_moves(task_id, **overrides):
+    return [
+        create_move(task_id, "open", "in_progress", **overrides),
+        create_move(task_id, "in_progress", "done", **overrides),
+    ]
+
+
+def create_comment_entry(task_id, body="On it"):
+    payload = {"action": "create", "taskId": task_id, "body": body, "createdAt": datetime.now(UTC)}
+    return create_entry("comments", payload)
+
+
+def create_incident_entry():
+    payload = {"severity": "high", "description": "Spill", "createdAt": datetime.now(UTC)}
+    return create_entry("incidents", {"action": "create", **payload})
+
+
+def create_media_entry(parent_collection, parent_id, **overrides):
+    payload = {
+        "action": "create",
+        "kind": "photo",
+        "parentCollection": parent_collection,
+        "parentId": parent_id,
+        "width": 8,
+        "height": 6,
+        "capturedAt": datetime.now(UTC),
+    }
+    return create_entry("media", payload | overrides)
