@@ -1,0 +1,140 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  pressButton,
+  readRunTables,
+  renderRunScreen,
+  typeAndBlur,
+} from '../../../../dev/testing/runForm';
+import { createItem } from '../../../../dev/testing/templates';
+import { media } from '../../../database/schema/media';
+
+jest.mock('react-native-svg/src/fabric/NativeSvgViewModule', () => ({
+  default: {
+    toDataURL: (_handle: number, _size: object, callback: (base64: string) => void) =>
+      callback('iVBORw0KGgo='),
+  },
+}));
+
+function createScanItem(expectedCode: string) {
+  return createItem({ label: 'Extinguisher tag', kind: 'scan', expectedCode });
+}
+
+describe('a scan item', () => {
+  it.each([
+    ['050000463916', '0050000463916', 'ean-13', 'pass'],
+    ['0050000463916', '050000463916', 'upc-a', 'pass'],
+    ['012345000058', '01234558', 'upc-e', 'pass'],
+    ['123', '0123', 'qr', 'fail'],
+    ['123', '0123', 'code-128', 'fail'],
+  ])('expecting %s grades %s in %s as %s', async (expectedCode, value, format, result) => {
+    const { context } = await renderRunScreen([createScanItem(expectedCode)], {
+      device: { nextScan: { value, format } },
+    });
+
+    await pressButton('Scan code');
+
+    expect(await screen.findByRole('button', { name: 'Rescan' })).toBeOnTheScreen();
+    expect((await readRunTables(context)).responses).toMatchObject([{ value, result }]);
+  });
+
+  it('records a code as typed by hand after a camera error', async () => {
+    await renderRunScreen([createScanItem('FE-12')], { device: { camera: 'broken' } });
+    await pressButton('Scan code');
+
+    fireEvent.changeText(await screen.findByLabelText('Code'), 'FE-12');
+    await pressButton('Save code');
+
+    expect(await screen.findByText('Typed by hand · matches')).toBeOnTheScreen();
+  });
+});
+
+describe('a photo item', () => {
+  const item = createItem({ label: 'Shop front', kind: 'photo' });
+
+  it('queues its response before its photo', async () => {
+    const { context } = await renderRunScreen([item]);
+
+    await pressButton('Add photo');
+
+    await screen.findByText('1 of 1 answered');
+    const { outbox } = await readRunTables(context);
+    expect(outbox.map(entry => entry.collection)).toEqual(['runs', 'responses', 'media']);
+  });
+
+  it('is unanswered once its last photo is removed', async () => {
+    await renderRunScreen([item]);
+    await pressButton('Add photo');
+    await pressButton('View photo 1, not uploaded yet');
+
+    await pressButton('Remove photo');
+    await screen.findByText('Remove this photo?');
+    await pressButton('Remove photo');
+
+    expect(await screen.findByText('0 of 1 answered')).toBeOnTheScreen();
+  });
+
+  it('is not answered by a note alone', async () => {
+    const { context } = await renderRunScreen([item]);
+
+    await pressButton('Add note');
+    await typeAndBlur('Note', 'Too dark');
+
+    const { responses } = await readRunTables(context);
+    expect(responses).toMatchObject([{ note: 'Too dark', result: null }]);
+  });
+});
+
+describe('a signature item', () => {
+  const item = createItem({ label: 'Manager sign-off', kind: 'signature' });
+
+  async function drawStroke() {
+    const canvas = await screen.findByLabelText('Signature area');
+    const start = { pageX: 20, pageY: 20, locationX: 20, locationY: 20 };
+    fireEvent(canvas, 'responderGrant', { nativeEvent: start });
+    fireEvent(canvas, 'responderMove', { nativeEvent: { ...start, pageX: 90 } });
+  }
+
+  async function sign(buttonName: string) {
+    await pressButton(buttonName);
+    await drawStroke();
+    await pressButton('Save');
+    await screen.findByRole('button', { name: 'Sign again' });
+  }
+
+  it('refuses Save with no stroke', async () => {
+    await renderRunScreen([item]);
+    await pressButton('Sign');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Sign in the box before saving')).toBeOnTheScreen();
+  });
+
+  it('refuses Save after Clear', async () => {
+    await renderRunScreen([item]);
+    await pressButton('Sign');
+    await drawStroke();
+
+    await pressButton('Clear');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Sign in the box before saving')).toBeOnTheScreen();
+  });
+
+  it('is answered by a saved signature', async () => {
+    await renderRunScreen([item]);
+
+    await sign('Sign');
+
+    expect(await screen.findByText('1 of 1 answered')).toBeOnTheScreen();
+  });
+
+  it('keeps one signature after signing again', async () => {
+    const { database } = await renderRunScreen([item]);
+    await sign('Sign');
+
+    await sign('Sign again');
+
+    expect(await database.read(connection => connection.select().from(media))).toHaveLength(1);
+  });
+});
