@@ -28,3 +28,12 @@ export function canAccessSite(member: Access, siteId: string): boolean {
 export function canManageSites(member: Access, siteIds: readonly string[]): boolean {
   return isManager(member) && siteIds.every(siteId => canAccessSite(member, siteId));
 }
+
+/** A template without sites is the admins' alone. */
+export function canEditTemplate(member: Access, siteIds: readonly string[]): boolean {
+  return siteIds.length > 0 ? canManageSites(member, siteIds) : isAdmin(member);
+}
+
+export function canViewTemplate(member: Access, siteIds: readonly string[]): boolean {
+  return isAdmin(member) || siteIds.some(siteId => canAccessSite(member, siteId));
+}

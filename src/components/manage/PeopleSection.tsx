@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { UserPlus } from 'react-native-feather';
+import { isAdmin } from '../../domain/permissions';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+
+export function PeopleSection(): ReactElement {
+  const navigation = useNavigation();
+  const { member } = useWorkspace();
+  return (
+    <Section title="People">
+      <ListGroup>
+        <ListRow
+          icon={UserPlus}
+          title="Invite someone"
+          subtitle={isAdmin(member) ? 'Choose their role and sites' : 'Add a worker to your sites'}
+          onPress={() => navigation.navigate('NewInvite')}
+        />
+      </ListGroup>
+    </Section>
+  );
+}

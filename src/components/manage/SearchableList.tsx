@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Search } from 'react-native-feather';
+import { spacing } from '../../styles/metrics';
+import { includesSearchText } from '../../utils/text';
+import { EmptyState } from '../ui/EmptyState';
+import { ListGroupItem } from '../ui/ListGroup';
+import { SearchField } from '../ui/SearchField';
+
+interface SearchableListProps<Item> {
+  items: readonly Item[];
+  searchLabel: string;
+  getKey: (item: Item) => string;
+  getSearchText: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+}
+
+const MIN_SEARCHABLE_ITEM_COUNT = 9;
+
+/** One outlined group of rows, which gets a search field once it is long. */
+export function SearchableList<Item>({
+  items,
+  searchLabel,
+  getKey,
+  getSearchText,
+  renderRow,
+}: SearchableListProps<Item>): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const matches = items.filter(item => includesSearchText(getSearchText(item), searchText));
+  const isSearchable = items.length >= MIN_SEARCHABLE_ITEM_COUNT || searchText !== '';
+  return (
+    <>
+      {isSearchable && (
+        <View style={styles.search}>
+          <SearchField label={searchLabel} value={searchText} onChange={setSearchText} />
+        </View>
+      )}
+      <FlashList
+        data={matches}
+        keyExtractor={getKey}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        renderItem={({ item, index }) => (
+          <ListGroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
+            {renderRow(item)}
+          </ListGroupItem>
+        )}
+        ListEmptyComponent={
+          <EmptyState icon={Search} title="Nothing matches" message="Try a different name." />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  content: { padding: spacing.lg },
+});

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Clipboard, Layers, MapPin } from 'react-native-feather';
+import { isAdmin } from '../../domain/permissions';
+import { useManagedSites } from '../../hooks/sites/useManagedSites';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { useTemplateSummaries } from '../../hooks/templates/useTemplateSummaries';
+import { formatCount } from '../../utils/text';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+
+export function SetupSection(): ReactElement {
+  const navigation = useNavigation();
+  const { member, regions } = useWorkspace();
+  const sites = useManagedSites();
+  const activeCount = useTemplateSummaries()?.filter(({ template }) => template.active).length;
+  return (
+    <Section title="Set up">
+      <ListGroup>
+        <ListRow
+          icon={Clipboard}
+          title="Templates"
+          subtitle={activeCount ? `${activeCount} active` : 'Build the checklists your team runs'}
+          onPress={() => navigation.navigate('Templates')}
+        />
+        <ListRow
+          icon={MapPin}
+          title="Sites"
+          subtitle={`${formatCount(sites.length, 'site')} · zones and supervisors`}
+          onPress={() => navigation.navigate('Sites')}
+        />
+        {isAdmin(member) && (
+          <ListRow
+            icon={Layers}
+            title="Regions"
+            subtitle={
+              regions.length > 0 ? formatCount(regions.length, 'region') : 'Group sites by area'
+            }
+            onPress={() => navigation.navigate('Regions')}
+          />
+        )}
+      </ListGroup>
+    </Section>
+  );
+}

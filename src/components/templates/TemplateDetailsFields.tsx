@@ -1,0 +1,137 @@
+import type { ReactElement } from 'react';
+import { type Control, Controller, useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { MapPin } from 'react-native-feather';
+import { MAX_NAME_LENGTH } from '../../config/limits';
+import type { TemplateSettings } from '../../domain/templateForm';
+import { useManagedSites } from '../../hooks/sites/useManagedSites';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { spacing } from '../../styles/metrics';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { DateTimeField } from '../ui/DateTimeField';
+import { FormTextField } from '../ui/FormTextField';
+import { ListGroup } from '../ui/ListGroup';
+import { MultiSelectField } from '../ui/MultiSelectField';
+import { Section } from '../ui/Section';
+import { SwitchRow } from '../ui/SwitchRow';
+import { TextButton } from '../ui/TextButton';
+import { WeekdaysField } from './WeekdaysField';
+
+interface TemplateDetailsFieldsProps {
+  control: Control<TemplateSettings, unknown, TemplateSettings>;
+}
+
+const INITIAL_DUE_TIME = '09:00';
+
+function SitesField({ control }: TemplateDetailsFieldsProps): ReactElement {
+  const { regions } = useWorkspace();
+  const { field, fieldState } = useController({ control, name: 'siteIds' });
+  const options = useManagedSites().map(site => ({
+    value: site.id,
+    label: site.name,
+    description: regions.find(region => region.id === site.regionId)?.name,
+  }));
+  const unselectedIds = options.map(({ value }) => value).filter(id => !field.value.includes(id));
+  return (
+    <>
+      <MultiSelectField
+        label="Sites"
+        icon={MapPin}
+        error={fieldState.error?.message}
+        options={options}
+        values={field.value}
+        onChange={field.onChange}
+      />
+      {options.length > 1 && unselectedIds.length > 0 && (
+        <TextButton
+          label={`Use at all ${options.length} sites`}
+          onPress={() => field.onChange([...field.value, ...unselectedIds])}
+          style={styles.shortcut}
+        />
+      )}
+    </>
+  );
+}
+
+function DailyFields({ control }: TemplateDetailsFieldsProps): ReactElement {
+  const weekdays = useController({ control, name: 'weekdays' });
+  const { field: dueTime } = useController({ control, name: 'dueTime' });
+  return (
+    <>
+      <WeekdaysField
+        values={weekdays.field.value}
+        error={weekdays.fieldState.error?.message}
+        onChange={weekdays.field.onChange}
+      />
+      <DateTimeField
+        label="Due by"
+        placeholder="End of the day"
+        hint="In each site’s own time. It is overdue after this."
+        mode="time"
+        initialValue={INITIAL_DUE_TIME}
+        value={dueTime.value}
+        onChange={dueTime.onChange}
+      />
+      {dueTime.value !== null && (
+        <TextButton
+          label="Remove due time"
+          onPress={() => dueTime.onChange(null)}
+          style={styles.shortcut}
+        />
+      )}
+    </>
+  );
+}
+
+export function TemplateDetailsFields({ control }: TemplateDetailsFieldsProps): ReactElement {
+  const { field: schedule } = useController({ control, name: 'schedule' });
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label="Checklist name"
+        placeholder="For example, Closing checks"
+        maxLength={MAX_NAME_LENGTH}
+      />
+      <SitesField control={control} />
+      <Section title="Schedule">
+        <ListGroup>
+          <ChoiceRow
+            role="radio"
+            title="Daily"
+            subtitle="Due once on each day that you choose"
+            checked={schedule.value === 'daily'}
+            onPress={() => schedule.onChange('daily')}
+          />
+          <ChoiceRow
+            role="radio"
+            title="Ad hoc"
+            subtitle="Started whenever it is needed"
+            checked={schedule.value === 'adhoc'}
+            onPress={() => schedule.onChange('adhoc')}
+          />
+        </ListGroup>
+        {schedule.value === 'daily' && <DailyFields control={control} />}
+      </Section>
+      <ListGroup>
+        <Controller
+          control={control}
+          name="active"
+          render={({ field }) => (
+            <SwitchRow
+              title="Active"
+              subtitle="Switch off to stop new runs. Past runs are kept."
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </ListGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcut: { alignSelf: 'flex-start', marginVertical: -spacing.md },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { MapPin, Plus } from 'react-native-feather';
+import { SearchableList } from '../../components/manage/SearchableList';
+import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
+import { Button } from '../../components/ui/Button';
+import { ListRow } from '../../components/ui/ListRow';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import type { Site } from '../../database/schema/organisation';
+import { isAdmin, isManager } from '../../domain/permissions';
+import { useManagedSites } from '../../hooks/sites/useManagedSites';
+import { useMembers } from '../../hooks/sites/useMembers';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import type { ScreenProps } from '../../types/navigation';
+import { joinDetails } from '../../utils/text';
+
+export function SitesScreen({ navigation }: ScreenProps<'Sites'>): ReactElement {
+  const { org, member, regions } = useWorkspace();
+  const { getName } = useMembers();
+  const sites = useManagedSites();
+
+  function describeSite(site: Site): string {
+    return joinDetails(
+      regions.find(region => region.id === site.regionId)?.name,
+      `${site.radiusM} m zone`,
+      site.supervisorId ? getName(site.supervisorId) : 'No supervisor',
+    );
+  }
+
+  function openEditor(siteId?: string): void {
+    navigation.navigate('SiteEditor', { orgId: org.id, siteId });
+  }
+
+  if (!isManager(member)) {
+    return <UnavailableScreen title="Sites" />;
+  }
+  return (
+    <Screen
+      header={<ScreenHeader title="Sites" />}
+      footer={isAdmin(member) && <Button label="Add site" icon={Plus} onPress={openEditor} />}
+      scrollable={false}
+    >
+      <SearchableList
+        items={sites}
+        searchLabel="Search sites"
+        getKey={site => site.id}
+        getSearchText={site => `${site.name} ${describeSite(site)}`}
+        renderRow={site => (
+          <ListRow
+            icon={MapPin}
+            title={site.name}
+            subtitle={describeSite(site)}
+            onPress={() => openEditor(site.id)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
