@@ -1,0 +1,133 @@
+import { createRefusal } from '../../../../dev/standIns/server/routes';
+import type { StandInServer } from '../../../../dev/standIns/server/standInServer';
+import {
+  createTask,
+  saveServerTask,
+  signInPhone,
+  startServer,
+  type SyncedPhone,
+} from '../../../../dev/testing/syncedPhone';
+import { SITE_ID } from '../../../../dev/testing/workspace';
+import { tasks } from '../../../database/schema/tasks';
+import { enqueueChange } from '../enqueue';
+import { requeueGroup } from '../queue';
+
+let server: StandInServer;
+let phone: SyncedPhone;
+
+beforeEach(async () => {
+  server = await startServer();
+  phone = await signInPhone(server);
+});
+
+async function syncWithRejection() {
+  server.api.findRejection = () => 'invalid_entry';
+  await phone.sync();
+  server.api.findRejection = () => null;
+}
+
+describe('Retry', () => {
+  it('sends the failed entry and what it held back', async () => {
+    const taskId = await phone.addTask();
+    await syncWithRejection();
+    const commentId = await phone.addComment(taskId);
+
+    await requeueGroup(phone.database, (await phone.readQueue()).groups[0]);
+    await phone.sync();
+
+    expect(server.api.store.find(commentId)).toBeDefined();
+  });
+});
+
+describe('Discard', () => {
+  it("restores the server's copy without a connection", async () => {
+    const taskId = saveServerTask(server, { title: 'Original' });
+    await phone.sync();
+    await phone.renameTask(taskId, 'Refused');
+    await syncWithRejection();
+
+    await phone.discardFailedGroup();
+
+    expect(await phone.listRows('tasks')).toMatchObject([{ title: 'Original' }]);
+  });
+
+  it("restores the server's copy after the refusal of a whole batch", async () => {
+    const taskId = saveServerTask(server, { title: 'Original' });
+    await phone.sync();
+    await phone.renameTask(taskId, 'Refused');
+    server.injectFault('/sync/push', () => createRefusal(422, 'invalid_request'));
+    await phone.sync();
+
+    await phone.discardFailedGroup();
+    await phone.sync();
+
+    expect(await phone.listRows('tasks')).toMatchObject([{ title: 'Original' }]);
+  });
+
+  it('releases the later work on a document that the server has', async () => {
+    const taskId = saveServerTask(server);
+    await phone.sync();
+    await phone.renameTask(taskId, 'Refused');
+    await syncWithRejection();
+    const commentId = await phone.addComment(taskId);
+
+    await phone.discardFailedGroup();
+    await phone.sync();
+
+    expect(server.api.store.find(commentId)).toBeDefined();
+  });
+
+  it('removes a never-synced row with its dependants and their files', async () => {
+    const taskId = await phone.addTask();
+    await syncWithRejection();
+    await phone.addComment(taskId);
+    const photo = await phone.addPhoto(taskId);
+
+    await phone.discardFailedGroup();
+
+    expect(await phone.listRows('tasks')).toEqual([]);
+    expect(await phone.listRows('comments')).toEqual([]);
+    expect(await phone.files.getUri(photo.localPath)).toBeNull();
+    expect(await phone.countUnsent()).toEqual({ waitingCount: 0, failedCount: 0 });
+  });
+});
+
+describe('a corrective task that the device derived', () => {
+  beforeEach(async () => {
+    await phone.database.write(async transaction => {
+      await transaction.insert(tasks).values(createTask({ sourceRunId: 'run' }));
+      await enqueueChange(transaction, phone.context, {
+        collection: 'runs',
+        docId: 'run',
+        siteId: SITE_ID,
+        payload: { action: 'complete', templateVersionId: '', completedAt: '', locationFix: null },
+        label: 'Opening checks',
+      });
+    });
+  });
+
+  it('stays through a reset while its completion is unsent', async () => {
+    await syncWithRejection();
+    server.api.store.accessVersion += 1;
+
+    await phone.sync();
+
+    expect(await phone.listRows('tasks')).toHaveLength(1);
+  });
+
+  it('is removed when its completion is discarded', async () => {
+    await syncWithRejection();
+
+    await phone.discardFailedGroup();
+
+    expect(await phone.listRows('tasks')).toEqual([]);
+  });
+
+  it('is removed when its completion loses', async () => {
+    jest.spyOn(server.api.store, 'apply').mockReturnValue('superseded');
+
+    await phone.sync();
+
+    expect(await phone.listRows('tasks')).toEqual([]);
+  });
+});

@@ -1,0 +1,280 @@
+import { createRefusal } from '../../../../dev/standIns/server/routes';
+import {
+  createCaptivePortalPage,
+  type StandInServer,
+} from '../../../../dev/standIns/server/standInServer';
+import {
+  saveServerTask,
+  setMembership,
+  signInPhone,
+  startServer,
+  type SyncedPhone,
+} from '../../../../dev/testing/syncedPhone';
+import { ORG_ID, SITE_ID, TEST_SITE } from '../../../../dev/testing/workspace';
+import { isStreamLoaded } from '../../../database/queries/streams';
+import { streamCursors } from '../../../database/schema/sync';
+import { tasks } from '../../../database/schema/tasks';
+import { storeDocuments } from '../documents';
+import { selectStreams } from '../subscriptions';
+
+let server: StandInServer;
+let phone: SyncedPhone;
+
+beforeEach(async () => {
+  server = await startServer();
+  phone = await signInPhone(server);
+});
+
+const listCursors = () =>
+  phone.database.read(connection => connection.select().from(streamCursors));
+
+describe('a pull', () => {
+  it('stores every page', async () => {
+    server.api.store.pageSize = 600;
+    Array.from({ length: 1300 }, () => saveServerTask(server));
+
+    await phone.sync();
+
+    expect(await phone.listRows('tasks')).toHaveLength(1300);
+  });
+
+  it('leaves a stream unloaded until its last page', async () => {
+    server.api.store.pageSize = 1;
+    saveServerTask(server);
+    saveServerTask(server);
+    server.injectFault('/sync/pull', ({ query }, handle) =>
+      query.has('since') ? 'drop' : handle(),
+    );
+
+    await phone.sync();
+
+    expect(await phone.listRows('tasks')).toHaveLength(1);
+    expect(await phone.database.read(connection => isStreamLoaded(connection, SITE_ID))).toBe(
+      false,
+    );
+  });
+
+  it('applies a deletion', async () => {
+    const taskId = saveServerTask(server);
+    await phone.sync();
+    server.api.store.delete(taskId);
+
+    await phone.sync();
+
+    expect(await phone.listRows('tasks')).toEqual([]);
+  });
+
+  it('never replaces a row with an older version', async () => {
+    const taskId = saveServerTask(server, { title: 'Old' });
+    const olderDocuments = server.api.store.listDocuments([taskId]);
+    server.api.store.save('tasks', { id: taskId, title: 'New' });
+    await phone.sync();
+
+    await phone.database.write(connection => storeDocuments(connection, olderDocuments));
+
+    expect(await phone.listRows('tasks')).toMatchObject([{ title: 'New' }]);
+  });
+
+  it('keeps the cursor and a concurrent write when storing a page fails halfway', async () => {
+    await phone.sync();
+    const cursors = await listCursors();
+    const taskId = saveServerTask(server);
+    server.api.store.save('comments', { id: 'no-body', orgId: ORG_ID, siteId: SITE_ID, taskId });
+    server.injectFault('/sync/push', () => createCaptivePortalPage(503));
+    server.injectFault('/sync/pull', ({ query }, handle) => {
+      if (query.has('siteId')) {
+        void phone.addTask('Concurrent');
+      }
+      return handle();
+    });
+    const errorLog = jest.spyOn(console, 'error').mockImplementation(() => {});
+
+    await phone.sync();
+
+    errorLog.mockRestore();
+    expect(await listCursors()).toEqual(cursors);
+    expect(new Set((await phone.listRows('tasks')).map(task => task.title))).toEqual(
+      new Set(['Concurrent']),
+    );
+  });
+
+  it.each([200, 403])('deletes nothing when a captive portal answers %i', async status => {
+    saveServerTask(server);
+    await phone.sync();
+    server.injectFault('/sync/pull', () => createCaptivePortalPage(status));
+
+    await phone.sync();
+
+    expect(await phone.listRows('tasks')).toHaveLength(1);
+  });
+
+  it('starts again when the server refuses the cursor', async () => {
+    await phone.sync();
+    saveServerTask(server);
+    server.injectFault('/sync/pull', ({ query }, handle) =>
+      query.has('since') ? createRefusal(400, 'invalid_cursor') : handle(),
+    );
+
+    await phone.sync();
+
+    expect(await phone.listRows('tasks')).toHaveLength(1);
+  });
+});
+
+describe('a change of access', () => {
+  let taskId: string;
+
+  beforeEach(async () => {
+    taskId = saveServerTask(server);
+    await phone.sync();
+  });
+
+  it('brings the older rows of a gained site', async () => {
+    server.api.store.save('sites', { ...TEST_SITE, id: 'gained' });
+    saveServerTask(server, { siteId: 'gained' });
+    setMembership(server, [SITE_ID, 'gained']);
+
+    await phone.sync();
+
+    expect(await phone.listRows('tasks')).toHaveLength(2);
+  });
+
+  it('removes the rows of a lost site', async () => {
+    setMembership(server, []);
+
+    await phone.sync();
+
+    expect(await phone.listRows('tasks')).toEqual([]);
+  });
+
+  it('lists the unsent work of a lost site', async () => {
+    await phone.addTask('Unsent');
+    setMembership(server, []);
+
+    await phone.sync();
+
+    expect((await phone.readQueue()).groups).toMatchObject([
+      { label: 'Unsent', failureCode: 'forbidden' },
+    ]);
+  });
+
+  it('removes a stream for which the API answers 403', async () => {
+    server.api.store.hide(SITE_ID);
+
+    await phone.sync();
+
+    expect(await phone.listRows('tasks')).toEqual([]);
+  });
+
+  it('removes an organisation that the user has left', async () => {
+    setMembership(server, null);
+
+    await phone.sync();
+
+    expect(await phone.listRows('sites')).toEqual([]);
+    expect(await listCursors()).toEqual([]);
+  });
+
+  it('removes the rows that a reset no longer sends', async () => {
+    server.api.store.hide(taskId);
+    server.api.store.accessVersion += 1;
+
+    await phone.sync();
+
+    expect(await phone.listRows('tasks')).toEqual([]);
+  });
+
+  it('never shows an empty table during a reset', async () => {
+    const rowCounts: number[] = [];
+    phone.database.watch(
+      connection => connection.$count(tasks),
+      rowCount => rowCounts.push(rowCount),
+      console.error,
+    );
+    server.api.store.accessVersion += 1;
+
+    await phone.sync();
+
+    expect(new Set(rowCounts)).toEqual(new Set([1]));
+  });
+
+  it('keeps unsent rows through a reset', async () => {
+    await phone.addTask();
+    server.injectFault('/sync/push', () => createCaptivePortalPage(503));
+    server.api.store.accessVersion += 1;
+
+    await phone.sync();
+
+    expect(await phone.listRows('tasks')).toHaveLength(2);
+  });
+});
+
+describe('a server restored from backup', () => {
+  let taskId: string;
+  let restoreBackup: () => void;
+
+  beforeEach(async () => {
+    taskId = saveServerTask(server, { title: 'In the backup' });
+    restoreBackup = server.api.store.createBackup();
+  });
+
+  it('receives again the entries that it lost, in order', async () => {
+    const newTaskId = await phone.addTask();
+    await phone.renameTask(newTaskId, 'Renamed');
+    await phone.sync();
+    restoreBackup();
+
+    await phone.sync();
+
+    expect(server.api.store.find(newTaskId)).toMatchObject({ title: 'Renamed' });
+  });
+
+  it('receives again the files that it lost', async () => {
+    const photo = await phone.addPhoto(taskId);
+    await phone.sync();
+    restoreBackup();
+    server.api.files.clear();
+
+    await phone.sync();
+
+    expect(server.api.files.has(photo.id)).toBe(true);
+  });
+
+  it('does not receive entries older than 7 days', async () => {
+    const newTaskId = await phone.addTask();
+    await phone.sync();
+    restoreBackup();
+    server.api.getTime = () => new Date(Date.now() + 8 * 86_400_000);
+
+    await phone.sync();
+
+    expect(server.api.store.find(newTaskId)).toBeUndefined();
+  });
+
+  it('replaces rows although its versions are lower', async () => {
+    server.api.store.save('tasks', { id: taskId, title: 'After the backup' });
+    await phone.sync();
+    restoreBackup();
+
+    await phone.sync();
+
+    expect(await phone.listRows('tasks')).toMatchObject([{ title: 'In the backup' }]);
+  });
+});
+
+describe('selectStreams', () => {
+  it("takes the active site and then the user's own, up to 10", () => {
+    const siteIds = Array.from({ length: 12 }, (_, index) => `site-${index}`);
+    const membership = {
+      orgId: ORG_ID,
+      orgName: '',
+      role: 'worker' as const,
+      siteIds,
+      teamIds: [],
+    };
+
+    const streams = selectStreams([membership], { orgId: ORG_ID, siteId: 'site-11' }, []);
+
+    expect(streams.map(stream => stream.siteId)).toEqual([null, 'site-11', ...siteIds.slice(0, 9)]);
+  });
+});
