@@ -5,7 +5,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
 from shiftproof.database import create_session_factory
-from shiftproof.routers import auth, health, invites, me, media, orgs, sync, tasks, ws
+from shiftproof.routers import auth, health, invites, me, media, orgs, runs, sync, tasks, ws
 from shiftproof.routers.body_limit import BodyLimitMiddleware
 from shiftproof.routers.error_handlers import register_error_handlers
 from shiftproof.schemas.base import ErrorResponse
@@ -17,6 +17,7 @@ ROUTERS: list[APIRouter] = [
     invites.router,
     me.router,
     orgs.router,
+    runs.router,
     sync.router,
     media.router,
     tasks.router,

@@ -2,13 +2,17 @@ import { and, between, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { calculateScore, combineResults, type RunScore } from '../../domain/runResults';
 import { groupBy } from '../../utils/arrays';
 import type { Connection } from '../client';
+import { type AuditEvent, auditEvents } from '../schema/audit';
 import { type ItemResponse, responses, type Run, runs } from '../schema/runs';
+import type { Task } from '../schema/tasks';
 import {
   type Template,
   templates,
   type TemplateVersion,
   templateVersions,
 } from '../schema/templates';
+import { findRunDetail, type RunDetail } from './runs';
+import { listCorrectiveTasks } from './tasks';
 
 /** A template with the size of its current version. */
 export interface Checklist {
@@ -30,6 +34,13 @@ export interface RunListing {
   runs: Run[];
   results: Pick<ItemResponse, 'runId' | 'itemId' | 'templateVersionId' | 'result'>[];
   templateVersions: TemplateVersion[];
+}
+
+/** Everything that the read-only record of a run shows. */
+export interface RunRecord extends RunDetail {
+  /** The events of the run and its answers. */
+  auditEvents: AuditEvent[];
+  correctiveTasks: Task[];
 }
 
 /** Leaves out a run whose template version has not been pulled yet. */
@@ -127,4 +138,23 @@ export function listUnfinishedRunOverviews(
     connection,
     and(eq(runs.siteId, siteId), eq(runs.status, 'in_progress')),
   );
+}
+
+export async function findRunRecord(
+  connection: Connection,
+  runId: string,
+): Promise<RunRecord | null> {
+  const detail = await findRunDetail(connection, runId);
+  if (!detail) {
+    return null;
+  }
+  const docIds = [runId, ...detail.answers.map(({ id }) => id)];
+  return {
+    ...detail,
+    auditEvents: await connection
+      .select()
+      .from(auditEvents)
+      .where(inArray(auditEvents.docId, docIds)),
+    correctiveTasks: await listCorrectiveTasks(connection, runId),
+  };
 }

@@ -1,1 +1,4 @@
-export const checklistRoutes = <></>;
+import { RunRecordScreen } from '../../screens/checklists/RunRecordScreen';
+import { Stack } from '../Stack';
+
+export const checklistRoutes = <Stack.Screen name="RunRecord" component={RunRecordScreen} />;

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { Check, Clock } from 'react-native-feather';
+import { useTimeFormat } from '../../hooks/app/useTimeFormat';
+import { useSiteDate } from '../../hooks/checklists/useSiteDate';
+import {
+  type TodayChecklists,
+  useTodayChecklists,
+} from '../../hooks/checklists/useTodayChecklists';
+import { useUnfinishedRuns } from '../../hooks/checklists/useUnfinishedRuns';
+import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Layout';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Section } from '../ui/Section';
+import { Skeleton } from '../ui/Skeleton';
+import { Typography } from '../ui/Typography';
+import { ChecklistGroup } from './ChecklistGroup';
+import { listStyles } from './listStyles';
+import { NoChecklistsState } from './NoChecklistsState';
+
+function DayProgressCard({ rows, doneCount, totalCount }: TodayChecklists): ReactElement {
+  const { formatDate } = useTimeFormat();
+  const today = useSiteDate();
+  const overdueCount = rows.filter(row => row.state === 'overdue').length;
+  const isAllDone = doneCount === totalCount;
+  return (
+    <Card>
+      <Row justify="space-between" wrap>
+        <Column gap="none">
+          <Typography variant="detail" color="textMuted">
+            {formatDate(today)}
+          </Typography>
+          <Typography variant="title">{`${doneCount} of ${totalCount} done`}</Typography>
+        </Column>
+        {overdueCount > 0 && <Badge label={`${overdueCount} overdue`} tone="danger" icon={Clock} />}
+        {isAllDone && <Badge label="All done" tone="success" icon={Check} />}
+      </Row>
+      <ProgressBar
+        label="Checklists done today"
+        fraction={doneCount / totalCount}
+        tone={isAllDone ? 'success' : 'primary'}
+      />
+    </Card>
+  );
+}
+
+export function TodayList(): ReactElement {
+  const today = useTodayChecklists();
+  const unfinishedRows = useUnfinishedRuns();
+  const refreshControl = useSyncRefreshControl();
+
+  const rows = today?.rows ?? [];
+  const groups = [
+    { title: 'To do', rows: rows.filter(row => row.state !== 'done') },
+    {
+      title: 'Unfinished',
+      rows: unfinishedRows.filter(({ runId }) => !rows.some(row => row.runId === runId)),
+    },
+    { title: 'Done', rows: rows.filter(row => row.state === 'done') },
+  ].filter(group => group.rows.length > 0);
+
+  return (
+    <ScrollView refreshControl={refreshControl} contentContainerStyle={listStyles.scrollContent}>
+      {!today && <Skeleton />}
+      {today && today.totalCount > 0 && <DayProgressCard {...today} />}
+      {today &&
+        groups.map(group => (
+          <Section key={group.title} title={group.title}>
+            <ChecklistGroup rows={group.rows} />
+          </Section>
+        ))}
+      {today && groups.length === 0 && (
+        <NoChecklistsState
+          title="No checklists today"
+          message="Nothing is scheduled at this site. You can start any checklist from Ad hoc."
+        />
+      )}
+    </ScrollView>
+  );
+}

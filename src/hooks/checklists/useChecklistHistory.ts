@@ -1,0 +1,134 @@
+import { useMemo, useState } from 'react';
+import type { Connection } from '../../database/client';
+import {
+  type Checklist,
+  createRunOverviews,
+  listRunOverviews,
+  type RunOverview,
+} from '../../database/queries/checklists';
+import type { Site } from '../../database/schema/organisation';
+import { addDaysToDate, getSiteDate } from '../../domain/siteTime';
+import { HISTORY_PAGE_DAY_COUNT, runHistoryApi } from '../../store/api/runHistoryApi';
+import { useAdapters } from '../app/useAdapters';
+import { useLiveQuery } from '../app/useLiveQuery';
+import { useWorkspace } from '../sites/useWorkspace';
+import { type ChecklistRow, createDayRows, createRunRow } from './checklistRows';
+import { useChecklists } from './useChecklists';
+import { useSiteDate } from './useSiteDate';
+
+/** The device keeps this many days of runs, today included. */
+const LOCAL_DAY_COUNT = 30;
+
+export interface HistoryDay {
+  date: string;
+  rows: ChecklistRow[];
+}
+
+export interface ChecklistHistory {
+  /** Newest first, without days that have no rows. Undefined while loading. */
+  days: HistoryDay[] | undefined;
+  /** How many days have been searched, today included. */
+  dayCount: number;
+  /** Where the days before those are, or null when the site did not exist then. */
+  nextPageSource: 'device' | 'server' | null;
+  isLoadingNextPage: boolean;
+  nextPageError: unknown;
+  loadNextPage: () => void;
+}
+
+interface LocalHistory {
+  dayCount: number;
+  overviews: RunOverview[];
+}
+
+async function readLocalHistory(
+  connection: Connection,
+  siteId: string,
+  today: string,
+  dayCount: number,
+): Promise<LocalHistory> {
+  const fromDate = addDaysToDate(today, 1 - dayCount);
+  return { dayCount, overviews: await listRunOverviews(connection, siteId, fromDate, today) };
+}
+
+/** Keeps the loaded days on screen while a longer period is being read. */
+function useLocalHistory(
+  siteId: string,
+  today: string,
+  dayCount: number,
+): LocalHistory | undefined {
+  const history = useLiveQuery(readLocalHistory, siteId, today, dayCount);
+  const [lastHistory, setLastHistory] = useState(history);
+  if (history && history !== lastHistory) {
+    setLastHistory(history);
+  }
+  return history ?? lastHistory;
+}
+
+/** Today shows only the runs that have ended, since the rest can still be done. */
+function createHistoryDays(
+  site: Site,
+  dates: string[],
+  checklists: Checklist[],
+  overviews: RunOverview[],
+  now: Date,
+): HistoryDay[] {
+  const days = dates.map((date, index) => {
+    if (index > 0) {
+      return { date, rows: createDayRows(site, date, checklists, overviews, now).reverse() };
+    }
+    const endedOverviews = overviews.filter(
+      ({ run }) => run.forDate === date && run.status !== 'in_progress',
+    );
+    return { date, rows: endedOverviews.map(createRunRow) };
+  });
+  return days.filter(day => day.rows.length > 0);
+}
+
+/** Pages through the active site's runs and missed checklists: SQLite first, then the server. */
+export function useChecklistHistory(): ChecklistHistory {
+  const { org, site } = useWorkspace();
+  const { timeProvider } = useAdapters();
+  const today = useSiteDate();
+  const checklists = useChecklists();
+  const [localDayCount, setLocalDayCount] = useState(HISTORY_PAGE_DAY_COUNT);
+  const [isServerRequested, setIsServerRequested] = useState(false);
+  const local = useLocalHistory(site.id, today, localDayCount);
+  const server = runHistoryApi.useListRunHistoryInfiniteQuery(
+    { orgId: org.id, siteId: site.id, toDate: addDaysToDate(today, -LOCAL_DAY_COUNT) },
+    { skip: !isServerRequested },
+  );
+  const serverPages = server.currentData?.pages;
+  const dayCount = (local?.dayCount ?? 0) + (serverPages?.length ?? 0) * HISTORY_PAGE_DAY_COUNT;
+
+  const days = useMemo(() => {
+    if (!checklists || !local) {
+      return undefined;
+    }
+    const dates = Array.from({ length: dayCount }, (_, index) => addDaysToDate(today, -index));
+    const overviews = [...local.overviews, ...(serverPages ?? []).flatMap(createRunOverviews)];
+    return createHistoryDays(site, dates, checklists, overviews, timeProvider.now());
+  }, [site, today, dayCount, checklists, local, serverPages, timeProvider]);
+
+  function loadNextPage(): void {
+    if (dayCount < LOCAL_DAY_COUNT) {
+      setLocalDayCount(dayCount + HISTORY_PAGE_DAY_COUNT);
+    } else if (!isServerRequested) {
+      setIsServerRequested(true);
+    } else {
+      void (serverPages ? server.fetchNextPage() : server.refetch());
+    }
+  }
+
+  const firstSiteDate = getSiteDate(new Date(site.createdAt), site.timezone, site.dayStart);
+  const hasNextPage = addDaysToDate(today, -dayCount) >= firstSiteDate;
+  const source = dayCount < LOCAL_DAY_COUNT ? 'device' : 'server';
+  return {
+    days,
+    dayCount,
+    nextPageSource: hasNextPage ? source : null,
+    isLoadingNextPage: server.isFetching,
+    nextPageError: server.error,
+    loadNextPage,
+  };
+}
