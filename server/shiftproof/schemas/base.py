@@ -32,9 +32,11 @@ class ApiModel(BaseModel):
     model_config = API_CONFIG
 
 
-def remove_null_characters(value: object) -> object:
-    """PostgreSQL text and JSONB cannot store U+0000."""
-    return value.replace("\x00", "") if isinstance(value, str) else value
+def remove_unstorable_characters(value: object) -> object:
+    """PostgreSQL stores neither U+0000 nor a lone surrogate, which a truncated emoji leaves."""
+    if not isinstance(value, str):
+        return value
+    return value.replace("\x00", "").encode(errors="replace").decode()
 
 
 def convert_to_utc(instant: datetime) -> datetime:
@@ -46,7 +48,7 @@ def format_instant(instant: datetime) -> str:
     return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
-NULL_CHARACTER_FILTER = BeforeValidator(remove_null_characters)
+NULL_CHARACTER_FILTER = BeforeValidator(remove_unstorable_characters)
 
 Instant = Annotated[
     AwareDatetime,

@@ -8,8 +8,9 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy import insert, select
+from sqlalchemy import insert, inspect, select
 from sqlalchemy.orm import Session
+from sqlalchemy.orm.attributes import flag_modified
 
 from shiftproof.domain.enums import EntryOutcome
 from shiftproof.errors import ApiError, ErrorCode
@@ -129,6 +130,21 @@ def apply_entries(
     return results
 
 
+def align_updated_columns(session: Session) -> None:
+    """Make every changed row of a table update the same columns.
+
+    SQLAlchemy batches only consecutive updates that set the same columns, so mixed edits would
+    otherwise take one statement per row.
+    """
+    changed_rows = list(session.dirty)
+    column_names: defaultdict[type, set[str]] = defaultdict(set)
+    for row in changed_rows:
+        column_names[type(row)] |= set(inspect(row).attrs.keys()) - inspect(row).unmodified
+    for row in changed_rows:
+        for column_name in column_names[type(row)]:
+            flag_modified(row, column_name)
+
+
 def list_doc_ids(
     raw_entries: Sequence[object], handlers: Handlers
 ) -> dict[type[SyncedRow], set[UUID]]:
@@ -162,6 +178,7 @@ def push_entries(session: Session, caller: Caller, request: PushRequest) -> byte
             clock_skew=server_time - request.device_time,
         )
         results = apply_entries(context, parsed_entries, handlers)
+        align_updated_columns(session)
     doc_ids = list_doc_ids(request.entries, handlers)
     documents = read_documents(session, caller, request.site_id, doc_ids)
     session.commit()

@@ -1,4 +1,4 @@
-"""Outbox entries of tasks, comments, incidents and media. Overrides are camelCase."""
+"""Outbox entries of tasks, handovers, shifts, teams and media. Overrides are camelCase."""
 
 from datetime import UTC, datetime, timedelta
 
@@ -74,3 +74,32 @@ def create_media_entry(parent_collection, parent_id, **overrides):
         "capturedAt": datetime.now(UTC),
     }
     return create_entry("media", payload | overrides)
+
+
+def create_handover_entry(clock_out, **overrides):
+    payload = {
+        "action": "create",
+        "fromTimeEntryId": clock_out["docId"],
+        "note": "Nothing to report",
+        "carriedTaskIds": [],
+        "incidentIds": [],
+        "createdAt": datetime.now(UTC),
+    }
+    return create_entry("handovers", payload | overrides)
+
+
+def create_shift_entry(user_id, **overrides):
+    payload = {
+        "action": "create",
+        "userId": user_id,
+        "scheduledStart": datetime.now(UTC),
+        "scheduledEnd": datetime.now(UTC) + timedelta(hours=8),
+        "cancelled": False,
+        "updatedAt": datetime.now(UTC),
+    }
+    return create_entry("shifts", payload | overrides)
+
+
+def create_team_entry(member_ids):
+    payload = {"name": "Bakery", "memberIds": member_ids, "updatedAt": datetime.now(UTC)}
+    return create_entry("teams", {"action": "create", **payload})
