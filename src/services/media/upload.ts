@@ -18,7 +18,7 @@ async function sendFile(context: SyncContext, upload: MediaUpload): Promise<void
   data.append('id', upload.mediaId);
   data.append('orgId', upload.orgId);
   await context.files.appendToForm(data, 'file', upload.localPath, MEDIA_MIME_TYPES[upload.kind]);
-  await requestValidated<Pick<Schemas['MediaDocument'], 'id'>>(
+  await requestValidated<Schemas['MediaUploadResponse']>(
     context,
     {
       method: 'POST',
