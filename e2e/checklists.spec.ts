@@ -1,8 +1,16 @@
+import type { Page } from '@playwright/test';
 import { pullDocuments, requestAs } from '../dev/api/account';
 import { createItem, createTemplate } from '../dev/api/templates';
 import type { Schemas, TemplateItem } from '../src/types/api';
 import { expect, test } from './support/fixtures';
-import { getButton, getField, getText, restartApp, updateDevice } from './support/phone';
+import {
+  getButton,
+  getField,
+  getText,
+  type PhoneOptions,
+  restartApp,
+  updateDevice,
+} from './support/phone';
 import {
   chooseAnswer,
   completeChecklist,
@@ -14,8 +22,6 @@ import {
   waitForRunSync,
 } from './support/runSteps';
 import { addMember, type Tenant } from './support/tenant';
-import type { Page } from '@playwright/test';
-import type { PhoneOptions } from './support/phone';
 
 const CHECKLIST_NAME = 'Opening checks';
 const EXIT_ITEM = createItem({ label: 'Fire exit is clear', critical: true });

@@ -14,7 +14,7 @@ interface RunSyncBannerProps {
 export function RunSyncBanner({ runId }: RunSyncBannerProps): ReactElement | null {
   const navigation = useNavigation();
   const syncState = useLiveQuery(getRunSyncState, runId);
-  const { isOnline } = useSyncStatus();
+  const { isOnline, lastErrorCode } = useSyncStatus();
 
   if (syncState === undefined) {
     return null;
@@ -29,6 +29,14 @@ export function RunSyncBanner({ runId }: RunSyncBannerProps): ReactElement | nul
         icon={AlertCircle}
         message="Saved on this phone, but part of it could not be sent."
         action={<TextButton label="Review" onPress={() => navigation.navigate('SyncQueue')} />}
+      />
+    );
+  }
+  if (isOnline && lastErrorCode) {
+    return (
+      <Banner
+        icon={CloudOff}
+        message="Saved on this phone. It will sync when the server answers."
       />
     );
   }

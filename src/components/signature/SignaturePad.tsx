@@ -81,7 +81,7 @@ export function SignaturePad({
           </Row>
         }
       >
-        <Column grow gap="lg" justify="center" style={styles.content}>
+        <Column gap="lg" style={styles.content}>
           <Column gap="xs">
             <Typography
               variant="heading"
@@ -110,7 +110,8 @@ export function SignaturePad({
 }
 
 const styles = StyleSheet.create({
-  content: { padding: spacing.lg },
+  // Not centred: the canvas must not move under the finger when the error disappears.
+  content: { paddingHorizontal: spacing.lg, paddingTop: '12%' },
   clearButton: { flex: 2 },
   saveButton: { flex: 3 },
 });

@@ -58,7 +58,7 @@ export function RunSummaryScreen({ navigation, route }: ScreenProps<'RunSummary'
             <ListRow
               icon={FileText}
               title="View the full record"
-              subtitle="Every answer, with its photos and notes"
+              subtitle="Answers, photos and notes"
               onPress={() => navigation.navigate('RunRecord', { runId })}
             />
           </ListGroup>

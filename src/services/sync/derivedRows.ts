@@ -6,7 +6,7 @@ import type { DocumentKey } from './documents';
 
 export interface DerivedTask extends DocumentKey {
   sourceRunId: string | null;
-  /** True while the completion that makes the server create this task is in the outbox. */
+  /** True while the completion or abandonment that makes the server create this task is in the outbox. */
   isAwaited: boolean;
 }
 
@@ -27,7 +27,9 @@ export async function listDerivedTasks(
     ...row,
     collection: 'tasks',
     isAwaited: entries.some(
-      entry => entry.action === 'complete' && entry.docId === row.sourceRunId,
+      entry =>
+        (entry.action === 'complete' || entry.action === 'abandon') &&
+        entry.docId === row.sourceRunId,
     ),
   }));
 }
