@@ -12,8 +12,9 @@ from shiftproof.models.organisation import Membership
 from shiftproof.services import tokens
 from shiftproof.streams import write_stream
 from shiftproof.sync.event_hub import LISTENER_NAME
-from tests.support.entries import create_move, push_task
+from tests.support.entries import create_handover_entry, create_move, push_task
 from tests.support.sync import apply_entries
+from tests.support.time_entries import create_work_session
 
 TERMINATE_LISTENER = text(
     "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
@@ -71,6 +72,14 @@ def test_status_move_sends_task_updated_then_sync_changed(tenant):
         event_types = [receive_site_event(socket)["type"] for _ in range(4)]
 
     assert event_types[2:] == ["task.updated", "sync.changed"]
+
+
+def test_handover_sends_handover_created(tenant):
+    clock_in, clock_out = create_work_session()
+    with open_socket(tenant.colleague) as socket:
+        apply_entries(tenant.worker, [clock_in, clock_out, create_handover_entry(clock_out)])
+
+        assert receive_site_event(socket)["type"] == "handover.created"
 
 
 def test_events_of_other_sites_and_organisations_are_withheld(tenant, other_tenant):

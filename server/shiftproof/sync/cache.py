@@ -5,13 +5,19 @@ from collections.abc import Iterable
 from typing import Any, TypeVar, cast
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Uuid, any_, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
 from shiftproof.models.base import SiteRow, SyncedRow
 
 RowT = TypeVar("RowT", bound=SyncedRow)
+
+
+def match_ids(column: InstrumentedAttribute[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Bind `ids` as one array. Unlike IN, the SQL is then the same for any number of ids."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 class RowCache:
@@ -37,7 +43,7 @@ class RowCache:
         if not missing_ids:
             return
         rows.update(dict.fromkeys(missing_ids))
-        for row in self.session.scalars(select(model).where(model.id.in_(missing_ids))):
+        for row in self.session.scalars(select(model).where(match_ids(model.id, missing_ids))):
             rows[row.id] = row
 
     def load_by(
@@ -52,7 +58,7 @@ class RowCache:
         if not missing_values:
             return
         rows = self.rows[model]
-        query = select(model).where(model.org_id == self.org_id, column.in_(missing_values))
+        query = select(model).where(model.org_id == self.org_id, match_ids(column, missing_values))
         for stored_row in self.session.scalars(query):
             rows.setdefault(stored_row.id, stored_row)
         groups.update({value: [] for value in missing_values})

@@ -8,7 +8,8 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy import insert, inspect, select
+from sqlalchemy import Text, Uuid, func, insert, inspect, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 from sqlalchemy.orm.attributes import flag_modified
 
@@ -27,7 +28,7 @@ from shiftproof.schemas.sync import (
 )
 from shiftproof.services.tenancy import Caller
 from shiftproof.streams import write_stream
-from shiftproof.sync.cache import RowCache
+from shiftproof.sync.cache import RowCache, match_ids
 from shiftproof.sync.context import Handler, PushContext
 from shiftproof.sync.documents import encode_response, read_documents
 from shiftproof.sync.registry import ORG_STREAM_HANDLERS, SITE_STREAM_HANDLERS
@@ -68,7 +69,7 @@ def load_outcomes(context: PushContext, entries: list[PushEntry]) -> dict[UUID, 
     rows = context.writer.session.execute(
         select(AppliedEntry.entry_id, AppliedEntry.outcome).where(
             AppliedEntry.stream_id == context.writer.stream_id,
-            AppliedEntry.entry_id.in_([entry.id for entry in entries]),
+            match_ids(AppliedEntry.entry_id, [entry.id for entry in entries]),
         )
     )
     return {row.entry_id: row.outcome for row in rows}
@@ -77,17 +78,17 @@ def load_outcomes(context: PushContext, entries: list[PushEntry]) -> dict[UUID, 
 def store_outcomes(context: PushContext, outcomes: dict[UUID, EntryOutcome]) -> None:
     if not outcomes:
         return
-    shared_values = {
-        "stream_id": context.writer.stream_id,
-        "org_id": context.caller.org_id,
-        "applied_at": context.server_time,
+    columns = {
+        "stream_id": literal(context.writer.stream_id),
+        "org_id": literal(context.caller.org_id),
+        "applied_at": literal(context.server_time),
+        "entry_id": func.unnest(literal(list(outcomes), ARRAY(Uuid))),
+        "outcome": func.unnest(
+            literal([outcome.value for outcome in outcomes.values()], ARRAY(Text))
+        ),
     }
     context.writer.session.execute(
-        insert(AppliedEntry),
-        [
-            {**shared_values, "entry_id": entry_id, "outcome": outcome}
-            for entry_id, outcome in outcomes.items()
-        ],
+        insert(AppliedEntry).from_select(list(columns), select(*columns.values()))
     )
 
 
