@@ -32,6 +32,12 @@ def create_entry(collection, payload, doc_id=None, **overrides):
     return to_jsonable_python(entry | overrides)
 
 
+def create_edit_entry(collection, doc_id, updated_at=None, **changes):
+    """Return a last-writer-wins edit. `changes` are camelCase fields."""
+    payload = {"action": "edit", "changes": changes, "updatedAt": updated_at or datetime.now(UTC)}
+    return create_entry(collection, payload, doc_id)
+
+
 def send_push(member, entries, **overrides):
     """Push to the stream of the first entry's collection, and return the HTTP response."""
     is_org_stream = entries[0]["collection"] in ORG_STREAM_COLLECTIONS

@@ -1,0 +1,72 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { createItem } from '../../../../dev/testing/templates';
+import { SITE_ID } from '../../../../dev/testing/workspace';
+import { createDefaultSettings } from '../../../domain/templateForm';
+import { createTemplate } from '../../../services/templates';
+import { TemplateEditorScreen } from '../TemplateEditorScreen';
+
+function renderStoredTemplate(siteIds = [SITE_ID]) {
+  const settings = { ...createDefaultSettings(SITE_ID), name: 'Opening checks', siteIds };
+  return renderScreen(TemplateEditorScreen, {
+    role: 'supervisor',
+    params: { templateId: 'template-id' },
+    device: { nextScan: { value: 'PROBE-7', format: 'qr' } },
+    seed: context => createTemplate(context, 'template-id', { settings, items: [createItem()] }),
+  });
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+it('keeps the section for the next item', async () => {
+  await renderStoredTemplate();
+  await pressButton('Add item');
+  fireEvent.changeText(screen.getByLabelText('What to check'), 'Dairy fridge');
+  fireEvent.changeText(screen.getByLabelText('Section'), 'Chillers');
+
+  await pressButton('Save and add another');
+
+  await screen.findByText('Item 3');
+  expect(screen.getByLabelText('Section')).toHaveDisplayValue('Chillers');
+});
+
+it('fills the expected code from a scan', async () => {
+  await renderStoredTemplate();
+  await pressButton('Add item');
+  fireEvent.press(screen.getByRole('radio', { name: 'Scan' }));
+
+  await pressButton('Scan the code');
+
+  expect(await screen.findByDisplayValue('PROBE-7')).toBeOnTheScreen();
+});
+
+it('returns to the details when a save finds them invalid', async () => {
+  await renderStoredTemplate();
+  fireEvent.press(await screen.findByRole('tab', { name: 'Details' }));
+  fireEvent.changeText(screen.getByLabelText('Checklist name'), '');
+  fireEvent.press(screen.getByRole('tab', { name: 'Items (1)' }));
+
+  await pressButton('Save template');
+
+  expect(await screen.findByText('Enter a name for the checklist')).toBeOnTheScreen();
+});
+
+it('asks before leaving with changed items', async () => {
+  await renderStoredTemplate();
+  await pressButton('Actions for Fire exit is clear');
+  await pressButton('Duplicate');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('is read-only for a supervisor when another site shares the template', async () => {
+  await renderStoredTemplate([SITE_ID, 'other-site-id']);
+
+  await screen.findByText('Fire exit is clear');
+
+  expect(screen.queryByRole('button', { name: 'Save template' })).toBeNull();
+});
