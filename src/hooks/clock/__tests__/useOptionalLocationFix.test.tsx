@@ -1,0 +1,38 @@
+import { waitFor } from '@testing-library/react-native';
+import { useEffect } from 'react';
+import { createPosition, type DeviceChanges } from '../../../../dev/standIns/simulatedDevice';
+import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { MAX_FIX_AGE_MS } from '../../../services/location';
+import { useOptionalLocationFix } from '../useOptionalLocationFix';
+
+async function renderSubject(deviceChanges: DeviceChanges = {}) {
+  const onMount = jest.fn();
+  function Subject() {
+    const getLocationFix = useOptionalLocationFix();
+    useEffect(() => onMount(getLocationFix), [getLocationFix]);
+    return null;
+  }
+  const { device } = await renderScreen(Subject, { device: deviceChanges });
+  return { device, getLocationFix: onMount.mock.calls[0][0] };
+}
+
+it('returns the latest fix', async () => {
+  const { getLocationFix } = await renderSubject();
+
+  await waitFor(() => expect(getLocationFix()).toMatchObject(createPosition(40)));
+});
+
+it('returns null once the latest fix has expired', async () => {
+  const { device, getLocationFix } = await renderSubject();
+  await waitFor(() => expect(getLocationFix()).not.toBeNull());
+
+  device.update({ position: null, clockOffsetMs: MAX_FIX_AGE_MS });
+
+  expect(getLocationFix()).toBeNull();
+});
+
+it('does not request the permission', async () => {
+  const { device } = await renderSubject({ permissions: { location: 'requestable' } });
+
+  expect(device.getState().permissions.location).toBe('requestable');
+});

@@ -1,0 +1,95 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createPosition, type DeviceChanges } from '../../../../dev/standIns/simulatedDevice';
+import { getClockOffsetMs, listTimeEntries, seedClockIn } from '../../../../dev/testing/attendance';
+import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { findHandoverDraft } from '../../../database/queries/attendance';
+import { ClockOutScreen } from '../ClockOutScreen';
+
+const CLOCK_IN = { id: 'clock-in', deviceTime: '2027-01-11T06:00:00.000Z' };
+
+function renderClockOut(device: DeviceChanges = {}, now = '2027-01-11T14:04:00Z') {
+  return renderScreen(ClockOutScreen, {
+    device: { ...device, clockOffsetMs: getClockOffsetMs(now) },
+    seed: context => seedClockIn(context, CLOCK_IN),
+  });
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function submitWithNothingToReport() {
+  await pressButton('Nothing to report');
+  await pressButton('Hand over and clock out');
+}
+
+it('shows the hours of the work session', async () => {
+  await renderClockOut();
+
+  expect(await screen.findByLabelText('Hours this shift: 8:04')).toBeVisible();
+});
+
+it('requires a note', async () => {
+  await renderClockOut();
+  await screen.findByText('40 m from site, inside zone');
+
+  await pressButton('Hand over and clock out');
+
+  expect(await screen.findByText('Write a note, or tap Nothing to report')).toBeVisible();
+});
+
+it('stores the note on each change', async () => {
+  const { database } = await renderClockOut();
+
+  fireEvent.changeText(await screen.findByLabelText('Note for next shift'), 'Bread is late');
+
+  const draft = await database.read(connection => findHandoverDraft(connection, CLOCK_IN.id));
+  expect(draft).toBe('Bread is late');
+});
+
+it('requires a reason outside the geofence', async () => {
+  await renderClockOut({ position: createPosition(500) });
+  await screen.findByText('500 m from site, outside zone');
+
+  await submitWithNothingToReport();
+
+  expect(await screen.findByText('Choose or write a reason')).toBeVisible();
+});
+
+it('clocks out with a reason when the permission is denied', async () => {
+  const { context } = await renderClockOut({ permissions: { location: 'blocked' } });
+
+  fireEvent.press(await screen.findByRole('radio', { name: 'GPS is not working' }));
+  await submitWithNothingToReport();
+
+  await screen.findByText('Route: Tabs');
+  expect((await listTimeEntries(context))[1]).toMatchObject({ type: 'out', flags: ['no_fix'] });
+});
+
+describe('after 16 hours', () => {
+  async function renderAndChooseTime(timeOfDay: string) {
+    const result = await renderClockOut({}, '2027-01-12T06:00:00Z');
+    await pressButton('Time: Choose');
+    fireEvent.changeText(await screen.findByLabelText('Picker value'), timeOfDay);
+    await pressButton('Set');
+    return result;
+  }
+
+  it('clocks out at the stated time, flagged', async () => {
+    const { context } = await renderAndChooseTime('14:30');
+
+    await submitWithNothingToReport();
+
+    await screen.findByText('Route: Tabs');
+    expect((await listTimeEntries(context))[1]).toMatchObject({
+      deviceTime: '2027-01-11T14:30:00.000Z',
+      flags: ['missed_clock_out'],
+    });
+  });
+
+  it('refuses a time before the clock-in', async () => {
+    await renderAndChooseTime('05:00');
+
+    expect(await screen.findByText('Choose a time after you clocked in')).toBeVisible();
+  });
+});
