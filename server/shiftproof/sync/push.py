@@ -8,7 +8,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy import Text, Uuid, func, insert, inspect, literal, select
+from sqlalchemy import ColumnElement, Text, Uuid, func, insert, inspect, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 from sqlalchemy.orm.attributes import flag_modified
@@ -78,7 +78,7 @@ def load_outcomes(context: PushContext, entries: list[PushEntry]) -> dict[UUID, 
 def store_outcomes(context: PushContext, outcomes: dict[UUID, EntryOutcome]) -> None:
     if not outcomes:
         return
-    columns = {
+    columns: dict[str, ColumnElement[Any]] = {
         "stream_id": literal(context.writer.stream_id),
         "org_id": literal(context.caller.org_id),
         "applied_at": literal(context.server_time),
