@@ -1,4 +1,5 @@
 import { Camera, CheckSquare, Edit3, Hash, Maximize, Type } from 'react-native-feather';
+import { formatLimits } from '../../domain/answerFormat';
 import { ALL_WEEKDAYS, type TemplateSettings } from '../../domain/templateForm';
 import type { TimeFormat } from '../../domain/timeFormat';
 import type { Schemas, TemplateItem } from '../../types/api';
@@ -44,21 +45,10 @@ export function describeSchedule(settings: TemplateSettings, timeFormat: TimeFor
   return settings.dueTime ? `${days} by ${timeFormat.formatTimeOfDay(settings.dueTime)}` : days;
 }
 
-function describeLimits({ min, max, unit }: TemplateItem): string | null {
-  const suffix = unit ? ` ${unit}` : '';
-  if (min !== null && max !== null) {
-    return `${min} to ${max}${suffix}`;
-  }
-  if (min !== null) {
-    return `at least ${min}${suffix}`;
-  }
-  return max !== null ? `at most ${max}${suffix}` : unit;
-}
-
 export function describeItem(item: TemplateItem): string {
   return joinDetails(
     ITEM_KIND_DISPLAY[item.kind].label,
-    describeLimits(item),
+    formatLimits(item) ?? item.unit,
     item.expectedCode !== null && 'must match',
     item.critical && (item.safetyCritical ? 'safety-critical' : 'critical'),
     !item.required && 'optional',
