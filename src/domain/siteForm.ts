@@ -18,7 +18,7 @@ const centreSchema = z
   .transform((text, context) => {
     const coordinates = parseCoordinates(text);
     if (!coordinates) {
-      context.addIssue('Paste the latitude, then the longitude, like 51.5072, -0.1276');
+      context.addIssue('Use coordinates, like 51.5072, -0.1276');
     }
     return coordinates ?? z.NEVER;
   });

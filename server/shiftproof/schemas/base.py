@@ -48,11 +48,13 @@ def format_instant(instant: datetime) -> str:
     return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
+MIN_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)
+
 NULL_CHARACTER_FILTER = BeforeValidator(remove_unstorable_characters)
 
 Instant = Annotated[
     AwareDatetime,
-    Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(2200, 1, 1, tzinfo=UTC)),
+    Field(ge=MIN_INSTANT, lt=datetime(2200, 1, 1, tzinfo=UTC)),
     AfterValidator(convert_to_utc),
     PlainSerializer(format_instant, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),

@@ -10,7 +10,7 @@ from shiftproof.domain.enums import AuditAction, EntryOutcome
 from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
 from shiftproof.models.base import SyncedRow
 from shiftproof.models.organisation import Membership, Site
-from shiftproof.schemas.base import Entry
+from shiftproof.schemas.base import MIN_INSTANT, Entry
 from shiftproof.services.audit import record_audit_event
 from shiftproof.services.tenancy import Caller, create_caller
 from shiftproof.streams import StreamWriter
@@ -62,7 +62,7 @@ class PushContext:
 
     def correct_time(self, entry: Entry, device_time: datetime) -> datetime:
         """Convert `device_time` to the server's clock, for ordering concurrent writes."""
-        corrected_time = device_time + self.clock_skew
+        corrected_time = max(device_time + self.clock_skew, MIN_INSTANT)
         if entry.last_server_contact_at is None:
             return min(corrected_time, self.server_time)
         # The write happened after the last contact, even if the device's clock has since moved.

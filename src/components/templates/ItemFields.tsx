@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { Maximize } from 'react-native-feather';
 import { MAX_NAME_LENGTH, MAX_PARAGRAPH_LENGTH } from '../../config/limits';
 import {
@@ -32,9 +33,9 @@ function LimitField({ control, name, label }: LimitFieldProps): ReactElement {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps: 'max' } });
   return (
-    <Column grow>
+    <Column style={styles.limit}>
       <DecimalField
         ref={ref}
         label={label}
@@ -52,7 +53,7 @@ export function NumberLimitFields({ control }: ItemFieldsProps): ReactElement {
   const { field: unit } = useController({ control, name: 'unit' });
   return (
     <>
-      <Row gap="md" align="flex-start">
+      <Row gap="md" align="flex-start" wrap>
         <LimitField control={control} name="min" label="Minimum" />
         <LimitField control={control} name="max" label="Maximum" />
       </Row>
@@ -116,7 +117,7 @@ export function ItemRuleFields({ control }: ItemFieldsProps): ReactElement {
     <ListGroup>
       <SwitchRow
         title="Required"
-        subtitle="Needs an answer before the run is complete"
+        subtitle="Must be answered to finish"
         value={required.value}
         onChange={required.onChange}
       />
@@ -139,3 +140,7 @@ export function ItemRuleFields({ control }: ItemFieldsProps): ReactElement {
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  limit: { flexGrow: 1, flexBasis: 156 },
+});

@@ -48,10 +48,12 @@ export function WeekdaysField({ values, error, onChange }: WeekdaysFieldProps): 
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
-    // Seven touch targets fit one row of a 390 pt phone with this gap.
+    // With this gap and minWidth, the seven days fit one row of a 360 pt phone.
     days: { gap: 3 },
     day: {
-      minWidth: sizes.touchTarget,
+      flexGrow: 1,
+      minWidth: 44,
+      maxWidth: 80,
       minHeight: sizes.touchTarget,
       alignItems: 'center',
       justifyContent: 'center',

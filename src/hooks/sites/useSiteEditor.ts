@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useContext, useEffect, useState } from 'react';
-import { type Control, useForm } from 'react-hook-form';
+import { useContext, useState } from 'react';
+import { type Control, type FieldErrors, useForm } from 'react-hook-form';
 import type { OrgDirectory } from '../../database/queries/organisation';
 import type { Site } from '../../database/schema/organisation';
 import {
@@ -34,7 +34,7 @@ export function useSiteEditor(directory: OrgDirectory, site: Site | undefined): 
   const dispatch = useAppDispatch();
   const context = useWriteContext(orgId);
   const activeSite = useContext(WorkspaceContext)?.site;
-  const { showSuccess } = useToast();
+  const { showSuccess, showError } = useToast();
   const newSiteId = useNewId();
   const [initialSite] = useState(site);
   const { control, handleSubmit, formState } = useForm({
@@ -42,14 +42,6 @@ export function useSiteEditor(directory: OrgDirectory, site: Site | undefined): 
     defaultValues: createSiteFormValues(initialSite, context.timeProvider.getTimeZone()),
   });
   const guard = useLeaveGuard(formState.isDirty);
-
-  // The Tabs route exists only once the selected site has been read back from the database.
-  const isNewSiteActive = activeSite?.id === newSiteId;
-  useEffect(() => {
-    if (isNewSiteActive) {
-      navigation.reset({ routes: [{ name: 'Tabs' }] });
-    }
-  }, [isNewSiteActive, navigation]);
 
   async function saveSite(details: SiteDetails): Promise<void> {
     if (initialSite) {
@@ -62,10 +54,18 @@ export function useSiteEditor(directory: OrgDirectory, site: Site | undefined): 
     if (initialSite || activeSite?.orgId === orgId) {
       navigation.goBack();
     } else {
+      // A change of site restarts navigation at Home, which closes the editor.
       dispatch(siteSelected({ orgId, siteId: newSiteId }));
     }
   }
 
-  const save = useAction(() => handleSubmit(saveSite)());
+  // A picker cannot take focus, so its error may be out of view.
+  function reportTimeZoneError({ timezone }: FieldErrors<SiteFormValues>): void {
+    if (timezone) {
+      showError('Choose a time zone for this site.');
+    }
+  }
+
+  const save = useAction(() => handleSubmit(saveSite, reportTimeZoneError)());
   return { siteId: initialSite?.id ?? newSiteId, control, guard, save };
 }
