@@ -5,7 +5,19 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
 from shiftproof.database import create_session_factory
-from shiftproof.routers import auth, health, invites, me, media, orgs, runs, sync, tasks, ws
+from shiftproof.routers import (
+    auth,
+    health,
+    invites,
+    me,
+    media,
+    notifications,
+    orgs,
+    runs,
+    sync,
+    tasks,
+    ws,
+)
 from shiftproof.routers.body_limit import BodyLimitMiddleware
 from shiftproof.routers.error_handlers import register_error_handlers
 from shiftproof.schemas.base import ErrorResponse
@@ -22,6 +34,7 @@ ROUTERS: list[APIRouter] = [
     media.router,
     tasks.router,
     ws.router,
+    notifications.router,
 ]
 
 

@@ -17,10 +17,12 @@ from shiftproof.errors import ForbiddenError
 from shiftproof.models.base import SyncedRow
 from shiftproof.models.organisation import Membership
 from shiftproof.models.streams import Stream, Tombstone
+from shiftproof.notifications import NotificationEvent, store_notifications
 from shiftproof.schemas.sync import RealtimeEvent
 
 EVENT_CHANNEL = "shiftproof_events"
 ACCESS_CHANNEL = "shiftproof_access"
+USER_EVENT_CHANNEL = "shiftproof_user_events"
 
 
 class StreamWriter:
@@ -31,6 +33,7 @@ class StreamWriter:
         self.stream_id = stream.id
         self.version = stream.version
         self.events: list[RealtimeEvent] = []
+        self.notification_events: list[NotificationEvent] = []
         self.changed_member_ids: set[UUID] = set()
 
     def save(self, row: SyncedRow) -> None:
@@ -67,6 +70,10 @@ class StreamWriter:
             RealtimeEvent(type=event_type, org_id=self.org_id, site_id=self.site_id, doc_id=doc_id)
         )
 
+    def notify(self, event: NotificationEvent) -> None:
+        """Store the notifications of `event` in this transaction. The stream must be a site's."""
+        self.notification_events.append(event)
+
 
 def notify_listeners(session: Session, channel: str, payloads: list[str]) -> None:
     """Queue `payloads` in one statement. PostgreSQL delivers them on commit."""
@@ -100,5 +107,6 @@ def write_stream(session: Session, org_id: UUID, site_id: UUID | None) -> Iterat
         stream.version = writer.version
         writer.publish("sync.changed")
     session.flush()
+    store_notifications(session, org_id, writer.stream_id, writer.notification_events)
     notify_access_change(session, writer.changed_member_ids)
     notify_listeners(session, EVENT_CHANNEL, [event.model_dump_json() for event in writer.events])

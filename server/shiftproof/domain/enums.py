@@ -126,3 +126,22 @@ class EntryOutcome(StrEnum):
     APPLIED = auto()
     SUPERSEDED = auto()
     REJECTED = auto()
+
+
+class NotificationKind(StrEnum):
+    TASK_ASSIGNED = auto()
+    TASK_COMMENTED = auto()
+    CORRECTIVE_TASK_CREATED = auto()
+    COMPLETION_LOST = auto()
+    LATE_FAILURE = auto()
+    SHIFT_ADDED = auto()
+    SHIFT_CHANGED = auto()
+    SHIFT_CANCELLED = auto()
+    CHECKLIST_OVERDUE = auto()
+    HANDOVER_WAITING = auto()
+    SERIOUS_INCIDENT = auto()
+    ENTRY_TO_REVIEW = auto()
+    # Devices schedule these reminders. The server stores only whether they are muted.
+    SHIFT_STARTING = auto()
+    CHECKLIST_DUE = auto()
+    TASK_DUE = auto()

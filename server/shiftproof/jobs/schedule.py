@@ -11,6 +11,13 @@ from sqlalchemy.orm import Session
 
 from shiftproof.jobs.broker import purge_broker_messages
 from shiftproof.jobs.mail import send_pending_mail
+from shiftproof.jobs.missed_clock_outs import flag_missed_clock_outs
+from shiftproof.jobs.notifications import (
+    deliver_notifications,
+    mail_unseen_assignments,
+    purge_notifications,
+)
+from shiftproof.jobs.overdue_checklists import report_overdue_checklists
 from shiftproof.settings import JobSettings
 
 
@@ -24,4 +31,9 @@ def list_jobs(settings: JobSettings) -> list[Job]:
     return [
         Job(send_pending_mail, settings.job_poll_interval_seconds),
         Job(purge_broker_messages, 60),
+        Job(deliver_notifications, settings.job_poll_interval_seconds),
+        Job(mail_unseen_assignments, 30),
+        Job(report_overdue_checklists, 60),
+        Job(flag_missed_clock_outs, 60),
+        Job(purge_notifications, 3600),
     ]

@@ -17,7 +17,7 @@ class User(Base):
     email_verified: Mapped[bool] = mapped_column(default=False)
     display_name: Mapped[str]
     password_hash: Mapped[str | None]
-    push_token: Mapped[str | None]
+    push_token: Mapped[str | None] = mapped_column(index=True)
     deletion_requested_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
 

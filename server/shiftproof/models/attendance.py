@@ -43,6 +43,7 @@ class TimeEntry(SiteRow):
         create_tenant_foreign_key("clock_in_id", "time_entries"),
         Index(None, "user_id", "device_time"),
         Index(None, "site_id", "device_time"),
+        Index(None, "server_time"),
     )
     collection = Collection.TIME_ENTRIES
 

@@ -147,7 +147,9 @@ class PullResponse(ApiModel):
 class RealtimeEvent(ApiModel):
     """A WebSocket message. It carries ids only; the data arrives by pull."""
 
-    type: Literal["sync.changed", "task.assigned", "task.updated", "handover.created"]
+    type: Literal[
+        "sync.changed", "task.assigned", "task.updated", "handover.created", "notification.created"
+    ]
     org_id: UUID
     site_id: UUID | None
     doc_id: UUID | None

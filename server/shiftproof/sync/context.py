@@ -6,10 +6,11 @@ from datetime import datetime, timedelta
 from typing import Generic, TypeVar
 from uuid import UUID
 
-from shiftproof.domain.enums import AuditAction, EntryOutcome
+from shiftproof.domain.enums import AuditAction, EntryOutcome, NotificationKind
 from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
 from shiftproof.models.base import SyncedRow
 from shiftproof.models.organisation import Membership, Site
+from shiftproof.notifications import Audience, NotificationEvent
 from shiftproof.schemas.base import MIN_INSTANT, Entry
 from shiftproof.services.audit import record_audit_event
 from shiftproof.services.tenancy import Caller, create_caller
@@ -69,6 +70,19 @@ class PushContext:
         last_contact_at = min(entry.last_server_contact_at, self.server_time)
         is_possible = last_contact_at <= corrected_time <= self.server_time
         return corrected_time if is_possible else last_contact_at
+
+    def notify(
+        self,
+        kind: NotificationKind,
+        row: SyncedRow,
+        recipients: Sequence[UUID | Audience | None],
+        occurred_at: datetime | None = None,
+    ) -> None:
+        """Report the caller's action on `row`. `occurred_at` is on server time; by default, now."""
+        actor_id = self.caller.user_id
+        self.writer.notify(
+            NotificationEvent(kind, row.id, recipients, actor_id, occurred_at or self.server_time)
+        )
 
     def record_audit_event(
         self,

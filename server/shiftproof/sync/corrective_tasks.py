@@ -5,10 +5,16 @@ from dataclasses import asdict
 from datetime import datetime
 from uuid import UUID
 
-from shiftproof.domain.enums import TaskSource, TaskStatus
-from shiftproof.domain.run_results import CorrectiveTaskPlan, GradedAnswer, plan_corrective_tasks
+from shiftproof.domain.enums import NotificationKind, TaskSource, TaskStatus
+from shiftproof.domain.run_results import (
+    CorrectiveTaskPlan,
+    GradedAnswer,
+    is_critical_failure,
+    plan_corrective_tasks,
+)
 from shiftproof.models.runs import Run
 from shiftproof.models.tasks import Task
+from shiftproof.notifications import Audience
 from shiftproof.schemas.base import Entry
 from shiftproof.services.tenancy import create_caller
 from shiftproof.sync.context import PushContext
@@ -49,6 +55,9 @@ def create_task(
     )
     context.save(task)
     context.writer.publish("task.assigned" if task.assignee_id else "task.updated", task.id)
+    context.notify(
+        NotificationKind.CORRECTIVE_TASK_CREATED, task, [Audience.SUPERVISORS], updated_at
+    )
 
 
 def create_corrective_tasks(
@@ -63,3 +72,13 @@ def create_corrective_tasks(
         existing_tasks = context.rows.list_by(Task, Task.source_run_id, run.id)
         if all(task.id != plan.id for task in existing_tasks):
             create_task(context, entry, run, plan, ended_at)
+
+
+def report_late_failure(context: PushContext, run: Run, answer: GradedAnswer) -> None:
+    """Tell the supervisors of a failed critical answer whose corrective task is already closed."""
+    if not is_critical_failure(answer):
+        return
+    for task in context.rows.list_by(Task, Task.source_run_id, run.id):
+        is_closed = task.status in (TaskStatus.DONE, TaskStatus.CANCELLED)
+        if task.source_item_id == answer.item.id and is_closed:
+            context.notify(NotificationKind.LATE_FAILURE, task, [Audience.SUPERVISORS])

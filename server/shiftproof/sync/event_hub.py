@@ -10,9 +10,10 @@ import psycopg
 from psycopg import sql
 from sqlalchemy import make_url
 
+from shiftproof.schemas.notifications import UserEvent
 from shiftproof.schemas.sync import RealtimeEvent
 from shiftproof.services.tenancy import Caller
-from shiftproof.streams import ACCESS_CHANNEL, EVENT_CHANNEL
+from shiftproof.streams import ACCESS_CHANNEL, EVENT_CHANNEL, USER_EVENT_CHANNEL
 
 RECONNECT_DELAY_S = 1
 LISTENER_NAME = "shiftproof-listener"
@@ -79,6 +80,11 @@ class EventHub:
             for subscription in self.subscriptions_by_user.get(UUID(notification.payload), ()):
                 subscription.queue.put_nowait(Signal.ACCESS_CHANGED)
             return
+        if notification.channel == USER_EVENT_CHANNEL:
+            user_event = UserEvent.model_validate_json(notification.payload)
+            for subscription in self.subscriptions_by_user.get(user_event.user_id, ()):
+                subscription.queue.put_nowait(user_event.event)
+            return
         event = RealtimeEvent.model_validate_json(notification.payload)
         for subscription in self.subscriptions_by_org.get(event.org_id, ()):
             subscription.queue.put_nowait(event)
@@ -94,7 +100,7 @@ class EventHub:
             keepalives_interval=10,
             keepalives_count=3,
         ) as connection:
-            for channel in (ACCESS_CHANNEL, EVENT_CHANNEL):
+            for channel in (ACCESS_CHANNEL, EVENT_CHANNEL, USER_EVENT_CHANNEL):
                 await connection.execute(sql.SQL("LISTEN {}").format(sql.Identifier(channel)))
             self.is_listening.set()
             async for notification in connection.notifies():

@@ -4,12 +4,19 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from shiftproof.domain.enums import AuditAction, EntryOutcome, TaskSource, TaskStatus
+from shiftproof.domain.enums import (
+    AuditAction,
+    EntryOutcome,
+    NotificationKind,
+    TaskSource,
+    TaskStatus,
+)
 from shiftproof.domain.task_status import can_request_status, is_move_allowed, merge_status_move
 from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
 from shiftproof.models.audit import AuditEvent
 from shiftproof.models.media import Media
 from shiftproof.models.tasks import Task
+from shiftproof.notifications import Audience
 from shiftproof.schemas.tasks import TaskEntry, TaskStatusChange
 from shiftproof.sync.context import PushContext
 
@@ -67,6 +74,9 @@ def move_task(context: PushContext, entry: TaskEntry, move: TaskStatusChange) ->
     is_later = moved_at + tolerance >= task.status_updated_at
     statuses = merge_status_move(task.status, move.from_status, move.status, is_later=is_later)
     if statuses is None:
+        if move.status is TaskStatus.DONE and task.completed_by != context.caller.user_id:
+            recipients = (context.caller.user_id, Audience.SUPERVISORS)
+            context.notify(NotificationKind.COMPLETION_LOST, task, recipients)
         return EntryOutcome.SUPERSEDED
     if move.status is TaskStatus.DONE:
         check_photo_evidence(context, task)

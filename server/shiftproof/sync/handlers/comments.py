@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from shiftproof.domain.enums import EntryOutcome
+from shiftproof.domain.enums import EntryOutcome, NotificationKind
 from shiftproof.models.tasks import Comment, Task
 from shiftproof.schemas.tasks import CommentEntry
 from shiftproof.sync.context import Handler, PushContext
@@ -28,6 +28,9 @@ def apply_entry(context: PushContext, entry: CommentEntry) -> EntryOutcome:
         )
     )
     context.writer.publish("task.updated", task.id)
+    commented_at = context.correct_time(entry, entry.payload.created_at)
+    recipients = [task.assignee_id, task.created_by]
+    context.notify(NotificationKind.TASK_COMMENTED, task, recipients, commented_at)
     return EntryOutcome.APPLIED
 
 

@@ -3,12 +3,13 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from shiftproof.domain.enums import EntryOutcome
+from shiftproof.domain.enums import EntryOutcome, NotificationKind
 from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
 from shiftproof.models.attendance import TimeEntry
 from shiftproof.models.base import SiteRow
 from shiftproof.models.handovers import Handover, Incident
 from shiftproof.models.tasks import Task
+from shiftproof.notifications import Audience
 from shiftproof.schemas.handovers import HandoverEntry
 from shiftproof.sync.context import Handler, PushContext
 
@@ -44,22 +45,25 @@ def apply_entry(context: PushContext, entry: HandoverEntry) -> EntryOutcome:
     clock_in = get_clock_in(context, payload.from_time_entry_id)
     if context.rows.find(Handover, entry.doc_id):
         return EntryOutcome.SUPERSEDED
-    context.save(
-        Handover(
-            id=entry.doc_id,
-            org_id=clock_in.org_id,
-            site_id=clock_in.site_id,
-            from_user_id=clock_in.user_id,
-            from_time_entry_id=payload.from_time_entry_id,
-            period_start=clock_in.device_time,
-            note=payload.note,
-            carried_task_ids=list_existing_ids(context, Task, payload.carried_task_ids),
-            incident_ids=list_existing_ids(context, Incident, payload.incident_ids),
-            created_at=payload.created_at,
-            acknowledged_by=[],
-        )
+    handover = Handover(
+        id=entry.doc_id,
+        org_id=clock_in.org_id,
+        site_id=clock_in.site_id,
+        from_user_id=clock_in.user_id,
+        from_time_entry_id=payload.from_time_entry_id,
+        period_start=clock_in.device_time,
+        note=payload.note,
+        carried_task_ids=list_existing_ids(context, Task, payload.carried_task_ids),
+        incident_ids=list_existing_ids(context, Incident, payload.incident_ids),
+        created_at=payload.created_at,
+        acknowledged_by=[],
     )
+    context.save(handover)
     context.writer.publish("handover.created", entry.doc_id)
+    written_at = context.correct_time(entry, payload.created_at)
+    context.notify(
+        NotificationKind.HANDOVER_WAITING, handover, [Audience.INCOMING_SHIFT], written_at
+    )
     return EntryOutcome.APPLIED
 
 

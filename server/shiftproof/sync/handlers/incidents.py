@@ -1,7 +1,8 @@
 """Applies outbox entries of incidents. The first resolution stands."""
 
-from shiftproof.domain.enums import AuditAction, EntryOutcome
+from shiftproof.domain.enums import AuditAction, EntryOutcome, IncidentSeverity, NotificationKind
 from shiftproof.models.handovers import Incident
+from shiftproof.notifications import Audience
 from shiftproof.schemas.handovers import IncidentCreate, IncidentEntry, IncidentResolution
 from shiftproof.sync.context import Handler, PushContext
 
@@ -11,19 +12,23 @@ def create_incident(
 ) -> EntryOutcome:
     if context.rows.find(Incident, entry.doc_id):
         return EntryOutcome.SUPERSEDED
-    context.save(
-        Incident(
-            id=entry.doc_id,
-            org_id=context.caller.org_id,
-            site_id=context.writer.stream_id,
-            reporter_id=context.caller.user_id,
-            severity=payload.severity,
-            description=payload.description,
-            media_ids=[],
-            created_at=payload.created_at,
-            resolved=False,
-        )
+    incident = Incident(
+        id=entry.doc_id,
+        org_id=context.caller.org_id,
+        site_id=context.writer.stream_id,
+        reporter_id=context.caller.user_id,
+        severity=payload.severity,
+        description=payload.description,
+        media_ids=[],
+        created_at=payload.created_at,
+        resolved=False,
     )
+    context.save(incident)
+    if incident.severity is IncidentSeverity.HIGH:
+        reported_at = context.correct_time(entry, payload.created_at)
+        context.notify(
+            NotificationKind.SERIOUS_INCIDENT, incident, [Audience.SUPERVISORS], reported_at
+        )
     return EntryOutcome.APPLIED
 
 

@@ -12,7 +12,11 @@ from shiftproof.models.templates import TemplateVersion
 from shiftproof.schemas.runs import ResponseEntry
 from shiftproof.schemas.templates import TemplateItem
 from shiftproof.sync.context import Handler, PushContext
-from shiftproof.sync.corrective_tasks import create_corrective_tasks, preload_corrective_tasks
+from shiftproof.sync.corrective_tasks import (
+    create_corrective_tasks,
+    preload_corrective_tasks,
+    report_late_failure,
+)
 
 
 def preload_entries(context: PushContext, entries: Sequence[ResponseEntry]) -> None:
@@ -87,9 +91,11 @@ def apply_entry(context: PushContext, entry: ResponseEntry) -> EntryOutcome:
     after = describe_answer(response)
     if before["result"] is not None and before != after:
         context.record_audit_event(entry, response, AuditAction.ANSWER_CHANGED, before, after)
+    graded_answer = GradedAnswer(item, response.result, response.note)
+    if before != after:
+        report_late_failure(context, run, graded_answer)
     if run.status is not RunStatus.IN_PROGRESS:
-        late_answer = GradedAnswer(item, response.result, response.note)
-        create_corrective_tasks(context, entry, run, [late_answer], answer.answered_at)
+        create_corrective_tasks(context, entry, run, [graded_answer], answer.answered_at)
     return EntryOutcome.APPLIED
 
 

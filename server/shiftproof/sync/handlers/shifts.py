@@ -12,6 +12,7 @@ from shiftproof.schemas.attendance import ShiftCreate, ShiftEdit, ShiftEntry
 from shiftproof.sync.audited_writes import save_creation, save_edit
 from shiftproof.sync.context import Handler, PushContext
 from shiftproof.sync.edits import plan_edit
+from shiftproof.sync.shift_notifications import get_assignment, notify_shift_change
 
 
 def get_requested_user_id(entry: ShiftEntry) -> UUID | None:
@@ -57,9 +58,13 @@ def edit_shift(context: PushContext, entry: ShiftEntry, payload: ShiftEdit) -> E
 def apply_entry(context: PushContext, entry: ShiftEntry) -> EntryOutcome:
     context.caller.require_manager()
     context.check_assignee(get_requested_user_id(entry))
+    before = get_assignment(context, context.rows.find(Shift, entry.doc_id))
     if entry.payload.action == "create":
-        return create_shift(context, entry, entry.payload)
-    return edit_shift(context, entry, entry.payload)
+        outcome = create_shift(context, entry, entry.payload)
+    else:
+        outcome = edit_shift(context, entry, entry.payload)
+    notify_shift_change(context, context.rows.get(Shift, entry.doc_id), before)
+    return outcome
 
 
 HANDLER = Handler(Shift, apply_entry, preload_entries)

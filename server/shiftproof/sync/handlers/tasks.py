@@ -4,7 +4,13 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from shiftproof.domain.enums import AuditAction, EntryOutcome, TaskSource, TaskStatus
+from shiftproof.domain.enums import (
+    AuditAction,
+    EntryOutcome,
+    NotificationKind,
+    TaskSource,
+    TaskStatus,
+)
 from shiftproof.domain.ids import is_derived_id
 from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
 from shiftproof.models.handovers import Handover
@@ -65,6 +71,7 @@ def create_task(context: PushContext, entry: TaskEntry, payload: TaskCreate) -> 
     )
     context.save(task)
     context.writer.publish("task.assigned" if is_assigned else "task.updated", task.id)
+    context.notify(NotificationKind.TASK_ASSIGNED, task, [task.assignee_id], updated_at)
     return EntryOutcome.APPLIED
 
 
@@ -100,6 +107,7 @@ def record_edit(context: PushContext, entry: TaskEntry, task: Task, edit: Edit) 
             {"assignee_id": before.pop("assignee_id")},
             {"assignee_id": after.pop("assignee_id")},
         )
+        context.notify(NotificationKind.TASK_ASSIGNED, task, [task.assignee_id], edit.updated_at)
     if after:
         context.record_audit_event(entry, task, AuditAction.EDITED, before, after)
     is_assigned = is_reassigned and task.assignee_id is not None

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from shiftproof.domain.enums import EntryOutcome, TimeEntryFlag, TimeEntryType
+from shiftproof.domain.enums import EntryOutcome, NotificationKind, TimeEntryFlag, TimeEntryType
 from shiftproof.domain.geofence import MAX_FIX_ACCURACY_M, evaluate_geofence
 from shiftproof.domain.work_sessions import (
     MAX_CLOCK_SKEW,
@@ -18,6 +18,7 @@ from shiftproof.domain.work_sessions import (
 )
 from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
 from shiftproof.models.attendance import Shift, TimeEntry
+from shiftproof.notifications import Audience
 from shiftproof.schemas.attendance import ClockIn, ClockOut, TimeEntryEntry
 from shiftproof.schemas.base import LocationFix
 from shiftproof.services.work_sessions import list_time_entries_since, lock_work_sessions
@@ -204,6 +205,11 @@ def apply_entry(context: PushContext, entry: TimeEntryEntry) -> EntryOutcome:
         complete_clock_out(context, time_entry, entry.payload)
     time_entry.flagged = bool(time_entry.flags)
     context.save(time_entry)
+    if time_entry.flagged:
+        recorded_at = context.correct_time(entry, time_entry.device_time)
+        context.notify(
+            NotificationKind.ENTRY_TO_REVIEW, time_entry, [Audience.SUPERVISORS], recorded_at
+        )
     return EntryOutcome.APPLIED
 
 

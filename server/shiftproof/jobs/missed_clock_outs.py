@@ -1,0 +1,54 @@
+"""Flags the work sessions that have been open too long, also when the phone is off."""
+
+from datetime import UTC, datetime, timedelta
+
+from sqlalchemy import ColumnElement, and_, exists, select
+from sqlalchemy.orm import Session, aliased
+
+from shiftproof.domain.enums import NotificationKind, TimeEntryFlag, TimeEntryType
+from shiftproof.domain.work_sessions import MAX_WORK_SESSION_DURATION
+from shiftproof.models.attendance import TimeEntry
+from shiftproof.notifications import Audience, NotificationEvent
+from shiftproof.settings import JobSettings
+from shiftproof.streams import StreamWriter, write_stream
+
+# Bounds the search. Earlier runs have checked the clock-ins that arrived before this.
+LOOKBACK = timedelta(days=14)
+
+
+def create_missed_condition(now: datetime) -> ColumnElement[bool]:
+    clock_out = aliased(TimeEntry)
+    return and_(
+        TimeEntry.type == TimeEntryType.IN,
+        TimeEntry.server_time > now - LOOKBACK,
+        TimeEntry.device_time < now - MAX_WORK_SESSION_DURATION,
+        ~TimeEntry.flags.contains([TimeEntryFlag.MISSED_CLOCK_OUT.value]),
+        ~exists().where(clock_out.clock_in_id == TimeEntry.id),
+    )
+
+
+def flag_clock_in(writer: StreamWriter, clock_in: TimeEntry) -> None:
+    clock_in.flags = [*clock_in.flags, TimeEntryFlag.MISSED_CLOCK_OUT]
+    clock_in.flagged = True
+    writer.save(clock_in)
+    writer.notify(
+        NotificationEvent(
+            NotificationKind.ENTRY_TO_REVIEW,
+            clock_in.id,
+            [Audience.SUPERVISORS],
+            actor_id=clock_in.user_id,
+            occurred_at=clock_in.device_time + MAX_WORK_SESSION_DURATION,
+        )
+    )
+
+
+def flag_missed_clock_outs(session: Session, _settings: JobSettings) -> None:
+    is_missed = create_missed_condition(datetime.now(UTC))
+    sites = select(TimeEntry.org_id, TimeEntry.site_id).where(is_missed).distinct()
+    for org_id, site_id in session.execute(sites).all():
+        with write_stream(session, org_id, site_id) as writer:
+            # Read again under the lock: a clock-out may have arrived since.
+            clock_ins = select(TimeEntry).where(TimeEntry.site_id == site_id, is_missed)
+            for clock_in in session.scalars(clock_ins).all():
+                flag_clock_in(writer, clock_in)
+        session.commit()

@@ -1,0 +1,51 @@
+"""The signed-in user's notifications, across organisations."""
+
+from fastapi import APIRouter
+
+from shiftproof.routers.dependencies import SessionDependency, UserDependency
+from shiftproof.schemas.notifications import (
+    NotificationList,
+    NotificationPreferences,
+    NotificationReceipts,
+    PreferenceChanges,
+    PushTokenRequest,
+)
+from shiftproof.services.notifications import (
+    list_muted_kinds,
+    list_user_notifications,
+    store_preferences,
+    store_push_token,
+    store_receipts,
+)
+
+router = APIRouter(prefix="/notifications", tags=["notifications"])
+
+
+@router.get("")
+def list_notifications(session: SessionDependency, user: UserDependency) -> NotificationList:
+    return NotificationList(
+        notifications=list_user_notifications(session, user.id),
+        muted_kinds=list_muted_kinds(session, user.id),
+    )
+
+
+@router.post("/receipts", status_code=204)
+def mark_notifications(
+    session: SessionDependency, user: UserDependency, receipts: NotificationReceipts
+) -> None:
+    store_receipts(session, user.id, receipts)
+
+
+@router.post("/preferences")
+def change_notification_preferences(
+    session: SessionDependency, user: UserDependency, changes: PreferenceChanges
+) -> NotificationPreferences:
+    store_preferences(session, user.id, changes)
+    return NotificationPreferences(muted_kinds=list_muted_kinds(session, user.id))
+
+
+@router.put("/push-token", status_code=204)
+def register_push_token(
+    session: SessionDependency, user: UserDependency, request: PushTokenRequest
+) -> None:
+    store_push_token(session, user, request.token)
