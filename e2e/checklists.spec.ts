@@ -21,6 +21,7 @@ import {
   takePhoto,
   waitForRunSync,
 } from './support/runSteps';
+import { waitForBadge } from './support/syncSteps';
 import { addMember, type Tenant } from './support/tenant';
 
 const CHECKLIST_NAME = 'Opening checks';
@@ -106,7 +107,7 @@ test('acceptance 7: offline work with two photos reaches the supervisor', async 
 
   await updateDevice(page, { isOnline: true });
 
-  await expect(getButton(page, 'Sync queue: Synced')).toBeVisible();
+  await waitForBadge(page, 'Synced');
   expect(await pullDocuments(supervisor, tenant, 'media')).toMatchObject([
     { uploadState: 'uploaded' },
     { uploadState: 'uploaded' },

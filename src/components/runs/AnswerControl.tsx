@@ -7,12 +7,12 @@ import { spacing } from '../../styles/metrics';
 import type { TemplateItem } from '../../types/api';
 import { Banner } from '../ui/Banner';
 import { TextButton } from '../ui/TextButton';
-import type { AnswerProps } from './answerProps';
 import { NumberAnswer } from './NumberAnswer';
 import { PassFailAnswer } from './PassFailAnswer';
 import { ScanAnswer } from './ScanAnswer';
 import { SignatureAnswer } from './SignatureAnswer';
 import { TextAnswer } from './TextAnswer';
+import type { AnswerProps } from './answerProps';
 
 /** A photo item is answered in `AnswerEvidence`. */
 const CONTROLS: Record<TemplateItem['kind'], ComponentType<AnswerProps> | null> = {

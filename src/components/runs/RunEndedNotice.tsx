@@ -45,7 +45,7 @@ export function RunEndedNotice({ form, onViewSummary }: RunEndedNoticeProps): Re
         message={
           isCompleted
             ? 'Any answers you gave are part of its record.'
-            : `“${run.abandonReason}” Any answers you gave are kept.`
+            : `“${run.abandonReason}”\nAny answers you gave are kept.`
         }
       />
     </Screen>

@@ -7,8 +7,8 @@ import { addAnswerMedia } from '../../services/responses';
 import { SignaturePad } from '../signature/SignaturePad';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
-import type { AnswerProps } from './answerProps';
 import { SignatureImageView } from './SignatureImageView';
+import type { AnswerProps } from './answerProps';
 
 export function SignatureAnswer({ target, answer, error }: AnswerProps): ReactElement {
   const { org, member } = useWorkspace();

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import Svg from 'react-native-svg';
 import {
   pressButton,
   readRunTables,
@@ -7,13 +8,6 @@ import {
 } from '../../../../dev/testing/runForm';
 import { createItem } from '../../../../dev/testing/templates';
 import { media } from '../../../database/schema/media';
-
-jest.mock('react-native-svg/src/fabric/NativeSvgViewModule', () => ({
-  default: {
-    toDataURL: (_handle: number, _size: object, callback: (base64: string) => void) =>
-      callback('iVBORw0KGgo='),
-  },
-}));
 
 function createScanItem(expectedCode: string) {
   return createItem({ label: 'Extinguisher tag', kind: 'scan', expectedCode });
@@ -89,6 +83,9 @@ describe('a signature item', () => {
 
   async function drawStroke() {
     const canvas = await screen.findByLabelText('Signature area');
+    // Encoding the PNG is native code.
+    const svg: Svg = within(canvas).UNSAFE_getByType(Svg).instance;
+    jest.spyOn(svg, 'toDataURL').mockImplementation(callback => callback('iVBORw0KGgo='));
     const start = { pageX: 20, pageY: 20, locationX: 20, locationY: 20 };
     fireEvent(canvas, 'responderGrant', { nativeEvent: start });
     fireEvent(canvas, 'responderMove', { nativeEvent: { ...start, pageX: 90 } });
@@ -98,7 +95,7 @@ describe('a signature item', () => {
     await pressButton(buttonName);
     await drawStroke();
     await pressButton('Save');
-    await screen.findByRole('button', { name: 'Sign again' });
+    await waitFor(() => expect(screen.queryByLabelText('Signature area')).toBeNull());
   }
 
   it('refuses Save with no stroke', async () => {

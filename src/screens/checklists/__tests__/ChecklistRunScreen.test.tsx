@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import {
   completeAndReadTables,
@@ -64,6 +64,9 @@ it('saves typed text when the user goes back', async () => {
 
   await pressButton('Back');
 
+  await waitFor(() =>
+    expect(screen.queryByDisplayValue('Two cages', { includeHiddenElements: true })).toBeNull(),
+  );
   expect((await readRunTables(context)).responses).toMatchObject([{ value: 'Two cages' }]);
 });
 
@@ -161,6 +164,7 @@ describe('abandoning', () => {
     fireEvent.changeText(await screen.findByLabelText('Reason'), 'Fire alarm');
     await pressButton('Abandon');
 
+    await screen.findByText('Route: RunSummary', { includeHiddenElements: true });
     const { runs } = await readRunTables(context);
     expect(runs).toMatchObject([{ status: 'abandoned', abandonReason: 'Fire alarm' }]);
   });
