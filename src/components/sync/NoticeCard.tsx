@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { X } from 'react-native-feather';
 import type { SyncNotice } from '../../database/schema/sync';
 import { useQueueItemContext } from '../../hooks/sync/useQueueItemContext';
+import { capitalize } from '../../utils/text';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
@@ -23,7 +24,7 @@ export function NoticeCard({ notice, onDismiss }: NoticeCardProps): ReactElement
         <Column grow gap="none">
           <Typography variant="rowTitle">{notice.label}</Typography>
           <Typography variant="detail" color="textMuted">
-            {context}
+            {capitalize(context)}
           </Typography>
         </Column>
         <IconButton

@@ -8,7 +8,7 @@ import {
 import { heldDocuments, outbox, streamCursors } from '../../database/schema/sync';
 import { getStreamId, splitForStatements, SYNCED_TABLES } from '../../database/syncedTables';
 import { type DeviceStorage, type SyncTransaction, writeAndRemoveFiles } from './context';
-import { listDerivedTasks } from './derivedRows';
+import { listDerivedTasks, restoreCurrentVersions } from './derivedRows';
 import { deleteMediaFiles, deleteRows, type DocumentKey, releaseHeldDocuments } from './documents';
 import type { QueueGroup } from './queue';
 
@@ -75,6 +75,7 @@ async function discardEntries(transaction: SyncTransaction, entryIds: string[]):
   await deleteMediaFiles(transaction, removedDocuments);
   await deleteRows(transaction, removedDocuments);
   await releaseHeldDocuments(transaction);
+  await restoreCurrentVersions(connection, removedDocuments);
   // A refusal of a whole batch returns no documents, so some rows may have no held version.
   await connection
     .update(streamCursors)

@@ -72,6 +72,11 @@ function mayDependOnBatchSize(error: RefusalError | TransportError): boolean {
   return error.status === 413 || error.status === 500 || error.code === 'request_timeout';
 }
 
+/** These errors mean that the request did not reach the API, whatever entries it held. */
+function isOutage(error: TransportError): boolean {
+  return error.code === 'network_unavailable' || [502, 503, 504].includes(error.status ?? 0);
+}
+
 export function createOutboxDrain(context: SyncContext, listener: PushListener): DrainOutbox {
   const { database } = context;
   let batchSize = MAX_PUSH_ENTRY_COUNT;
@@ -101,11 +106,13 @@ export function createOutboxDrain(context: SyncContext, listener: PushListener):
       return false;
     }
     // Only an entry that fails alone is known to be the one that the server cannot process.
-    if (isLastAttempt && mayDependOnBatchSize(error) && entries.length > 1) {
+    const isIsolating = isLastAttempt && !isOutage(error);
+    if (isIsolating && entries.length > 1) {
+      batchSize = Math.ceil(entries.length / 2);
       return true;
     }
     await database.write(connection => recordAttempt(connection, entryIds, error.code));
-    return isLastAttempt && mayDependOnBatchSize(error);
+    return isIsolating;
   }
 
   return async function drainOutbox(countsAsAttempt) {

@@ -7,8 +7,9 @@ import {
   startServer,
   type SyncedPhone,
 } from '../../../../dev/testing/syncedPhone';
-import { SITE_ID } from '../../../../dev/testing/workspace';
+import { ORG_ID, SITE_ID } from '../../../../dev/testing/workspace';
 import { tasks } from '../../../database/schema/tasks';
+import { templates, templateVersions } from '../../../database/schema/templates';
 import { enqueueChange } from '../enqueue';
 import { requeueGroup } from '../queue';
 
@@ -75,6 +76,43 @@ describe('Discard', () => {
     await phone.sync();
 
     expect(server.api.store.find(commentId)).toBeDefined();
+  });
+
+  it('returns a template to its previous version', async () => {
+    const fields = { templateId: 'template', name: 'Opening', items: [], createdAt: '' };
+    const version = { ...fields, orgId: ORG_ID, createdBy: '' };
+    await phone.database.write(async transaction => {
+      await transaction.insert(templateVersions).values([
+        { ...version, id: 'synced', number: 1, syncVersion: 1 },
+        { ...version, id: 'refused', number: 2 },
+      ]);
+      await transaction.insert(templates).values({
+        id: 'template',
+        orgId: ORG_ID,
+        name: 'Opening',
+        siteIds: [],
+        schedule: 'adhoc',
+        weekdays: [],
+        active: true,
+        scheduleHistory: [],
+        currentVersionId: 'refused',
+        version: 2,
+        createdAt: '',
+        updatedAt: '',
+      });
+      await enqueueChange(transaction, phone.context, {
+        collection: 'templateVersions',
+        docId: 'refused',
+        siteId: null,
+        payload: { action: 'create', ...fields },
+        label: 'Opening',
+      });
+    });
+    await syncWithRejection();
+
+    await phone.discardFailedGroup();
+
+    expect(await phone.listRows('templates')).toMatchObject([{ currentVersionId: 'synced' }]);
   });
 
   it('removes a never-synced row with its dependants and their files', async () => {

@@ -50,7 +50,8 @@ describe('an accepted entry', () => {
     const taskId = await phone.addTask();
     server.injectFault('/sync/push', (_, handle) => (handle(), 'drop'));
     await phone.sync();
-    server.api.store.save('tasks', { id: taskId, status: 'done' });
+    const statusUpdatedAt = new Date().toISOString();
+    server.api.store.save('tasks', { id: taskId, status: 'done', statusUpdatedAt });
     server.clearFaults();
 
     await phone.sync();
@@ -209,12 +210,12 @@ describe('a request without an answer from our API', () => {
     expect(listPushedBatchSizes(server)).toEqual([8, 4, 2, 2, 2, 2]);
   });
 
-  it('isolates the one entry that causes a 500', async () => {
+  it.each([500, 403])('isolates the one entry that gets a %i page', async status => {
     for (const title of ['First', 'Unprocessable', 'Third', 'Fourth']) {
       await phone.addTask(title);
     }
     server.injectFault('/sync/push', ({ body }, handle) =>
-      body.includes('Unprocessable') ? { status: 500, body: {} } : handle(),
+      body.includes('Unprocessable') ? createCaptivePortalPage(status) : handle(),
     );
 
     await repeatSync(phone, 12);
