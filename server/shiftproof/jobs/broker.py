@@ -1,5 +1,7 @@
 """Maintenance of the PostgreSQL broker's tables, which Kombu creates and owns."""
 
+from typing import Any
+
 from celery import Celery
 from sqlalchemy import func, select, text
 from sqlalchemy.orm import Session
@@ -13,7 +15,10 @@ def create_broker_tables(session: Session, celery: Celery) -> None:
     """Kombu creates them on first use, which fails when two processes start together."""
     session.execute(select(func.pg_advisory_xact_lock(func.hashtext(BROKER_SETUP_LOCK_NAME))))
     with celery.connection_for_write() as connection:
-        connection.SimpleQueue(celery.conf.task_default_queue).close()
+        channel: Any = connection.default_channel
+        channel.queue_declare(celery.conf.task_default_queue)
+        # Closing a channel leaves its transaction open.
+        channel.session.close()
     session.commit()
 
 

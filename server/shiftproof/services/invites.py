@@ -3,7 +3,7 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -113,11 +113,9 @@ def create_invite(
     return invite
 
 
-def lock_invite(session: Session, settings: Settings, email: str | None, code: str) -> Invite:
+def get_invite(session: Session, settings: Settings, email: str | None, code: str) -> Invite:
     invite = session.scalar(
-        select(Invite)
-        .where(Invite.code_hash == hash_code(settings, code), Invite.email == email)
-        .with_for_update()
+        select(Invite).where(Invite.code_hash == hash_code(settings, code), Invite.email == email)
     )
     if invite is None:
         raise ApiError(404, ErrorCode.INVITE_INVALID, "no invite matches code and email")
@@ -135,7 +133,7 @@ def look_up_invite(
     session: Session, settings: Settings, request: InviteLookupRequest
 ) -> InviteLookupResponse:
     """Describe an invite. The code proves that the caller reads the mail of that address."""
-    invite = lock_invite(session, settings, request.email, request.code)
+    invite = get_invite(session, settings, request.email, request.code)
     require_usable_invite(invite)
     return InviteLookupResponse(
         org_id=invite.org_id,
@@ -173,7 +171,9 @@ def grant_membership(session: Session, user: User, invite: Invite) -> None:
 
 def accept_invite(session: Session, settings: Settings, user: User, code: str) -> Invite:
     """Make `user` a member. A repeated request changes nothing. The caller commits."""
-    invite = lock_invite(session, settings, user.email, code)
+    # The lock on the user serialises their acceptances, also of different codes.
+    session.refresh(user, with_for_update={"key_share": True})
+    invite = get_invite(session, settings, user.email, code)
     is_member = exists().where(
         Membership.org_id == invite.org_id, Membership.user_id == user.id, Membership.active
     )
@@ -181,7 +181,11 @@ def accept_invite(session: Session, settings: Settings, user: User, code: str) -
         return invite
     require_usable_invite(invite)
     grant_membership(session, user, invite)
-    invite.accepted_by = user.id
-    invite.accepted_at = datetime.now(UTC)
+    # Spending the user's other invites keeps them from returning with one after a removal.
+    session.execute(
+        update(Invite)
+        .filter_by(org_id=invite.org_id, email=invite.email, accepted_at=None)
+        .values(accepted_by=user.id, accepted_at=datetime.now(UTC))
+    )
     user.email_verified = True
     return invite

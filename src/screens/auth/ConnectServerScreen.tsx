@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { BrandHeader } from '../../components/auth/BrandHeader';
 import { ServerAddressField } from '../../components/auth/ServerAddressField';
 import { Button } from '../../components/ui/Button';
 import { Column } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { useServerForm } from '../../hooks/auth/useServerForm';
-import { StyleSheet } from 'react-native';
 
 /** Comes before Sign in when the build names no server. */
 export function ConnectServerScreen(): ReactElement {

@@ -59,32 +59,33 @@ export function SignInScreen(): ReactElement {
         {errorMessage ? <Banner tone="danger" icon={AlertCircle} message={errorMessage} /> : null}
         <Column gap="xs" style={styles.actions}>
           <Button label="Sign in" arrow loading={isSubmitting} onPress={submit} />
-          <Row gap="none" justify="center" wrap>
+          <Row justify="center" wrap style={styles.server}>
             <Typography color="textMuted">{formatServerUrl(serverUrl)}</Typography>
             <TextButton label="Change server" onPress={() => navigation.navigate('ChangeServer')} />
           </Row>
         </Column>
       </Column>
-      <Column gap="none" align="center">
+      <Row justify="center" wrap style={styles.links}>
         <Typography color="textMuted">New here?</Typography>
-        <Row gap="none" justify="center" wrap>
-          <TextButton label="Use an invite" onPress={() => navigation.navigate('AcceptInvite')} />
-          {canRegister && (
-            <>
-              <Typography color="textMuted">or</Typography>
-              <TextButton
-                label="Create an account"
-                onPress={() => navigation.navigate('Register')}
-              />
-            </>
-          )}
-        </Row>
-      </Column>
+        <TextButton label="Use an invite" onPress={() => navigation.navigate('AcceptInvite')} />
+        {canRegister && (
+          <>
+            <Typography color="textMuted">or</Typography>
+            <TextButton
+              label="create an account"
+              accessibilityLabel="Create an account"
+              onPress={() => navigation.navigate('Register')}
+            />
+          </>
+        )}
+      </Row>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   form: { flexGrow: 2, paddingHorizontal: spacing.sm },
+  server: { rowGap: 0 },
+  links: { rowGap: 0, columnGap: spacing.xs },
   actions: { paddingTop: spacing.sm },
 });

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { fillFields, pressButton } from '../../../../dev/testing/formActions';
+import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { type ScriptedServer, startScriptedServer } from '../../../../dev/testing/scriptedServer';
+import { ChangeServerScreen } from '../ChangeServerScreen';
+
+let server: ScriptedServer;
+
+beforeEach(async () => {
+  server = await startScriptedServer();
+});
+
+afterEach(() => server.stop());
+
+async function connect(address: string) {
+  const { store } = await renderScreen(ChangeServerScreen, { role: null });
+  fillFields({ 'Server address': address });
+  await pressButton('Connect');
+  return store;
+}
+
+it('stores an address at which the API answers', async () => {
+  server.respond('/auth/options', { body: { registrationOpen: true } });
+
+  const store = await connect(` ${server.url}/ `);
+
+  expect(await screen.findByText('Route: Tabs')).toBeOnTheScreen();
+  expect(store.getState().account.serverUrl).toBe(server.url);
+});
+
+it.each([
+  ['a web page', '<h1>Welcome</h1>'],
+  ['another API', { status: 'ok' }],
+])('refuses an address that serves %s', async (_, body) => {
+  server.respond('/auth/options', { body });
+
+  const store = await connect(server.url);
+
+  expect(await screen.findByText(/No Shiftproof server answered/)).toBeOnTheScreen();
+  expect(store.getState().account.serverUrl).toBe('');
+});
+
+it('refuses text that is not an address', async () => {
+  await connect('my server');
+
+  expect(await screen.findByText(/Enter an address like/)).toBeOnTheScreen();
+});
