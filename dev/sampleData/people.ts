@@ -1,6 +1,6 @@
+import type { Role } from '../../src/types/api';
 import { type Account, createOrg, registerAccount } from '../api/account';
 import { inviteAndJoin } from '../api/invites';
-import type { Role } from '../../src/types/api';
 import { SAMPLE_PASSWORD } from './logins';
 
 export interface SampleServices {

@@ -18,8 +18,8 @@ import { ListGroupItem } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';
 import { Skeleton } from '../ui/Skeleton';
-import { listStyles } from './listStyles';
 import { NoChecklistsState } from './NoChecklistsState';
+import { listStyles } from './listStyles';
 
 function describeChecklist({ template, itemCount }: Checklist): string {
   const isDaily = template.schedule === 'daily';

@@ -13,9 +13,9 @@ import { Column } from '../ui/Layout';
 import { ListGroupItem } from '../ui/ListGroup';
 import { Section } from '../ui/Section';
 import { Typography } from '../ui/Typography';
-import { listStyles } from './listStyles';
 import { RecordFacts } from './RecordFacts';
 import { RecordItemView } from './RecordItemView';
+import { listStyles } from './listStyles';
 
 interface RecordListProps {
   record: RunRecord;

@@ -17,8 +17,8 @@ import { Section } from '../ui/Section';
 import { Skeleton } from '../ui/Skeleton';
 import { Typography } from '../ui/Typography';
 import { ChecklistGroup } from './ChecklistGroup';
-import { listStyles } from './listStyles';
 import { NoChecklistsState } from './NoChecklistsState';
+import { listStyles } from './listStyles';
 
 function DayProgressCard({ rows, doneCount, totalCount }: TodayChecklists): ReactElement {
   const { formatDate } = useTimeFormat();
