@@ -1,12 +1,14 @@
 import type { Schemas } from '../types/api';
 
-/** The request got no answer from our API, so it may or may not have been applied. */
-export const TRANSPORT_ERROR_CODES = [
+const TRANSPORT_ERROR_CODES = [
   'network_unavailable',
   'request_timeout',
   'server_failure',
   'unexpected_response',
 ] as const;
+
+/** The request got no answer from our API, so it may or may not have been applied. */
+export type TransportErrorCode = (typeof TRANSPORT_ERROR_CODES)[number];
 
 export type TransportErrorCode = (typeof TRANSPORT_ERROR_CODES)[number];
 
@@ -53,5 +55,9 @@ export function getErrorCode(error: unknown): string | undefined {
 }
 
 export function isTransportErrorCode(code: string | null): boolean {
+  return TRANSPORT_ERROR_CODES.some(transportCode => transportCode === code);
+}
+
+export function isTransportErrorCode(code: string | null | undefined): boolean {
   return TRANSPORT_ERROR_CODES.some(transportCode => transportCode === code);
 }

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { CloudOff } from 'react-native-feather';
+import { formatDuration } from '../../domain/timeFormat';
+import { useNow } from '../../hooks/app/useNow';
+import { describeError } from '../../utils/errorMessages';
+import { getErrorCode, isTransportErrorCode } from '../../utils/errors';
+import { Banner } from './Banner';
+import { ErrorState } from './ErrorState';
+import { Skeleton } from './Skeleton';
+import { TextButton } from './TextButton';
+
+/** The parts of an RTK Query result that are needed here. */
+export interface OnlineQuery<Data> {
+  currentData?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  fulfilledTimeStamp?: number;
+  refetch: () => unknown;
+}
+
+interface OnlineContentProps<Data> {
+  query: OnlineQuery<Data>;
+  /** Uses less space, for one section of a screen. */
+  compact?: boolean;
+  children: (data: Data) => ReactNode;
+}
+
+const MINUTE_MS = 60_000;
+
+function describeAge(ageMs: number): string {
+  return ageMs < MINUTE_MS ? 'a moment ago' : `${formatDuration(ageMs)} ago`;
+}
+
+/** Shows an online-only result with its loading and error states, and its age when it is stale. */
+export function OnlineContent<Data>({
+  query,
+  compact,
+  children,
+}: OnlineContentProps<Data>): ReactElement {
+  const now = useNow();
+  const { currentData, error, isFetching, fulfilledTimeStamp = 0, refetch } = query;
+  const errorCode = getErrorCode(error);
+  // After a refusal the user may no longer read the last result, so it is not shown.
+  const isRefused = error !== undefined && !isTransportErrorCode(errorCode);
+
+  if (currentData === undefined || isRefused) {
+    return error && !isFetching ? (
+      <ErrorState error={error} onRetry={refetch} compact={compact} />
+    ) : (
+      <Skeleton />
+    );
+  }
+  return (
+    <>
+      {error !== undefined && (
+        <Banner
+          tone="warning"
+          icon={CloudOff}
+          title={errorCode === 'network_unavailable' ? 'You are offline.' : describeError(error)}
+          message={`This is from ${describeAge(now.getTime() - fulfilledTimeStamp)}.`}
+          action={
+            <TextButton label="Retry" color="warning" disabled={isFetching} onPress={refetch} />
+          }
+        />
+      )}
+      {children(currentData)}
+    </>
+  );
+}
