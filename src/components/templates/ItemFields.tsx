@@ -10,12 +10,12 @@ import {
 } from '../../domain/templateItemForm';
 import { ScannerModal } from '../scanner/ScannerModal';
 import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
 import { DecimalField } from '../ui/DecimalField';
 import { FormTextField } from '../ui/FormTextField';
 import { Column, Row } from '../ui/Layout';
 import { ListGroup } from '../ui/ListGroup';
 import { SwitchRow } from '../ui/SwitchRow';
-import { Chip } from '../ui/Chip';
 
 interface ItemFieldsProps {
   control: Control<ItemFormValues, unknown, ItemDetails>;
