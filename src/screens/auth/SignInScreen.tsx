@@ -59,13 +59,13 @@ export function SignInScreen(): ReactElement {
         {errorMessage ? <Banner tone="danger" icon={AlertCircle} message={errorMessage} /> : null}
         <Column gap="xs" style={styles.actions}>
           <Button label="Sign in" arrow loading={isSubmitting} onPress={submit} />
-          <Row justify="center" wrap style={styles.server}>
+          <Row justify="center" wrap>
             <Typography color="textMuted">{formatServerUrl(serverUrl)}</Typography>
             <TextButton label="Change server" onPress={() => navigation.navigate('ChangeServer')} />
           </Row>
         </Column>
       </Column>
-      <Row justify="center" wrap style={styles.links}>
+      <Row gap="xs" justify="center" wrap>
         <Typography color="textMuted">New here?</Typography>
         <TextButton label="Use an invite" onPress={() => navigation.navigate('AcceptInvite')} />
         {canRegister && (
@@ -85,7 +85,5 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   form: { flexGrow: 2, paddingHorizontal: spacing.sm },
-  server: { rowGap: 0 },
-  links: { rowGap: 0, columnGap: spacing.xs },
   actions: { paddingTop: spacing.sm },
 });
