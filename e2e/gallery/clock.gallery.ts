@@ -1,3 +1,4 @@
+import { createEntry, pushEntries } from '../../dev/api/account';
 import { createItem, createTemplate } from '../../dev/api/templates';
 import { createPosition } from '../../dev/standIns/simulatedDevice';
 import { clockIn, openClockIn, openClockOut } from '../support/clockSteps';
@@ -25,8 +26,23 @@ async function createDailyTemplates(tenant: Tenant) {
   }
 }
 
+function createShift(tenant: Tenant) {
+  const startMs = Date.now() + 5 * MINUTE_MS;
+  return pushEntries(tenant.admin, tenant, [
+    createEntry('shifts', {
+      action: 'create',
+      userId: tenant.admin.userId,
+      scheduledStart: new Date(startMs).toISOString(),
+      scheduledEnd: new Date(startMs + 8 * HOUR_MS).toISOString(),
+      cancelled: false,
+      updatedAt: new Date().toISOString(),
+    }),
+  ]);
+}
+
 test('a shift from clock-in to clock-out', async ({ tenant, openPhone }) => {
   await createDailyTemplates(tenant);
+  await createShift(tenant);
   const page = await openPhone({ account: tenant.admin, site: tenant });
   await expect(getText(page, 'Closing checks')).toBeVisible();
   await captureScreen(page, 'home-off-shift');

@@ -66,6 +66,12 @@ describe('clockIn', () => {
     await expect(result).rejects.toMatchObject({ code: 'already_clocked_in' });
   });
 
+  it('stores a flagged entry without coordinates when there is no fix', async () => {
+    await clockIn(context, { ...createClockInInput(), locationFix: null, reason: 'No signal' });
+
+    expect(await listTimeEntries(context)).toMatchObject([{ lat: null, flags: ['no_fix'] }]);
+  });
+
   it('refuses without a fix or a reason', async () => {
     const result = clockIn(context, { ...createClockInInput(), locationFix: null, reason: ' ' });
 
