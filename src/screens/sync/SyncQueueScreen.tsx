@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { RefreshCw } from 'react-native-feather';
-import { describeDiscard } from '../../components/sync/queueWording';
 import { SyncQueueList } from '../../components/sync/SyncQueueList';
 import { SyncStatusCard, SyncStatusEmptyState } from '../../components/sync/SyncStatusCard';
+import { describeDiscard } from '../../components/sync/queueWording';
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Screen } from '../../components/ui/Screen';
