@@ -10,8 +10,6 @@ const TRANSPORT_ERROR_CODES = [
 /** The request got no answer from our API, so it may or may not have been applied. */
 export type TransportErrorCode = (typeof TRANSPORT_ERROR_CODES)[number];
 
-export type TransportErrorCode = (typeof TRANSPORT_ERROR_CODES)[number];
-
 type DeviceErrorCode =
   'server_not_found' | 'camera_denied' | 'camera_unavailable' | 'photo_too_large';
 
