@@ -49,7 +49,7 @@ function useSubtitle({ state, date, dueTime, checklist, overview }: ChecklistRow
   if (run.completedAt) {
     const isLaterDay = getSiteDate(new Date(run.completedAt), site.timezone, site.dayStart) > date;
     const time = isLaterDay ? formatDayAndTime(run.completedAt) : formatTime(run.completedAt);
-    return joinDetails(`Done ${time} ${byActor}`, failCount > 0 && `${failCount} failed`);
+    return joinDetails(`Done ${time} ${byActor}`, failCount > 0 && `${failCount}\u00a0failed`);
   }
   if (run.status === 'abandoned') {
     return joinDetails(`Abandoned ${byActor}`, describeProgress(overview));
