@@ -55,7 +55,3 @@ export function getErrorCode(error: unknown): string | undefined {
 export function isTransportErrorCode(code: string | null): boolean {
   return TRANSPORT_ERROR_CODES.some(transportCode => transportCode === code);
 }
-
-export function isTransportErrorCode(code: string | null | undefined): boolean {
-  return TRANSPORT_ERROR_CODES.some(transportCode => transportCode === code);
-}
