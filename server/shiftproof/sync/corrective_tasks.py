@@ -16,7 +16,6 @@ from shiftproof.models.runs import Run
 from shiftproof.models.tasks import Task
 from shiftproof.notifications import Audience
 from shiftproof.schemas.base import Entry
-from shiftproof.services.tenancy import create_caller
 from shiftproof.sync.context import PushContext
 
 
@@ -27,12 +26,8 @@ def preload_corrective_tasks(context: PushContext, run_ids: Sequence[UUID]) -> N
 
 def find_assignee_id(context: PushContext) -> UUID | None:
     """Return the site's supervisor, unless that person has since lost access to the site."""
-    site = context.get_site()
-    if site.supervisor_id is None:
-        return None
-    supervisor = context.get_member(site.supervisor_id)
-    has_access = supervisor.active and create_caller(supervisor).can_access_site(site.id)
-    return supervisor.user_id if has_access else None
+    supervisor_id = context.get_site().supervisor_id
+    return supervisor_id if supervisor_id and context.can_be_assigned(supervisor_id) else None
 
 
 def create_task(
