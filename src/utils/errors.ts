@@ -52,6 +52,6 @@ export function getErrorCode(error: unknown): string | undefined {
   return hasCode && typeof error.code === 'string' ? error.code : undefined;
 }
 
-export function isTransportErrorCode(code: string | null): boolean {
+export function isTransportErrorCode(code: string | null | undefined): boolean {
   return TRANSPORT_ERROR_CODES.some(transportCode => transportCode === code);
 }
