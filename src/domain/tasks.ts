@@ -1,6 +1,6 @@
 import type { Tone } from '../styles/colors';
 import type { Schemas } from '../types/api';
-import { formatCount } from '../utils/text';
+import { formatCount, includesSearchText } from '../utils/text';
 import type { TimeFormat } from './timeFormat';
 
 type TaskPriority = Schemas['TaskPriority'];
@@ -97,4 +97,18 @@ export function describeTaskTiming(
   return remainingMs <= NEAR_DUE_MS
     ? `Due in ${formatRoughDuration(remainingMs)}`
     : `Due ${timeFormat.formatDayAndTime(task.dueAt)}`;
+}
+
+export interface TaskFilter {
+  /** Null matches every task, assigned or not. */
+  assigneeIds: string[] | null;
+  searchText: string;
+}
+
+export function matchesTaskFilter(
+  task: { title: string; description: string; assigneeId: string | null },
+  { assigneeIds, searchText }: TaskFilter,
+): boolean {
+  const matchesAssignee = assigneeIds?.some(userId => userId === task.assigneeId) ?? true;
+  return matchesAssignee && includesSearchText(`${task.title} ${task.description}`, searchText);
 }

@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { CheckCircle } from 'react-native-feather';
 import { listOpenTasks } from '../../database/queries/tasks';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
@@ -10,19 +11,22 @@ import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/ListGroup';
 import { Section } from '../ui/Section';
 import { Skeleton } from '../ui/Skeleton';
-import { TextButton } from '../ui/TextButton';
 
 const TITLE = 'My tasks';
-const PAGE_SIZE = 5;
+const MAX_ROW_COUNT = 5;
 
 /** The user's open tasks at the active site, by priority. */
 export function MyTasks(): ReactElement {
+  const navigation = useNavigation();
   const { site, member } = useWorkspace();
   const isLoaded = useIsStreamLoaded(site.id);
   const tasks = useLiveQuery(listOpenTasks, site.id)?.filter(
     task => task.assigneeId === member.userId,
   );
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+
+  function openTasks(): void {
+    navigation.navigate('Tabs', { screen: 'Tasks', params: { segment: 'mine' } });
+  }
 
   if (!tasks || (tasks.length === 0 && !isLoaded)) {
     return (
@@ -47,15 +51,12 @@ export function MyTasks(): ReactElement {
     );
   }
   return (
-    <Section title={TITLE}>
+    <Section title={TITLE} action={{ label: 'See all', onPress: openTasks }}>
       <ListGroup>
-        {tasks.slice(0, visibleCount).map(task => (
+        {tasks.slice(0, MAX_ROW_COUNT).map(task => (
           <TaskRow key={task.id} task={task} />
         ))}
       </ListGroup>
-      {tasks.length > visibleCount && (
-        <TextButton label="Show more" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />
-      )}
     </Section>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Clock, Flag } from 'react-native-feather';
@@ -27,12 +28,13 @@ interface TaskCardProps {
 }
 
 export function TaskCard({ task, detail }: TaskCardProps): ReactElement {
+  const navigation = useNavigation();
   const now = useNow();
   const timeFormat = useTimeFormat();
   const { getName } = useMembers();
   const timingColor = isTaskOverdue(task, now) ? 'danger' : 'textMuted';
   return (
-    <Card style={styles.card}>
+    <Card style={styles.card} onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}>
       <Row>
         <Row grow wrap>
           <Badge icon={Flag} {...PRIORITY_BADGES[task.priority]} />

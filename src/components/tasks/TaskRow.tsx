@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Task } from '../../database/schema/tasks';
 import {
@@ -18,6 +19,7 @@ interface TaskRowProps {
 
 /** A task in one row of a `ListGroup`. */
 export function TaskRow({ task }: TaskRowProps): ReactElement {
+  const navigation = useNavigation();
   const now = useNow();
   const timeFormat = useTimeFormat();
   return (
@@ -29,6 +31,7 @@ export function TaskRow({ task }: TaskRowProps): ReactElement {
       )}
       subtitleColor={isTaskOverdue(task, now) ? 'danger' : 'textMuted'}
       trailing={<Badge {...PRIORITY_BADGES[task.priority]} />}
+      onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
     />
   );
 }

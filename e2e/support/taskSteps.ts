@@ -1,0 +1,55 @@
+import { expect, type Page } from '@playwright/test';
+import { getButton, getField, getText, openTab } from './phone';
+
+/** Starts on any tab. */
+export async function openTasks(page: Page, segment: 'Mine' | 'Site' | 'Overdue' = 'Site') {
+  await openTab(page, 'Tasks');
+  await openTab(page, new RegExp(`^${segment} \\d+$`));
+}
+
+export async function expectTaskDetail(page: Page, title: string) {
+  await expect(page.getByRole('heading', { name: title })).toBeVisible();
+}
+
+/** Starts on any tab, and ends on the detail of an open task. */
+export async function openTask(page: Page, title: string) {
+  await openTasks(page);
+  await page.getByRole('button', { name: title }).click();
+  await expectTaskDetail(page, title);
+}
+
+async function chooseAssignee(page: Page, assigneeName: string) {
+  await page.getByRole('radio', { name: assigneeName }).click();
+  await expect(page.getByRole('heading', { name: 'Assign to' })).toBeHidden();
+}
+
+/** Starts on any tab of a supervisor or an admin, and ends on the Tasks tab. */
+export async function createTask(page: Page, task: { title: string; assigneeName?: string }) {
+  await openTasks(page);
+  await getButton(page, 'New task').click();
+  await getField(page, 'Title').fill(task.title);
+  if (task.assigneeName) {
+    await getButton(page, /^Assignee/).click();
+    await chooseAssignee(page, task.assigneeName);
+  }
+  await getButton(page, 'Create task').click();
+  await expect(page.getByRole('button', { name: task.title })).toBeVisible();
+}
+
+/** Starts on Task detail. */
+export async function reassignTask(page: Page, assigneeName: string) {
+  await getButton(page, /^(Reassign|Assign)$/).click();
+  await chooseAssignee(page, assigneeName);
+}
+
+/** Starts on Task detail. */
+export async function addComment(page: Page, body: string) {
+  await getField(page, 'Write a comment').fill(body);
+  await getButton(page, 'Send comment').click();
+  await expect(getField(page, 'Write a comment')).toHaveValue('');
+}
+
+/** Starts on Task detail. */
+export async function expectTaskStatus(page: Page, label: string) {
+  await expect(getText(page, new RegExp(`^${label}$`)).first()).toBeVisible();
+}

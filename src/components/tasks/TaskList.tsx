@@ -1,0 +1,58 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Task } from '../../database/schema/tasks';
+import { SOURCE_LABELS } from '../../domain/tasks';
+import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
+import type { TaskListState } from '../../hooks/tasks/useTaskList';
+import { spacing } from '../../styles/metrics';
+import { formatCount, joinDetails } from '../../utils/text';
+import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
+import { Skeleton } from '../ui/Skeleton';
+import { NoTasksState } from './NoTasksState';
+import { TaskCard } from './TaskCard';
+import { TaskFilterBar } from './TaskFilterBar';
+
+interface TaskListProps {
+  list: TaskListState;
+  onShowSite: () => void;
+}
+
+function describeTask({ source }: Task, commentCount = 0): string {
+  return joinDetails(
+    source !== 'manual' && SOURCE_LABELS[source].toLowerCase(),
+    commentCount > 0 && formatCount(commentCount, 'comment'),
+  );
+}
+
+export function TaskList({ list, onShowSite }: TaskListProps): ReactElement {
+  const refreshControl = useSyncRefreshControl();
+  return (
+    <FlashList
+      // Each segment starts at its top.
+      key={list.segment}
+      data={list.tasks ?? []}
+      extraData={list.commentCounts}
+      keyExtractor={task => task.id}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      onEndReached={list.loadNextPage}
+      ListHeaderComponent={<TaskFilterBar list={list} />}
+      ListHeaderComponentStyle={styles.item}
+      ListEmptyComponent={list.tasks ? <NoTasksState list={list} onShowSite={onShowSite} /> : <Skeleton rowCount={4} />}
+      renderItem={({ item: task }) => (
+        <View style={styles.item}>
+          <TaskCard task={task} detail={describeTask(task, list.commentCounts?.[task.id])} />
+        </View>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  item: { paddingBottom: spacing.md },
+});

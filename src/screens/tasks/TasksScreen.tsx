@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { TabHeader } from '../../components/app/TabHeader';
+import { TaskList } from '../../components/tasks/TaskList';
+import { FloatingButton } from '../../components/ui/FloatingButton';
+import { Screen } from '../../components/ui/Screen';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { isManager } from '../../domain/permissions';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { type TaskSegment, useTaskList } from '../../hooks/tasks/useTaskList';
+import type { TabParams } from '../../types/navigation';
+
+interface SiteTasksProps {
+  segment: TaskSegment;
+  onSegmentChange: (segment: TaskSegment) => void;
+}
+
+const SEGMENTS = [
+  { value: 'mine', label: 'Mine' },
+  { value: 'site', label: 'Site' },
+  { value: 'overdue', label: 'Overdue' },
+] as const;
+
+function SiteTasks({ segment, onSegmentChange }: SiteTasksProps): ReactElement {
+  const navigation = useNavigation();
+  const { member } = useWorkspace();
+  const list = useTaskList(segment);
+  const options = SEGMENTS.map(({ value, label }) => ({
+    value,
+    label: list.counts ? `${label} ${list.counts[value]}` : label,
+  }));
+  const header = (
+    <TabHeader>
+      <SegmentedControl label="Show" options={options} value={segment} onChange={onSegmentChange} />
+    </TabHeader>
+  );
+  return (
+    <Screen header={header} scrollable={false}>
+      <TaskList list={list} onShowSite={() => onSegmentChange('site')} />
+      {isManager(member) && (
+        <FloatingButton label="New task" onPress={() => navigation.navigate('TaskForm', {})} />
+      )}
+    </Screen>
+  );
+}
+
+export function TasksScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParams, 'Tasks'>): ReactElement {
+  const { site, member } = useWorkspace();
+  // The key drops the search text and the filters when the site changes.
+  return (
+    <SiteTasks
+      key={site.id}
+      segment={route.params?.segment ?? (isManager(member) ? 'site' : 'mine')}
+      onSegmentChange={segment => navigation.setParams({ segment })}
+    />
+  );
+}
