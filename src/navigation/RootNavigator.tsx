@@ -14,6 +14,7 @@ import { clockRoutes } from './routes/clockRoutes';
 import { manageRoutes, siteEditorRoutes } from './routes/manageRoutes';
 import { runRoutes } from './routes/runRoutes';
 import { syncRoutes } from './routes/syncRoutes';
+import { taskRoutes } from './routes/taskRoutes';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -43,6 +44,7 @@ export function RootNavigator(): ReactElement {
           {clockRoutes}
           {runRoutes}
           {checklistRoutes}
+          {taskRoutes}
           {manageRoutes}
           {memberRoutes}
         </>

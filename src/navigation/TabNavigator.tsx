@@ -6,6 +6,7 @@ import { useWorkspace } from '../hooks/sites/useWorkspace';
 import { ChecklistsScreen } from '../screens/checklists/ChecklistsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ManageScreen } from '../screens/manage/ManageScreen';
+import { TasksScreen } from '../screens/tasks/TasksScreen';
 import type { TabParams } from '../types/navigation';
 import { TabBar } from './TabBar';
 
@@ -18,6 +19,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Checklists" component={ChecklistsScreen} />
+      <Tab.Screen name="Tasks" component={TasksScreen} />
       {isManager(member) && <Tab.Screen name="Manage" component={ManageScreen} />}
     </Tab.Navigator>
   );

@@ -5,6 +5,7 @@ import type { Schemas } from './api';
 export type TabParams = {
   Home: undefined;
   Checklists: undefined;
+  Tasks: { segment: 'mine' | 'site' | 'overdue' } | undefined;
   Manage: undefined;
 };
 
@@ -36,6 +37,10 @@ export type RouteParams = {
   // Clock
   ClockIn: undefined;
   ClockOut: undefined;
+
+  // Tasks
+  TaskDetail: { taskId: string };
+  TaskForm: { taskId?: string };
 
   // Checklists
   ChecklistRun: { runId: string };

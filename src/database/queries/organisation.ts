@@ -9,6 +9,8 @@ import {
   regions,
   type Site,
   sites,
+  type Team,
+  teams,
 } from '../schema/organisation';
 
 /** An organisation that the user belongs to, with all of its regions and sites. */
@@ -52,4 +54,12 @@ export function listMembers(connection: Connection, orgId: string): Promise<Memb
     .from(members)
     .where(eq(members.orgId, orgId))
     .orderBy(sql`${members.displayName} collate nocase`);
+}
+
+export function listTeams(connection: Connection, orgId: string): Promise<Team[]> {
+  return connection
+    .select()
+    .from(teams)
+    .where(eq(teams.orgId, orgId))
+    .orderBy(sql`${teams.name} collate nocase`);
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Lock, Search } from 'react-native-feather';
 import { RecordList } from '../../components/checklists/RecordList';
-import { RunWorkspaceProvider } from '../../components/checklists/RunWorkspaceProvider';
+import { RecordWorkspaceProvider } from '../../components/app/RecordWorkspaceProvider';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ErrorState } from '../../components/ui/ErrorState';
@@ -56,10 +56,10 @@ export function RunRecordScreen({ navigation, route }: ScreenProps<'RunRecord'>)
     />
   );
   return (
-    <RunWorkspaceProvider run={run} fallback={placeholder}>
+    <RecordWorkspaceProvider record={run} fallback={placeholder}>
       <Screen header={header} footer={footer} scrollable={false}>
         <RecordList record={record} />
       </Screen>
-    </RunWorkspaceProvider>
+    </RecordWorkspaceProvider>
   );
 }
