@@ -9,7 +9,7 @@ from datetime import UTC, datetime, timedelta
 from enum import Enum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, and_, any_, exists, or_, select, union
+from sqlalchemy import ColumnElement, CompoundSelect, and_, any_, exists, or_, select, union
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, aliased
 
@@ -78,7 +78,7 @@ def create_site_access_condition() -> ColumnElement[bool]:
 
 def load_site_members(session: Session, site_id: UUID, now: datetime) -> SiteMembers:
     clock_out = aliased(TimeEntry)
-    incoming_ids = union(
+    incoming_ids: CompoundSelect[UUID | None] = union(
         select(TimeEntry.user_id).where(
             TimeEntry.site_id == site_id,
             TimeEntry.type == TimeEntryType.IN,

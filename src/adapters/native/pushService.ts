@@ -1,0 +1,206 @@
+import notifee, {
+  AlarmType,
+  type AndroidChannel,
+  AndroidForegroundServiceType,
+  AndroidImportance,
+  AuthorizationStatus,
+  type Event,
+  EventType,
+  type Notification,
+  TriggerType,
+} from '@notifee/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Mutex } from 'async-mutex';
+import { AppState, Platform } from 'react-native';
+import { v4 as uuidV4 } from 'uuid';
+import { lightColors } from '../../styles/colors';
+import { createEmitter } from '../../utils/emitter';
+import type { NotificationTarget, PushAlert, PushService, Reminder, ShiftStatus } from '../types';
+
+const TOKEN_KEY = 'push.installationToken';
+const LAST_OPENED_KEY = 'push.lastOpenedId';
+// A trigger in the past throws, and the clock moves while reminders are being scheduled.
+const MIN_TRIGGER_DELAY_MS = 1000;
+
+const UPDATES_CHANNEL = { id: 'updates', name: 'Updates', importance: AndroidImportance.HIGH };
+const REMINDERS_CHANNEL = { id: 'reminders', name: 'Reminders', importance: AndroidImportance.HIGH };
+const SHIFT_CHANNEL = { id: 'shift', name: 'On shift', importance: AndroidImportance.LOW };
+
+const ANDROID_DEFAULTS = {
+  smallIcon: 'ic_notification',
+  color: lightColors.primary,
+  pressAction: { id: 'default' },
+};
+
+/** Android renders a title and a body as HTML, and these hold text that users wrote. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
+}
+
+function createNotification(alert: PushAlert, channel: AndroidChannel): Notification {
+  return {
+    id: alert.id,
+    title: escapeText(alert.title),
+    body: escapeText(alert.body),
+    data: { target: JSON.stringify(alert.target) },
+    android: { ...ANDROID_DEFAULTS, channelId: channel.id, onlyAlertOnce: true },
+    ios: { sound: 'default' },
+  };
+}
+
+async function loadInstallationToken(): Promise<string> {
+  const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? uuidV4();
+  await AsyncStorage.setItem(TOKEN_KEY, token);
+  return token;
+}
+
+async function showAlert(alert: PushAlert): Promise<boolean> {
+  await notifee.createChannel(UPDATES_CHANNEL);
+  const { authorizationStatus } = await notifee.getNotificationSettings();
+  const isPermitted = authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+  if (!isPermitted || (await notifee.isChannelBlocked(UPDATES_CHANNEL.id))) {
+    return false;
+  }
+  await notifee.displayNotification(createNotification(alert, UPDATES_CHANNEL));
+  return true;
+}
+
+async function replaceReminders(reminders: Reminder[]): Promise<void> {
+  await notifee.createChannel(REMINDERS_CHANNEL);
+  await notifee.cancelTriggerNotifications();
+  for (const reminder of reminders) {
+    if (reminder.timestampMs > Date.now() + MIN_TRIGGER_DELAY_MS) {
+      await notifee.createTriggerNotification(createNotification(reminder, REMINDERS_CHANNEL), {
+        type: TriggerType.TIMESTAMP,
+        timestamp: reminder.timestampMs,
+        // An inexact alarm fires in Doze, and needs no special permission.
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      });
+    }
+  }
+}
+
+/** A tap that starts the app can arrive as the initial notification, as an event, or as both. */
+function listenForTaps(): PushService['onOpen'] {
+  const mutex = new Mutex();
+  let listener: ((target: NotificationTarget) => void) | null = null;
+  let pendingTarget: NotificationTarget | null = null;
+
+  function deliverPendingTarget(): void {
+    if (listener && pendingTarget) {
+      const target = pendingTarget;
+      pendingTarget = null;
+      listener(target);
+    }
+  }
+
+  function handleTap(notification: Notification | undefined): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const target = notification?.data?.target;
+      // The id is stored because Android repeats the launch intent when it restores the app.
+      const lastOpenedId = await AsyncStorage.getItem(LAST_OPENED_KEY);
+      if (notification?.id && notification.id !== lastOpenedId && typeof target === 'string') {
+        await AsyncStorage.setItem(LAST_OPENED_KEY, notification.id);
+        pendingTarget = JSON.parse(target) as NotificationTarget;
+        deliverPendingTarget();
+      }
+    });
+  }
+
+  async function handleEvent({ type, detail }: Event): Promise<void> {
+    if (type === EventType.PRESS) {
+      await handleTap(detail.notification);
+    }
+  }
+
+  notifee.onBackgroundEvent(handleEvent);
+  notifee.onForegroundEvent(event => void handleEvent(event).catch(console.error));
+
+  return onOpen => {
+    listener = onOpen;
+    deliverPendingTarget();
+    notifee
+      .getInitialNotification()
+      .then(initial => handleTap(initial?.notification))
+      .catch(console.error);
+    return () => {
+      listener = null;
+    };
+  };
+}
+
+function createShiftService(): Pick<PushService, 'setShiftStatus' | 'onShiftServiceStart'> {
+  const started = createEmitter<Promise<void>>();
+  let shownStatus: ShiftStatus | null = null;
+  let endService: (() => void) | null = null;
+
+  notifee.registerForegroundService(() => {
+    endService?.();
+    const ended = new Promise<void>(resolve => {
+      endService = resolve;
+    });
+    started.emit(ended);
+    return ended;
+  });
+
+  async function startService(status: ShiftStatus): Promise<void> {
+    await notifee.createChannel(SHIFT_CHANNEL);
+    await notifee.displayNotification({
+      id: SHIFT_CHANNEL.id,
+      title: escapeText(status.title),
+      body: status.body,
+      android: {
+        ...ANDROID_DEFAULTS,
+        channelId: SHIFT_CHANNEL.id,
+        asForegroundService: true,
+        foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_SPECIAL_USE],
+        ongoing: true,
+        autoCancel: false,
+        showChronometer: true,
+        timestamp: status.startedAtMs,
+      },
+    });
+    shownStatus = status;
+  }
+
+  async function stopService(): Promise<void> {
+    await notifee.stopForegroundService();
+    endService?.();
+    endService = null;
+    shownStatus = null;
+  }
+
+  async function setShiftStatus(status: ShiftStatus | null): Promise<void> {
+    // Android 12 refuses to start a foreground service from the background.
+    const canStart = Platform.OS === 'android' && AppState.currentState === 'active';
+    if (status && canStart && status.startedAtMs !== shownStatus?.startedAtMs) {
+      await startService(status);
+    } else if (!status && (shownStatus || endService)) {
+      await stopService();
+    }
+  }
+
+  return { setShiftStatus, onShiftServiceStart: started.subscribe };
+}
+
+/** Call it while the bundle loads: notifee can run its handlers with no screen mounted. */
+export function createPushService(): PushService {
+  const tokens = createEmitter<string>();
+  const shiftService = createShiftService();
+  // Calls run in order, so that nothing requested before `clear` is shown after it.
+  const mutex = new Mutex();
+  return {
+    register: async () => tokens.emit(await loadInstallationToken()),
+    onToken: tokens.subscribe,
+    onOpen: listenForTaps(),
+    onShiftServiceStart: shiftService.onShiftServiceStart,
+    showAlert: alert => mutex.runExclusive(() => showAlert(alert)),
+    replaceReminders: reminders => mutex.runExclusive(() => replaceReminders(reminders)),
+    setShiftStatus: status => mutex.runExclusive(() => shiftService.setShiftStatus(status)),
+    clear: () =>
+      mutex.runExclusive(async () => {
+        await shiftService.setShiftStatus(null);
+        await notifee.cancelAllNotifications();
+      }),
+  };
+}

@@ -1,0 +1,96 @@
+import type { NotificationDestination, NotificationTarget } from '../adapters/types';
+import type { Schemas } from '../types/api';
+import { formatCount } from '../utils/text';
+import { getSiteDate } from './siteTime';
+import { createTimeFormat, type TimeFormat } from './timeFormat';
+
+export type NotificationKind = Schemas['NotificationKind'];
+type NotificationItem = Schemas['NotificationItem'];
+
+export interface NotificationText {
+  title: string;
+  body: string;
+}
+
+export const DESTINATIONS: Record<NotificationKind, NotificationDestination> = {
+  task_assigned: 'task',
+  task_commented: 'task',
+  task_due: 'task',
+  corrective_task_created: 'task',
+  completion_lost: 'task',
+  late_failure: 'task',
+  shift_added: 'shifts',
+  shift_changed: 'shifts',
+  shift_cancelled: 'shifts',
+  shift_starting: 'home',
+  checklist_due: 'checklists',
+  checklist_overdue: 'checklists',
+  handover_waiting: 'handover',
+  serious_incident: 'incident',
+  entry_to_review: 'reviews',
+};
+
+export function createTarget({ id, orgId, siteId, kind, docId }: NotificationItem): NotificationTarget {
+  return { destination: DESTINATIONS[kind], orgId, siteId, docId, notificationId: id };
+}
+
+export function createSiteTimeFormat(
+  timeZone: string,
+  uses24HourClock: boolean,
+  now: Date,
+): TimeFormat {
+  return createTimeFormat(timeZone, uses24HourClock, getSiteDate(now, timeZone));
+}
+
+/** Names the date, because an alert that says "today" may be read tomorrow. */
+function describeShifts(item: NotificationItem, verb: string, format: TimeFormat): NotificationText {
+  const { itemCount, shiftStart, shiftEnd, timezone } = item;
+  if (itemCount > 1 || !shiftStart || !shiftEnd) {
+    return { title: `${formatCount(itemCount, 'shift')} ${verb}`, body: 'Check your shift plan' };
+  }
+  const date = format.formatDate(getSiteDate(new Date(shiftStart), timezone));
+  const hours = `${format.formatTime(shiftStart)} – ${format.formatTime(shiftEnd)}`;
+  return { title: `Shift ${verb}`, body: `${date}, ${hours}` };
+}
+
+/** `format` is for the notification's time zone. */
+export function describeNotification(item: NotificationItem, format: TimeFormat): NotificationText {
+  const actor = item.actorName ?? 'A colleague';
+  const body = item.subject ?? '';
+  switch (item.kind) {
+    case 'task_assigned':
+      return { title: `${actor} assigned you a task`, body };
+    case 'task_commented':
+      return { title: `${actor} commented on your task`, body };
+    case 'corrective_task_created':
+      return { title: 'A critical check failed', body };
+    case 'completion_lost':
+      return {
+        title: 'Task was already closed',
+        body: `${actor} marked “${body}” done too late. Photos and comments were kept.`,
+      };
+    case 'late_failure':
+      return { title: 'A check failed after its task was closed', body };
+    case 'shift_added':
+      return describeShifts(item, 'added', format);
+    case 'shift_changed':
+      return describeShifts(item, 'changed', format);
+    case 'shift_cancelled':
+      return describeShifts(item, 'cancelled', format);
+    case 'checklist_overdue':
+      return { title: 'Checklist overdue', body };
+    case 'handover_waiting':
+      return { title: 'Handover waiting', body: `From ${item.actorName ?? 'a colleague'}` };
+    case 'serious_incident':
+      return { title: `${actor} reported a serious incident`, body };
+    case 'entry_to_review':
+      return {
+        title: `${formatCount(item.itemCount, 'time entry', 'time entries')} to review`,
+        body: `From ${item.actorName ?? 'your team'}`,
+      };
+    case 'shift_starting':
+    case 'checklist_due':
+    case 'task_due':
+      return { title: 'Reminder', body };
+  }
+}

@@ -1,0 +1,10 @@
+import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen';
+import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen';
+import { Stack } from '../Stack';
+
+export const notificationRoutes = (
+  <>
+    <Stack.Screen name="Notifications" component={NotificationsScreen} />
+    <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+  </>
+);
