@@ -5,9 +5,18 @@ import './src/adapters/native/intlPolyfills';
 
 import { AppRegistry } from 'react-native';
 import { App } from './src/App';
+import { registerBackgroundSync } from './src/adapters/native/backgroundTask';
 import { createNativeAdapters } from './src/adapters/native/createNativeAdapters';
+import { getRuntime } from './src/store/runtime';
+import { syncOnce, syncUntil } from './src/store/userSync';
 
 const adapters = createNativeAdapters();
+
+// The system can start these without the root component.
+registerBackgroundSync(() => syncOnce(getRuntime(adapters))).catch(console.error);
+adapters.push.onShiftServiceStart(ended =>
+  syncUntil(getRuntime(adapters), ended).catch(console.error),
+);
 
 function Root() {
   return <App adapters={adapters} />;

@@ -3,6 +3,7 @@ import type { Adapters } from './adapters/types';
 import { AppProviders } from './components/app/AppProviders';
 import { SyncController } from './components/sync/SyncController';
 import { NavigationRoot } from './navigation/NavigationRoot';
+import { NotificationRouter } from './navigation/NotificationRouter';
 import { RootNavigator } from './navigation/RootNavigator';
 import { getRuntime } from './store/runtime';
 
@@ -16,6 +17,7 @@ export function App({ adapters }: AppProps): ReactElement {
       <SyncController />
       <NavigationRoot>
         <RootNavigator />
+        <NotificationRouter />
       </NavigationRoot>
     </AppProviders>
   );

@@ -35,6 +35,10 @@ const SETTINGS: Record<string, SettingProps['choices']> = {
   'Location permission': createPermissionChoices('location'),
   'Camera permission': createPermissionChoices('camera'),
   'Notification permission': createPermissionChoices('notifications'),
+  'Push registration': {
+    Working: { pushRegistration: 'working' },
+    Failing: { pushRegistration: 'failing' },
+  },
   Camera: { Working: { camera: 'working' }, Broken: { camera: 'broken' } },
   Clock: {
     Correct: { clockOffsetMs: 0 },

@@ -2,6 +2,7 @@ import { type CSSProperties, type ReactElement, useRef, useState } from 'react';
 import { TEST_LOGINS, type TestLogin } from '../sampleData/logins';
 import { createBrowserDevice } from './browserDevice';
 import { DevicePanel } from './DevicePanel';
+import { NotificationTray } from './NotificationTray';
 
 export function PreviewPage(): ReactElement {
   const [device] = useState(createBrowserDevice);
@@ -33,6 +34,7 @@ export function PreviewPage(): ReactElement {
           </button>
         ))}
         <p role="alert">{signInError}</p>
+        <NotificationTray device={device} />
       </aside>
     </main>
   );

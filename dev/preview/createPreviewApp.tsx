@@ -8,6 +8,7 @@ import { createBrowserCamera } from './browserCamera';
 import { createBrowserDevice } from './browserDevice';
 import { patchReactNativeWeb } from './browserPatches';
 import { browserFileStore, browserTokenStore, openBrowserSqlDriver } from './browserStorage';
+import { AlertBanner } from './NotificationTray';
 import { createPreviewControls } from './previewControls';
 
 export function createPreviewApp(): ComponentType {
@@ -32,6 +33,11 @@ export function createPreviewApp(): ComponentType {
   });
 
   return function PreviewApp(): ReactElement {
-    return <App adapters={adapters} />;
+    return (
+      <>
+        <App adapters={adapters} />
+        <AlertBanner device={device} />
+      </>
+    );
   };
 }

@@ -7,6 +7,7 @@ import type {
 } from '../../src/adapters/types';
 import { createCodeScanner } from './CodeScanner';
 import { DateTimePicker } from './DateTimePicker';
+import { createPushService } from './pushService';
 import type { SimulatedDevice } from './simulatedDevice';
 
 function createTimeProvider(device: SimulatedDevice): TimeProvider {
@@ -90,6 +91,7 @@ export function createDeviceAdapters(device: SimulatedDevice): DeviceAdapters {
     location: createLocationProvider(device),
     permissions: createPermissionGateway(device),
     network: createNetworkMonitor(device),
+    push: createPushService(device),
     CodeScanner: createCodeScanner(device),
     DateTimePicker,
   };

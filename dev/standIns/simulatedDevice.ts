@@ -1,8 +1,12 @@
 import type {
   LocationFailure,
+  NotificationTarget,
   PermissionName,
   PermissionStatus,
+  PushAlert,
+  Reminder,
   Scan,
+  ShiftStatus,
   Unsubscribe,
 } from '../../src/adapters/types';
 
@@ -29,6 +33,15 @@ export interface DeviceState {
   timeZone: string;
   uses24HourClock: boolean;
   settingsOpenCount: number;
+  pushRegistration: 'working' | 'failing';
+  /** The notification tray, oldest first. */
+  alerts: PushAlert[];
+  reminders: Reminder[];
+  shiftStatus: ShiftStatus | null;
+  /** A tap on an alert that the app has not received yet. */
+  tappedTarget: NotificationTarget | null;
+  /** Whether the preview shows a new alert over the top of the screen. */
+  showsBanners: boolean;
 }
 
 export type DeviceChanges = Partial<Omit<DeviceState, 'permissions'>> & {
@@ -69,6 +82,12 @@ const DEFAULT_STATE: DeviceState = {
   timeZone: 'Europe/London',
   uses24HourClock: true,
   settingsOpenCount: 0,
+  pushRegistration: 'working',
+  alerts: [],
+  reminders: [],
+  shiftStatus: null,
+  tappedTarget: null,
+  showsBanners: true,
 };
 
 function mergeChanges(state: DeviceState, changes: DeviceChanges): DeviceState {

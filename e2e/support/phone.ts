@@ -38,7 +38,8 @@ export async function launchPhone(browser: Browser, { account, site, device }: P
   page.on('pageerror', error => console.error(`Uncaught error in the app: ${error.stack}`));
   await page.goto(PREVIEW_URL);
   await waitForPreview(page);
-  await updateDevice(page, device ?? {});
+  // A banner would cover the header's buttons.
+  await updateDevice(page, { showsBanners: false, ...device });
   await page.evaluate(serverUrl => window.preview.setServerUrl(serverUrl), SERVER_URL);
   if (account) {
     const login = { email: account.email, password: account.password };

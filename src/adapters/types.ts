@@ -128,6 +128,56 @@ export interface DateTimePickerProps {
   onCancel: () => void;
 }
 
+export type NotificationDestination =
+  'task' | 'handover' | 'incident' | 'shifts' | 'reviews' | 'checklists' | 'home' | 'notifications';
+
+/** What a tap on a notification opens. */
+export interface NotificationTarget {
+  destination: NotificationDestination;
+  orgId: string;
+  siteId: string;
+  docId: string;
+  /** The server's notification that the tap marks read. A reminder has none. */
+  notificationId?: string;
+}
+
+export interface PushAlert {
+  /** An alert replaces an earlier one with the same id. */
+  id: string;
+  title: string;
+  body: string;
+  target: NotificationTarget;
+}
+
+export interface Reminder extends PushAlert {
+  /** When to show it, in milliseconds since the epoch. */
+  timestampMs: number;
+}
+
+export interface ShiftStatus {
+  title: string;
+  body: string;
+  startedAtMs: number;
+}
+
+export interface PushService {
+  /** Obtains this installation's token, and reports it through `onToken`. */
+  register(): Promise<void>;
+  onToken(listener: (token: string) => void): Unsubscribe;
+  /** Reports each tap once. A tap made with no listener, or with the app closed, waits for one. */
+  onOpen(listener: (target: NotificationTarget) => void): Unsubscribe;
+  /** Resolves to false when the system's settings block the alert. */
+  showAlert(alert: PushAlert): Promise<boolean>;
+  /** Cancels every pending reminder and schedules these. They fire with the app closed. */
+  replaceReminders(reminders: Reminder[]): Promise<void>;
+  /** Runs Android's foreground service until the status is null. Repeating a call is harmless. */
+  setShiftStatus(status: ShiftStatus | null): Promise<void>;
+  /** The service can start with no screen mounted. `ended` resolves when it stops. */
+  onShiftServiceStart(listener: (ended: Promise<void>) => void): Unsubscribe;
+  /** Removes every alert and reminder, and stops the service. */
+  clear(): Promise<void>;
+}
+
 export interface Adapters {
   /** Opens or creates the SQLite file `name`. The same name resolves to the same data. */
   openSqlDriver(name: string): Promise<SqlDriver>;
@@ -137,6 +187,7 @@ export interface Adapters {
   camera: Camera;
   files: FileStore;
   network: NetworkMonitor;
+  push: PushService;
   timeProvider: TimeProvider;
   /** A camera view that fills its parent. */
   CodeScanner: ComponentType<CodeScannerProps>;

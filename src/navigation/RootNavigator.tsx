@@ -12,6 +12,7 @@ import {
 import { checklistRoutes } from './routes/checklistRoutes';
 import { clockRoutes } from './routes/clockRoutes';
 import { manageRoutes, siteEditorRoutes } from './routes/manageRoutes';
+import { notificationRoutes } from './routes/notificationRoutes';
 import { runRoutes } from './routes/runRoutes';
 import { syncRoutes } from './routes/syncRoutes';
 import { taskRoutes } from './routes/taskRoutes';
@@ -52,6 +53,7 @@ export function RootNavigator(): ReactElement {
       {accountRoutes}
       {siteEditorRoutes}
       {syncRoutes}
+      {notificationRoutes}
     </Stack.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import { v5 as uuidV5 } from 'uuid';
 import type { Adapters } from '../adapters/types';
 import { type Database, openDatabase } from '../database/client';
 import { type ApiClient, type ApiClientOptions, createApiClient } from './api/client';
+import { createNotifier, type Notifier } from './notifications/notifier';
 import { createSyncEngine, type SyncEngine } from './sync/engine';
 
 /** What exists once per user and server. */
@@ -13,6 +14,8 @@ export interface UserServices {
   apiClient: ApiClient;
   /** Idle until it is started. */
   syncEngine: SyncEngine;
+  /** Idle until it is started. */
+  notifier: Notifier;
 }
 
 export interface UserServicesRegistry {
@@ -31,12 +34,11 @@ async function createUserServices(
   const storageName = getStorageName(options.serverUrl, options.userId);
   const database = await openDatabase(await adapters.openSqlDriver(`${storageName}.sqlite`));
   const apiClient = createApiClient(options);
-  const { files, network, timeProvider } = adapters;
+  const { files, network, push, timeProvider } = adapters;
   const services = { userId: options.userId, storageName, database, apiClient };
-  return {
-    ...services,
-    syncEngine: createSyncEngine({ ...services, files, network, timeProvider }),
-  };
+  const syncEngine = createSyncEngine({ ...services, files, network, timeProvider });
+  const notifier = createNotifier({ ...services, syncEngine, push, timeProvider });
+  return { ...services, syncEngine, notifier };
 }
 
 export function createUserServicesRegistry(

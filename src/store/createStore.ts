@@ -9,10 +9,17 @@ import {
 import { PERSIST, persistReducer, REHYDRATE } from 'redux-persist';
 import { serverApi, type StoreDependencies } from './api/serverApi';
 import { accountSlice } from './slices/account';
+import { notificationTapSlice } from './slices/notificationTap';
 import { toastSlice } from './slices/toast';
 import { workspaceSlice } from './slices/workspace';
 
-const rootReducer = combineSlices(accountSlice, workspaceSlice, toastSlice, serverApi);
+const rootReducer = combineSlices(
+  accountSlice,
+  workspaceSlice,
+  toastSlice,
+  notificationTapSlice,
+  serverApi,
+);
 
 const PERSIST_CONFIG = {
   key: 'shiftproof',

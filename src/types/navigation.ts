@@ -24,6 +24,10 @@ export type RouteParams = {
   Profile: undefined;
   NewInvite: undefined;
 
+  // Notifications
+  Notifications: undefined;
+  NotificationSettings: undefined;
+
   // Sync
   SyncQueue: undefined;
 

@@ -6,6 +6,7 @@ import { files } from './files';
 import { createLocationProvider } from './location';
 import { createNetworkMonitor } from './network';
 import { permissions } from './permissions';
+import { createPushService } from './pushService';
 import { openSqlDriver } from './sqlDriver';
 import { timeProvider } from './timeProvider';
 import { createTokenStore } from './tokenStore';
@@ -19,6 +20,7 @@ export function createNativeAdapters(): Adapters {
     camera,
     files,
     network: createNetworkMonitor(),
+    push: createPushService(),
     timeProvider,
     CodeScanner,
     DateTimePicker,

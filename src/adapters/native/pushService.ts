@@ -18,12 +18,17 @@ import { createEmitter } from '../../utils/emitter';
 import type { NotificationTarget, PushAlert, PushService, Reminder, ShiftStatus } from '../types';
 
 const TOKEN_KEY = 'push.installationToken';
-const LAST_OPENED_KEY = 'push.lastOpenedId';
+const OPENED_IDS_KEY = 'push.openedIds';
+const MAX_OPENED_ID_COUNT = 50;
 // A trigger in the past throws, and the clock moves while reminders are being scheduled.
 const MIN_TRIGGER_DELAY_MS = 1000;
 
 const UPDATES_CHANNEL = { id: 'updates', name: 'Updates', importance: AndroidImportance.HIGH };
-const REMINDERS_CHANNEL = { id: 'reminders', name: 'Reminders', importance: AndroidImportance.HIGH };
+const REMINDERS_CHANNEL = {
+  id: 'reminders',
+  name: 'Reminders',
+  importance: AndroidImportance.HIGH,
+};
 const SHIFT_CHANNEL = { id: 'shift', name: 'On shift', importance: AndroidImportance.LOW };
 
 const ANDROID_DEFAULTS = {
@@ -97,10 +102,13 @@ function listenForTaps(): PushService['onOpen'] {
   function handleTap(notification: Notification | undefined): Promise<void> {
     return mutex.runExclusive(async () => {
       const target = notification?.data?.target;
-      // The id is stored because Android repeats the launch intent when it restores the app.
-      const lastOpenedId = await AsyncStorage.getItem(LAST_OPENED_KEY);
-      if (notification?.id && notification.id !== lastOpenedId && typeof target === 'string') {
-        await AsyncStorage.setItem(LAST_OPENED_KEY, notification.id);
+      // Ids are stored because Android repeats the launch intent when it restores the app.
+      const openedIds = JSON.parse(
+        (await AsyncStorage.getItem(OPENED_IDS_KEY)) ?? '[]',
+      ) as string[];
+      if (notification?.id && !openedIds.includes(notification.id) && typeof target === 'string') {
+        const recentIds = [notification.id, ...openedIds].slice(0, MAX_OPENED_ID_COUNT);
+        await AsyncStorage.setItem(OPENED_IDS_KEY, JSON.stringify(recentIds));
         pendingTarget = JSON.parse(target) as NotificationTarget;
         deliverPendingTarget();
       }

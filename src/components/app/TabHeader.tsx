@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ChevronDown } from 'react-native-feather';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { sizes, spacing } from '../../styles/metrics';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { SyncBadge } from '../sync/SyncBadge';
 import { Avatar } from '../ui/Avatar';
 import { HeaderBar } from '../ui/HeaderBar';
@@ -50,6 +51,7 @@ export function TabHeader({ children }: TabHeaderProps): ReactElement {
         </Row>
       </Touchable>
       <SyncBadge />
+      <NotificationBell />
       <Touchable
         aria-label="Profile"
         onPress={() => navigation.navigate('Profile')}

@@ -4,15 +4,24 @@ import type { SiteAgenda } from '../../domain/reminders';
 import { addDaysToDate, getSiteDate } from '../../domain/siteTime';
 import { OPEN_TASK_STATUSES } from '../../domain/tasks';
 import type { Connection } from '../client';
+import { shifts, timeEntries } from '../schema/attendance';
 import type { Site } from '../schema/organisation';
 import { runs } from '../schema/runs';
 import { tasks } from '../schema/tasks';
+import { templates } from '../schema/templates';
 import { findOpenWorkSession, listUpcomingShifts } from './attendance';
 import { listChecklists } from './checklists';
 import { listOrgDirectories } from './organisation';
 import { listLoadedStreamIds } from './streams';
 
 const CHECKLIST_DAY_COUNT = 7;
+
+/** A cheap query for `Database.watch`, which reruns it when one of these tables changes. */
+export async function touchAgendaTables(connection: Connection): Promise<void> {
+  for (const table of [shifts, timeEntries, tasks, runs, templates]) {
+    await connection.select({ id: table.id }).from(table).limit(1);
+  }
+}
 
 async function readSiteWork(
   connection: Connection,

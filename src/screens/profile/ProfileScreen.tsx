@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useContext } from 'react';
-import { Briefcase, Server } from 'react-native-feather';
+import { Bell, Briefcase, Server } from 'react-native-feather';
 import { SignOutButton } from '../../components/profile/SignOutButton';
 import { Avatar } from '../../components/ui/Avatar';
 import { Badge } from '../../components/ui/Badge';
@@ -58,6 +58,12 @@ export function ProfileScreen(): ReactElement | null {
       )}
       <Section title="Account">
         <ListGroup>
+          <ListRow
+            icon={Bell}
+            title="Notifications"
+            subtitle="Choose your alerts and reminders"
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
           <ListRow
             icon={Server}
             tone="neutral"

@@ -84,6 +84,10 @@ export function createNotifier(options: NotifierOptions): Notifier {
     }, signal);
   }
 
+  async function flush(): Promise<void> {
+    await Promise.all(schedulers.map(scheduler => scheduler.requestRun()));
+  }
+
   function start(): Unsubscribe {
     const abortController = new AbortController();
     const exchangeLoop = createExchangeLoop(abortController.signal);
@@ -94,7 +98,7 @@ export function createNotifier(options: NotifierOptions): Notifier {
     // Only a new change starts a run. A failing run also writes, and must wait for its backoff.
     function handleUnsentChanges(changes: unknown[]): void {
       if (changes.length > 0 && JSON.stringify(changes) !== lastUnsentKey) {
-        void exchangeLoop.requestRun();
+        void flush();
       }
       lastUnsentKey = JSON.stringify(changes);
     }
@@ -102,8 +106,10 @@ export function createNotifier(options: NotifierOptions): Notifier {
     const subscriptions = [
       syncEngine.events.cycleEnded.subscribe(() => {
         isFetchNeeded = true;
-        void exchangeLoop.requestRun();
+        void flush();
       }),
+      // The exchange may have brought preferences from another phone.
+      exchangeEnded.subscribe(() => void reminderLoop.requestRun()),
       database.watch(listUnsentChanges, handleUnsentChanges, console.error),
       push.onToken(token => {
         unsentToken = token;
@@ -121,9 +127,7 @@ export function createNotifier(options: NotifierOptions): Notifier {
 
   return {
     start,
-    async flush() {
-      await Promise.all(schedulers.map(scheduler => scheduler.requestRun()));
-    },
+    flush,
     exchangeEnded,
     getLastErrorCode: () => lastErrorCode,
   };

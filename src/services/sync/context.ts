@@ -43,7 +43,7 @@ export async function writeAndRemoveFiles<Result>(
 
 /** A proxy may answer 200 with JSON of its own, which must not be read as the server's answer. */
 export async function requestValidated<Body>(
-  context: SyncContext,
+  context: Pick<SyncContext, 'request'>,
   config: AxiosRequestConfig,
   isValid: (body: Body) => boolean,
 ): Promise<Body> {

@@ -43,7 +43,7 @@ export interface SyncLoops {
 }
 
 /** Resolves to null on success, or to the code of the error. */
-async function captureErrorCode(operation: () => Promise<void>): Promise<string | null> {
+export async function captureErrorCode(operation: () => Promise<void>): Promise<string | null> {
   try {
     await operation();
     return null;

@@ -9,6 +9,11 @@
   <uses-permission android:name="android.permission.CAMERA" />
   <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
   <uses-permission android:name="android.permission.VIBRATE" />
+  <!-- The service that keeps the socket open during a shift. -->
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE_SPECIAL_USE" />
+  <!-- Reminders are scheduled again after a restart. -->
+  <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
 
   <!-- Libraries declare these for features that the app does not use. -->
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
@@ -61,5 +66,16 @@
         <data android:scheme="shiftproof" />
       </intent-filter>
     </activity>
+
+    <!-- Notifee's default type ends after 3 minutes, and dataSync after 6 hours. -->
+    <service
+      android:name="app.notifee.core.ForegroundService"
+      android:exported="false"
+      android:foregroundServiceType="specialUse"
+      tools:replace="android:foregroundServiceType">
+      <property
+        android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
+        android:value="Receives work assignments from the employer's self-hosted server, from clock-in to clock-out" />
+    </service>
   </application>
 </manifest>

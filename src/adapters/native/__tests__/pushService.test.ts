@@ -1,0 +1,143 @@
+import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState, Platform } from 'react-native';
+import { createPushService } from '../pushService';
+
+jest.mock('@notifee/react-native', () => ({
+  __esModule: true,
+  ...jest.requireActual('@notifee/react-native/dist/types/Notification'),
+  ...jest.requireActual('@notifee/react-native/dist/types/NotificationAndroid'),
+  ...jest.requireActual('@notifee/react-native/dist/types/Trigger'),
+  default: {
+    cancelAllNotifications: jest.fn(),
+    cancelTriggerNotifications: jest.fn(),
+    createChannel: jest.fn(),
+    createTriggerNotification: jest.fn(),
+    displayNotification: jest.fn(),
+    getInitialNotification: jest.fn(),
+    getNotificationSettings: jest.fn(),
+    isChannelBlocked: jest.fn(),
+    onBackgroundEvent: jest.fn(),
+    onForegroundEvent: jest.fn(),
+    registerForegroundService: jest.fn(),
+    stopForegroundService: jest.fn(),
+  },
+}));
+
+const TARGET = { destination: 'task', orgId: 'org', siteId: 'site', docId: 'task' };
+const ALERT = { id: 'alert', title: 'New task', body: 'Keep below <5 °C', target: TARGET };
+const NOTIFICATION = { id: 'alert', data: { target: JSON.stringify(TARGET) } };
+const STATUS = { title: 'On shift', body: '', startedAtMs: 1 };
+
+function pressInBackground(notification = NOTIFICATION) {
+  const [handleEvent] = notifee.onBackgroundEvent.mock.lastCall;
+  return handleEvent({ type: EventType.PRESS, detail: { notification } });
+}
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await AsyncStorage.clear();
+  Platform.OS = 'android';
+  AppState.currentState = 'active';
+  notifee.getInitialNotification.mockResolvedValue(null);
+  notifee.getNotificationSettings.mockResolvedValue({
+    authorizationStatus: AuthorizationStatus.AUTHORIZED,
+  });
+});
+
+it('reports the same token after a restart', async () => {
+  const onToken = jest.fn();
+  for (const push of [createPushService(), createPushService()]) {
+    push.onToken(onToken);
+    await push.register();
+  }
+
+  expect(onToken.mock.calls).toEqual([[expect.any(String)], onToken.mock.calls[0]]);
+});
+
+it('shows an alert with a channel, the small icon and a press action', async () => {
+  await createPushService().showAlert(ALERT);
+
+  expect(notifee.displayNotification.mock.lastCall[0].android).toMatchObject({
+    channelId: notifee.createChannel.mock.lastCall[0].id,
+    smallIcon: 'ic_notification',
+    pressAction: { id: 'default' },
+  });
+});
+
+it("keeps a user's text from being read as HTML on Android", async () => {
+  await createPushService().showAlert(ALERT);
+
+  expect(notifee.displayNotification.mock.lastCall[0].body).toBe('Keep below &lt;5 °C');
+});
+
+it('reports an alert that permission blocks', async () => {
+  notifee.getNotificationSettings.mockResolvedValue({
+    authorizationStatus: AuthorizationStatus.DENIED,
+  });
+
+  expect(await createPushService().showAlert(ALERT)).toBe(false);
+});
+
+it('reports once a cold-start tap that arrives by both routes', async () => {
+  const onOpen = jest.fn();
+  notifee.getInitialNotification.mockResolvedValue({ notification: NOTIFICATION });
+
+  createPushService().onOpen(onOpen);
+  await pressInBackground();
+  await pressInBackground();
+
+  expect(onOpen.mock.calls).toEqual([[TARGET]]);
+});
+
+it('holds a tap until a listener subscribes', async () => {
+  const push = createPushService();
+  const onOpen = jest.fn();
+  await pressInBackground();
+
+  push.onOpen(onOpen);
+
+  expect(onOpen.mock.calls).toEqual([[TARGET]]);
+});
+
+it('skips a reminder whose time has passed', async () => {
+  const timestampMs = Date.now() + 3_600_000;
+
+  await createPushService().replaceReminders([
+    { ...ALERT, timestampMs: Date.now() },
+    { ...ALERT, timestampMs },
+  ]);
+
+  expect(notifee.createTriggerNotification.mock.calls).toMatchObject([
+    [{}, { timestamp: timestampMs }],
+  ]);
+});
+
+it('starts the service once for a repeated status', async () => {
+  const push = createPushService();
+
+  await push.setShiftStatus(STATUS);
+  await push.setShiftStatus({ ...STATUS });
+
+  expect(notifee.displayNotification.mock.calls).toMatchObject([
+    [{ android: { asForegroundService: true } }],
+  ]);
+});
+
+it('does not start the service from the background', async () => {
+  AppState.currentState = 'background';
+
+  await createPushService().setShiftStatus(STATUS);
+
+  expect(notifee.displayNotification).not.toHaveBeenCalled();
+});
+
+it("ends the service's task on clear", async () => {
+  const push = createPushService();
+  const ended = notifee.registerForegroundService.mock.lastCall[0]();
+
+  await push.clear();
+
+  await expect(ended).resolves.toBeUndefined();
+  expect(notifee.stopForegroundService).toHaveBeenCalled();
+});

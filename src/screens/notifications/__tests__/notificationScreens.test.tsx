@@ -1,0 +1,123 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { OTHER_SITE, seedOtherSite } from '../../../../dev/testing/attendance';
+import { createNotification, seedNotifications } from '../../../../dev/testing/notifications';
+import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { listMutedKinds, listNotifications } from '../../../database/queries/notifications';
+import { createTarget } from '../../../domain/notifications';
+import { NotificationRouter } from '../../../navigation/NotificationRouter';
+import { NotificationSettingsScreen } from '../NotificationSettingsScreen';
+import { NotificationsScreen } from '../NotificationsScreen';
+
+function RoutedList() {
+  return (
+    <>
+      <NotificationsScreen />
+      <NotificationRouter />
+    </>
+  );
+}
+
+function renderList(notifications, options = {}) {
+  return renderScreen(RoutedList, {
+    seed: async context => {
+      await seedOtherSite(context);
+      await seedNotifications(context, notifications);
+    },
+    routes: ['TaskDetail', 'HandoverDetail', 'IncidentDetail', 'MyShifts', 'ReviewQueue'],
+    ...options,
+  });
+}
+
+describe('the list', () => {
+  it('shows a skeleton before the first fetch', async () => {
+    await renderScreen(NotificationsScreen);
+
+    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
+
+  it('marks what it shows as seen, and not as read', async () => {
+    const { database } = await renderList([createNotification()]);
+
+    await waitFor(async () =>
+      expect(await database.read(listNotifications)).toMatchObject([
+        { isSeen: true, isRead: false },
+      ]),
+    );
+  });
+
+  it('empties the Unread filter on Mark all read', async () => {
+    await renderList([createNotification(), createNotification()]);
+    fireEvent.press(await screen.findByRole('tab', { name: 'Unread (2)' }));
+
+    fireEvent.press(screen.getByRole('button', { name: 'Mark all read' }));
+
+    expect(await screen.findByText('You are all caught up')).toBeOnTheScreen();
+  });
+});
+
+describe('a tap', () => {
+  it.each([
+    ['task_assigned', 'TaskDetail'],
+    ['handover_waiting', 'HandoverDetail'],
+    ['serious_incident', 'IncidentDetail'],
+    ['shift_added', 'MyShifts'],
+    ['entry_to_review', 'ReviewQueue'],
+  ])('on %s opens %s', async (kind, route) => {
+    await renderList([createNotification({ kind })], { role: 'supervisor' });
+
+    fireEvent.press(await screen.findByRole('button', { name: /^Unread:/ }));
+
+    expect(await screen.findByText(`Route: ${route}`)).toBeOnTheScreen();
+  });
+
+  it("that started the app opens the record at the record's site", async () => {
+    const tappedTarget = createTarget(createNotification({ siteId: OTHER_SITE.id }));
+
+    const { store } = await renderList([], { device: { tappedTarget } });
+
+    expect(await screen.findByText('Route: TaskDetail')).toBeOnTheScreen();
+    expect(store.getState().workspace.siteId).toBe(OTHER_SITE.id);
+  });
+
+  it('for a site that the user has lost says so', async () => {
+    const { device } = await renderList([]);
+
+    act(() =>
+      device.update({ tappedTarget: createTarget(createNotification({ siteId: 'lost' })) }),
+    );
+
+    expect(await screen.findByText('This is no longer available to you.')).toBeOnTheScreen();
+  });
+});
+
+describe('the settings', () => {
+  it('mute every kind of a switch', async () => {
+    const { database } = await renderScreen(NotificationSettingsScreen);
+
+    fireEvent.press(await screen.findByRole('switch', { name: /Shift changes/ }));
+
+    await screen.findByRole('switch', { name: /Shift changes/, checked: false });
+    expect(await database.read(listMutedKinds)).toEqual([
+      'shift_added',
+      'shift_changed',
+      'shift_cancelled',
+    ]);
+  });
+
+  it("hide a supervisor's switches from a worker", async () => {
+    await renderScreen(NotificationSettingsScreen);
+    await screen.findByText('My work');
+
+    expect(screen.queryByText('Sites I supervise')).toBeNull();
+  });
+
+  it("lead to the phone's settings when permission is denied", async () => {
+    const { device } = await renderScreen(NotificationSettingsScreen, {
+      device: { permissions: { notifications: 'blocked' } },
+    });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+
+    expect(device.getState().settingsOpenCount).toBe(1);
+  });
+});
