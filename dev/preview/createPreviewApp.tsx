@@ -7,6 +7,7 @@ import { installAirplaneMode } from './airplaneMode';
 import { createBrowserCamera } from './browserCamera';
 import { createBrowserDevice } from './browserDevice';
 import { patchReactNativeWeb } from './browserPatches';
+import { createBrowserShareSheet } from './browserShareSheet';
 import { browserFileStore, browserTokenStore, openBrowserSqlDriver } from './browserStorage';
 import { AlertBanner } from './NotificationTray';
 import { createPreviewControls } from './previewControls';
@@ -21,6 +22,7 @@ export function createPreviewApp(): ComponentType {
     openSqlDriver: openBrowserSqlDriver,
     tokenStore: browserTokenStore,
     files: browserFileStore,
+    shareSheet: createBrowserShareSheet(),
     camera: createBrowserCamera(device),
   };
 

@@ -82,7 +82,10 @@ function createNetworkMonitor(device: SimulatedDevice): NetworkMonitor {
   };
 }
 
-type DeviceAdapters = Omit<Adapters, 'openSqlDriver' | 'tokenStore' | 'camera' | 'files'>;
+type DeviceAdapters = Omit<
+  Adapters,
+  'openSqlDriver' | 'tokenStore' | 'camera' | 'files' | 'shareSheet'
+>;
 
 /** The stand-ins that the preview and Jest share. */
 export function createDeviceAdapters(device: SimulatedDevice): DeviceAdapters {

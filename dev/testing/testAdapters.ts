@@ -11,6 +11,7 @@ import { AppError } from '../../src/utils/errors';
 import { createDeviceAdapters } from '../standIns/deviceAdapters';
 import { createSimulatedDevice, type SimulatedDevice } from '../standIns/simulatedDevice';
 import { createSqlJsDriver } from '../standIns/sqlJsDriver';
+import { createMemoryShareSheet } from './memoryShareSheet';
 
 export async function createMemorySqlDriver() {
   const { Database } = await initSqlJs();
@@ -70,6 +71,7 @@ export function createTestAdapters(device = createSimulatedDevice()): Adapters {
     },
     tokenStore: createMemoryTokenStore(),
     files: createMemoryFileStore(),
+    shareSheet: createMemoryShareSheet(),
     camera: createMemoryCamera(device),
   };
 }

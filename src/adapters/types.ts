@@ -93,6 +93,33 @@ export interface FileStore {
   remove(path: string): Promise<void>;
 }
 
+export interface DownloadRequest {
+  url: string;
+  headers: Record<string, string>;
+  /** The name that the recipient sees. It holds no path separator. */
+  fileName: string;
+  /** Receives a fraction from 0 to 1, if the response states its length. */
+  onProgress: (fraction: number) => void;
+}
+
+export interface DownloadResponse {
+  status: number;
+  contentType: string;
+  /** The temporary file. It exists only if `status` is 2xx. */
+  uri: string;
+  /** The response body, if `status` is not 2xx. */
+  errorBody: string;
+}
+
+export interface ShareSheet {
+  /** Streams a response to a temporary file, replacing the last one. Rejects with no response. */
+  download(request: DownloadRequest): Promise<DownloadResponse>;
+  /** Offers a downloaded file to other apps. Resolves when the sheet closes, shared or not. */
+  open(uri: string, mimeType: string): Promise<void>;
+  /** Removes the last download. */
+  clear(): Promise<void>;
+}
+
 export interface NetworkMonitor {
   /** Reports the current state, then each change. It is a hint: a request is the real test. */
   subscribe(serverUrl: string, onChange: (isOnline: boolean) => void): Unsubscribe;
@@ -186,6 +213,7 @@ export interface Adapters {
   permissions: PermissionGateway;
   camera: Camera;
   files: FileStore;
+  shareSheet: ShareSheet;
   network: NetworkMonitor;
   push: PushService;
   timeProvider: TimeProvider;

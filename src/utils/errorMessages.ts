@@ -37,6 +37,9 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   camera_unavailable: 'The camera could not be opened. Close other camera apps and try again.',
   photo_too_large: 'This photo could not be made small enough. Take it again.',
 
+  // Exports
+  download_failed: 'The download stopped. Check your connection and free space, then try again.',
+
   // Sites and templates
   region_in_use: 'Move the sites in this region to another one first.',
 

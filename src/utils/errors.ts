@@ -11,7 +11,11 @@ const TRANSPORT_ERROR_CODES = [
 export type TransportErrorCode = (typeof TRANSPORT_ERROR_CODES)[number];
 
 type DeviceErrorCode =
-  'server_not_found' | 'camera_denied' | 'camera_unavailable' | 'photo_too_large';
+  | 'server_not_found'
+  | 'camera_denied'
+  | 'camera_unavailable'
+  | 'photo_too_large'
+  | 'download_failed';
 
 export type ErrorCode = Schemas['ErrorCode'] | TransportErrorCode | DeviceErrorCode;
 

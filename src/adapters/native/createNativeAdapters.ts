@@ -7,6 +7,7 @@ import { createLocationProvider } from './location';
 import { createNetworkMonitor } from './network';
 import { permissions } from './permissions';
 import { createPushService } from './pushService';
+import { shareSheet } from './shareSheet';
 import { openSqlDriver } from './sqlDriver';
 import { timeProvider } from './timeProvider';
 import { createTokenStore } from './tokenStore';
@@ -19,6 +20,7 @@ export function createNativeAdapters(): Adapters {
     permissions,
     camera,
     files,
+    shareSheet,
     network: createNetworkMonitor(),
     push: createPushService(),
     timeProvider,

@@ -17,6 +17,8 @@ export interface ApiClient {
   serverUrl: string;
   /** A 401 triggers one refresh and one retry. Rejects as `sendRequest` does. */
   request<Body>(config: AxiosRequestConfig): Promise<Body>;
+  /** Applies the same refresh to a request that another transport sends. */
+  authorize<Result>(send: (accessToken: string) => Promise<Result>): Promise<Result>;
   getAccessToken(): Promise<string>;
 }
 
@@ -70,10 +72,12 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     return (await loadTokens()).accessToken;
   }
 
-  async function request<Body>(config: AxiosRequestConfig): Promise<Body> {
+  async function authorize<Result>(
+    send: (accessToken: string) => Promise<Result>,
+  ): Promise<Result> {
     const accessToken = await getAccessToken();
     try {
-      return await sendWithToken<Body>(config, accessToken);
+      return await send(accessToken);
     } catch (error) {
       if (!isUnauthorized(error)) {
         throw error;
@@ -81,9 +85,13 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       pendingRefresh ??= refreshAccessToken(accessToken).finally(() => {
         pendingRefresh = null;
       });
-      return sendWithToken<Body>(config, await pendingRefresh);
+      return send(await pendingRefresh);
     }
   }
 
-  return { serverUrl, request, getAccessToken };
+  function request<Body>(config: AxiosRequestConfig): Promise<Body> {
+    return authorize(accessToken => sendWithToken<Body>(config, accessToken));
+  }
+
+  return { serverUrl, request, authorize, getAccessToken };
 }

@@ -52,23 +52,34 @@ async function receiveResponse(config: AxiosRequestConfig): Promise<AxiosRespons
   }
 }
 
+/** Classifies a response that is not the expected success. */
+export function createResponseError(
+  url: string | undefined,
+  status: number,
+  contentType: string,
+  body: unknown,
+): RefusalError | TransportError {
+  if (status >= 500) {
+    return new TransportError('server_failure', `${url} returned ${status}`, status);
+  }
+  if (status >= 400 && isErrorResponse(body)) {
+    return new RefusalError(status, body.code, body.message);
+  }
+  const message = `${url} returned ${status} with content type "${contentType}"`;
+  return new TransportError('unexpected_response', message, status);
+}
+
+/** Returns the absolute URL of a request, with its parameters. */
+export function getRequestUrl(config: AxiosRequestConfig): string {
+  return httpClient.getUri(config);
+}
+
 /** Resolves to the response body. Rejects with a `RefusalError` or a `TransportError`. */
 export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
   const response = await receiveResponse(config);
-  const { status } = response;
   if (isExpectedSuccess(response)) {
     return response.data as Body;
   }
-  if (status >= 500) {
-    throw new TransportError('server_failure', `${config.url} returned ${status}`, status);
-  }
-  const body = readBody(response);
-  if (status >= 400 && isErrorResponse(body)) {
-    throw new RefusalError(status, body.code, body.message);
-  }
-  throw new TransportError(
-    'unexpected_response',
-    `${config.url} returned ${status} with content type "${getContentType(response)}"`,
-    status,
-  );
+  const body = response.status < 500 ? readBody(response) : null;
+  throw createResponseError(config.url, response.status, getContentType(response), body);
 }
