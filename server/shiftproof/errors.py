@@ -41,6 +41,11 @@ class ErrorCode(StrEnum):
     CLOCK_OUT_BEFORE_CLOCK_IN = auto()
     CLOCK_REASON_REQUIRED = auto()
 
+    # Time reviews
+    OWN_TIME_REVIEW = auto()
+    CORRECTION_REQUIRED = auto()
+    INVALID_CORRECTION = auto()
+
     # Checklists
     REQUIRED_ITEM_UNANSWERED = auto()
 

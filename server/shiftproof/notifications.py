@@ -15,7 +15,7 @@ from sqlalchemy.orm import Session, aliased
 
 from shiftproof.domain.enums import NotificationKind, Role, TimeEntryType
 from shiftproof.domain.work_sessions import MAX_SHIFT_OFFSET, MAX_WORK_SESSION_DURATION
-from shiftproof.models.attendance import Shift, TimeEntry
+from shiftproof.models.attendance import Shift, TimeEntry, TimeReview
 from shiftproof.models.notifications import Notification
 from shiftproof.models.organisation import Membership, Site
 
@@ -84,6 +84,9 @@ def load_site_members(session: Session, site_id: UUID, now: datetime) -> SiteMem
             TimeEntry.type == TimeEntryType.IN,
             TimeEntry.device_time > now - MAX_WORK_SESSION_DURATION,
             ~exists().where(clock_out.clock_in_id == TimeEntry.id),
+            ~exists().where(
+                TimeReview.clock_in_id == TimeEntry.id, TimeReview.corrected_end.is_not(None)
+            ),
         ),
         select(Shift.user_id).where(
             Shift.site_id == site_id,

@@ -1,7 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Collection } from '../types/api';
 import { splitIntoChunks } from '../utils/arrays';
-import { shifts, timeEntries } from './schema/attendance';
+import { shifts, timeEntries, timeReviews } from './schema/attendance';
 import { auditEvents } from './schema/audit';
 import { acknowledgements, handovers, incidents } from './schema/handovers';
 import { media } from './schema/media';
@@ -21,6 +21,7 @@ const ORG_STREAM_TABLES = { orgs, regions, sites, members, teams, templates, tem
 const SITE_STREAM_TABLES = {
   shifts,
   timeEntries,
+  timeReviews,
   runs,
   responses,
   tasks,

@@ -49,6 +49,11 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   clock_out_before_clock_in: 'The time you left cannot be before the time you clocked in.',
   clock_reason_required: 'A reason is needed when you are outside the zone or have no location.',
 
+  // Time reviews
+  own_time_review: 'Another supervisor or an admin has to review your own time.',
+  correction_required: 'There is no clock-out. Correct the times to say when this shift ended.',
+  invalid_correction: 'The end must be after the start, within 24 hours of it, and in the past.',
+
   // Checklists
   required_item_unanswered: 'A required item has no answer yet.',
 

@@ -13,6 +13,7 @@ class Collection(StrEnum):
     TEMPLATE_VERSIONS = "templateVersions"
     SHIFTS = "shifts"
     TIME_ENTRIES = "timeEntries"
+    TIME_REVIEWS = "timeReviews"
     RUNS = "runs"
     RESPONSES = "responses"
     TASKS = "tasks"
@@ -120,6 +121,8 @@ class AuditAction(StrEnum):
     STATUS_CHANGED = auto()
     REASSIGNED = auto()
     ANSWER_CHANGED = auto()
+    APPROVED = auto()
+    CORRECTED = auto()
 
 
 class EntryOutcome(StrEnum):

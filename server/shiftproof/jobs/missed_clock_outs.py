@@ -2,13 +2,14 @@
 
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import ColumnElement, and_, exists, select
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy.orm import Session
 
-from shiftproof.domain.enums import NotificationKind, TimeEntryFlag, TimeEntryType
+from shiftproof.domain.enums import NotificationKind, TimeEntryFlag
 from shiftproof.domain.work_sessions import MAX_WORK_SESSION_DURATION
 from shiftproof.models.attendance import TimeEntry
 from shiftproof.notifications import Audience, NotificationEvent
+from shiftproof.services.work_sessions import create_open_condition
 from shiftproof.settings import JobSettings
 from shiftproof.streams import StreamWriter, write_stream
 
@@ -17,13 +18,11 @@ LOOKBACK = timedelta(days=14)
 
 
 def create_missed_condition(now: datetime) -> ColumnElement[bool]:
-    clock_out = aliased(TimeEntry)
     return and_(
-        TimeEntry.type == TimeEntryType.IN,
         TimeEntry.server_time > now - LOOKBACK,
         TimeEntry.device_time < now - MAX_WORK_SESSION_DURATION,
         ~TimeEntry.flags.contains([TimeEntryFlag.MISSED_CLOCK_OUT.value]),
-        ~exists().where(clock_out.clock_in_id == TimeEntry.id),
+        create_open_condition(),
     )
 
 

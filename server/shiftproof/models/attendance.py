@@ -1,4 +1,4 @@
-"""Planned shifts and recorded clock events."""
+"""Planned shifts, recorded clock events, and reviews of those."""
 
 from datetime import datetime
 from uuid import UUID
@@ -44,6 +44,7 @@ class TimeEntry(SiteRow):
         Index(None, "user_id", "device_time"),
         Index(None, "site_id", "device_time"),
         Index(None, "server_time"),
+        Index("ix_time_entries_flagged", "site_id", postgresql_where="flagged"),
     )
     collection = Collection.TIME_ENTRIES
 
@@ -62,3 +63,31 @@ class TimeEntry(SiteRow):
     flagged: Mapped[bool]
     # `TimeEntryFlag` values.
     flags: Mapped[list[str]] = mapped_column(ARRAY(Text))
+
+
+class TimeReview(SiteRow):
+    """An approval of a work session or, if it has a start and an end, a correction."""
+
+    __tablename__ = "time_reviews"
+    __table_args__ = (
+        *create_site_stream_constraints(),
+        create_member_foreign_key("user_id"),
+        create_member_foreign_key("reviewer_id"),
+        create_tenant_foreign_key("clock_in_id", "time_entries"),
+        create_tenant_foreign_key("clock_out_id", "time_entries"),
+        Index(None, "site_id", "corrected_end"),
+    )
+    collection = Collection.TIME_REVIEWS
+
+    # The person whose time was reviewed.
+    user_id: Mapped[UUID]
+    reviewer_id: Mapped[UUID]
+    clock_in_id: Mapped[UUID] = mapped_column(index=True)
+    # What the reviewer saw. A clock-in can gain a flag later; a clock-out cannot.
+    clock_in_flags: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    clock_out_id: Mapped[UUID | None] = mapped_column(index=True)
+    corrected_start: Mapped[datetime | None]
+    corrected_end: Mapped[datetime | None]
+    reason: Mapped[str | None]
+    # On the server's clock. The latest correction of a work session stands.
+    created_at: Mapped[datetime]

@@ -1,4 +1,4 @@
-"""Documents and outbox entries of shifts and time entries."""
+"""Documents and outbox entries of shifts, time entries and time reviews."""
 
 from typing import Literal
 from uuid import UUID
@@ -89,3 +89,41 @@ class ClockOut(ClockEvent):
 class TimeEntryEntry(Entry):
     collection: Literal["timeEntries"]
     payload: ClockIn | ClockOut = Field(discriminator="action")
+
+
+class TimeReviewDocument(SiteStreamDocument):
+    user_id: UUID
+    reviewer_id: UUID
+    clock_in_id: UUID
+    clock_in_flags: list[TimeEntryFlag]
+    clock_out_id: UUID | None
+    corrected_start: Instant | None
+    corrected_end: Instant | None
+    reason: str | None
+    created_at: Instant
+
+
+class TimeReviewFields(ApiModel):
+    clock_in_id: UUID
+    clock_in_flags: list[TimeEntryFlag] = Field(
+        max_length=len(TimeEntryFlag), description="The clock-in's flags that the reviewer saw."
+    )
+    clock_out_id: UUID | None = Field(description="The clock-out that the reviewer saw.")
+    created_at: Instant
+
+
+class TimeApproval(TimeReviewFields):
+    action: Literal["approve"]
+    reason: Paragraph | None
+
+
+class TimeCorrection(TimeReviewFields):
+    action: Literal["correct"]
+    corrected_start: Instant
+    corrected_end: Instant
+    reason: Paragraph
+
+
+class TimeReviewEntry(Entry):
+    collection: Literal["timeReviews"]
+    payload: TimeApproval | TimeCorrection = Field(discriminator="action")

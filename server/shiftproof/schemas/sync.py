@@ -12,6 +12,8 @@ from shiftproof.schemas.attendance import (
     ShiftEntry,
     TimeEntryDocument,
     TimeEntryEntry,
+    TimeReviewDocument,
+    TimeReviewEntry,
 )
 from shiftproof.schemas.audit import AuditEventDocument
 from shiftproof.schemas.base import ApiModel, Instant
@@ -55,6 +57,7 @@ PushEntry = Annotated[
     | TemplateVersionEntry
     | ShiftEntry
     | TimeEntryEntry
+    | TimeReviewEntry
     | RunEntry
     | ResponseEntry
     | TaskEntry
@@ -86,6 +89,7 @@ class DocumentSet(ApiModel):
     template_versions: list[TemplateVersionDocument] = []
     shifts: list[ShiftDocument] = []
     time_entries: list[TimeEntryDocument] = []
+    time_reviews: list[TimeReviewDocument] = []
     runs: list[RunDocument] = []
     responses: list[ResponseDocument] = []
     tasks: list[TaskDocument] = []

@@ -1,16 +1,133 @@
-"""Queries over a user's work sessions, across sites."""
+"""Queries over work sessions. Corrections count wherever a start or an end is read."""
 
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists, func, or_, select
+from sqlalchemy import ColumnElement, CompoundSelect, Select, and_, exists, func, select, union
 from sqlalchemy.orm import Session, aliased
 
 from shiftproof.domain.enums import TimeEntryType
-from shiftproof.models.attendance import TimeEntry
+from shiftproof.domain.work_sessions import WorkSession, pair_time_entries
+from shiftproof.models.attendance import TimeEntry, TimeReview
 from shiftproof.schemas.attendance import TimeEntryDocument
 from shiftproof.services.tenancy import Caller
+
+SiteIds = Sequence[UUID] | Select[Any]
+
+
+def create_open_condition() -> ColumnElement[bool]:
+    """Match the `TimeEntry` rows that are clock-ins with neither a clock-out nor a correction."""
+    clock_out = aliased(TimeEntry)
+    return and_(
+        TimeEntry.type == TimeEntryType.IN,
+        ~exists().where(clock_out.clock_in_id == TimeEntry.id),
+        ~exists().where(
+            TimeReview.clock_in_id == TimeEntry.id, TimeReview.corrected_end.is_not(None)
+        ),
+    )
+
+
+def create_unended_condition(since: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
+    """Match clock-ins that are open, or have a clock-out or a corrected end at or after `since`."""
+    clock_out = aliased(TimeEntry)
+    last_clock_out = select(func.max(clock_out.device_time)).where(
+        clock_out.clock_in_id == TimeEntry.id
+    )
+    last_corrected_end = select(func.max(TimeReview.corrected_end)).where(
+        TimeReview.clock_in_id == TimeEntry.id
+    )
+    last_end = func.greatest(
+        last_clock_out.correlate(TimeEntry).scalar_subquery(),
+        last_corrected_end.correlate(TimeEntry).scalar_subquery(),
+    )
+    return func.coalesce(last_end, since) >= since
+
+
+def select_sessions_needing_review(site_ids: SiteIds) -> CompoundSelect[Any]:
+    """Select `clock_in_id` and `site_id` of each work session that holds something unreviewed.
+
+    That is a flag that no reviewer saw, or a clock-out that arrived after a correction.
+    """
+    is_flagged = and_(TimeEntry.site_id.in_(site_ids), TimeEntry.flagged)
+    is_clock_in_reviewed = exists().where(
+        TimeReview.clock_in_id == TimeEntry.id, TimeReview.clock_in_flags.contains(TimeEntry.flags)
+    )
+    is_clock_out_reviewed = exists().where(TimeReview.clock_out_id == TimeEntry.id)
+    correction = aliased(TimeReview)
+    unreviewed_clock_outs = select(TimeEntry.clock_in_id, TimeEntry.site_id).where(
+        TimeEntry.type == TimeEntryType.OUT, ~is_clock_out_reviewed
+    )
+    return union(
+        select(TimeEntry.id.label("clock_in_id"), TimeEntry.site_id).where(
+            is_flagged, TimeEntry.type == TimeEntryType.IN, ~is_clock_in_reviewed
+        ),
+        unreviewed_clock_outs.where(is_flagged),
+        unreviewed_clock_outs.join(
+            correction, correction.clock_in_id == TimeEntry.clock_in_id
+        ).where(correction.site_id.in_(site_ids), correction.corrected_end.is_not(None)),
+    )
+
+
+def load_work_sessions(
+    session: Session, clock_in_ids: Sequence[UUID] | Select[Any] | CompoundSelect[Any]
+) -> list[WorkSession]:
+    """Return the work sessions of `clock_in_ids` with their reviews, earliest first."""
+    clock_out = aliased(TimeEntry)
+    rows = session.execute(
+        select(TimeEntry, clock_out, TimeReview)
+        .outerjoin(clock_out, clock_out.clock_in_id == TimeEntry.id)
+        .outerjoin(TimeReview, TimeReview.clock_in_id == TimeEntry.id)
+        .where(TimeEntry.id.in_(clock_in_ids))
+    ).all()
+    time_entries = {entry for row in rows for entry in row[:2] if entry}
+    reviews = {review for _, _, review in rows if review}
+    return sorted(
+        pair_time_entries(list(time_entries), reviews),
+        key=lambda work_session: (work_session.start, work_session.clock_in.id),
+    )
+
+
+def list_work_sessions(
+    session: Session,
+    site_ids: SiteIds,
+    start: datetime,
+    end: datetime,
+    user_ids: Sequence[UUID] | None = None,
+) -> list[WorkSession]:
+    """Return the sessions that start in [`start`, `end`), or start earlier and end after `start`.
+
+    The caller checks `site_ids`. A session that starts earlier and is still open is omitted.
+    """
+    clock_out = aliased(TimeEntry)
+    entry_ids = select(TimeEntry.id)
+    corrected_ids = select(TimeReview.clock_in_id)
+    if user_ids is not None:
+        entry_ids = entry_ids.where(TimeEntry.user_id.in_(user_ids))
+        corrected_ids = corrected_ids.where(TimeReview.user_id.in_(user_ids))
+    candidate_ids = union(
+        entry_ids.where(
+            TimeEntry.site_id.in_(site_ids),
+            TimeEntry.type == TimeEntryType.IN,
+            TimeEntry.device_time.between(start, end),
+        ),
+        entry_ids.join(clock_out, clock_out.clock_in_id == TimeEntry.id).where(
+            clock_out.site_id.in_(site_ids),
+            clock_out.device_time > start,
+            TimeEntry.device_time < start,
+        ),
+        corrected_ids.where(
+            TimeReview.site_id.in_(site_ids),
+            TimeReview.corrected_end >= start,
+            TimeReview.corrected_start < end,
+        ),
+    )
+    return [
+        work_session
+        for work_session in load_work_sessions(session, candidate_ids)
+        if work_session.start == start or work_session.overlaps_period(start, end)
+    ]
 
 
 def lock_work_sessions(session: Session, caller: Caller) -> None:
@@ -19,32 +136,22 @@ def lock_work_sessions(session: Session, caller: Caller) -> None:
     session.execute(select(func.pg_advisory_xact_lock(lock_key)))
 
 
-def list_time_entries_since(session: Session, caller: Caller, since: datetime) -> list[TimeEntry]:
-    """Return the entries of the caller's work sessions that are open or end at or after `since`."""
-    clock_out = aliased(TimeEntry)
-    rows = session.execute(
-        select(TimeEntry, clock_out)
-        .outerjoin(clock_out, clock_out.clock_in_id == TimeEntry.id)
-        .where(
-            TimeEntry.org_id == caller.org_id,
-            TimeEntry.user_id == caller.user_id,
-            TimeEntry.type == TimeEntryType.IN,
-            or_(clock_out.id.is_(None), clock_out.device_time >= since),
-        )
+def list_own_sessions_since(session: Session, caller: Caller, since: datetime) -> list[WorkSession]:
+    """Return the caller's work sessions that are open or end at or after `since`."""
+    clock_in_ids = select(TimeEntry.id).where(
+        TimeEntry.org_id == caller.org_id,
+        TimeEntry.user_id == caller.user_id,
+        TimeEntry.type == TimeEntryType.IN,
+        create_unended_condition(since),
     )
-    return [time_entry for row in rows for time_entry in row if time_entry]
+    return load_work_sessions(session, clock_in_ids.correlate(None))
 
 
 def list_open_clock_ins(session: Session, user_id: UUID) -> Sequence[TimeEntry]:
-    """Return the user's clock-ins without a clock-out, in every organisation, newest first."""
-    clock_out = aliased(TimeEntry)
+    """Return the clock-ins of the user's open sessions, in every organisation, newest first."""
     return session.scalars(
         select(TimeEntry)
-        .where(
-            TimeEntry.user_id == user_id,
-            TimeEntry.type == TimeEntryType.IN,
-            ~exists().where(clock_out.clock_in_id == TimeEntry.id),
-        )
+        .where(TimeEntry.user_id == user_id, create_open_condition())
         .order_by(TimeEntry.device_time.desc())
     ).all()
 

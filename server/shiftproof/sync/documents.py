@@ -25,7 +25,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
-from shiftproof.models.attendance import Shift, TimeEntry
+from shiftproof.models.attendance import Shift, TimeEntry, TimeReview
 from shiftproof.models.audit import AuditEvent
 from shiftproof.models.base import SyncedRow
 from shiftproof.models.handovers import Acknowledgement, Handover, Incident
@@ -34,7 +34,7 @@ from shiftproof.models.organisation import Membership, Org, Region, Site, Team
 from shiftproof.models.runs import ItemResponse, Run
 from shiftproof.models.tasks import Comment, Task
 from shiftproof.models.templates import Template, TemplateVersion
-from shiftproof.schemas.attendance import ShiftDocument, TimeEntryDocument
+from shiftproof.schemas.attendance import ShiftDocument, TimeEntryDocument, TimeReviewDocument
 from shiftproof.schemas.audit import AuditEventDocument
 from shiftproof.schemas.base import ApiModel, Document
 from shiftproof.schemas.handovers import AcknowledgementDocument, HandoverDocument, IncidentDocument
@@ -72,6 +72,7 @@ ORG_STREAM_SCHEMAS: DocumentSchemas = {
 SITE_STREAM_SCHEMAS: DocumentSchemas = {
     Shift: ShiftDocument,
     TimeEntry: TimeEntryDocument,
+    TimeReview: TimeReviewDocument,
     Run: RunDocument,
     ItemResponse: ResponseDocument,
     Task: TaskDocument,

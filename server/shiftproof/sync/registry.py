@@ -20,6 +20,7 @@ from shiftproof.sync.handlers import (
     template_versions,
     templates,
     time_entries,
+    time_reviews,
 )
 
 ORG_STREAM_HANDLERS: list[Handler[Any]] = [
@@ -34,6 +35,7 @@ ORG_STREAM_HANDLERS: list[Handler[Any]] = [
 SITE_STREAM_HANDLERS: list[Handler[Any]] = [
     shifts.HANDLER,
     time_entries.HANDLER,
+    time_reviews.HANDLER,
     runs.HANDLER,
     responses.HANDLER,
     tasks.HANDLER,

@@ -21,7 +21,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 
 from shiftproof.domain.enums import Collection
-from shiftproof.models.attendance import Shift, TimeEntry
+from shiftproof.models.attendance import Shift, TimeEntry, TimeReview
 from shiftproof.models.audit import AuditEvent
 from shiftproof.models.base import SiteRow, SyncedRow
 from shiftproof.models.runs import Run
@@ -63,7 +63,7 @@ def create_stream_filter(model: type[SyncedRow]) -> ColumnElement[bool]:
 
 
 def create_worker_filter(model: type[SyncedRow]) -> ColumnElement[bool]:
-    if issubclass(model, Shift | TimeEntry):
+    if issubclass(model, Shift | TimeEntry | TimeReview):
         return model.user_id == READER_ID
     if model is AuditEvent:
         return or_(

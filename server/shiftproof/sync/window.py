@@ -20,24 +20,23 @@ from sqlalchemy import (
     any_,
     bindparam,
     cast,
-    exists,
     func,
     or_,
     select,
     union_all,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import aliased
 
 from shiftproof.domain.enums import RunStatus, TimeEntryType
 from shiftproof.domain.task_status import FINAL_STATUSES
-from shiftproof.models.attendance import Shift, TimeEntry
+from shiftproof.models.attendance import Shift, TimeEntry, TimeReview
 from shiftproof.models.audit import AuditEvent
 from shiftproof.models.base import SyncedRow
 from shiftproof.models.handovers import Acknowledgement, Handover, Incident
 from shiftproof.models.media import Media
 from shiftproof.models.runs import ItemResponse, Run
 from shiftproof.models.tasks import Comment, Task
+from shiftproof.services.work_sessions import create_unended_condition
 from shiftproof.sync.visibility import create_stream_filter
 
 WINDOW_LENGTH = timedelta(days=30)
@@ -52,6 +51,7 @@ UNTIL_VERSION = bindparam("until_version", type_=BigInteger)
 PARENT_IDS: dict[type[SyncedRow], Any] = {
     Shift: Shift.id,
     TimeEntry: TimeEntry.id,
+    TimeReview: TimeReview.clock_in_id,
     Run: Run.id,
     ItemResponse: ItemResponse.run_id,
     Task: Task.id,
@@ -84,16 +84,12 @@ def select_current_root_ids() -> CompoundSelect[Any]:
     is_task_current = or_(
         Task.status.not_in(FINAL_STATUSES), Task.status_updated_at >= WINDOW_START
     )
-    clock_out = aliased(TimeEntry)
-    has_ended_before_window = exists().where(
-        clock_out.clock_in_id == TimeEntry.id, clock_out.device_time < WINDOW_START
-    )
     return union_all(
         select_ids(Shift, Shift.scheduled_end >= WINDOW_START),
         select_ids(
             TimeEntry,
             TimeEntry.type == TimeEntryType.IN,
-            or_(TimeEntry.device_time >= WINDOW_START, ~has_ended_before_window),
+            or_(TimeEntry.device_time >= WINDOW_START, create_unended_condition(WINDOW_START)),
         ),
         select_ids(
             Run,

@@ -3,7 +3,7 @@
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
-from shiftproof.models.attendance import Shift, TimeEntry
+from shiftproof.models.attendance import Shift, TimeEntry, TimeReview
 from shiftproof.models.audit import AuditEvent
 from shiftproof.models.handovers import Acknowledgement, Handover, Incident
 from shiftproof.models.media import Media
@@ -179,6 +179,17 @@ class RowFactory:
     def create_clock_out(self, clock_in):
         return self.create_clock_in(type="out", clock_in_id=clock_in.id)
 
+    def create_time_review(self, clock_in, **overrides):
+        return self.create_row(
+            TimeReview,
+            overrides,
+            user_id=clock_in.user_id,
+            reviewer_id=self.user_id,
+            clock_in_id=clock_in.id,
+            clock_in_flags=clock_in.flags,
+            created_at=self.time,
+        )
+
     def create_incident(self, **overrides):
         return self.create_row(
             Incident,
@@ -233,6 +244,7 @@ class RowFactory:
         return [
             *(run, response, self.create_media(response), task, self.create_comment(task)),
             *(clock_in, clock_out, handover, self.create_acknowledgement(handover)),
+            self.create_time_review(clock_in, clock_out_id=clock_out.id),
             self.create_shift(),
             self.create_incident(resolved=True, resolved_at=self.time),
             self.create_audit_event(response, after={"value": 5.9}),

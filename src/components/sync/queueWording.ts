@@ -29,6 +29,7 @@ export const COLLECTION_ICONS: Record<PushEntry['collection'], IconSource> = {
   templateVersions: FileText,
   shifts: Calendar,
   timeEntries: Clock,
+  timeReviews: Clock,
   runs: Clipboard,
   responses: Clipboard,
   tasks: CheckCircle,

@@ -1,9 +1,9 @@
-import { and, asc, desc, eq, gt, gte, lte, notExists, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/sqlite-core';
+import { and, asc, desc, eq, gt, gte, isNotNull, lte, notExists, type SQL } from 'drizzle-orm';
+import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { canAccessSite } from '../../domain/permissions';
 import { findNearestShift, MAX_SHIFT_OFFSET_MS } from '../../domain/workSession';
 import type { Connection } from '../client';
-import { type Shift, shifts, timeEntries, type TimeEntry } from '../schema/attendance';
+import { type Shift, shifts, timeEntries, type TimeEntry, timeReviews } from '../schema/attendance';
 import { members, type Site, sites } from '../schema/organisation';
 import { findLocalValue } from './localValues';
 
@@ -47,6 +47,10 @@ export async function findClockOut(
   return (await connection.select().from(timeEntries).where(condition).get()) ?? null;
 }
 
+function matchCorrections(clockInId: string | SQLiteColumn): SQL | undefined {
+  return and(eq(timeReviews.clockInId, clockInId), isNotNull(timeReviews.correctedEnd));
+}
+
 function listOpenClockIns(
   connection: Connection,
   { userId, orgId }: UserInOrg,
@@ -63,15 +67,22 @@ function listOpenClockIns(
         notExists(
           connection.select().from(clockOuts).where(eq(clockOuts.clockInId, timeEntries.id)),
         ),
+        notExists(connection.select().from(timeReviews).where(matchCorrections(timeEntries.id))),
       ),
     )
     .orderBy(desc(timeEntries.deviceTime));
 }
 
 /** The stored id covers a clock-out whose row has left the device with its site's stream. */
-async function isClockedOut(connection: Connection, clockIn: TimeEntry): Promise<boolean> {
+async function isClosed(connection: Connection, clockIn: TimeEntry): Promise<boolean> {
   const closedId = await findLocalValue<string>(connection, getClosedClockInKey(clockIn.orgId));
-  return closedId === clockIn.id || (await findClockOut(connection, clockIn.id)) !== null;
+  const correction = await connection
+    .select()
+    .from(timeReviews)
+    .where(matchCorrections(clockIn.id))
+    .get();
+  const clockOut = await findClockOut(connection, clockIn.id);
+  return closedId === clockIn.id || Boolean(clockOut ?? correction);
 }
 
 async function findShift(connection: Connection, id: string): Promise<Shift | null> {
@@ -88,7 +99,7 @@ export async function findOpenWorkSession(
   reportedClockIn: TimeEntry | null,
 ): Promise<OpenWorkSession | null> {
   const clockIns = await listOpenClockIns(connection, user);
-  if (reportedClockIn && !(await isClockedOut(connection, reportedClockIn))) {
+  if (reportedClockIn && !(await isClosed(connection, reportedClockIn))) {
     clockIns.push(reportedClockIn);
   }
   const member = await connection

@@ -44,5 +44,27 @@ export const timeEntries = sqliteTable(
   ],
 );
 
+/** An approval of a work session or, if it has a start and an end, a correction. */
+export const timeReviews = sqliteTable(
+  'time_reviews',
+  {
+    ...siteDocumentColumns,
+    userId: text().notNull(),
+    reviewerId: text().notNull(),
+    clockInId: text().notNull(),
+    clockInFlags: text({ mode: 'json' }).$type<Schemas['TimeEntryFlag'][]>().notNull(),
+    clockOutId: text(),
+    correctedStart: text(),
+    correctedEnd: text(),
+    reason: text(),
+    createdAt: text().notNull(),
+  },
+  table => [
+    index('time_reviews_clock_in').on(table.clockInId),
+    index('time_reviews_site').on(table.siteId),
+  ],
+);
+
 export type Shift = typeof shifts.$inferSelect;
 export type TimeEntry = typeof timeEntries.$inferSelect;
+export type TimeReview = typeof timeReviews.$inferSelect;

@@ -1,10 +1,10 @@
 import { and, eq, inArray, isNotNull, lt, ne, notInArray, type SQL, sql } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { type SQLiteColumn, unionAll } from 'drizzle-orm/sqlite-core';
 import { HISTORY_WINDOW_MS, PRUNE_INTERVAL_MS } from '../../config/sync';
 import type { Connection } from '../../database/client';
 import { findLocalValue, saveLocalValue } from '../../database/queries/localValues';
 import { listEntrySummaries, listUnsentUploads } from '../../database/queries/outbox';
-import { shifts, timeEntries } from '../../database/schema/attendance';
+import { shifts, timeEntries, timeReviews } from '../../database/schema/attendance';
 import { auditEvents } from '../../database/schema/audit';
 import { acknowledgements, handovers, incidents } from '../../database/schema/handovers';
 import { media } from '../../database/schema/media';
@@ -24,19 +24,33 @@ type PruneRule = [Collection, SQL | undefined];
 
 /** Roots that closed before `cutoff`, as in the server's sync/window.py. The order matters. */
 function listRootRules(connection: Connection, cutoff: string): PruneRule[] {
-  const isOldClockOut = and(isNotNull(timeEntries.clockInId), lt(timeEntries.deviceTime, cutoff));
+  const sessionEnds = unionAll(
+    connection
+      .select({
+        clockInId: timeEntries.clockInId,
+        endTime: sql<string | null>`${timeEntries.deviceTime}`.as('end_time'),
+      })
+      .from(timeEntries)
+      .where(isNotNull(timeEntries.clockInId)),
+    connection
+      .select({ clockInId: timeReviews.clockInId, endTime: timeReviews.correctedEnd })
+      .from(timeReviews),
+  ).as('session_ends');
   const closedClockInIds = connection
-    .select({ id: timeEntries.clockInId })
-    .from(timeEntries)
-    .where(isOldClockOut);
+    .select({ id: sessionEnds.clockInId })
+    .from(sessionEnds)
+    .groupBy(sessionEnds.clockInId)
+    .having(sql`max(${sessionEnds.endTime}) < ${cutoff}`);
   const sourceRunIds = connection
     .select({ id: tasks.sourceRunId })
     .from(tasks)
     .where(isNotNull(tasks.sourceRunId));
   return [
     ['shifts', lt(shifts.scheduledEnd, cutoff)],
-    ['timeEntries', inArray(timeEntries.id, closedClockInIds)],
-    ['timeEntries', isOldClockOut],
+    [
+      'timeEntries',
+      inArray(sql`coalesce(${timeEntries.clockInId}, ${timeEntries.id})`, closedClockInIds),
+    ],
     ['tasks', and(inArray(tasks.status, ['done', 'cancelled']), lt(tasks.statusUpdatedAt, cutoff))],
     [
       'runs',
@@ -63,6 +77,7 @@ function listChildRules(connection: Connection, cutoff: string): PruneRule[] {
   }
   const auditedTables = [shifts, timeEntries, runs, responses, tasks, incidents, handovers];
   return [
+    ['timeReviews', matchOrphans(timeReviews.clockInId, [timeEntries])],
     ['responses', matchOrphans(responses.runId, [runs])],
     ['comments', matchOrphans(comments.taskId, [tasks])],
     ['acknowledgements', matchOrphans(acknowledgements.handoverId, [handovers])],

@@ -17,11 +17,11 @@ from shiftproof.domain.work_sessions import (
     pair_time_entries,
 )
 from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
-from shiftproof.models.attendance import Shift, TimeEntry
+from shiftproof.models.attendance import Shift, TimeEntry, TimeReview
 from shiftproof.notifications import Audience
 from shiftproof.schemas.attendance import ClockIn, ClockOut, TimeEntryEntry
 from shiftproof.schemas.base import LocationFix
-from shiftproof.services.work_sessions import list_time_entries_since, lock_work_sessions
+from shiftproof.services.work_sessions import list_own_sessions_since, lock_work_sessions
 from shiftproof.sync.context import Handler, PushContext
 
 GEOFENCE_ATTRIBUTES = {"lat", "lng", "radius_m"}
@@ -47,10 +47,12 @@ def preload_rows(context: PushContext, entries: Sequence[TimeEntryEntry]) -> Non
     clock_in_ids = [payload.clock_in_id for payload in payloads if isinstance(payload, ClockOut)]
     context.rows.load(TimeEntry, clock_in_ids)
     loaded_times = [time_entry.device_time for time_entry in list_own_time_entries(context)]
-    for time_entry in list_time_entries_since(
+    for work_session in list_own_sessions_since(
         session, context.caller, since=min(device_times + loaded_times)
     ):
-        context.rows.add(time_entry)
+        for row in (work_session.clock_in, work_session.clock_out, *work_session.reviews):
+            if row:
+                context.rows.add(row)
     preload_shifts(context, min(device_times), max(device_times))
 
 
@@ -65,10 +67,11 @@ def list_own_time_entries(context: PushContext) -> list[TimeEntry]:
 
 def list_work_sessions(context: PushContext) -> list[WorkSession]:
     """Omit a session left open at a site that the caller has lost, since they cannot close it."""
+    reviews = context.rows.list_loaded(TimeReview)
     return [
         work_session
-        for work_session in pair_time_entries(list_own_time_entries(context))
-        if work_session.clock_out or context.caller.can_access_site(work_session.clock_in.site_id)
+        for work_session in pair_time_entries(list_own_time_entries(context), reviews)
+        if work_session.end or context.caller.can_access_site(work_session.clock_in.site_id)
     ]
 
 
