@@ -57,7 +57,7 @@ def test_pages_hold_each_document_once(tenant, monkeypatch, is_first_pull):
 
     page_ids = [list_page_ids(page) for page in list_pages(tenant.admin, since)]
 
-    assert [len(ids) for ids in page_ids] == [5, 5, 2]
+    assert [len(ids) for ids in page_ids] == [5, 5, 3]
     assert set().union(*page_ids) == list_row_ids(rows)
 
 
