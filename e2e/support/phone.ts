@@ -36,6 +36,12 @@ export async function launchPhone(browser: Browser, { account, site, device }: P
   });
   const page = await context.newPage();
   page.on('pageerror', error => console.error(`Uncaught error in the app: ${error.stack}`));
+  page.on('console', message => {
+    // Chromium also logs each refused request, which many tests cause on purpose.
+    if (message.type() === 'error' && message.args().length > 0) {
+      console.error(`Error logged by the app: ${message.text()}`);
+    }
+  });
   await page.goto(PREVIEW_URL);
   await waitForPreview(page);
   // A banner would cover the header's buttons.
