@@ -1,6 +1,6 @@
 import type { Schemas } from '../types/api';
 
-const TRANSPORT_ERROR_CODES = [
+export const TRANSPORT_ERROR_CODES = [
   'network_unavailable',
   'request_timeout',
   'server_failure',
