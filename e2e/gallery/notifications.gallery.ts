@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { createEntry, pushEntries } from '../../dev/api/account';
 import { SERVER_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
@@ -73,9 +74,10 @@ test('denied permission', async ({ tenant, openPhone }) => {
 
 test('loading and error', async ({ tenant, openPhone }) => {
   const page = await openPhone();
-  const { promise: isReleased, resolve: release } = Promise.withResolvers<void>();
+  const gate = new EventEmitter();
+  const released = once(gate, 'release');
   await page.route(`${SERVER_URL}/notifications`, async route => {
-    await isReleased;
+    await released;
     await route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } });
   });
   await page.evaluate(({ admin, orgId, siteId }) => {
@@ -84,7 +86,7 @@ test('loading and error', async ({ tenant, openPhone }) => {
   }, tenant);
   await openNotifications(page);
   await captureScreen(page, 'notifications-loading');
-  release();
+  gate.emit('release');
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'notifications-error');
 });
