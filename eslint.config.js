@@ -23,7 +23,7 @@ const layerZones = LAYERS.slice(1).map((group, index) => ({
 const TEST_FILES = ['**/__tests__/**', 'dev/testing/**', 'e2e/**'];
 
 module.exports = defineConfig([
-  globalIgnores(['android', 'ios', 'server', 'build', '**/.expo', '**/*.generated.*']),
+  globalIgnores(['android', 'ios', 'server', '**/build', '**/.expo', '**/*.generated.*']),
   expoConfig,
   {
     settings: { 'import/ignore': ['node_modules'] },
