@@ -31,6 +31,9 @@ export type RouteParams = {
   // Sync
   SyncQueue: undefined;
 
+  // Overview and reports
+  Reports: { siteId?: string } | undefined;
+
   // Sites and templates
   Sites: undefined;
   SiteEditor: { orgId: string; siteId?: string };

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { BarChart2 } from 'react-native-feather';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+
+export function OperationsSection(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Section title="Run the site">
+      <ListGroup>
+        <ListRow
+          icon={BarChart2}
+          title="Reports"
+          subtitle="Completion, scores and readings"
+          onPress={() => navigation.navigate('Reports')}
+        />
+      </ListGroup>
+    </Section>
+  );
+}
