@@ -1,5 +1,11 @@
 import { expect, type Page } from '@playwright/test';
+import { type Account, createEntry, pushEntries } from '../../dev/api/account';
+import { createAnswerEntry, createCompletionEntry, createRunAddress, createStartEntry } from '../../dev/api/runs';
+import { createItem, createTemplate } from '../../dev/api/templates';
+import type { Schemas } from '../../src/types/api';
+import { getPastDate } from './historySteps';
 import { getButton, getField, getText, openTab } from './phone';
+import type { Tenant } from './tenant';
 
 /** Starts on any tab. */
 export async function openTasks(page: Page, segment: 'Mine' | 'Site' | 'Overdue' = 'Site') {
@@ -52,4 +58,46 @@ export async function addComment(page: Page, body: string) {
 /** Starts on Task detail. */
 export async function expectTaskStatus(page: Page, label: string) {
   await expect(getText(page, new RegExp(`^${label}$`)).first()).toBeVisible();
+}
+
+/** Starts on Task detail. */
+export async function addTaskPhoto(page: Page) {
+  await getButton(page, 'Add photo').click();
+  await expect(page.getByRole('button', { name: 'View photo' }).first()).toBeVisible();
+}
+
+/** Creates an open task through the API, as the admin, and resolves to its id. */
+export async function pushTask(tenant: Tenant, overrides: Partial<Schemas['TaskCreate']>) {
+  const entry = createEntry('tasks', {
+    action: 'create',
+    title: 'Restock till rolls',
+    description: '',
+    source: 'manual',
+    priority: 'medium',
+    assigneeId: null,
+    dueAt: null,
+    createdAt: new Date().toISOString(),
+    ...overrides,
+  });
+  await pushEntries(tenant.admin, tenant, [entry]);
+  return entry.docId;
+}
+
+/** Completes a checklist through the API with a critical failure, which creates "Fix: `label`". */
+export async function pushCriticalFailure(tenant: Tenant, author: Account, label: string) {
+  const item = createItem({ label, critical: true });
+  const template = await createTemplate(tenant.admin, tenant.orgId, {
+    name: 'Safety walk',
+    siteIds: [tenant.siteId],
+    schedule: 'adhoc',
+    items: [item],
+  });
+  const run = createRunAddress(template, tenant.siteId, getPastDate(0), 'adhoc');
+  const answeredAt = new Date().toISOString();
+  const note = 'Delivery cages are blocking the rear exit.';
+  await pushEntries(author, tenant, [
+    createStartEntry(run, answeredAt),
+    createAnswerEntry(run, author, item, { value: false, note, answeredAt }),
+    createCompletionEntry(run, answeredAt),
+  ]);
 }

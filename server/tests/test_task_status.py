@@ -1,7 +1,9 @@
+from datetime import datetime
+
 import pytest
 
 from shiftproof.domain.enums import TaskStatus
-from shiftproof.domain.task_status import can_request_status, is_move_allowed
+from shiftproof.domain.task_status import can_request_status, is_move_allowed, is_task_carried
 from tests.support.entries import (
     create_completion_moves,
     create_media_entry,
@@ -136,3 +138,11 @@ def test_pending_photo_is_enough_for_a_corrective_task(tenant):
     entries = [create_media_entry("tasks", task_id), *create_completion_moves(task_id)]
 
     assert push_entries(tenant.worker, entries) == ["applied"] * 3
+
+
+@pytest.mark.parametrize("case", load_vectors("taskCarried"))
+def test_is_task_carried(case):
+    carried_times = [datetime.fromisoformat(time) for time in case["carriedTimes"]]
+    reassigned_at = case["reassignedAt"] and datetime.fromisoformat(case["reassignedAt"])
+
+    assert is_task_carried(carried_times, reassigned_at) is case["expected"]

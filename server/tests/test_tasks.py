@@ -159,3 +159,25 @@ def test_task_by_id_equals_its_pulled_document(tenant, task_id):
 
 def test_unknown_task_id_is_not_found(tenant):
     assert tenant.worker.get(f"/tasks/{uuid4()}").status_code == 404
+
+
+def test_task_record_holds_only_that_tasks_comments_and_history(tenant, task_id):
+    other_task_id = push_task(tenant.supervisor)
+    apply_entries(tenant.admin, [create_comment_entry(task_id, "Ours")])
+    apply_entries(tenant.admin, [create_comment_entry(other_task_id, "Other")])
+    apply_entries(tenant.admin, create_completion_moves(task_id))
+
+    documents = tenant.worker.get(f"/tasks/{task_id}/record").json()["documents"]
+
+    assert [comment["body"] for comment in documents["comments"]] == ["Ours"]
+    assert len(documents["auditEvents"]) == 2
+
+
+def test_task_record_of_another_organisation_is_forbidden(other_tenant, task_id):
+    assert other_tenant.admin.get(f"/tasks/{task_id}/record").status_code == 403
+
+
+def test_task_record_of_another_site_is_forbidden(client, tenant, task_id):
+    worker = create_member(client, tenant.org_id, [tenant.other_site_id], Role.WORKER)
+
+    assert worker.get(f"/tasks/{task_id}/record").status_code == 403

@@ -1,5 +1,8 @@
 """The moves between task statuses, and how a move made offline merges with the server's status."""
 
+from collections.abc import Iterable
+from datetime import datetime
+
 from shiftproof.domain.enums import TaskStatus
 
 NEXT_STATUSES: dict[TaskStatus, list[TaskStatus]] = {
@@ -39,3 +42,8 @@ def merge_status_move(
     if status is current_status:
         return []
     return [status] if is_later else None
+
+
+def is_task_carried(carried_times: Iterable[datetime], reassigned_at: datetime | None) -> bool:
+    """Return whether a handover at one of `carried_times` came after the last reassignment."""
+    return any(reassigned_at is None or reassigned_at <= carried_at for carried_at in carried_times)

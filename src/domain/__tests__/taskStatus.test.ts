@@ -1,6 +1,7 @@
+import taskCarriedCases from '../../../test-vectors/taskCarried.json';
 import taskStatusCases from '../../../test-vectors/taskStatus.json';
 import type { Schemas } from '../../types/api';
-import { listNextStatuses } from '../taskStatus';
+import { isTaskCarried, listNextStatuses } from '../taskStatus';
 
 const ACTORS = {
   manager: { isManager: true, isAssignee: false },
@@ -14,4 +15,8 @@ describe.each(['manager', 'assignee', 'otherWorker'] as const)('%s', actorName =
 
     expect(listNextStatuses(fromStatus, ACTORS[actorName])).toEqual(testCase[actorName]);
   });
+});
+
+it.each(taskCarriedCases)('decides whether a task is carried: $name', testCase => {
+  expect(isTaskCarried(testCase.carriedTimes, testCase.reassignedAt)).toBe(testCase.expected);
 });

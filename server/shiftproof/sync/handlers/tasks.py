@@ -12,6 +12,7 @@ from shiftproof.domain.enums import (
     TaskStatus,
 )
 from shiftproof.domain.ids import is_derived_id
+from shiftproof.domain.task_status import is_task_carried
 from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
 from shiftproof.models.handovers import Handover
 from shiftproof.models.tasks import Task
@@ -78,10 +79,13 @@ def create_task(context: PushContext, entry: TaskEntry, payload: TaskCreate) -> 
 def is_carried(context: PushContext, task: Task) -> bool:
     """Return whether a handover has carried `task` over since it was last reassigned."""
     reassigned_at = task.field_updated_at.get("assignee_id")
-    return any(
-        task.id in handover.carried_task_ids
-        and (reassigned_at is None or datetime.fromisoformat(reassigned_at) <= handover.created_at)
+    carried_times = [
+        handover.created_at
         for handover in context.rows.list_loaded(Handover)
+        if task.id in handover.carried_task_ids
+    ]
+    return is_task_carried(
+        carried_times, datetime.fromisoformat(reassigned_at) if reassigned_at else None
     )
 
 

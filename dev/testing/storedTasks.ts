@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { handovers } from '../../src/database/schema/handovers';
+import { type Task, tasks } from '../../src/database/schema/tasks';
+import type { WriteContext } from '../../src/services/writeContext';
+import { COLLEAGUE_ID, ORG_ID, SITE_ID, SUPERVISOR_ID, USER_ID } from './workspace';
+
+const CREATED_AT = '2021-03-09T06:00:00.000Z';
+
+/** Stores a synced, open task of the user, and resolves to its id. */
+export async function seedStoredTask(context: WriteContext, overrides: Partial<Task> = {}) {
+  const id = overrides.id ?? randomUUID();
+  await context.database.write(transaction =>
+    transaction.insert(tasks).values({
+      id,
+      orgId: ORG_ID,
+      siteId: SITE_ID,
+      syncVersion: 1,
+      title: 'Restock till rolls',
+      description: '',
+      source: 'manual',
+      status: 'open',
+      statusUpdatedAt: CREATED_AT,
+      priority: 'medium',
+      assigneeId: USER_ID,
+      createdBy: SUPERVISOR_ID,
+      createdAt: CREATED_AT,
+      updatedAt: CREATED_AT,
+      ...overrides,
+    }),
+  );
+  return id;
+}
+
+/** Stores a handover in which the colleague carried the task over. */
+export function seedCarryingHandover(context: WriteContext, taskId: string) {
+  return context.database.write(transaction =>
+    transaction.insert(handovers).values({
+      id: randomUUID(),
+      orgId: ORG_ID,
+      siteId: SITE_ID,
+      fromUserId: COLLEAGUE_ID,
+      fromTimeEntryId: randomUUID(),
+      periodStart: CREATED_AT,
+      note: 'Busy morning',
+      carriedTaskIds: [taskId],
+      incidentIds: [],
+      createdAt: '2021-03-09T14:00:00.000Z',
+    }),
+  );
+}

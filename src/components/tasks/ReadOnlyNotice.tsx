@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Archive, DownloadCloud } from 'react-native-feather';
+import type { Task } from '../../database/schema/tasks';
+import { isTaskOpen } from '../../domain/tasks';
+import { useAppDispatch, useAppSelector } from '../../hooks/app/useStore';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { useIsStreamLoaded } from '../../hooks/sync/useIsStreamLoaded';
+import { siteSelected } from '../../store/slices/workspace';
+import { Banner } from '../ui/Banner';
+import { TextButton } from '../ui/TextButton';
+
+interface ReadOnlyNoticeProps {
+  task: Task;
+}
+
+/** Explains why a task that was read from the server cannot be changed. */
+export function ReadOnlyNotice({ task }: ReadOnlyNoticeProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const { site } = useWorkspace();
+  const isActiveSite = useAppSelector(state => state.workspace.siteId === site.id);
+  const isSiteOnDevice = useIsStreamLoaded(site.id) ?? true;
+  if (!isTaskOpen(task) || site.archived) {
+    return <Banner icon={Archive} message="This task is not kept on this phone, so it is read-only." />;
+  }
+  if (isActiveSite || isSiteOnDevice) {
+    return <Banner icon={DownloadCloud} message="You can work on this task once it has synced." />;
+  }
+  return (
+    <Banner
+      icon={DownloadCloud}
+      message={`Switch to ${site.name} to work on this task.`}
+      action={
+        <TextButton
+          label="Switch site"
+          onPress={() => dispatch(siteSelected({ orgId: site.orgId, siteId: site.id }))}
+        />
+      }
+    />
+  );
+}
