@@ -17,12 +17,15 @@ import { addMember, type Tenant } from './support/tenant';
 const TITLE = 'Restock till rolls';
 
 async function pullTask(tenant: Tenant) {
-  const { tasks = [] } = await pullDocuments(tenant.admin, tenant);
+  const tasks = await pullDocuments(tenant.admin, tenant, 'tasks');
   return tasks[0];
 }
 
 /** Opens a task of the worker on the admin's phone, and on the worker's, which is offline. */
-async function openOnTwoPhones(tenant: Tenant, openPhone: (options: PhoneOptions) => Promise<Page>) {
+async function openOnTwoPhones(
+  tenant: Tenant,
+  openPhone: (options: PhoneOptions) => Promise<Page>,
+) {
   const worker = await addMember(tenant, { displayName: 'Maya Osei', role: 'worker' });
   const adminPage = await openPhone({ account: tenant.admin, site: tenant });
   await createTask(adminPage, { title: TITLE, assigneeName: 'Maya Osei' });
