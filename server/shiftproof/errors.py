@@ -20,6 +20,10 @@ class ErrorCode(StrEnum):
     INVITE_EXPIRED = auto()
     INVITE_USED = auto()
 
+    # Members
+    LAST_ADMIN = auto()
+    ACCOUNT_DELETED = auto()
+
     # Sync
     USER_MISMATCH = auto()
     INVALID_ENTRY = auto()

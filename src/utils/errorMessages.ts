@@ -22,6 +22,10 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   invite_expired: 'This invite has expired. Ask your admin for a new one.',
   invite_used: 'This invite has already been used. If that was you, sign in.',
 
+  // Members
+  last_admin: 'An organisation needs an admin. Make someone else an admin first.',
+  account_deleted: 'Your account has been deleted, and its data erased from this phone.',
+
   // Sync
   user_mismatch: 'This change belongs to another account. It will sync when they sign in.',
   invalid_entry: 'The server could not accept this change.',

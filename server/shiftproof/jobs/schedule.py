@@ -18,6 +18,7 @@ from shiftproof.jobs.notifications import (
     purge_notifications,
 )
 from shiftproof.jobs.overdue_checklists import report_overdue_checklists
+from shiftproof.jobs.unassignments import unassign_departed_members
 from shiftproof.settings import JobSettings
 
 
@@ -35,5 +36,6 @@ def list_jobs(settings: JobSettings) -> list[Job]:
         Job(mail_unseen_assignments, 30),
         Job(report_overdue_checklists, 60),
         Job(flag_missed_clock_outs, 60),
+        Job(unassign_departed_members, settings.job_poll_interval_seconds),
         Job(purge_notifications, 3600),
     ]

@@ -19,6 +19,8 @@ class User(Base):
     password_hash: Mapped[str | None]
     push_token: Mapped[str | None] = mapped_column(index=True)
     deletion_requested_at: Mapped[datetime | None]
+    # A deleted user keeps an empty row, so that their devices learn why they are signed out.
+    deleted_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
 
 

@@ -61,6 +61,9 @@ class TimeEntry(SiteRow):
     inside_fence: Mapped[bool]
     reason: Mapped[str | None]
     flagged: Mapped[bool]
+    # Random, and set when the author's data is deleted. Former members share one `user_id`, and
+    # overlapping work sessions are counted once only if they also share this key.
+    former_member_key: Mapped[UUID | None]
     # `TimeEntryFlag` values.
     flags: Mapped[list[str]] = mapped_column(ARRAY(Text))
 

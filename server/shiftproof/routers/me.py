@@ -4,6 +4,8 @@ from fastapi import APIRouter
 
 from shiftproof.routers.dependencies import SessionDependency, UserDependency
 from shiftproof.schemas.accounts import Me
+from shiftproof.schemas.members import DeletionStatus, ProfileChanges
+from shiftproof.services import profile
 from shiftproof.services.users import describe_user
 
 router = APIRouter(prefix="/me", tags=["me"])
@@ -11,4 +13,27 @@ router = APIRouter(prefix="/me", tags=["me"])
 
 @router.get("")
 def get_me(session: SessionDependency, user: UserDependency) -> Me:
+    return describe_user(session, user)
+
+
+@router.patch("")
+def update_profile(session: SessionDependency, user: UserDependency, request: ProfileChanges) -> Me:
+    profile.rename_user(session, user, request.display_name)
+    return describe_user(session, user)
+
+
+@router.get("/deletion")
+def get_deletion_status(session: SessionDependency, user: UserDependency) -> DeletionStatus:
+    return profile.describe_deletion(session, user)
+
+
+@router.post("/deletion")
+def request_deletion(session: SessionDependency, user: UserDependency) -> Me:
+    profile.request_deletion(session, user)
+    return describe_user(session, user)
+
+
+@router.delete("/deletion")
+def cancel_deletion(session: SessionDependency, user: UserDependency) -> Me:
+    profile.cancel_deletion(session, user)
     return describe_user(session, user)

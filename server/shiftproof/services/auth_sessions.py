@@ -9,6 +9,7 @@ from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.models.accounts import AuthSession, User
 from shiftproof.schemas.accounts import LoginRequest, SignInResponse, TokenPair
 from shiftproof.services.passwords import verify_password
+from shiftproof.services.tenancy import create_revoked_error
 from shiftproof.services.tokens import TokenClaims, decode_token, encode_token
 from shiftproof.services.users import describe_user
 from shiftproof.settings import Settings
@@ -50,12 +51,10 @@ def refresh_auth_session(session: Session, settings: Settings, refresh_token: st
     """
     claims = decode_token(settings, "refresh", refresh_token)
     auth_session = session.get(AuthSession, claims.auth_session_id, with_for_update=True)
-    if (
-        auth_session is None
-        or auth_session.revoked_at is not None
-        or claims.generation < auth_session.used_generation
-    ):
-        raise ApiError(401, ErrorCode.INVALID_TOKEN, "refresh token is revoked or superseded")
+    if auth_session is None or auth_session.revoked_at is not None:
+        raise create_revoked_error(session, claims)
+    if claims.generation < auth_session.used_generation:
+        raise ApiError(401, ErrorCode.INVALID_TOKEN, "refresh token is superseded")
     auth_session.used_generation = claims.generation
     session.commit()
     return create_token_pair(settings, auth_session, claims.generation + 1)

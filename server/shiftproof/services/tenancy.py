@@ -61,7 +61,9 @@ def create_caller(membership: Membership) -> Caller:
     )
 
 
-def create_revoked_error(claims: TokenClaims) -> ApiError:
+def create_revoked_error(session: Session, claims: TokenClaims) -> ApiError:
+    if session.scalar(select(User.deleted_at).filter_by(id=claims.user_id)):
+        return ApiError(401, ErrorCode.ACCOUNT_DELETED, f"user_id {claims.user_id} is deleted")
     return ApiError(
         401, ErrorCode.INVALID_TOKEN, f"auth session {claims.auth_session_id} is revoked"
     )
@@ -74,7 +76,7 @@ def load_user(session: Session, claims: TokenClaims) -> User:
         .where(AuthSession.id == claims.auth_session_id, AuthSession.revoked_at.is_(None))
     )
     if user is None:
-        raise create_revoked_error(claims)
+        raise create_revoked_error(session, claims)
     return user
 
 
@@ -93,7 +95,7 @@ def load_caller(session: Session, claims: TokenClaims, org_id: UUID) -> Caller:
         .where(AuthSession.id == claims.auth_session_id, AuthSession.revoked_at.is_(None))
     ).one_or_none()
     if row is None:
-        raise create_revoked_error(claims)
+        raise create_revoked_error(session, claims)
     if row.Membership is None:
         raise ForbiddenError(f"user_id {claims.user_id} is not a member of org_id {org_id}")
     return create_caller(row.Membership)
