@@ -11,6 +11,7 @@ import {
 } from './routes/accountRoutes';
 import { checklistRoutes } from './routes/checklistRoutes';
 import { clockRoutes } from './routes/clockRoutes';
+import { handoverRoutes } from './routes/handoverRoutes';
 import { manageRoutes, siteEditorRoutes } from './routes/manageRoutes';
 import { notificationRoutes } from './routes/notificationRoutes';
 import { runRoutes } from './routes/runRoutes';
@@ -46,6 +47,7 @@ export function RootNavigator(): ReactElement {
           {runRoutes}
           {checklistRoutes}
           {taskRoutes}
+          {handoverRoutes}
           {manageRoutes}
           {memberRoutes}
         </>

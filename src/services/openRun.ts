@@ -9,7 +9,7 @@ interface OpenRun {
 }
 
 const OPEN_RUN_KEY = 'openRun';
-const MAX_INTERRUPTION_MS = 60 * 60_000;
+export const MAX_INTERRUPTION_MS = 60 * 60_000;
 
 export function saveOpenRun(context: WriteContext, runId: string): Promise<void> {
   const openRun: OpenRun = { runId, lastSeenAt: context.timeProvider.now().toISOString() };

@@ -51,7 +51,7 @@ async function getCaller(connection: Connection, { orgId, userId }: WriteContext
   return member;
 }
 
-async function requireManager(connection: Connection, context: WriteContext): Promise<void> {
+export async function requireManager(connection: Connection, context: WriteContext): Promise<void> {
   if (!isManager(await getCaller(connection, context))) {
     throw new AppError('forbidden', `userId ${context.userId} is not a supervisor or an admin`);
   }

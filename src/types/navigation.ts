@@ -49,6 +49,13 @@ export type RouteParams = {
   TaskDetail: { taskId: string };
   TaskForm: { taskId?: string };
 
+  // Handover and incidents
+  HandoverDetail: { handoverId: string };
+  WaitingHandovers: { handoverIds: string[] };
+  HandoverTask: { siteId: string; clockInId: string; taskId?: string };
+  IncidentDetail: { incidentId: string };
+  IncidentForm: { siteId: string; clockInId?: string } | undefined;
+
   // Checklists
   ChecklistRun: { runId: string };
   RunSummary: { runId: string };

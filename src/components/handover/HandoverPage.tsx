@@ -1,0 +1,86 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { Check } from 'react-native-feather';
+import { findHandoverRecord, type HandoverRecord } from '../../database/queries/handovers';
+import { useAction } from '../../hooks/app/useAction';
+import { useLiveQuery } from '../../hooks/app/useLiveQuery';
+import { useToast } from '../../hooks/app/useToast';
+import { useWriteContext } from '../../hooks/app/useWriteContext';
+import { useMembers } from '../../hooks/sites/useMembers';
+import { acknowledgeHandover } from '../../services/handovers';
+import { OtherSiteBanner } from '../app/OtherSiteBanner';
+import { RecordWorkspaceProvider } from '../app/RecordWorkspaceProvider';
+import { MissingRecord } from '../sync/MissingRecord';
+import { Button } from '../ui/Button';
+import { Screen } from '../ui/Screen';
+import { HandoverContent } from './HandoverContent';
+
+interface HandoverPageProps {
+  handoverId: string;
+  header: ReactElement;
+  /** True when the page opens under a button, whose double tap must not acknowledge it unread. */
+  delaysButton?: boolean;
+  /** Moves on after the acknowledgement. Without it, the page stays. */
+  onDone?: () => void;
+}
+
+interface LoadedPageProps extends Omit<HandoverPageProps, 'handoverId'> {
+  record: HandoverRecord;
+}
+
+const DOUBLE_TAP_MS = 500;
+
+function LoadedPage({ record, header, delaysButton, onDone }: LoadedPageProps): ReactElement {
+  const { handover, acknowledgements } = record;
+  const context = useWriteContext(handover.orgId);
+  const { getName } = useMembers();
+  const { showSuccess } = useToast();
+  const [isDisabled, setIsDisabled] = useState(delaysButton);
+  const isNew =
+    handover.fromUserId !== context.userId &&
+    !acknowledgements.some(({ userId }) => userId === context.userId);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDisabled(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const acknowledge = useAction(async () => {
+    await acknowledgeHandover(context, handover, getName(handover.fromUserId));
+    showSuccess('Handover acknowledged');
+    onDone?.();
+  });
+
+  const footer = (isNew || onDone) && (
+    <Button
+      label="Acknowledge"
+      icon={Check}
+      disabled={isDisabled}
+      loading={acknowledge.isRunning}
+      onPress={acknowledge.run}
+    />
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <OtherSiteBanner />
+      <HandoverContent record={record} isNew={isNew} />
+    </Screen>
+  );
+}
+
+/** A whole screen for one handover, of any site on the device. */
+export function HandoverPage({ handoverId, ...pageProps }: HandoverPageProps): ReactElement {
+  const record = useLiveQuery(findHandoverRecord, handoverId);
+  const placeholder = (
+    <Screen header={pageProps.header}>
+      {record === null && <MissingRecord noun="handover" />}
+    </Screen>
+  );
+  if (!record) {
+    return placeholder;
+  }
+  return (
+    <RecordWorkspaceProvider record={record.handover} fallback={placeholder}>
+      <LoadedPage record={record} {...pageProps} />
+    </RecordWorkspaceProvider>
+  );
+}

@@ -1,0 +1,150 @@
+import { and, between, desc, eq, getTableColumns, inArray, ne } from 'drizzle-orm';
+import { compareTasks } from '../../domain/tasks';
+import { groupBy } from '../../utils/arrays';
+import type { Connection } from '../client';
+import {
+  type Acknowledgement,
+  acknowledgements,
+  type Handover,
+  handovers,
+} from '../schema/handovers';
+import { responses, runs } from '../schema/runs';
+import { type Task, tasks } from '../schema/tasks';
+import { templateVersions } from '../schema/templates';
+import { type IncidentOverview, listIncidentsById, listUnresolvedIncidents } from './incidents';
+import { joinAnswers, type RunAnswer } from './runs';
+
+/** What a list shows about a handover. */
+export interface HandoverOverview extends Handover {
+  acknowledgedBy: string[];
+}
+
+export interface ColleagueHandover extends Handover {
+  isAcknowledged: boolean;
+}
+
+export interface HandoverRecord {
+  handover: Handover;
+  /** Oldest first. */
+  acknowledgements: Acknowledgement[];
+  tasks: Task[];
+  incidents: IncidentOverview[];
+  /** Reported before the handover, still unresolved, and not named by it. */
+  otherIncidents: IncidentOverview[];
+}
+
+export interface FailedCheck extends RunAnswer {
+  checklistName: string;
+}
+
+const MAX_COLLEAGUE_HANDOVER_COUNT = 200;
+
+/** Newest first. */
+export async function listHandoverOverviews(
+  connection: Connection,
+  siteId: string,
+): Promise<HandoverOverview[]> {
+  const isAtSite = eq(handovers.siteId, siteId);
+  const rows = await connection
+    .select()
+    .from(handovers)
+    .where(isAtSite)
+    .orderBy(desc(handovers.createdAt));
+  const readers = await connection
+    .select({ handoverId: acknowledgements.handoverId, userId: acknowledgements.userId })
+    .from(handovers)
+    .innerJoin(acknowledgements, eq(acknowledgements.handoverId, handovers.id))
+    .where(isAtSite)
+    .orderBy(acknowledgements.createdAt);
+  const readersByHandoverId = groupBy(readers, ({ handoverId }) => handoverId);
+  return rows.map(handover => ({
+    ...handover,
+    acknowledgedBy: (readersByHandoverId.get(handover.id) ?? []).map(({ userId }) => userId),
+  }));
+}
+
+/** Lists the latest handovers of everyone but `userId`, newest first. */
+export async function listColleagueHandovers(
+  connection: Connection,
+  siteId: string,
+  userId: string,
+): Promise<ColleagueHandover[]> {
+  const rows = await connection
+    .select({ ...getTableColumns(handovers), readerId: acknowledgements.userId })
+    .from(handovers)
+    .leftJoin(
+      acknowledgements,
+      and(eq(acknowledgements.handoverId, handovers.id), eq(acknowledgements.userId, userId)),
+    )
+    .where(and(eq(handovers.siteId, siteId), ne(handovers.fromUserId, userId)))
+    .orderBy(desc(handovers.createdAt))
+    .limit(MAX_COLLEAGUE_HANDOVER_COUNT);
+  return rows.map(({ readerId, ...handover }) => ({
+    ...handover,
+    isAcknowledged: readerId !== null,
+  }));
+}
+
+export async function findHandoverRecord(
+  connection: Connection,
+  handoverId: string,
+): Promise<HandoverRecord | null> {
+  const handover = await connection
+    .select()
+    .from(handovers)
+    .where(eq(handovers.id, handoverId))
+    .get();
+  if (!handover) {
+    return null;
+  }
+  const { siteId, createdAt, carriedTaskIds, incidentIds } = handover;
+  const carriedTasks = await connection
+    .select()
+    .from(tasks)
+    .where(inArray(tasks.id, carriedTaskIds));
+  const unresolvedIncidents = await listUnresolvedIncidents(connection, siteId, createdAt);
+  return {
+    handover,
+    acknowledgements: await connection
+      .select()
+      .from(acknowledgements)
+      .where(eq(acknowledgements.handoverId, handoverId))
+      .orderBy(acknowledgements.createdAt),
+    tasks: carriedTasks.sort(compareTasks),
+    incidents: await listIncidentsById(connection, incidentIds),
+    otherIncidents: unresolvedIncidents.filter(({ id }) => !incidentIds.includes(id)),
+  };
+}
+
+/** Lists each item that anyone at the site failed during the handover's period, oldest first. */
+export async function listFailedChecks(
+  connection: Connection,
+  { siteId, periodStart, createdAt }: Pick<Handover, 'siteId' | 'periodStart' | 'createdAt'>,
+): Promise<FailedCheck[]> {
+  const failures = await connection
+    .select(getTableColumns(responses))
+    .from(runs)
+    .innerJoin(responses, eq(responses.runId, runs.id))
+    .where(
+      and(
+        eq(runs.siteId, siteId),
+        eq(responses.result, 'fail'),
+        between(responses.answeredAt, periodStart, createdAt),
+      ),
+    )
+    .orderBy(responses.answeredAt);
+  const versionIds = new Set(failures.map(({ templateVersionId }) => templateVersionId));
+  const versions = await connection
+    .select()
+    .from(templateVersions)
+    .where(inArray(templateVersions.id, [...versionIds]));
+  const namesByVersionId = new Map(versions.map(({ id, name }) => [id, name]));
+  const answers = joinAnswers(failures, versions, []);
+  const answersByItem = groupBy(answers, ({ runId, itemId }) => `${runId}:${itemId}`);
+  return [...answersByItem.values()]
+    .flatMap(itemAnswers => itemAnswers.slice(0, 1))
+    .map(answer => ({
+      ...answer,
+      checklistName: namesByVersionId.get(answer.templateVersionId) ?? '',
+    }));
+}

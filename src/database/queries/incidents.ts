@@ -1,0 +1,82 @@
+import { and, count, desc, eq, getTableColumns, gte, inArray, lte, type SQL } from 'drizzle-orm';
+import type { Connection } from '../client';
+import { type Incident, incidents } from '../schema/handovers';
+import { type Media, media } from '../schema/media';
+import { listMedia } from './media';
+
+/** What a list shows about an incident. */
+export interface IncidentOverview extends Incident {
+  photoCount: number;
+}
+
+export interface IncidentRecord {
+  incident: Incident;
+  photos: Media[];
+}
+
+function listIncidentsWhere(
+  connection: Connection,
+  condition: SQL | undefined,
+): Promise<IncidentOverview[]> {
+  return connection
+    .select({ ...getTableColumns(incidents), photoCount: count(media.id) })
+    .from(incidents)
+    .leftJoin(media, eq(media.parentId, incidents.id))
+    .where(condition)
+    .groupBy(incidents.id)
+    .orderBy(incidents.resolved, desc(incidents.createdAt));
+}
+
+/** Unresolved first, then newest first, as in every list of this file. */
+export function listIncidents(connection: Connection, siteId: string): Promise<IncidentOverview[]> {
+  return listIncidentsWhere(connection, eq(incidents.siteId, siteId));
+}
+
+export function listIncidentsById(
+  connection: Connection,
+  incidentIds: string[],
+): Promise<IncidentOverview[]> {
+  return listIncidentsWhere(connection, inArray(incidents.id, incidentIds));
+}
+
+export function listUnresolvedIncidents(
+  connection: Connection,
+  siteId: string,
+  reportedUntil: string,
+): Promise<IncidentOverview[]> {
+  return listIncidentsWhere(
+    connection,
+    and(
+      eq(incidents.siteId, siteId),
+      eq(incidents.resolved, false),
+      lte(incidents.createdAt, reportedUntil),
+    ),
+  );
+}
+
+/** Lists what the user of `clockIn` has reported at its site since then. */
+export function listWorkSessionIncidents(
+  connection: Connection,
+  clockIn: { siteId: string; userId: string; deviceTime: string },
+): Promise<IncidentOverview[]> {
+  return listIncidentsWhere(
+    connection,
+    and(
+      eq(incidents.siteId, clockIn.siteId),
+      eq(incidents.reporterId, clockIn.userId),
+      gte(incidents.createdAt, clockIn.deviceTime),
+    ),
+  );
+}
+
+export async function findIncident(connection: Connection, id: string): Promise<Incident | null> {
+  return (await connection.select().from(incidents).where(eq(incidents.id, id)).get()) ?? null;
+}
+
+export async function findIncidentRecord(
+  connection: Connection,
+  incidentId: string,
+): Promise<IncidentRecord | null> {
+  const incident = await findIncident(connection, incidentId);
+  return incident && { incident, photos: await listMedia(connection, [incidentId]) };
+}

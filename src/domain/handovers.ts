@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { MAX_PARAGRAPH_LENGTH } from '../config/limits';
+
+const RECENT_HANDOVER_MS = 24 * 60 * 60_000;
+
+export const handoverFormSchema = z.object({
+  note: z
+    .string()
+    .trim()
+    .min(1, 'Write a note, or tap Nothing to report')
+    .max(MAX_PARAGRAPH_LENGTH, 'Use 2,000 characters or fewer'),
+});
+
+export type HandoverFormValues = z.infer<typeof handoverFormSchema>;
+
+/**
+ * Returns the unacknowledged ones among the latest handover and those of the last 24 hours.
+ * `colleagueHandovers` must be newest first.
+ */
+export function selectWaitingHandovers<Item extends { createdAt: string; isAcknowledged: boolean }>(
+  colleagueHandovers: readonly Item[],
+  now: Date,
+): Item[] {
+  return colleagueHandovers.filter(({ createdAt, isAcknowledged }, index) => {
+    const isRecent = now.getTime() - Date.parse(createdAt) <= RECENT_HANDOVER_MS;
+    return !isAcknowledged && (index === 0 || isRecent);
+  });
+}

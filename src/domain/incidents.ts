@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { MAX_PARAGRAPH_LENGTH } from '../config/limits';
+import type { Tone } from '../styles/colors';
+import type { Schemas } from '../types/api';
+
+export type IncidentSeverity = Schemas['IncidentSeverity'];
+
+export const INCIDENT_SEVERITIES: IncidentSeverity[] = ['low', 'medium', 'high'];
+
+export const SEVERITY_BADGES: Record<IncidentSeverity, { label: string; tone: Tone }> = {
+  low: { label: 'Low', tone: 'neutral' },
+  medium: { label: 'Medium', tone: 'warning' },
+  high: { label: 'High', tone: 'danger' },
+};
+
+const MAX_TITLE_CHARACTER_COUNT = 60;
+
+function createParagraphSchema(emptyMessage: string): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .min(1, emptyMessage)
+    .max(MAX_PARAGRAPH_LENGTH, 'Use 2,000 characters or fewer');
+}
+
+export const incidentFormSchema = z.object({
+  severity: z.enum(INCIDENT_SEVERITIES),
+  description: createParagraphSchema('Describe what happened'),
+});
+
+export type IncidentFormValues = z.infer<typeof incidentFormSchema>;
+
+export const resolutionFormSchema = z.object({
+  note: createParagraphSchema('Say what was done about it'),
+});
+
+/** An incident has no title, so lists show the start of its description's first line. */
+export function getIncidentTitle({ description }: { description: string }): string {
+  const characters = Array.from(description.trim().split('\n')[0] ?? '');
+  const title = characters.slice(0, MAX_TITLE_CHARACTER_COUNT).join('').trimEnd();
+  return characters.length > MAX_TITLE_CHARACTER_COUNT ? `${title}…` : title;
+}

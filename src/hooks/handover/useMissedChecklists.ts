@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { HISTORY_WINDOW_MS } from '../../config/sync';
+import { listRunOverviews } from '../../database/queries/checklists';
+import type { Handover } from '../../database/schema/handovers';
+import { addDaysToDate, getSiteDate } from '../../domain/siteTime';
+import { useLiveQuery } from '../app/useLiveQuery';
+import { useNow } from '../app/useNow';
+import { type ChecklistRow, createDayRows } from '../checklists/checklistRows';
+import { useChecklists } from '../checklists/useChecklists';
+import { useWorkspace } from '../sites/useWorkspace';
+
+/**
+ * Returns the daily checklists that are still not done and that fell due during the handover's
+ * period or earlier on its last day.
+ */
+export function useMissedChecklists({ periodStart, createdAt }: Handover): ChecklistRow[] {
+  const { site } = useWorkspace();
+  const now = useNow();
+  const checklists = useChecklists();
+  // The device holds no runs before its history window, so those days cannot be judged.
+  const startMs = Math.max(Date.parse(periodStart), now.getTime() - HISTORY_WINDOW_MS);
+  const endMs = Math.min(Date.parse(createdAt), now.getTime());
+  const fromDate = getSiteDate(new Date(startMs), site.timezone, site.dayStart);
+  const toDate = getSiteDate(new Date(endMs), site.timezone, site.dayStart);
+  const overviews = useLiveQuery(listRunOverviews, site.id, fromDate, toDate);
+
+  return useMemo(() => {
+    if (!checklists || !overviews) {
+      return [];
+    }
+    const rows: ChecklistRow[] = [];
+    for (let date = fromDate; date <= toDate; date = addDaysToDate(date, 1)) {
+      rows.push(...createDayRows(site, date, checklists, overviews, now));
+    }
+    return rows.filter(({ state, date, sortTime, checklist }) => {
+      const dueMs = Date.parse(sortTime);
+      const isInPeriod = dueMs <= endMs && (dueMs >= startMs || date === toDate);
+      const existedWhenDue = checklist !== null && Date.parse(checklist.template.createdAt) < dueMs;
+      return (state === 'missed' || state === 'overdue') && isInPeriod && existedWhenDue;
+    });
+  }, [site, checklists, overviews, now, fromDate, toDate, startMs, endMs]);
+}

@@ -1,0 +1,113 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type Control, useForm, useWatch } from 'react-hook-form';
+import { AppState } from 'react-native';
+import { incidentFormSchema, type IncidentFormValues } from '../../domain/incidents';
+import {
+  discardIncidentDraft,
+  type IncidentTarget,
+  saveIncidentDraft,
+  submitIncidentDraft,
+} from '../../services/incidentDrafts';
+import type { NewIncident } from '../../services/incidents';
+import type { CapturedMedia } from '../../services/media/capture';
+import { describeError } from '../../utils/errorMessages';
+import { type Action, useAction } from '../app/useAction';
+import { useAdapters } from '../app/useAdapters';
+import { type LeaveGuard, useLeaveGuard } from '../app/useLeaveGuard';
+import { useNewId } from '../app/useNewId';
+import { useToast } from '../app/useToast';
+import { useWriteContext } from '../app/useWriteContext';
+import { useWorkspace } from '../sites/useWorkspace';
+
+export interface IncidentFormState {
+  control: Control<IncidentFormValues>;
+  photos: CapturedMedia[];
+  addPhoto: (photo: CapturedMedia) => void;
+  removePhoto: (photo: CapturedMedia) => Promise<void>;
+  submit: Action<[]>;
+  leaveGuard: LeaveGuard;
+}
+
+/** Stores the draft on each change, because the camera can end the app's process. */
+export function useIncidentForm(
+  target: IncidentTarget,
+  storedDraft: NewIncident | null,
+): IncidentFormState {
+  const navigation = useNavigation();
+  const context = useWriteContext(useWorkspace().org.id);
+  const { files } = useAdapters();
+  const { showSuccess, showError } = useToast();
+  const newId = useNewId();
+  const [id] = useState(storedDraft?.id ?? newId);
+  const [photos, setPhotos] = useState(storedDraft?.photos ?? []);
+  const { control, handleSubmit } = useForm<IncidentFormValues>({
+    resolver: zodResolver(incidentFormSchema),
+    defaultValues: {
+      severity: storedDraft?.severity ?? 'medium',
+      description: storedDraft?.description ?? '',
+    },
+  });
+  const [severity, description] = useWatch({ control, name: ['severity', 'description'] });
+  const draft: NewIncident = { id, siteId: target.siteId, severity, description, photos };
+  const leaveGuard = useLeaveGuard(description.trim() !== '' || photos.length > 0);
+  const isClosedRef = useRef(false);
+
+  const saveDraft = useEffectEvent(() => {
+    if (!isClosedRef.current) {
+      saveIncidentDraft(context, target, draft).catch(error => showError(describeError(error)));
+    }
+  });
+  useEffect(() => saveDraft(), [severity, description, photos]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => saveDraft());
+    return () => subscription.remove();
+  }, []);
+
+  const discard = useAction(async () => {
+    if (!isClosedRef.current) {
+      isClosedRef.current = true;
+      await discardIncidentDraft(context, target);
+      await Promise.all(photos.map(({ localPath }) => files.remove(localPath)));
+    }
+  });
+  // Not on unmount: Android also unmounts the app when it destroys the activity behind the camera.
+  const discardIfEmpty = useEffectEvent(() => {
+    if (description.trim() === '' && photos.length === 0) {
+      void discard.run();
+    }
+  });
+  useEffect(() => navigation.addListener('beforeRemove', () => discardIfEmpty()), [navigation]);
+
+  const submit = useAction(() =>
+    handleSubmit(async values => {
+      if (isClosedRef.current) {
+        return;
+      }
+      await submitIncidentDraft(context, target, { ...draft, ...values });
+      isClosedRef.current = true;
+      showSuccess(target.clockInId ? 'Incident added to your handover' : 'Incident reported');
+      leaveGuard.allowLeave();
+      navigation.goBack();
+    })(),
+  );
+
+  return {
+    control,
+    photos,
+    addPhoto: photo => setPhotos(current => [...current, photo]),
+    removePhoto: photo => {
+      setPhotos(current => current.filter(other => other.id !== photo.id));
+      return files.remove(photo.localPath);
+    },
+    submit,
+    leaveGuard: {
+      ...leaveGuard,
+      confirmLeave: () => {
+        void discard.run();
+        leaveGuard.confirmLeave();
+      },
+    },
+  };
+}
