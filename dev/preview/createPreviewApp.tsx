@@ -1,15 +1,15 @@
 import type { ComponentType, ReactElement } from 'react';
-import type { Adapters } from '../../src/adapters/types';
 import { App } from '../../src/App';
+import type { Adapters } from '../../src/adapters/types';
 import { getRuntime } from '../../src/store/runtime';
 import { createDeviceAdapters } from '../standIns/deviceAdapters';
+import { AlertBanner } from './NotificationTray';
 import { installAirplaneMode } from './airplaneMode';
 import { createBrowserCamera } from './browserCamera';
 import { createBrowserDevice } from './browserDevice';
 import { patchReactNativeWeb } from './browserPatches';
 import { createBrowserShareSheet } from './browserShareSheet';
 import { browserFileStore, browserTokenStore, openBrowserSqlDriver } from './browserStorage';
-import { AlertBanner } from './NotificationTray';
 import { createPreviewControls } from './previewControls';
 
 export function createPreviewApp(): ComponentType {

@@ -24,7 +24,13 @@ export interface Notifications {
 /** Also marks the notifications seen while the caller's screen is in front. */
 export function useNotifications(): Notifications {
   const dispatch = useAppDispatch();
-  const { database, notifier } = useUserServices();
+  const { database, notifier, syncEngine } = useUserServices();
+  const { connectivity } = syncEngine;
+  const isOnline = useSyncExternalStore(connectivity.subscribe, connectivity.isOnline);
+  const lastErrorCode = useSyncExternalStore(
+    notifier.exchangeEnded.subscribe,
+    notifier.getLastErrorCode,
+  );
   const isFocused = useIsFocused();
   const rows = useLiveQuery(listNotifications);
   const unreadRows = rows?.filter(row => !row.isRead) ?? [];
@@ -39,8 +45,13 @@ export function useNotifications(): Notifications {
   return {
     rows,
     unreadRows,
-    errorCode: useSyncExternalStore(notifier.exchangeEnded.subscribe, notifier.getLastErrorCode),
+    errorCode: isOnline ? lastErrorCode : 'network_unavailable',
     open: row => dispatch(notificationTapped(createTarget(row))),
-    markAllRead: useAction(() => markNotificationsRead(database, unreadRows.map(row => row.id))),
+    markAllRead: useAction(() =>
+      markNotificationsRead(
+        database,
+        unreadRows.map(row => row.id),
+      ),
+    ),
   };
 }

@@ -87,7 +87,7 @@ export function NotificationsScreen(): ReactElement {
           icon={CloudOff}
           tone="warning"
           title={errorCode === 'network_unavailable' ? 'No connection.' : 'Could not refresh.'}
-          message="New notifications will arrive when the server can be reached."
+          message="New notifications will arrive once you are connected again."
         />
       )}
       <NotificationAccessNotice permission={permission} />
