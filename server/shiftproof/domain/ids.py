@@ -28,3 +28,8 @@ def derive_acknowledgement_id(handover_id: UUID, user_id: UUID) -> UUID:
 
 def is_derived_id(row_id: UUID) -> bool:
     return row_id.version == 5
+
+
+def derive_former_member_id(org_id: UUID) -> UUID:
+    """Return the `user_id` that the records of an organisation's deleted users share."""
+    return derive_id(org_id)

@@ -10,6 +10,7 @@ from dataclasses import dataclass
 from sqlalchemy.orm import Session
 
 from shiftproof.jobs.broker import purge_broker_messages
+from shiftproof.jobs.deletions import delete_due_accounts
 from shiftproof.jobs.mail import send_pending_mail
 from shiftproof.jobs.missed_clock_outs import flag_missed_clock_outs
 from shiftproof.jobs.notifications import (
@@ -36,6 +37,7 @@ def list_jobs(settings: JobSettings) -> list[Job]:
         Job(mail_unseen_assignments, 30),
         Job(report_overdue_checklists, 60),
         Job(flag_missed_clock_outs, 60),
+        Job(delete_due_accounts, 60),
         Job(unassign_departed_members, settings.job_poll_interval_seconds),
         Job(purge_notifications, 3600),
     ]

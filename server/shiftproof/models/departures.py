@@ -30,4 +30,6 @@ class PendingDeletion(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     display_name: Mapped[str]
     email: Mapped[str | None]
+    # The value of `TimeEntry.former_member_key` for this user's entries.
+    former_member_key: Mapped[UUID] = mapped_column(default=uuid4)
     next_attempt_at: Mapped[datetime]

@@ -4,6 +4,7 @@ import os
 from io import BytesIO
 from pathlib import Path
 from tempfile import NamedTemporaryFile
+from uuid import UUID
 
 from PIL import Image
 
@@ -17,10 +18,13 @@ IMAGE_FORMATS = ["JPEG", "PNG"]
 PNG_SIGNATURE = b"\x89PNG"
 
 
+def get_author_directory(settings: Settings, org_id: UUID, author_id: UUID) -> Path:
+    return settings.media_directory / str(org_id) / str(author_id)
+
+
 def get_media_path(settings: Settings, media: Media) -> Path:
-    return settings.media_directory.joinpath(
-        str(media.org_id), str(media.author_id), media.kind, str(media.id)
-    )
+    directory = get_author_directory(settings, media.org_id, media.author_id)
+    return directory / media.kind / str(media.id)
 
 
 def get_content_type(content: bytes) -> str:
@@ -52,6 +56,11 @@ def sync_directory(directory: Path) -> None:
         os.close(descriptor)
 
 
+def sync_parents(settings: Settings, path: Path) -> None:
+    for relative_directory in path.relative_to(settings.media_directory).parents:
+        sync_directory(settings.media_directory / relative_directory)
+
+
 def create_conflict_error(media: Media) -> ApiError:
     message = f"media {media.id} already has a file with other content"
     return ApiError(409, ErrorCode.MEDIA_ALREADY_UPLOADED, message)
@@ -71,5 +80,4 @@ def store_file(settings: Settings, media: Media, content: bytes) -> None:
         except FileExistsError as error:
             if path.read_bytes() != content:
                 raise create_conflict_error(media) from error
-    for relative_directory in path.relative_to(settings.media_directory).parents:
-        sync_directory(settings.media_directory / relative_directory)
+    sync_parents(settings, path)

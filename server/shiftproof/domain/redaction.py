@@ -1,0 +1,69 @@
+"""Replaces a deleted user's id, name and email address in stored values."""
+
+import re
+from collections.abc import Iterable
+from uuid import UUID
+
+from pydantic.alias_generators import to_snake
+
+FORMER_MEMBER_NAME = "Former member"
+# The columns and JSON keys that hold typed text, with the length that their schemas allow.
+FREE_TEXT_LIMITS = {
+    "name": 100,
+    "section": 100,
+    "unit": 100,
+    "title": 200,
+    "label": 200,
+    "abandon_reason": 2000,
+    "body": 2000,
+    "description": 2000,
+    "expected_code": 2000,
+    "guidance": 2000,
+    "note": 2000,
+    "reason": 2000,
+    "resolution_note": 2000,
+    "value": 2000,
+}
+
+
+def create_term_pattern(term: str) -> str:
+    """A name of one word keeps its case, because Will, Mark and May are also ordinary words."""
+    words = term.split()
+    pattern = r"\s+".join(map(re.escape, words))
+    return f"(?i:{pattern})" if len(words) > 1 or "@" in term else pattern
+
+
+class Redactor:
+    def __init__(self, user_id: UUID, former_member_id: UUID, terms: Iterable[str]) -> None:
+        """`terms` are the user's names and email address."""
+        self.user_id = user_id
+        self.former_member_id = former_member_id
+        # Longest first, so that an address is matched before a name inside it.
+        self.terms = sorted(set(terms), key=len, reverse=True)
+        alternatives = "|".join(map(create_term_pattern, self.terms))
+        self.pattern = re.compile(rf"(?<!\w)(?:{alternatives})(?!\w)")
+
+    def list_search_words(self) -> list[str]:
+        """Return words of which the text form of any affected row contains at least one."""
+        words = [max(re.findall(r"\w+", term), key=len, default=term) for term in self.terms]
+        # A database's locale may not fold the case of letters outside ASCII.
+        cased_words = [cased for word in words for cased in (word, word.lower(), word.upper())]
+        return [str(self.user_id), *cased_words]
+
+    def redact_text(self, text: str) -> str:
+        return self.pattern.sub(FORMER_MEMBER_NAME, text)
+
+    def redact_value(self, field_name: str, value: object) -> object:
+        """Return a column's or a JSON key's value without the user, at any depth."""
+        if value == self.user_id:
+            return self.former_member_id
+        if value == str(self.user_id):
+            return str(self.former_member_id)
+        if isinstance(value, str) and field_name in FREE_TEXT_LIMITS:
+            return self.redact_text(value)[: max(len(value), FREE_TEXT_LIMITS[field_name])]
+        if isinstance(value, dict):
+            return {key: self.redact_value(to_snake(key), item) for key, item in value.items()}
+        if isinstance(value, list):
+            items = [self.redact_value(field_name, item) for item in value]
+            return list(dict.fromkeys(items)) if self.user_id in value else items
+        return value

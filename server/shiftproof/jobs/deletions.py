@@ -1,0 +1,119 @@
+"""Deletes the data of users whose request has fallen due.
+
+Each transaction changes one stream and can be repeated. A membership is deleted last, so an
+interrupted run resumes with the organisations that still have one.
+"""
+
+from datetime import UTC, datetime, timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from shiftproof.domain.enums import Role
+from shiftproof.domain.ids import derive_former_member_id
+from shiftproof.domain.redaction import FORMER_MEMBER_NAME, Redactor
+from shiftproof.jobs.pending_rows import claim_rows
+from shiftproof.jobs.unassignments import unassign_work
+from shiftproof.models.accounts import User
+from shiftproof.models.departures import PendingDeletion
+from shiftproof.models.organisation import Membership, Site
+from shiftproof.services.admins import list_dependent_orgs, lock_admins
+from shiftproof.services.deletion import accounts, files
+from shiftproof.services.deletion.records import redact_stream
+from shiftproof.services.members import end_membership, find_membership
+from shiftproof.services.profile import DELETION_DELAY, list_org_ids
+from shiftproof.settings import JobSettings
+from shiftproof.streams import StreamWriter, write_stream
+
+# Other workers leave a started deletion alone for this long.
+LEASE_DURATION = timedelta(minutes=10)
+
+
+def close_due_accounts(session: Session) -> None:
+    """A user who has since become the last admin of other members waits until they are not."""
+    due_users = select(User).where(
+        User.deleted_at.is_(None), User.deletion_requested_at <= datetime.now(UTC) - DELETION_DELAY
+    )
+    for user_id in session.scalars(due_users.with_only_columns(User.id)).all():
+        user = session.scalar(due_users.filter_by(id=user_id).with_for_update(key_share=True))
+        lock_admins(session, list_org_ids(session, user_id))
+        if user and not list_dependent_orgs(session, user_id):
+            accounts.close_account(session, user)
+        session.commit()
+
+
+def create_former_member(writer: StreamWriter) -> None:
+    """Create the organisation's shared identity, unless it exists. It cannot sign in."""
+    user_id = derive_former_member_id(writer.org_id)
+    if find_membership(writer.session, writer.org_id, user_id):
+        return
+    now = datetime.now(UTC)
+    writer.session.execute(
+        insert(User).values(id=user_id, display_name=FORMER_MEMBER_NAME, created_at=now)
+    )
+    writer.save(
+        Membership(
+            id=uuid4(),
+            org_id=writer.org_id,
+            user_id=user_id,
+            display_name=FORMER_MEMBER_NAME,
+            role=Role.WORKER,
+            site_ids=[],
+            active=False,
+        )
+    )
+
+
+def redact_site(
+    writer: StreamWriter, settings: JobSettings, redactor: Redactor, former_member_key: UUID
+) -> None:
+    unassign_work(writer, redactor.user_id, datetime.now(UTC))
+    files.delete_signatures(writer, redactor.user_id)
+    files.link_photos(writer, settings, redactor.user_id)
+    # The search that follows must see these changes and their audit events.
+    writer.session.flush()
+    redact_stream(writer, redactor, former_member_key)
+
+
+def delete_member(
+    session: Session, settings: JobSettings, pending: PendingDeletion, org_id: UUID
+) -> None:
+    with write_stream(session, org_id, None) as writer:
+        membership = find_membership(session, org_id, pending.user_id)
+        if membership is None:
+            return
+        create_former_member(writer)
+        if membership.active:
+            end_membership(writer, membership, actor_id=None)
+    session.commit()
+
+    terms = filter(None, [pending.display_name, pending.email, membership.display_name])
+    redactor = Redactor(pending.user_id, derive_former_member_id(org_id), terms)
+    for site_id in session.scalars(select(Site.id).filter_by(org_id=org_id)).all():
+        with write_stream(session, org_id, site_id) as writer:
+            redact_site(writer, settings, redactor, pending.former_member_key)
+        session.commit()
+
+    files.remove_author_files(settings, org_id, pending.user_id)
+    with write_stream(session, org_id, None) as writer:
+        redact_stream(writer, redactor, pending.former_member_key)
+        accounts.move_references(session, org_id, redactor)
+        accounts.redact_pending_mail(session, redactor)
+        writer.delete(membership)
+    session.commit()
+
+
+def delete_due_accounts(session: Session, settings: JobSettings) -> None:
+    close_due_accounts(session)
+    now = datetime.now(UTC)
+    due_deletions = select(PendingDeletion).where(PendingDeletion.next_attempt_at <= now)
+    for pending in claim_rows(session, due_deletions):
+        pending.next_attempt_at = datetime.now(UTC) + LEASE_DURATION
+        session.commit()
+        for org_id in list_org_ids(session, pending.user_id):
+            delete_member(session, settings, pending, org_id)
+        # Ending the memberships, and colleagues' work meanwhile, added rows.
+        accounts.delete_user_rows(session, pending.user_id)
+        session.delete(pending)

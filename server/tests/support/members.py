@@ -1,0 +1,43 @@
+"""Member management and data deletion, as a device requests them."""
+
+from datetime import UTC, datetime
+
+from pydantic_core import to_jsonable_python
+from sqlalchemy import update
+
+from shiftproof.jobs.deletions import delete_due_accounts
+from shiftproof.models.accounts import User
+from shiftproof.services.profile import DELETION_DELAY
+from tests.support.sync import pull_documents
+
+
+def update_member(manager, member, role="worker", site_ids=None):
+    body = {"role": role, "siteIds": [member.site_id] if site_ids is None else site_ids}
+    return manager.request("PUT", f"/members/{member.user_id}", json=to_jsonable_python(body))
+
+
+def remove_member(manager, member):
+    return manager.request("DELETE", f"/members/{member.user_id}")
+
+
+def pull_member(reader, user_id):
+    members = pull_documents(reader, "members")
+    return next((member for member in members if member["userId"] == str(user_id)), None)
+
+
+def run_job(client, job):
+    with client.app.state.session_factory() as session:
+        job(session, client.app.state.settings)
+
+
+def expire_deletion_delay(member):
+    requested_at = datetime.now(UTC) - DELETION_DELAY
+    with member.client.app.state.session_factory.begin() as session:
+        session.execute(
+            update(User).filter_by(id=member.user_id).values(deletion_requested_at=requested_at)
+        )
+
+
+def delete_account(member):
+    expire_deletion_delay(member)
+    run_job(member.client, delete_due_accounts)
