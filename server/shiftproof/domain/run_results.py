@@ -26,6 +26,15 @@ class GradedAnswer:
     note: str | None
 
 
+def calculate_percent(pass_count: int, fail_count: int) -> int | None:
+    total_count = pass_count + fail_count
+    if total_count == 0:
+        return None
+    # One failure among hundreds of passes must not round up to 100%.
+    max_percent = 99 if fail_count else 100
+    return min(max_percent, int(100 * pass_count / total_count + 0.5))
+
+
 @dataclass(frozen=True)
 class RunScore:
     pass_count: int
@@ -34,12 +43,7 @@ class RunScore:
 
     @property
     def percent(self) -> int | None:
-        scored_count = self.pass_count + self.fail_count
-        if scored_count == 0:
-            return None
-        # One failure among hundreds of passes must not round up to 100%.
-        max_percent = 99 if self.fail_count else 100
-        return min(max_percent, int(100 * self.pass_count / scored_count + 0.5))
+        return calculate_percent(self.pass_count, self.fail_count)
 
 
 @dataclass(frozen=True)

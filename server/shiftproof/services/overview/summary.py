@@ -1,0 +1,95 @@
+"""Builds the overview's figures, and the lists behind them from the same records."""
+
+from collections import Counter
+from collections.abc import Sequence
+from datetime import datetime
+from typing import get_args
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from shiftproof.schemas.overview import (
+    AttendanceFigure,
+    ChecklistFigure,
+    Figure,
+    OverviewFigures,
+    OverviewRecord,
+    OverviewRecordsResponse,
+    OverviewResponse,
+    SiteOverview,
+)
+from shiftproof.services.managed_sites import load_managed_sites
+from shiftproof.services.overview.attendance import list_attendance_records
+from shiftproof.services.overview.checklists import list_checklist_records
+from shiftproof.services.overview.open_issues import (
+    count_corrective_tasks,
+    count_incidents,
+    list_incident_records,
+    list_task_records,
+)
+from shiftproof.services.tenancy import Caller
+from shiftproof.services.work_sessions import select_sessions_needing_review
+
+MAX_RECORD_COUNT = 1000
+
+
+def count_pending_reviews(session: Session, site_ids: Sequence[UUID]) -> dict[UUID, int]:
+    pending = select_sessions_needing_review(site_ids).subquery()
+    rows = session.execute(select(pending.c.site_id, func.count()).group_by(pending.c.site_id))
+    return {site_id: count for site_id, count in rows}
+
+
+def read_overview(session: Session, caller: Caller, now: datetime) -> OverviewResponse:
+    sites = load_managed_sites(session, caller)
+    site_ids = [site.id for site in sites]
+    checklists = list_checklist_records(session, caller.org_id, sites, now)
+    records: list[OverviewRecord] = [*list_attendance_records(session, sites, now), *checklists]
+    counts = Counter((record.site_id, record.figure) for record in records)
+    for site_id, task_count in count_corrective_tasks(session, site_ids).items():
+        counts[site_id, "correctiveTasks"] = task_count
+    for site_id, incident_count in count_incidents(session, site_ids).items():
+        counts[site_id, "incidents"] = incident_count
+    review_counts = count_pending_reviews(session, site_ids)
+    next_due_times: dict[UUID, str | None] = {}
+    for checklist in checklists:
+        if checklist.figure == "due":
+            next_due_times.setdefault(checklist.site_id, checklist.due_time)
+
+    return OverviewResponse(
+        sites=[
+            SiteOverview(
+                id=site.id,
+                name=site.name,
+                region_id=site.region_id,
+                figures=OverviewFigures.model_validate(
+                    {figure: counts[site.id, figure] for figure in get_args(Figure)}
+                ),
+                next_due_time=next_due_times.get(site.id),
+                review_count=review_counts.get(site.id, 0),
+            )
+            for site in sites
+        ]
+    )
+
+
+def read_overview_records(
+    session: Session, caller: Caller, site_id: UUID | None, figure: Figure | None, now: datetime
+) -> OverviewRecordsResponse:
+    """None for `site_id` covers all of the caller's sites, and for `figure` every figure."""
+    sites = load_managed_sites(session, caller, [site_id] if site_id else [])
+    site_ids = [site.id for site in sites]
+    figures = {figure} if figure else set(get_args(Figure))
+    records: list[OverviewRecord] = []
+    if figures.intersection(get_args(AttendanceFigure)):
+        records += list_attendance_records(session, sites, now)
+    if figures.intersection(get_args(ChecklistFigure)):
+        records += list_checklist_records(session, caller.org_id, sites, now)
+    if "incidents" in figures:
+        records += list_incident_records(session, site_ids, MAX_RECORD_COUNT + 1)
+    if "correctiveTasks" in figures:
+        records += list_task_records(session, site_ids, MAX_RECORD_COUNT + 1)
+    records = [record for record in records if record.figure in figures]
+    return OverviewRecordsResponse(
+        records=records[:MAX_RECORD_COUNT], is_truncated=len(records) > MAX_RECORD_COUNT
+    )

@@ -1,0 +1,1 @@
+"""Reports on the checklists of chosen sites over a period."""
