@@ -1,0 +1,38 @@
+import { expect, test } from '../support/fixtures';
+import { getButton, getText, openTab } from '../support/phone';
+import { captureScreen } from '../support/screenshots';
+import { addShift, copyIntoNextWeek, fillShiftForm, openShiftPlan } from '../support/shiftSteps';
+import { addMember } from '../support/tenant';
+
+const LONG_NAME = 'Alexandria Montgomery-Featherstonehaugh';
+
+test('shift plan', async ({ tenant, openPhone }) => {
+  await addMember(tenant, { displayName: LONG_NAME, role: 'worker' });
+  const page = await openPhone({ account: tenant.admin, site: tenant });
+  await openShiftPlan(page);
+  await getButton(page, 'Next week').click();
+  await captureScreen(page, 'shifts-empty');
+
+  await addShift(page, { person: 'Priya Shah', startTime: '06:00', endTime: '14:00' });
+  await addShift(page, { person: LONG_NAME, startTime: '22:00', endTime: '06:00' });
+  await getButton(page, 'Add shift').click();
+  await fillShiftForm(page, { person: LONG_NAME, startTime: '23:00', endTime: '23:00' });
+  await captureScreen(page, 'shifts-form-invalid');
+  await fillShiftForm(page, { person: LONG_NAME, endTime: '07:00' });
+  await captureScreen(page, 'shifts-form-overlap');
+  await getButton(page, 'Save shift').click();
+  await copyIntoNextWeek(page);
+  await expect(getText(page, '3 shifts copied')).toBeVisible();
+
+  await getButton(page, /^Priya Shah/).click();
+  await getButton(page, 'Cancel shift').click();
+  await captureScreen(page, 'shifts-cancel');
+  await getButton(page, 'Yes, cancel it').click();
+  await expect(getButton(page, /^Priya Shah.*Cancelled/)).toBeVisible();
+  await captureScreen(page, 'shifts-week');
+
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Home');
+  await getButton(page, 'All shifts').click();
+  await captureScreen(page, 'shifts-mine');
+});

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { Calendar } from 'react-native-feather';
+import { getSiteDate } from '../../domain/siteTime';
+import { useTimeFormat } from '../../hooks/app/useTimeFormat';
+import type { UpcomingShift } from '../../hooks/shifts/useUpcomingShifts';
+import { capitalize, joinDetails } from '../../utils/text';
+import { Badge } from '../ui/Badge';
+import { ListRow } from '../ui/ListRow';
+import { describeShiftHours } from './shiftText';
+
+export function UpcomingShiftRow({ shift, site }: UpcomingShift): ReactElement {
+  const timeFormat = useTimeFormat(site.timezone);
+  const date = getSiteDate(new Date(shift.scheduledStart), site.timezone);
+  return (
+    <ListRow
+      icon={Calendar}
+      tone={shift.cancelled ? 'neutral' : 'primary'}
+      title={joinDetails(capitalize(timeFormat.formatDay(date)), site.name)}
+      titleColor={shift.cancelled ? 'textMuted' : 'text'}
+      subtitle={describeShiftHours(shift, site.timezone, timeFormat)}
+      trailing={shift.cancelled && <Badge label="Cancelled" tone="danger" />}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
+import { ShiftForm } from '../../components/shifts/ShiftForm';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { findShift } from '../../database/queries/shifts';
+import { isManager } from '../../domain/permissions';
+import { useLiveQuery } from '../../hooks/app/useLiveQuery';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import type { ScreenProps } from '../../types/navigation';
+
+function StoredShift({ shiftId, date }: { shiftId: string; date: string }): ReactElement {
+  const shift = useLiveQuery(findShift, shiftId);
+  if (shift === null) {
+    return <UnavailableScreen title="Shift" />;
+  }
+  return shift ? <ShiftForm shift={shift} date={date} /> : <Screen header={<ScreenHeader title="Shift" />} />;
+}
+
+export function ShiftEditorScreen({ route }: ScreenProps<'ShiftEditor'>): ReactElement {
+  const { member } = useWorkspace();
+  const { shiftId, date } = route.params;
+  if (!isManager(member)) {
+    return <UnavailableScreen title="Shift" />;
+  }
+  return shiftId ? <StoredShift shiftId={shiftId} date={date} /> : <ShiftForm date={date} />;
+}

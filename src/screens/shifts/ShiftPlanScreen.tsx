@@ -1,0 +1,84 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChevronLeft, ChevronRight, Plus } from 'react-native-feather';
+import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
+import { ShiftDay } from '../../components/shifts/ShiftDay';
+import { WeekSummary } from '../../components/shifts/WeekSummary';
+import { Button } from '../../components/ui/Button';
+import { IconButton } from '../../components/ui/IconButton';
+import { Column, Row } from '../../components/ui/Layout';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { Typography } from '../../components/ui/Typography';
+import { isManager } from '../../domain/permissions';
+import { DAYS_PER_WEEK, getWeekStart } from '../../domain/shiftPlan';
+import { addDaysToDate } from '../../domain/siteTime';
+import { useTimeFormat } from '../../hooks/app/useTimeFormat';
+import { useShiftPlan } from '../../hooks/shifts/useShiftPlan';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { useIsStreamLoaded } from '../../hooks/sync/useIsStreamLoaded';
+import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
+import { spacing } from '../../styles/metrics';
+import type { ScreenProps } from '../../types/navigation';
+import { joinDetails } from '../../utils/text';
+
+export function ShiftPlanScreen({ navigation }: ScreenProps<'ShiftPlan'>): ReactElement {
+  const { site, member } = useWorkspace();
+  const { formatDate } = useTimeFormat();
+  const isLoaded = useIsStreamLoaded(site.id);
+  const refreshControl = useSyncRefreshControl();
+  const plan = useShiftPlan();
+  const { today, weekStart, days } = plan;
+  const isThisWeek = weekStart === getWeekStart(today);
+
+  if (!isManager(member)) {
+    return <UnavailableScreen title="Shifts" />;
+  }
+  const header = (
+    <ScreenHeader title="Shifts">
+      <Row gap="none">
+        <IconButton icon={ChevronLeft} label="Previous week" color="primary" disabled={!plan.canShowEarlierWeek} onPress={() => plan.moveWeek(-1)} />
+        <Column grow gap="none">
+          <Typography variant="rowTitle" align="center" aria-live="polite">
+            {formatDate(weekStart)} – {formatDate(addDaysToDate(weekStart, DAYS_PER_WEEK - 1))}
+          </Typography>
+          <Typography variant="caption" color="textMuted" align="center" numberOfLines={1}>
+            {joinDetails(isThisWeek && 'This week', site.name)}
+          </Typography>
+        </Column>
+        <IconButton icon={ChevronRight} label="Next week" color="primary" onPress={() => plan.moveWeek(1)} />
+      </Row>
+    </ScreenHeader>
+  );
+  const addButton = (
+    <Button label="Add shift" icon={Plus} onPress={() => navigation.navigate('ShiftEditor', { date: isThisWeek ? today : weekStart })} />
+  );
+
+  if (!isLoaded || !days) {
+    return <Screen header={header} footer={addButton}>{isLoaded === false && <Skeleton rowCount={5} />}</Screen>;
+  }
+  return (
+    <Screen header={header} footer={addButton} scrollable={false}>
+      <FlashList
+        data={days}
+        keyExtractor={day => day.date}
+        renderItem={({ item }) => <ShiftDay day={item} isToday={item.date === today} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.summary}>
+            <WeekSummary plan={plan} />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg },
+  summary: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,86 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { getClockOffsetMs, seedShift } from '../../../../dev/testing/attendance';
+import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { COLLEAGUE_ID, ORG_ID, TEST_SITE, USER_ID } from '../../../../dev/testing/workspace';
+import { teams } from '../../../database/schema/organisation';
+import { outbox } from '../../../database/schema/sync';
+import { copyLastWeek } from '../../../services/shifts';
+import { MyShiftsScreen } from '../MyShiftsScreen';
+import { ShiftEditorScreen } from '../ShiftEditorScreen';
+import { ShiftPlanScreen } from '../ShiftPlanScreen';
+
+const device = { clockOffsetMs: getClockOffsetMs('2027-02-01T08:00:00Z') };
+
+function seedTuesdayShift(context) {
+  return seedShift(context, '2027-02-02T10:00:00.000Z', '2027-02-02T18:00:00.000Z');
+}
+
+async function listPayloads(database) {
+  const entries = await database.read(connection => connection.select().from(outbox));
+  return entries.map(entry => entry.payload);
+}
+
+async function choosePerson(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name: /^Person:/ }));
+  await userEvent.press(await screen.findByRole('radio', { name: new RegExp(name) }));
+}
+
+function renderNewShift() {
+  const params = { date: '2027-02-02' };
+  return renderScreen(ShiftEditorScreen, { role: 'supervisor', device, params, seed: seedTuesdayShift });
+}
+
+it('queues a new shift for the chosen person', async () => {
+  const { database } = await renderNewShift();
+
+  await choosePerson('Jon Park');
+  await userEvent.press(await screen.findByRole('button', { name: 'Save shift' }));
+
+  await screen.findByText('Shift saved');
+  expect(await listPayloads(database)).toMatchObject([
+    { action: 'create', userId: COLLEAGUE_ID, scheduledStart: '2027-02-02T09:00:00.000Z' },
+  ]);
+});
+
+it('warns when the person already has a shift at that time', async () => {
+  await renderNewShift();
+
+  await choosePerson('Maya Osei');
+
+  expect(await screen.findByText(/Maya Osei is already at Canal Street/)).toBeOnTheScreen();
+});
+
+it('adds nothing when last week is copied a second time', async () => {
+  const { context } = await renderNewShift();
+  await copyLastWeek(context, TEST_SITE, '2027-02-08', [USER_ID]);
+
+  expect(await copyLastWeek(context, TEST_SITE, '2027-02-08', [USER_ID])).toBe(0);
+});
+
+it('hides the shifts of people outside the chosen team', async () => {
+  const team = { id: 'bakery', orgId: ORG_ID, name: 'Bakery', memberIds: [COLLEAGUE_ID], updatedAt: '' };
+  const seed = async context => {
+    await seedTuesdayShift(context);
+    await context.database.write(transaction => transaction.insert(teams).values(team));
+  };
+  await renderScreen(ShiftPlanScreen, { role: 'supervisor', device, seed });
+  await screen.findByText('Maya Osei');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'All teams' }));
+  await userEvent.press(await screen.findByRole('radio', { name: 'Bakery' }));
+
+  await screen.findByRole('button', { name: 'Bakery' });
+  expect(screen.queryByText('Maya Osei')).toBeNull();
+});
+
+it('keeps the plan from a worker', async () => {
+  await renderScreen(ShiftPlanScreen, { device });
+
+  expect(await screen.findByText('This is not available to you')).toBeOnTheScreen();
+});
+
+it("lists a worker's next shift", async () => {
+  await renderScreen(MyShiftsScreen, { device, seed: seedTuesdayShift });
+
+  expect(await screen.findByText('10:00 – 18:00 · 8 h')).toBeOnTheScreen();
+});
