@@ -19,6 +19,7 @@ from shiftproof.routers import (
     runs,
     sync,
     tasks,
+    timesheets,
     ws,
 )
 from shiftproof.routers.body_limit import BodyLimitMiddleware
@@ -39,6 +40,7 @@ ROUTERS: list[APIRouter] = [
     sync.router,
     media.router,
     tasks.router,
+    timesheets.router,
     ws.router,
     notifications.router,
 ]

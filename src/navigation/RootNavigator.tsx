@@ -17,6 +17,7 @@ import { notificationRoutes } from './routes/notificationRoutes';
 import { runRoutes } from './routes/runRoutes';
 import { syncRoutes } from './routes/syncRoutes';
 import { taskRoutes } from './routes/taskRoutes';
+import { timesheetRoutes } from './routes/timesheetRoutes';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -49,6 +50,7 @@ export function RootNavigator(): ReactElement {
           {taskRoutes}
           {handoverRoutes}
           {manageRoutes}
+          {timesheetRoutes}
           {memberRoutes}
         </>
       )}

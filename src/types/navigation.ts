@@ -45,6 +45,14 @@ export type RouteParams = {
   ClockIn: undefined;
   ClockOut: undefined;
 
+  // Timesheets and review
+  ReviewQueue: { siteId?: string } | undefined;
+  WorkSession: { workSession: Schemas['WorkSessionRecord'] };
+  CorrectTime: { workSession: Schemas['WorkSessionRecord'] };
+  Timesheets: undefined;
+  PersonHours: { userId: string; siteId: string | null; period: { fromDate: string; toDate: string } };
+  MyHours: undefined;
+
   // Tasks
   TaskDetail: { taskId: string };
   TaskForm: { taskId?: string };

@@ -50,6 +50,11 @@ class WorkSession:
         return self.start < end and start < (self.end or self.start)
 
 
+def get_session_order(work_session: WorkSession) -> tuple[datetime, UUID]:
+    """The sort key for earliest first."""
+    return work_session.start, work_session.clock_in.id
+
+
 def pair_time_entries(
     time_entries: Sequence[TimeEntry], reviews: Iterable[TimeReview] = ()
 ) -> list[WorkSession]:

@@ -9,7 +9,7 @@ from sqlalchemy import ColumnElement, CompoundSelect, Select, and_, exists, func
 from sqlalchemy.orm import Session, aliased
 
 from shiftproof.domain.enums import TimeEntryType
-from shiftproof.domain.work_sessions import WorkSession, pair_time_entries
+from shiftproof.domain.work_sessions import WorkSession, get_session_order, pair_time_entries
 from shiftproof.models.attendance import TimeEntry, TimeReview
 from shiftproof.schemas.attendance import TimeEntryDocument
 from shiftproof.services.tenancy import Caller
@@ -85,7 +85,7 @@ def load_work_sessions(
     reviews = {review for _, _, review in rows if review}
     return sorted(
         pair_time_entries(list(time_entries), reviews),
-        key=lambda work_session: (work_session.start, work_session.clock_in.id),
+        key=get_session_order
     )
 
 

@@ -1,9 +1,9 @@
-import { and, asc, desc, eq, gt, gte, isNotNull, lte, notExists, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, gte, inArray, isNotNull, lte, notExists, type SQL } from 'drizzle-orm';
 import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { canAccessSite } from '../../domain/permissions';
 import { findNearestShift, MAX_SHIFT_OFFSET_MS } from '../../domain/workSession';
 import type { Connection } from '../client';
-import { type Shift, shifts, timeEntries, type TimeEntry, timeReviews } from '../schema/attendance';
+import { type Shift, shifts, timeEntries, type TimeEntry, type TimeReview, timeReviews } from '../schema/attendance';
 import { members, type Site, sites } from '../schema/organisation';
 import { findLocalValue } from './localValues';
 
@@ -164,4 +164,13 @@ export function listUpcomingShifts(
       ),
     )
     .orderBy(asc(shifts.scheduledStart));
+}
+
+export function listTimeReviews(connection: Connection, clockInIds: string[]): Promise<TimeReview[]> {
+  return connection.select().from(timeReviews).where(inArray(timeReviews.clockInId, clockInIds));
+}
+
+/** Counts the reviews on this device that the server has confirmed. */
+export function countConfirmedReviews(connection: Connection): Promise<number> {
+  return connection.$count(timeReviews, gt(timeReviews.syncVersion, 0));
 }

@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { Check, Edit3, LogIn, LogOut } from 'react-native-feather';
+import { describeGeofence, formatDistance } from '../../domain/clockText';
+import { formatSessionTimes, type WorkSessionRecord } from '../../domain/timeReview';
+import { useMembers } from '../../hooks/sites/useMembers';
+import { useRecordSite } from '../../hooks/timesheets/useRecordSite';
+import type { Schemas } from '../../types/api';
+import { joinDetails } from '../../utils/text';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+
+type TimeEntry = Schemas['TimeEntryDocument'];
+
+interface SessionHistoryProps {
+  workSession: WorkSessionRecord;
+}
+
+function describeLocation({ type, distanceM, accuracyM, insideFence, flags }: TimeEntry): string {
+  if (distanceM === null) {
+    const isStated = type === 'out' && flags.includes('missed_clock_out') && !flags.includes('no_fix');
+    return isStated ? 'Time given afterwards' : 'No location';
+  }
+  return joinDetails(
+    describeGeofence({ distanceM, insideFence }),
+    accuracyM !== null && `accurate to ${formatDistance(accuracyM)}`,
+  );
+}
+
+function appendReason(details: string, reason: string | null): string {
+  return reason ? `${details}\n“${reason}”` : details;
+}
+
+function TimeEntryRow({ entry }: { entry: TimeEntry }): ReactElement {
+  const { formatDayAndTime } = useRecordSite(entry.siteId).timeFormat;
+  const details = joinDetails(
+    describeLocation(entry),
+    entry.flags.includes('clock_skew') && `received ${formatDayAndTime(entry.serverTime)}`,
+  );
+  return (
+    <ListRow
+      icon={entry.type === 'in' ? LogIn : LogOut}
+      tone={entry.flagged ? 'warning' : 'success'}
+      title={`Clocked ${entry.type} ${formatDayAndTime(entry.deviceTime)}`}
+      subtitle={appendReason(details, entry.reason)}
+    />
+  );
+}
+
+function ReviewRow({ review }: { review: Schemas['TimeReviewDocument'] }): ReactElement {
+  const { timeZone, timeFormat } = useRecordSite(review.siteId);
+  const reviewerName = useMembers().getName(review.reviewerId);
+  const { correctedStart: start, correctedEnd: end } = review;
+  const details = `By ${reviewerName}, ${timeFormat.formatDayAndTime(review.createdAt)}`;
+  return (
+    <ListRow
+      icon={start ? Edit3 : Check}
+      tone={start ? 'primary' : 'success'}
+      title={start ? `Corrected to ${formatSessionTimes({ start, end }, timeZone, timeFormat)}` : 'Approved'}
+      subtitle={appendReason(details, review.reason)}
+    />
+  );
+}
+
+/** What the phone recorded, which no review changes, and then each review. */
+export function SessionHistory({ workSession: { clockIn, clockOut, reviews } }: SessionHistoryProps): ReactElement {
+  return (
+    <>
+      <Section title="Recorded">
+        <ListGroup>
+          <TimeEntryRow entry={clockIn} />
+          {clockOut && <TimeEntryRow entry={clockOut} />}
+        </ListGroup>
+      </Section>
+      {reviews.length > 0 && (
+        <Section title="Reviews">
+          <ListGroup>
+            {reviews.map(review => <ReviewRow key={review.id} review={review} />)}
+          </ListGroup>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { format, parseISO } from 'date-fns';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { UploadCloud } from 'react-native-feather';
+import { formatMinutes, formatSessionTimes } from '../../domain/timeReview';
+import { useRecordSite } from '../../hooks/timesheets/useRecordSite';
+import { radius, spacing } from '../../styles/metrics';
+import { createThemedStyles } from '../../styles/theme';
+import type { Schemas } from '../../types/api';
+import { joinDetails } from '../../utils/text';
+import { Badge } from '../ui/Badge';
+import { Typography } from '../ui/Typography';
+import { RecordRow } from './RecordRow';
+import { renderSessionBadges } from './sessionBadges';
+
+type TimesheetSession = Schemas['TimesheetSession'];
+
+interface HoursRowProps {
+  workSession: TimesheetSession;
+  /** Every session of the same date, this one included. */
+  daySessions: TimesheetSession[];
+  hasUnsentReview: boolean;
+}
+
+export function HoursRow({ workSession, daySessions, hasUnsentReview }: HoursRowProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { clockIn, siteDate, end, workedMinutes, overlapMinutes } = workSession;
+  const { siteName, timeZone, timeFormat } = useRecordSite(clockIn.siteId);
+  const dayMinutes = daySessions.reduce((sum, other) => sum + other.workedMinutes, 0);
+  const badges = renderSessionBadges(workSession);
+  if (hasUnsentReview) {
+    badges.push(<Badge key="unsent" label="Your review is waiting to sync" icon={UploadCloud} />);
+  }
+  return (
+    <RecordRow
+      leading={
+        <View style={styles.date}>
+          <Typography variant="caption" color="primary">{format(parseISO(siteDate), 'EEE')}</Typography>
+          <Typography variant="badge" color="primary">{format(parseISO(siteDate), 'd MMM')}</Typography>
+        </View>
+      }
+      title={end === null ? 'No clock-out, not counted' : formatMinutes(workedMinutes)}
+      subtitle={joinDetails(
+        formatSessionTimes(workSession, timeZone, timeFormat),
+        siteName,
+        overlapMinutes > 0 && `${formatMinutes(overlapMinutes)} counted in another shift`,
+        daySessions.length > 1 && `${formatMinutes(dayMinutes)} that day`,
+      )}
+      badges={badges}
+      onPress={() => navigation.navigate('WorkSession', { workSession })}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  date: {
+    minWidth: 56,
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderRadius: radius.tile,
+    backgroundColor: colors.primaryTint,
+  },
+}));

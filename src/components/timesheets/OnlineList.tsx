@@ -1,0 +1,69 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+import { spacing } from '../../styles/metrics';
+import { useColors } from '../../styles/theme';
+import { getErrorCode, isTransportErrorCode } from '../../utils/errors';
+import { Column } from '../ui/Layout';
+import { ListGroupItem } from '../ui/ListGroup';
+import { OnlineContent, type OnlineQuery } from '../ui/OnlineContent';
+
+interface OnlineListProps<Data, Item> {
+  /** Null while the filters are invalid. Only they are shown then. */
+  query: OnlineQuery<Data> | null;
+  /** They stay usable in every state of the query. */
+  filters: ReactNode;
+  /** What goes above the rows, and the empty state. */
+  renderSummary: (data: Data) => ReactNode;
+  items: Item[];
+  getKey: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+}
+
+/** A long list of rows from an online-only query, with pull to refresh. */
+export function OnlineList<Data, Item>({
+  query,
+  filters,
+  renderSummary,
+  items,
+  getKey,
+  renderRow,
+}: OnlineListProps<Data, Item>): ReactElement {
+  const colors = useColors();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const isRefused = query?.error !== undefined && !isTransportErrorCode(getErrorCode(query.error));
+
+  async function refresh(): Promise<void> {
+    setIsRefreshing(true);
+    await query?.refetch();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <FlashList
+      data={query && !isRefused ? items : []}
+      keyExtractor={getKey}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      refreshControl={
+        <RefreshControl refreshing={isRefreshing} onRefresh={() => void refresh()} tintColor={colors.primary} colors={[colors.primary]} />
+      }
+      ListHeaderComponent={
+        <Column style={styles.header}>
+          {filters}
+          {query && <OnlineContent query={query} compact>{renderSummary}</OnlineContent>}
+        </Column>
+      }
+      renderItem={({ item, index }) => (
+        <ListGroupItem isFirst={index === 0} isLast={index === items.length - 1}>
+          {renderRow(item)}
+        </ListGroupItem>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.lg },
+  header: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,53 @@
+import { format, parseISO } from 'date-fns';
+import type { ReactElement } from 'react';
+import { ChevronLeft, ChevronRight } from 'react-native-feather';
+import { stepPeriod } from '../../domain/payPeriod';
+import { useTimeFormat } from '../../hooks/app/useTimeFormat';
+import type { PayPeriodSelection } from '../../hooks/timesheets/usePayPeriod';
+import { DateTimeField } from '../ui/DateTimeField';
+import { IconButton } from '../ui/IconButton';
+import { Column, Row } from '../ui/Layout';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Typography } from '../ui/Typography';
+
+interface PayPeriodPickerProps {
+  selection: PayPeriodSelection;
+}
+
+const KIND_OPTIONS = [
+  { value: 'week', label: 'Week' },
+  { value: 'month', label: 'Month' },
+  { value: 'custom', label: 'Custom' },
+] as const;
+
+export function PayPeriodPicker({ selection }: PayPeriodPickerProps): ReactElement {
+  const { kind, period, error, hasNext, setKind, setPeriod } = selection;
+  const { formatDate } = useTimeFormat();
+  return (
+    <Column gap="sm">
+      <SegmentedControl label="Period" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+      {kind === 'custom' ? (
+        <Row gap="md" align="flex-start">
+          <Column grow>
+            <DateTimeField label="First day" mode="date" value={period.fromDate} initialValue={period.fromDate} onChange={fromDate => setPeriod({ ...period, fromDate })} />
+          </Column>
+          <Column grow>
+            <DateTimeField label="Last day" mode="date" value={period.toDate} initialValue={period.toDate} onChange={toDate => setPeriod({ ...period, toDate })} error={error} />
+          </Column>
+        </Row>
+      ) : (
+        <Row gap="none">
+          <IconButton icon={ChevronLeft} label={`Previous ${kind}`} onPress={() => setPeriod(stepPeriod(period, kind, -1))} />
+          <Column grow>
+            <Typography variant="rowTitle" align="center" aria-live="polite">
+              {kind === 'month'
+                ? format(parseISO(period.fromDate), 'MMMM yyyy')
+                : `${formatDate(period.fromDate)} – ${formatDate(period.toDate)}`}
+            </Typography>
+          </Column>
+          <IconButton icon={ChevronRight} label={`Next ${kind}`} disabled={!hasNext} onPress={() => setPeriod(stepPeriod(period, kind, 1))} />
+        </Row>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ChevronRight } from 'react-native-feather';
+import { spacing } from '../../styles/metrics';
+import { Icon } from '../ui/Icon';
+import { Column, Row } from '../ui/Layout';
+import { Touchable } from '../ui/Touchable';
+import { Typography } from '../ui/Typography';
+
+interface RecordRowProps {
+  leading: ReactNode;
+  title: string;
+  subtitle: string;
+  /** A figure beside the title. */
+  value?: string;
+  badges?: ReactElement[];
+  /** Someone's own words. */
+  quote?: string;
+  onPress: () => void;
+}
+
+const MAX_TEXT_LINE_COUNT = 3;
+
+/** A list row whose badges wrap under its text. */
+export function RecordRow({ leading, title, subtitle, value, badges = [], quote, onPress }: RecordRowProps): ReactElement {
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {leading}
+      <Column gap="xs" grow>
+        <Column gap="none">
+          <Row justify="space-between" gap="none" wrap style={styles.heading}>
+            <Typography variant="rowTitle" numberOfLines={MAX_TEXT_LINE_COUNT} style={styles.title}>{title}</Typography>
+            {value ? <Typography variant="rowTitle">{value}</Typography> : null}
+          </Row>
+          <Typography variant="detail" color="textMuted">{subtitle}</Typography>
+        </Column>
+        {badges.length > 0 && <Row gap="xs" wrap>{badges}</Row>}
+        {quote ? <Typography variant="detail" numberOfLines={MAX_TEXT_LINE_COUNT}>{quote}</Typography> : null}
+      </Column>
+      <Column style={styles.chevron}>
+        <Icon source={ChevronRight} color="textMuted" />
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  heading: { columnGap: spacing.sm },
+  title: { flexShrink: 1 },
+  chevron: { alignSelf: 'center' },
+});

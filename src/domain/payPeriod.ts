@@ -1,0 +1,42 @@
+import { addMonths, differenceInCalendarDays, endOfMonth, formatISO, parseISO } from 'date-fns';
+import { addDaysToDate, getIsoWeekday } from './siteTime';
+
+/** Both dates are included. */
+export interface PayPeriod {
+  fromDate: string;
+  toDate: string;
+}
+
+export type PayPeriodKind = 'week' | 'month' | 'custom';
+
+export const MAX_PAY_PERIOD_DAY_COUNT = 35;
+
+function formatIsoDate(date: Date): string {
+  return formatISO(date, { representation: 'date' });
+}
+
+export function getWeekPeriod(date: string): PayPeriod {
+  const fromDate = addDaysToDate(date, 1 - getIsoWeekday(date));
+  return { fromDate, toDate: addDaysToDate(fromDate, 6) };
+}
+
+export function getMonthPeriod(date: string): PayPeriod {
+  return { fromDate: `${date.slice(0, 7)}-01`, toDate: formatIsoDate(endOfMonth(parseISO(date))) };
+}
+
+/** Returns the next week or month for a `step` of 1, and the previous one for -1. */
+export function stepPeriod(period: PayPeriod, kind: 'week' | 'month', step: number): PayPeriod {
+  return kind === 'week'
+    ? getWeekPeriod(addDaysToDate(period.fromDate, 7 * step))
+    : getMonthPeriod(formatIsoDate(addMonths(parseISO(period.fromDate), step)));
+}
+
+export function getPeriodError({ fromDate, toDate }: PayPeriod): string | undefined {
+  const dayCount = differenceInCalendarDays(parseISO(toDate), parseISO(fromDate)) + 1;
+  if (dayCount < 1) {
+    return 'Choose a last day on or after the first';
+  }
+  return dayCount > MAX_PAY_PERIOD_DAY_COUNT
+    ? `Choose up to ${MAX_PAY_PERIOD_DAY_COUNT} days`
+    : undefined;
+}

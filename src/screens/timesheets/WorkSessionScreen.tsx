@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { AlertTriangle, Check, Edit3, Info } from 'react-native-feather';
+import { SessionHistory } from '../../components/review/SessionHistory';
+import { SessionSummaryCard } from '../../components/review/SessionSummaryCard';
+import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
+import { Column } from '../../components/ui/Layout';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { isManager } from '../../domain/permissions';
+import { canReviewTime, needsEndTime } from '../../domain/timeReview';
+import { useAction } from '../../hooks/app/useAction';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { useSaveReview } from '../../hooks/timesheets/useSaveReview';
+import type { ScreenProps } from '../../types/navigation';
+import { describeErrorCode } from '../../utils/errorMessages';
+
+export function WorkSessionScreen({ navigation, route }: ScreenProps<'WorkSession'>): ReactElement {
+  const { workSession } = route.params;
+  const { member } = useWorkspace();
+  const saveReview = useSaveReview(workSession);
+  const approve = useAction(async () => {
+    await saveReview(null);
+    navigation.goBack();
+  });
+  const canReview = canReviewTime(member, workSession.clockIn);
+  const canApprove = workSession.needsReview && !needsEndTime(workSession);
+
+  const actions = (
+    <Column gap="sm">
+      {canApprove && <Button label="Approve" icon={Check} loading={approve.isRunning} onPress={approve.run} />}
+      <Button
+        label="Correct times"
+        icon={Edit3}
+        variant={needsEndTime(workSession) ? 'primary' : 'secondary'}
+        compact={canApprove}
+        onPress={() => navigation.navigate('CorrectTime', { workSession })}
+      />
+    </Column>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title="Shift worked" />} footer={canReview && actions}>
+      <SessionSummaryCard workSession={workSession} />
+      {canReview && needsEndTime(workSession) && (
+        <Banner tone="warning" icon={AlertTriangle} message={describeErrorCode('correction_required')} />
+      )}
+      {!canReview && workSession.needsReview && (
+        <Banner tone="primary" icon={Info} message={isManager(member) ? describeErrorCode('own_time_review') : 'Your supervisor will review this shift.'} />
+      )}
+      <SessionHistory workSession={workSession} />
+    </Screen>
+  );
+}
