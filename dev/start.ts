@@ -1,4 +1,4 @@
-// `npm run dev`: starts the API, the worker, a mail inbox, Metro for a phone and the preview.
+// `npm run dev`: starts the API, the worker, a mail inbox, an OIDC provider, Metro and the preview.
 import { mkdirSync } from 'node:fs';
 import { resolve } from 'node:path';
 import getPort from 'get-port';
@@ -15,6 +15,7 @@ const PORTS = {
   previewPort: 8082,
   smtpPort: 1025,
   inboxPort: 1080,
+  oidcPort: 9400,
 };
 
 const serverUrl = getLoopbackUrl(PORTS.apiPort);

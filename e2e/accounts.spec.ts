@@ -51,7 +51,7 @@ test('an admin invites a worker, who joins with the mailed code and clocks in', 
   const email = createEmailAddress();
   const adminPage = await openPhone({ account: tenant.admin, site: tenant });
   await openNewInvite(adminPage);
-  await getField(adminPage, 'Email').fill(email);
+  await getField(adminPage, 'Emails').fill(email);
   await getButton(adminPage, 'Send invite').click();
   const code = parseInviteCode(await waitForMail(INBOX_URL, email));
 

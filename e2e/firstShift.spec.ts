@@ -135,7 +135,7 @@ test.describe.serial('first shift', () => {
   test('an invited supervisor joins with the mailed code', async () => {
     const email = createEmailAddress();
     await openNewInvite(ownerPage);
-    await getField(ownerPage, 'Email').fill(email);
+    await getField(ownerPage, 'Emails').fill(email);
     await ownerPage.getByRole('radio', { name: /^Supervisor/ }).click();
     await getButton(ownerPage, 'Send invite').click();
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { Adapters } from './adapters/types';
 import { AppProviders } from './components/app/AppProviders';
 import { SyncController } from './components/sync/SyncController';
+import { InviteLinkRouter } from './navigation/InviteLinkRouter';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { NotificationRouter } from './navigation/NotificationRouter';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -18,6 +19,7 @@ export function App({ adapters }: AppProps): ReactElement {
       <NavigationRoot>
         <RootNavigator />
         <NotificationRouter />
+        <InviteLinkRouter />
       </NavigationRoot>
     </AppProviders>
   );

@@ -11,7 +11,7 @@ export interface Mail {
   text: string;
 }
 
-export type InviteFields = Omit<Schemas['InviteRequest'], 'id'>;
+export type InviteFields = Omit<Schemas['InviteRequest'], 'id' | 'emails'> & { email: string };
 
 export interface NewMember extends InviteFields {
   displayName: string;
@@ -58,10 +58,16 @@ export async function sendInvite(
   inboxUrl: string,
   inviter: Account,
   orgId: string,
-  { email, role, siteIds }: InviteFields,
+  { email, role, siteIds, teamIds }: InviteFields,
 ): Promise<string> {
   const earlierMailIds = (await listMail(inboxUrl, email)).map(mail => mail.id);
-  const data: Schemas['InviteRequest'] = { id: randomUUID(), email, role, siteIds };
+  const data: Schemas['InviteRequest'] = {
+    id: randomUUID(),
+    emails: [email],
+    role,
+    siteIds,
+    teamIds,
+  };
   await requestAs(inviter, { method: 'POST', url: '/invites', params: { orgId }, data });
   return parseInviteCode(await waitForMail(inboxUrl, email, earlierMailIds));
 }

@@ -10,6 +10,7 @@ import { createBrowserDevice } from './browserDevice';
 import { patchReactNativeWeb } from './browserPatches';
 import { createBrowserShareSheet } from './browserShareSheet';
 import { browserFileStore, browserTokenStore, openBrowserSqlDriver } from './browserStorage';
+import { createPopupBrowser } from './popupBrowser';
 import { createPreviewControls } from './previewControls';
 
 export function createPreviewApp(): ComponentType {
@@ -21,6 +22,7 @@ export function createPreviewApp(): ComponentType {
     ...createDeviceAdapters(device),
     openSqlDriver: openBrowserSqlDriver,
     tokenStore: browserTokenStore,
+    browser: createPopupBrowser(),
     files: browserFileStore,
     shareSheet: createBrowserShareSheet(),
     camera: createBrowserCamera(device),

@@ -8,6 +8,7 @@ export interface BackendOptions {
   smtpPort: number;
   /** The port of maildev's web inbox and its API. */
   inboxPort: number;
+  oidcPort: number;
 }
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
@@ -29,6 +30,13 @@ function createServerEnvironment(options: BackendOptions): Record<string, string
     SMTP_HOST: LOOPBACK_ADDRESS,
     SMTP_PORT: String(options.smtpPort),
     SMTP_SECURITY: 'none',
+    PUBLIC_URL: getLoopbackUrl(options.apiPort),
+    OIDC_ISSUER: getLoopbackUrl(options.oidcPort),
+    OIDC_CLIENT_ID: 'shiftproof',
+    OIDC_CLIENT_SECRET: 'development-client-secret',
+    OIDC_RETURN_URLS: JSON.stringify(['shiftproof://sso', `${options.previewUrl}/sso.html`]),
+    // The sample data and the tests register everyone from one address.
+    RATE_LIMIT_PER_ADDRESS: '100000',
   };
 }
 
@@ -44,6 +52,7 @@ export function listBackendProcesses(options: BackendOptions): ProcessDefinition
     },
     { name: 'worker', command: `${CELERY_COMMAND} worker --concurrency 2`, cwd: 'server', env },
     { name: 'beat', command: `${CELERY_COMMAND} beat`, cwd: 'server', env },
+    { name: 'oidc', command: 'npx tsx dev/services/oidcProvider.mts', env },
     {
       name: 'mail',
       command: `npx maildev --silent --ip ${LOOPBACK_ADDRESS} --smtp ${options.smtpPort} --web-ip ${LOOPBACK_ADDRESS} --web ${options.inboxPort}`,

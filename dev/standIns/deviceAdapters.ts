@@ -7,6 +7,7 @@ import type {
 } from '../../src/adapters/types';
 import { createCodeScanner } from './CodeScanner';
 import { DateTimePicker } from './DateTimePicker';
+import { createLinkSource } from './links';
 import { createPushService } from './pushService';
 import type { SimulatedDevice } from './simulatedDevice';
 
@@ -84,7 +85,7 @@ function createNetworkMonitor(device: SimulatedDevice): NetworkMonitor {
 
 type DeviceAdapters = Omit<
   Adapters,
-  'openSqlDriver' | 'tokenStore' | 'camera' | 'files' | 'shareSheet'
+  'openSqlDriver' | 'tokenStore' | 'browser' | 'camera' | 'files' | 'shareSheet'
 >;
 
 /** The stand-ins that the preview and Jest share. */
@@ -95,6 +96,7 @@ export function createDeviceAdapters(device: SimulatedDevice): DeviceAdapters {
     permissions: createPermissionGateway(device),
     network: createNetworkMonitor(device),
     push: createPushService(device),
+    links: createLinkSource(device),
     CodeScanner: createCodeScanner(device),
     DateTimePicker,
   };

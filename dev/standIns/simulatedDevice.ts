@@ -40,6 +40,8 @@ export interface DeviceState {
   shiftStatus: ShiftStatus | null;
   /** A tap on an alert that the app has not received yet. */
   tappedTarget: NotificationTarget | null;
+  /** A tapped link that the app has not received yet. */
+  openedLink: string | null;
   /** Whether the preview shows a new alert over the top of the screen. */
   showsBanners: boolean;
 }
@@ -87,6 +89,7 @@ const DEFAULT_STATE: DeviceState = {
   reminders: [],
   shiftStatus: null,
   tappedTarget: null,
+  openedLink: null,
   showsBanners: true,
 };
 

@@ -39,6 +39,7 @@ function createMe(role: Role): Schemas['Me'] {
     id: USER_ID,
     displayName: 'Maya Osei',
     email: 'maya@example.com',
+    hasPassword: true,
     deletionRequestedAt: null,
     memberships: [
       {

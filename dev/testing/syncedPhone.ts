@@ -36,6 +36,7 @@ export function setMembership(
     id: userId,
     displayName: 'Maya Osei',
     email: null,
+    hasPassword: true,
     deletionRequestedAt: null,
     memberships: membership ? [membership] : [],
   });

@@ -70,6 +70,7 @@ export function createTestAdapters(device = createSimulatedDevice()): Adapters {
       return driver;
     },
     tokenStore: createMemoryTokenStore(),
+    browser: { returnUrl: 'shiftproof://sso', openAuthSession: async () => null },
     files: createMemoryFileStore(),
     shareSheet: createMemoryShareSheet(),
     camera: createMemoryCamera(device),

@@ -136,7 +136,7 @@ test('picker, profile and new invite', async ({ tenant, openPhone }) => {
   await getButton(page, 'Back').click();
 
   await openNewInvite(page);
-  await getField(page, 'Email').fill('jon@example.com');
+  await getField(page, 'Emails').fill('jon@example.com');
   await captureScreen(page, 'accounts-new-invite');
 
   await getButton(page, 'Send invite').click();

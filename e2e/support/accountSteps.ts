@@ -36,7 +36,8 @@ export async function enterInviteCode(page: Page, email: string, code: string) {
 
 export async function openNewInvite(page: Page) {
   await openTab(page, 'Manage');
-  await getButton(page, /^Invite someone/).click();
+  await getButton(page, /^Invites/).click();
+  await getButton(page, 'Invite people').click();
 }
 
 /** Resolves to the mailed code. */

@@ -36,6 +36,7 @@ export default async function startEnvironment() {
     apiPort: await getPort({ host: '127.0.0.1' }),
     smtpPort: await getPort({ host: '127.0.0.1' }),
     inboxPort: await getPort({ host: '127.0.0.1' }),
+    oidcPort: await getPort({ host: '127.0.0.1' }),
   };
   const backend = startProcesses(listBackendProcesses(options));
   const previewServer = createServer(sirv(PREVIEW_DIRECTORY, { single: true }));
@@ -46,6 +47,7 @@ export default async function startEnvironment() {
   process.env.E2E_INBOX_URL = getLoopbackUrl(options.inboxPort);
   await waitForUrl(`${process.env.E2E_SERVER_URL}/health`);
   await waitForUrl(`${process.env.E2E_INBOX_URL}/api/healthz`);
+  await waitForUrl(`${getLoopbackUrl(options.oidcPort)}/.well-known/openid-configuration`);
 
   return async () => {
     previewServer.close();

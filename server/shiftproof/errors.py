@@ -19,6 +19,15 @@ class ErrorCode(StrEnum):
     INVITE_INVALID = auto()
     INVITE_EXPIRED = auto()
     INVITE_USED = auto()
+    INVITE_REVOKED = auto()
+    RESET_CODE_INVALID = auto()
+    RESET_CODE_EXPIRED = auto()
+    RESET_CODE_USED = auto()
+    WRONG_PASSWORD = auto()
+    SSO_CANCELLED = auto()
+    SSO_FAILED = auto()
+    SSO_EMAIL_UNVERIFIED = auto()
+    RATE_LIMITED = auto()
 
     # Members
     LAST_ADMIN = auto()
@@ -73,3 +82,11 @@ class ApiError(Exception):
 class ForbiddenError(ApiError):
     def __init__(self, message: str) -> None:
         super().__init__(403, ErrorCode.FORBIDDEN, message)
+
+
+class RateLimitError(ApiError):
+    def __init__(self, retry_after_seconds: int) -> None:
+        super().__init__(
+            429, ErrorCode.RATE_LIMITED, f"rate limit exceeded, retry in {retry_after_seconds} s"
+        )
+        self.retry_after_seconds = retry_after_seconds

@@ -1,9 +1,9 @@
 """Server configuration, read from environment variables."""
 
 from pathlib import Path
-from typing import Literal
+from typing import Literal, Self
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import Field, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings
 from sqlalchemy import make_url
 
@@ -27,6 +27,31 @@ class Settings(DatabaseSettings):
     registration_open: bool = True
     cors_origins: list[str] = []
     bcrypt_rounds: int = Field(default=12, ge=4, le=20)
+    # The address at which phones reach this server. Without it, an invite mail has no link.
+    public_url: str | None = Field(default=None, pattern=r"^https?://[^\s?#]+$")
+
+    # Single sign-on is offered when oidc_issuer is set.
+    oidc_issuer: str | None = Field(default=None, pattern=r"^https?://")
+    oidc_client_id: str | None = None
+    oidc_client_secret: SecretStr | None = None
+    oidc_provider_name: str = "single sign-on"
+    oidc_return_urls: list[str] = Field(default=["shiftproof://sso"], min_length=1)
+
+    # Each is a count per 5 minutes.
+    rate_limit_failures_per_account: int = Field(default=10, ge=1)
+    rate_limit_mails_per_recipient: int = Field(default=3, ge=1)
+    rate_limit_per_address: int = Field(default=500, ge=1)
+
+    @field_validator("public_url")
+    @classmethod
+    def remove_trailing_slash(cls, public_url: str | None) -> str | None:
+        return public_url and public_url.rstrip("/")
+
+    @model_validator(mode="after")
+    def require_oidc_settings(self) -> Self:
+        if self.oidc_issuer and not (self.oidc_client_id and self.public_url):
+            raise ValueError("oidc_issuer needs oidc_client_id and public_url")
+        return self
 
 
 class JobSettings(Settings):

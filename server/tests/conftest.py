@@ -45,6 +45,9 @@ def settings(database_url, tmp_path_factory):
         jwt_secret=uuid4().hex,
         media_directory=tmp_path_factory.mktemp("media"),
         bcrypt_rounds=4,
+        public_url="https://shifts.example.com",
+        # Every test client has the same address.
+        rate_limit_per_address=1_000_000,
     )
 
 

@@ -205,6 +205,18 @@ export interface PushService {
   clear(): Promise<void>;
 }
 
+export interface SystemBrowser {
+  /** The address that ends an auth session. The server must list it in `OIDC_RETURN_URLS`. */
+  returnUrl: string;
+  /** Resolves to the address that the browser returned with, or to null if the user closed it. */
+  openAuthSession(url: string): Promise<string | null>;
+}
+
+export interface LinkSource {
+  /** Reports each link that opens the app once, including the one that launched it. */
+  onOpen(listener: (url: string) => void): Unsubscribe;
+}
+
 export interface Adapters {
   /** Opens or creates the SQLite file `name`. The same name resolves to the same data. */
   openSqlDriver(name: string): Promise<SqlDriver>;
@@ -216,6 +228,8 @@ export interface Adapters {
   shareSheet: ShareSheet;
   network: NetworkMonitor;
   push: PushService;
+  browser: SystemBrowser;
+  links: LinkSource;
   timeProvider: TimeProvider;
   /** A camera view that fills its parent. */
   CodeScanner: ComponentType<CodeScannerProps>;

@@ -9,3 +9,6 @@ export const MAX_RADIUS_M = 1000;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_BYTES = 72;
 export const MAX_CODE_LENGTH = 100;
+export const MAX_EMAIL_LENGTH = 254;
+export const MAX_INVITE_COUNT = 50;
+export const RESET_CODE_LIFETIME_MINUTES = 30;

@@ -7,6 +7,8 @@ import {
 } from '../config/limits';
 import { isSecureServerUrl, parseServerUrl } from './serverUrl';
 
+export const EMAIL_PATTERN = /^[^\s@<>]+@[^\s@<>]+\.[^\s@<>]+$/;
+
 function createNameSchema(emptyMessage: string): z.ZodString {
   return z
     .string()
@@ -19,7 +21,7 @@ const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
-  .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Enter an email like name@example.com');
+  .regex(EMAIL_PATTERN, 'Enter an email like name@example.com');
 
 const passwordSchema = z.string().min(1, 'Enter your password');
 
@@ -31,10 +33,10 @@ const newPasswordSchema = z
     'This password is too long. Choose a shorter one',
   );
 
-const inviteCodeSchema = z
+const mailedCodeSchema = z
   .string()
   .trim()
-  .min(1, 'Enter the code from your invite email')
+  .min(1, 'Enter the code from the email')
   .max(MAX_CODE_LENGTH, 'Enter only the code, like ABCDE-23456');
 
 export const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
@@ -45,24 +47,27 @@ export const registrationSchema = z.object({
   password: newPasswordSchema,
 });
 
-export const inviteLookupSchema = z.object({ email: emailSchema, code: inviteCodeSchema });
+export const inviteLookupSchema = z.object({ email: emailSchema, code: mailedCodeSchema });
 
-export const inviteAcceptanceSchema = z.object({ code: inviteCodeSchema });
+export const inviteAcceptanceSchema = z.object({ code: mailedCodeSchema });
 
 export const orgCreationSchema = z.object({
   name: createNameSchema('Enter a name for your organisation'),
 });
 
-export const newInviteSchema = z
-  .object({
-    email: emailSchema,
-    role: z.enum(['worker', 'supervisor', 'admin']),
-    siteIds: z.array(z.string()),
-  })
-  .refine(({ role, siteIds }) => role === 'admin' || siteIds.length > 0, {
-    path: ['siteIds'],
-    message: 'Choose at least one site',
-  });
+export const resetCodeRequestSchema = z.object({ email: emailSchema });
+
+export const passwordResetSchema = z.object({
+  code: mailedCodeSchema,
+  password: newPasswordSchema,
+});
+
+export const passwordChangeSchema = z.object({
+  currentPassword: passwordSchema,
+  newPassword: newPasswordSchema,
+});
+
+export const firstPasswordSchema = passwordChangeSchema.extend({ currentPassword: z.string() });
 
 export const serverAddressSchema = z.object({
   address: z

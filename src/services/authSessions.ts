@@ -5,7 +5,9 @@ import { sendRequest } from './api/transport';
 
 export type SignInRequest =
   | { url: '/auth/login'; data: Schemas['LoginRequest'] }
-  | { url: '/auth/register'; data: Schemas['RegistrationRequest'] };
+  | { url: '/auth/register'; data: Schemas['RegistrationRequest'] }
+  | { url: '/auth/password/reset'; data: Schemas['PasswordResetRequest'] }
+  | { url: '/auth/oidc/token'; data: Schemas['OidcTokenRequest'] };
 
 /** Replaces whatever tokens are stored, such as those that the keychain kept over a reinstall. */
 export async function startAuthSession(

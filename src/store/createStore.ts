@@ -9,6 +9,7 @@ import {
 import { PERSIST, persistReducer, REHYDRATE } from 'redux-persist';
 import { serverApi, type StoreDependencies } from './api/serverApi';
 import { accountSlice } from './slices/account';
+import { inviteLinkSlice } from './slices/inviteLink';
 import { notificationTapSlice } from './slices/notificationTap';
 import { toastSlice } from './slices/toast';
 import { workspaceSlice } from './slices/workspace';
@@ -18,6 +19,7 @@ const rootReducer = combineSlices(
   workspaceSlice,
   toastSlice,
   notificationTapSlice,
+  inviteLinkSlice,
   serverApi,
 );
 

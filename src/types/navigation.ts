@@ -17,12 +17,16 @@ export type RouteParams = {
   SignIn: undefined;
   Register: undefined;
   ChangeServer: undefined;
-  AcceptInvite: { code?: string } | undefined;
+  ForgotPassword: { email: string; inviteCode?: string };
+  ResetPassword: { email: string; inviteCode?: string };
+  AcceptInvite: { email: string; code: string } | undefined;
   InviteAccount: Schemas['InviteLookupRequest'] & Schemas['InviteLookupResponse'];
   CreateOrganisation: undefined;
   SitePicker: { orgId: string } | undefined;
   Profile: undefined;
   NewInvite: undefined;
+  Invites: undefined;
+  ChangePassword: undefined;
 
   // Notifications
   Notifications: undefined;

@@ -21,6 +21,15 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   invite_invalid: 'That code does not match. Check it, and use the email that it was sent to.',
   invite_expired: 'This invite has expired. Ask your admin for a new one.',
   invite_used: 'This invite has already been used. If that was you, sign in.',
+  invite_revoked: 'This invite was withdrawn or replaced. Use a newer email, or ask your admin.',
+  reset_code_invalid: 'That code does not match. Check it against the email.',
+  reset_code_expired: 'This code has expired. Send yourself a new one.',
+  reset_code_used: 'This code has already been used. Sign in, or send yourself a new one.',
+  wrong_password: 'That is not your current password.',
+  sso_cancelled: 'Single sign-on was cancelled. Try again, or use a password.',
+  sso_failed: 'Single sign-on did not work. Try again, or ask your admin.',
+  sso_email_unverified: 'Your sign-on provider has not verified your email. Ask your admin.',
+  rate_limited: 'Too many attempts. Wait 5 minutes, then try again.',
 
   // Members
   last_admin: 'An organisation needs an admin. Make someone else an admin first.',

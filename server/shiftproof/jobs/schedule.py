@@ -10,6 +10,7 @@ from dataclasses import dataclass
 from sqlalchemy.orm import Session
 
 from shiftproof.jobs.broker import purge_broker_messages
+from shiftproof.jobs.credentials import purge_expired_credentials
 from shiftproof.jobs.deletions import delete_due_accounts
 from shiftproof.jobs.mail import send_pending_mail
 from shiftproof.jobs.missed_clock_outs import flag_missed_clock_outs
@@ -33,6 +34,7 @@ def list_jobs(settings: JobSettings) -> list[Job]:
     return [
         Job(send_pending_mail, settings.job_poll_interval_seconds),
         Job(purge_broker_messages, 60),
+        Job(purge_expired_credentials, 300),
         Job(deliver_notifications, settings.job_poll_interval_seconds),
         Job(mail_unseen_assignments, 30),
         Job(report_overdue_checklists, 60),

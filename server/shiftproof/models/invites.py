@@ -23,9 +23,13 @@ class Invite(Base):
     email: Mapped[str]
     role: Mapped[Role]
     site_ids: Mapped[list[UUID]]
+    team_ids: Mapped[list[UUID]]
     code_hash: Mapped[str] = mapped_column(index=True)
+    # The latest mail. Its row in pending_mail exists until it is sent.
+    mail_id: Mapped[UUID]
     created_by: Mapped[UUID]
     created_at: Mapped[datetime]
     expires_at: Mapped[datetime]
     accepted_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     accepted_at: Mapped[datetime | None]
+    revoked_at: Mapped[datetime | None]

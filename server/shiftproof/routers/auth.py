@@ -2,7 +2,12 @@
 
 from fastapi import APIRouter
 
-from shiftproof.routers.dependencies import ClaimsDependency, SessionDependency, SettingsDependency
+from shiftproof.routers.dependencies import (
+    ClaimsDependency,
+    RateLimiterDependency,
+    SessionDependency,
+    SettingsDependency,
+)
 from shiftproof.schemas.accounts import (
     AuthOptions,
     LoginRequest,
@@ -20,30 +25,39 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 @router.get("/options")
 async def get_auth_options(settings: SettingsDependency) -> AuthOptions:
-    return AuthOptions(registration_open=settings.registration_open)
+    return AuthOptions(
+        registration_open=settings.registration_open,
+        sso_provider_name=settings.oidc_provider_name if settings.oidc_issuer else None,
+    )
 
 
 @router.post("/register", status_code=201)
 def register_user(
-    session: SessionDependency, settings: SettingsDependency, request: RegistrationRequest
+    session: SessionDependency,
+    settings: SettingsDependency,
+    limiter: RateLimiterDependency,
+    request: RegistrationRequest,
 ) -> SignInResponse:
     if request.invite_code is None:
         require_open_registration(settings)
+    limiter.count_request("registration")
+    invites.check_invite_code(limiter, request.email, request.invite_code)
     password_hash = hash_password(settings, request.password)
     user = create_user(session, request.email, request.display_name, password_hash)
-    if request.invite_code is not None:
-        invites.accept_invite(session, settings, user, request.invite_code)
-    return auth_sessions.start_auth_session(session, settings, user)
+    return invites.join_and_sign_in(session, settings, user, request.invite_code)
 
 
 @router.post("/login")
 def sign_in(
-    session: SessionDependency, settings: SettingsDependency, request: LoginRequest
+    session: SessionDependency,
+    settings: SettingsDependency,
+    limiter: RateLimiterDependency,
+    request: LoginRequest,
 ) -> SignInResponse:
-    user = auth_sessions.authenticate_user(session, settings, request)
-    if request.invite_code is not None:
-        invites.accept_invite(session, settings, user, request.invite_code)
-    return auth_sessions.start_auth_session(session, settings, user)
+    with limiter.limit_failures("password", request.email):
+        user = auth_sessions.authenticate_user(session, settings, request)
+    invites.check_invite_code(limiter, request.email, request.invite_code)
+    return invites.join_and_sign_in(session, settings, user, request.invite_code)
 
 
 @router.post("/refresh")

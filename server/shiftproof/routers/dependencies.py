@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 
 from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.models.accounts import User
+from shiftproof.services.rate_limits import RateLimiter
 from shiftproof.services.tenancy import Caller, load_caller, load_user
 from shiftproof.services.tokens import TokenClaims, decode_token
 from shiftproof.settings import Settings
@@ -57,3 +58,13 @@ def get_caller(
 
 UserDependency = Annotated[User, Depends(get_user)]
 CallerDependency = Annotated[Caller, Depends(get_caller)]
+
+
+async def get_rate_limiter(
+    connection: HTTPConnection, session: SessionDependency, settings: SettingsDependency
+) -> RateLimiter:
+    """Uvicorn replaces the address with X-Forwarded-For when the peer is a trusted proxy."""
+    return RateLimiter(session, settings, connection.client.host if connection.client else "")
+
+
+RateLimiterDependency = Annotated[RateLimiter, Depends(get_rate_limiter)]

@@ -5,7 +5,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
-from shiftproof.errors import ApiError, ErrorCode
+from shiftproof.errors import ApiError, ErrorCode, RateLimitError
 from shiftproof.validation import describe_validation_errors
 
 HTTP_ERROR_CODES = {404: ErrorCode.NOT_FOUND, 413: ErrorCode.PAYLOAD_TOO_LARGE}
@@ -19,6 +19,12 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
         return create_error_response(error.status, error.code, error.message)
+
+    @app.exception_handler(RateLimitError)
+    async def handle_rate_limit_error(_: Request, error: RateLimitError) -> JSONResponse:
+        response = create_error_response(error.status, error.code, error.message)
+        response.headers["Retry-After"] = str(error.retry_after_seconds)
+        return response
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:

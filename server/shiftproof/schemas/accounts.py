@@ -31,6 +31,7 @@ class AuthOptions(ApiModel):
     """The ways in that this server offers."""
 
     registration_open: bool
+    sso_provider_name: str | None = Field(description="Null when there is no provider.")
 
 
 class RegistrationRequest(ApiModel):
@@ -43,6 +44,45 @@ class RegistrationRequest(ApiModel):
 class LoginRequest(ApiModel):
     email: EmailAddress
     password: str = Field(max_length=1000)
+    invite_code: OneTimeCode | None = None
+
+
+class ResetCodeRequest(ApiModel):
+    email: EmailAddress
+
+
+class PasswordResetRequest(ApiModel):
+    email: EmailAddress
+    code: OneTimeCode
+    password: NewPassword
+    invite_code: OneTimeCode | None = None
+
+
+class PasswordChangeRequest(ApiModel):
+    current_password: str = Field(max_length=1000, description="Ignored if the user has none.")
+    new_password: NewPassword
+
+
+class OidcStartRequest(ApiModel):
+    code_challenge: str = Field(
+        pattern=r"^[A-Za-z0-9_-]{43}$", description="The S256 challenge of the app's verifier."
+    )
+    return_url: str = Field(max_length=2000)
+
+
+class OidcStartResponse(ApiModel):
+    authorization_url: str
+
+
+class OidcCallback(ApiModel):
+    state: str = ""
+    code: str | None = None
+    error: str | None = None
+
+
+class OidcTokenRequest(ApiModel):
+    code: OneTimeCode
+    code_verifier: str = Field(pattern=r"^[A-Za-z0-9._~-]{43,128}$")
     invite_code: OneTimeCode | None = None
 
 
@@ -68,6 +108,7 @@ class Me(ApiModel):
     id: UUID
     display_name: str
     email: str | None
+    has_password: bool
     deletion_requested_at: Instant | None
     memberships: list[OwnMembership]
 

@@ -1,6 +1,7 @@
 """Starting, refreshing and ending auth sessions."""
 
 from datetime import UTC, datetime
+from uuid import UUID
 
 from sqlalchemy import select, update
 from sqlalchemy.orm import Session
@@ -68,3 +69,16 @@ def end_auth_session(session: Session, claims: TokenClaims) -> None:
     )
     notify_access_change(session, [claims.user_id])
     session.commit()
+
+
+def end_other_auth_sessions(
+    session: Session, user_id: UUID, kept_auth_session_id: UUID | None
+) -> None:
+    """The caller commits."""
+    session.execute(
+        update(AuthSession)
+        .filter_by(user_id=user_id, revoked_at=None)
+        .where(AuthSession.id.is_distinct_from(kept_auth_session_id))
+        .values(revoked_at=datetime.now(UTC))
+    )
+    notify_access_change(session, [user_id])

@@ -1,49 +1,24 @@
-"""Creating and accepting invites."""
+"""Looking up and accepting invites."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import exists, func, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import exists, select, update
 from sqlalchemy.orm import Session
 
-from shiftproof.domain.enums import AuditAction, Role
-from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
+from shiftproof.domain.enums import AuditAction
+from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.models.accounts import User
 from shiftproof.models.invites import Invite
-from shiftproof.models.organisation import Membership, Org, Site
-from shiftproof.schemas.invites import InviteLookupRequest, InviteLookupResponse, InviteRequest
+from shiftproof.models.organisation import Membership, Org, Team
+from shiftproof.schemas.accounts import SignInResponse
+from shiftproof.schemas.invites import InviteLookupRequest, InviteLookupResponse
 from shiftproof.services.audit import record_audit_event
-from shiftproof.services.mail import queue_mail
-from shiftproof.services.one_time_codes import generate_code, hash_code
-from shiftproof.services.tenancy import Caller
+from shiftproof.services.auth_sessions import start_auth_session
+from shiftproof.services.one_time_codes import hash_code
+from shiftproof.services.rate_limits import RateLimiter
 from shiftproof.settings import Settings
-from shiftproof.streams import write_stream
-
-INVITE_LIFETIME = timedelta(days=7)
-INVITE_SUBJECT = "Your Shiftproof invite"
-INVITE_BODY = """\
-{inviter_name} has invited you to join {org_name} on Shiftproof.
-
-Your invite code: {code}
-
-Open the Shiftproof app, tap "Use an invite" and enter the code.
-It works once, only for {email}, and expires in {lifetime_days} days.
-
-If you were not expecting this invite, you can ignore it.
-"""
-
-
-def authorize_invite(session: Session, caller: Caller, role: Role, site_ids: list[UUID]) -> None:
-    caller.require_manager()
-    if role is not Role.WORKER or not site_ids:
-        caller.require_admin()
-    caller.require_sites(site_ids)
-    site_count = session.scalar(
-        select(func.count()).where(Site.org_id == caller.org_id, Site.id.in_(site_ids))
-    )
-    if site_count != len(site_ids):
-        raise ForbiddenError(f"site_ids must all be sites of org_id {caller.org_id}")
+from shiftproof.streams import StreamWriter, write_stream
 
 
 def require_no_membership(session: Session, org_id: UUID, email: str) -> None:
@@ -57,62 +32,6 @@ def require_no_membership(session: Session, org_id: UUID, email: str) -> None:
         raise ApiError(409, ErrorCode.ALREADY_MEMBER, f"email is a member of org_id {org_id}")
 
 
-def queue_invite_mail(session: Session, invite: Invite, code: str) -> None:
-    body = INVITE_BODY.format(
-        inviter_name=" ".join(session.get_one(User, invite.created_by).display_name.split()),
-        org_name=" ".join(session.get_one(Org, invite.org_id).name.split()),
-        code=code,
-        email=invite.email,
-        lifetime_days=INVITE_LIFETIME.days,
-    )
-    queue_mail(
-        session,
-        recipient=invite.email,
-        subject=INVITE_SUBJECT,
-        body=body,
-        expires_at=invite.expires_at,
-    )
-
-
-def create_invite(
-    session: Session, settings: Settings, caller: Caller, request: InviteRequest
-) -> Invite:
-    """Store the invite and queue its mail. A repeated request changes nothing."""
-    site_ids = [] if request.role is Role.ADMIN else list(dict.fromkeys(request.site_ids))
-    authorize_invite(session, caller, request.role, site_ids)
-    require_no_membership(session, caller.org_id, request.email)
-
-    requested_fields = {
-        "id": request.id,
-        "org_id": caller.org_id,
-        "email": request.email,
-        "role": request.role,
-        "site_ids": site_ids,
-        "created_by": caller.user_id,
-    }
-    code = generate_code()
-    now = datetime.now(UTC)
-    invite = session.scalar(
-        insert(Invite)
-        .values(
-            **requested_fields,
-            code_hash=hash_code(settings, code),
-            created_at=now,
-            expires_at=now + INVITE_LIFETIME,
-        )
-        .on_conflict_do_nothing()
-        .returning(Invite)
-    )
-    if invite is None:
-        stored_invite = session.scalar(select(Invite).filter_by(**requested_fields))
-        if stored_invite is None:
-            raise ForbiddenError(f"id {request.id} is already in use")
-        return stored_invite
-    queue_invite_mail(session, invite, code)
-    session.commit()
-    return invite
-
-
 def get_invite(session: Session, settings: Settings, email: str | None, code: str) -> Invite:
     invite = session.scalar(
         select(Invite).where(Invite.code_hash == hash_code(settings, code), Invite.email == email)
@@ -122,9 +41,18 @@ def get_invite(session: Session, settings: Settings, email: str | None, code: st
     return invite
 
 
+def check_invite_code(limiter: RateLimiter, email: str | None, code: str | None) -> None:
+    """Refuse a wrong `code` under the rate limit. This commits, so call it before any write."""
+    if code is not None:
+        with limiter.limit_failures("invite_code", email):
+            get_invite(limiter.session, limiter.settings, email, code)
+
+
 def require_usable_invite(invite: Invite) -> None:
     if invite.accepted_at is not None:
         raise ApiError(410, ErrorCode.INVITE_USED, f"invite {invite.id} is already accepted")
+    if invite.revoked_at is not None:
+        raise ApiError(410, ErrorCode.INVITE_REVOKED, f"invite {invite.id} is revoked")
     if invite.expires_at <= datetime.now(UTC):
         raise ApiError(410, ErrorCode.INVITE_EXPIRED, f"invite {invite.id} has expired")
 
@@ -143,6 +71,17 @@ def look_up_invite(
     )
 
 
+def join_teams(writer: StreamWriter, user_id: UUID, team_ids: list[UUID]) -> None:
+    """A team that was deleted since the invite was sent is skipped."""
+    teams = writer.session.scalars(
+        select(Team).where(Team.org_id == writer.org_id, Team.id.in_(team_ids))
+    )
+    for team in teams:
+        if user_id not in team.member_ids:
+            team.member_ids = [*team.member_ids, user_id]
+            writer.save(team)
+
+
 def grant_membership(session: Session, user: User, invite: Invite) -> None:
     """Create the membership, or reactivate that of a removed member."""
     with write_stream(session, invite.org_id, None) as writer:
@@ -159,6 +98,7 @@ def grant_membership(session: Session, user: User, invite: Invite) -> None:
         membership.site_ids = invite.site_ids
         membership.active = True
         writer.save(membership)
+        join_teams(writer, user.id, invite.team_ids)
         record_audit_event(
             writer,
             membership,
@@ -171,9 +111,12 @@ def grant_membership(session: Session, user: User, invite: Invite) -> None:
 
 def accept_invite(session: Session, settings: Settings, user: User, code: str) -> Invite:
     """Make `user` a member. A repeated request changes nothing. The caller commits."""
+    # Refreshing would discard the caller's pending changes to the user.
+    session.flush()
     # The lock on the user serialises their acceptances, also of different codes.
     session.refresh(user, with_for_update={"key_share": True})
     invite = get_invite(session, settings, user.email, code)
+    session.refresh(invite, with_for_update=True)
     is_member = exists().where(
         Membership.org_id == invite.org_id, Membership.user_id == user.id, Membership.active
     )
@@ -189,3 +132,12 @@ def accept_invite(session: Session, settings: Settings, user: User, code: str) -
     )
     user.email_verified = True
     return invite
+
+
+def join_and_sign_in(
+    session: Session, settings: Settings, user: User, invite_code: str | None
+) -> SignInResponse:
+    """Accept the invite, if there is one, in the transaction that starts the auth session."""
+    if invite_code is not None:
+        accept_invite(session, settings, user, invite_code)
+    return start_auth_session(session, settings, user)

@@ -19,11 +19,12 @@ def generate_code() -> str:
     )
 
 
-def hash_code(settings: Settings, code: str) -> str:
-    """Return a digest that ignores case, whitespace and hyphens.
-
-    The digest is keyed because a code is short enough to be searched for in a database dump.
-    """
-    normalized_code = re.sub(r"[\s-]", "", code).upper()
+def hash_secret(settings: Settings, secret: str) -> str:
+    """The digest is keyed, because a short value can be searched for in a database dump."""
     key = settings.jwt_secret.get_secret_value().encode()
-    return hmac.digest(key, f"code:{normalized_code}".encode(), "sha256").hex()
+    return hmac.digest(key, f"secret:{secret}".encode(), "sha256").hex()
+
+
+def hash_code(settings: Settings, code: str) -> str:
+    """Return a digest that ignores case, whitespace and hyphens."""
+    return hash_secret(settings, re.sub(r"[\s-]", "", code).upper())

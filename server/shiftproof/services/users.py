@@ -53,6 +53,7 @@ def describe_user(session: Session, user: User) -> Me:
         id=user.id,
         display_name=user.display_name,
         email=user.email,
+        has_password=user.password_hash is not None,
         deletion_requested_at=user.deletion_requested_at,
         memberships=[
             OwnMembership(

@@ -36,10 +36,10 @@ def get_refusal(response):
     return response.status_code, response.json()["code"]
 
 
-def send_invite(inviter, **overrides):
+def send_invite(inviter, email=None, **overrides):
     invite = {
         "id": uuid4(),
-        "email": create_email_address(),
+        "emails": [email or create_email_address()],
         "role": "worker",
         "siteIds": [inviter.site_id],
     }

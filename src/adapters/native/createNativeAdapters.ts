@@ -3,12 +3,14 @@ import { CodeScanner } from './CodeScanner';
 import { DateTimePicker } from './DateTimePicker';
 import { camera } from './camera';
 import { files } from './files';
+import { createLinkSource } from './links';
 import { createLocationProvider } from './location';
 import { createNetworkMonitor } from './network';
 import { permissions } from './permissions';
 import { createPushService } from './pushService';
 import { shareSheet } from './shareSheet';
 import { openSqlDriver } from './sqlDriver';
+import { systemBrowser } from './systemBrowser';
 import { timeProvider } from './timeProvider';
 import { createTokenStore } from './tokenStore';
 
@@ -23,6 +25,8 @@ export function createNativeAdapters(): Adapters {
     shareSheet,
     network: createNetworkMonitor(),
     push: createPushService(),
+    browser: systemBrowser,
+    links: createLinkSource(),
     timeProvider,
     CodeScanner,
     DateTimePicker,

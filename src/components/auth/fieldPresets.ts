@@ -52,4 +52,5 @@ export const INVITE_CODE_ERROR_FIELDS = {
   invite_invalid: 'code',
   invite_expired: 'code',
   invite_used: 'code',
+  invite_revoked: 'code',
 } as const;

@@ -15,9 +15,13 @@ export function PeopleSection(): ReactElement {
       <ListGroup>
         <ListRow
           icon={UserPlus}
-          title="Invite someone"
-          subtitle={isAdmin(member) ? 'Choose their role and sites' : 'Add a worker to your sites'}
-          onPress={() => navigation.navigate('NewInvite')}
+          title="Invites"
+          subtitle={
+            isAdmin(member)
+              ? 'Add people, and see who has yet to join'
+              : 'Add workers to your sites'
+          }
+          onPress={() => navigation.navigate('Invites')}
         />
       </ListGroup>
     </Section>

@@ -1,15 +1,25 @@
+import { ChangePasswordScreen } from '../../screens/auth/ChangePasswordScreen';
 import { ChangeServerScreen } from '../../screens/auth/ChangeServerScreen';
 import { ConnectServerScreen } from '../../screens/auth/ConnectServerScreen';
 import { CreateOrganisationScreen } from '../../screens/auth/CreateOrganisationScreen';
 import { FindInviteScreen } from '../../screens/auth/FindInviteScreen';
+import { ForgotPasswordScreen } from '../../screens/auth/ForgotPasswordScreen';
 import { InviteAccountScreen } from '../../screens/auth/InviteAccountScreen';
 import { JoinOrganisationScreen } from '../../screens/auth/JoinOrganisationScreen';
 import { RegisterScreen } from '../../screens/auth/RegisterScreen';
+import { ResetPasswordScreen } from '../../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../../screens/auth/SignInScreen';
+import { InvitesScreen } from '../../screens/members/InvitesScreen';
 import { NewInviteScreen } from '../../screens/members/NewInviteScreen';
 import { ProfileScreen } from '../../screens/profile/ProfileScreen';
 import { SitePickerScreen } from '../../screens/sites/SitePickerScreen';
+import type { RouteParams } from '../../types/navigation';
 import { Stack } from '../Stack';
+
+/** A link to another invite opens a new form, even while one is showing. */
+function getInviteId({ params }: { params: RouteParams['AcceptInvite'] }): string | undefined {
+  return params?.code;
+}
 
 export const serverSetupRoutes = (
   <Stack.Screen name="ConnectServer" component={ConnectServerScreen} />
@@ -19,8 +29,10 @@ export const signedOutRoutes = (
   <>
     <Stack.Screen name="SignIn" component={SignInScreen} />
     <Stack.Screen name="Register" component={RegisterScreen} />
+    <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+    <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
     <Stack.Screen name="ChangeServer" component={ChangeServerScreen} />
-    <Stack.Screen name="AcceptInvite" component={FindInviteScreen} />
+    <Stack.Screen name="AcceptInvite" component={FindInviteScreen} getId={getInviteId} />
     <Stack.Screen name="InviteAccount" component={InviteAccountScreen} />
   </>
 );
@@ -31,8 +43,14 @@ export const accountRoutes = (
     <Stack.Screen name="SitePicker" component={SitePickerScreen} />
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen name="CreateOrganisation" component={CreateOrganisationScreen} />
-    <Stack.Screen name="AcceptInvite" component={JoinOrganisationScreen} />
+    <Stack.Screen name="AcceptInvite" component={JoinOrganisationScreen} getId={getInviteId} />
+    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
   </>
 );
 
-export const memberRoutes = <Stack.Screen name="NewInvite" component={NewInviteScreen} />;
+export const memberRoutes = (
+  <>
+    <Stack.Screen name="Invites" component={InvitesScreen} />
+    <Stack.Screen name="NewInvite" component={NewInviteScreen} />
+  </>
+);

@@ -11,7 +11,7 @@ import { FormTextField } from '../../components/ui/FormTextField';
 import { inviteLookupSchema } from '../../domain/accountForms';
 import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
 import { useOnlineSubmit } from '../../hooks/app/useOnlineSubmit';
-import { useLookUpInviteMutation } from '../../store/api/accountApi';
+import { useLookUpInviteMutation } from '../../store/api/inviteApi';
 import type { ScreenProps } from '../../types/navigation';
 
 /** The first step of using an invite while signed out. */
@@ -19,7 +19,7 @@ export function FindInviteScreen({ navigation, route }: ScreenProps<'AcceptInvit
   const [lookUpInvite] = useLookUpInviteMutation();
   const form = useForm({
     resolver: zodResolver(inviteLookupSchema),
-    defaultValues: { email: '', code: route.params?.code ?? '' },
+    defaultValues: { email: route.params?.email ?? '', code: route.params?.code ?? '' },
   });
   const guard = useLeaveGuard(form.formState.isDirty);
   const submission = useOnlineSubmit(
@@ -35,7 +35,11 @@ export function FindInviteScreen({ navigation, route }: ScreenProps<'AcceptInvit
     <AccountFormScreen
       title="Use an invite"
       heading="Join your team"
-      description="Enter the email that your invite was sent to, and the code inside it."
+      description={
+        route.params
+          ? 'These details came from your invite link.'
+          : 'Enter the email that your invite was sent to, and the code inside it.'
+      }
       submitLabel="Continue"
       submission={submission}
       guard={guard}

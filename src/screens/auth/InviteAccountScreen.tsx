@@ -5,6 +5,8 @@ import { Briefcase } from 'react-native-feather';
 import { z } from 'zod';
 import { AccountFormScreen } from '../../components/auth/AccountFormScreen';
 import { NAME_FIELD, NEW_PASSWORD_FIELD, PASSWORD_FIELD } from '../../components/auth/fieldPresets';
+import { ForgotPasswordButton } from '../../components/auth/ForgotPasswordButton';
+import { SingleSignOnButton } from '../../components/auth/SingleSignOnButton';
 import { Badge } from '../../components/ui/Badge';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { ListGroup } from '../../components/ui/ListGroup';
@@ -19,7 +21,10 @@ import type { ScreenProps } from '../../types/navigation';
 const existingAccountSchema = signInSchema.extend({ displayName: z.string() });
 
 /** The second step of using an invite while signed out: register, or sign in, and join. */
-export function InviteAccountScreen({ route }: ScreenProps<'InviteAccount'>): ReactElement {
+export function InviteAccountScreen({
+  navigation,
+  route,
+}: ScreenProps<'InviteAccount'>): ReactElement {
   const { email, code: inviteCode, orgName, role, hasAccount } = route.params;
   const { signIn } = useAuthSession();
   const form = useForm({
@@ -71,6 +76,12 @@ export function InviteAccountScreen({ route }: ScreenProps<'InviteAccount'>): Re
         name="password"
         onSubmitEditing={submission.submit}
       />
+      {hasAccount && (
+        <ForgotPasswordButton
+          onPress={() => navigation.navigate('ForgotPassword', { email, inviteCode })}
+        />
+      )}
+      <SingleSignOnButton inviteCode={inviteCode} />
     </AccountFormScreen>
   );
 }

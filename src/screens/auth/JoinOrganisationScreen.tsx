@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 import { useForm } from 'react-hook-form';
 import { AccountFormScreen } from '../../components/auth/AccountFormScreen';
 import { INVITE_CODE_ERROR_FIELDS, INVITE_CODE_FIELD } from '../../components/auth/fieldPresets';
@@ -9,7 +9,8 @@ import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
 import { useOnlineSubmit } from '../../hooks/app/useOnlineSubmit';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/useStore';
 import { useToast } from '../../hooks/app/useToast';
-import { useAcceptInviteMutation } from '../../store/api/accountApi';
+import { WorkspaceContext } from '../../hooks/sites/useWorkspace';
+import { useAcceptInviteMutation } from '../../store/api/inviteApi';
 import { meReceived } from '../../store/slices/account';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -20,6 +21,7 @@ export function JoinOrganisationScreen({
 }: ScreenProps<'AcceptInvite'>): ReactElement {
   const dispatch = useAppDispatch();
   const email = useAppSelector(state => state.account.me?.email);
+  const hasActiveSite = useContext(WorkspaceContext) !== null;
   const { showSuccess } = useToast();
   const [acceptInvite] = useAcceptInviteMutation();
   const form = useForm({
@@ -30,11 +32,15 @@ export function JoinOrganisationScreen({
   const submission = useOnlineSubmit(
     form,
     async request => {
-      const { me } = await acceptInvite(request).unwrap();
+      const { me, orgId } = await acceptInvite(request).unwrap();
       dispatch(meReceived(me));
       showSuccess('Invite accepted');
       guard.allowLeave();
-      navigation.goBack();
+      if (hasActiveSite) {
+        navigation.replace('SitePicker', { orgId });
+      } else {
+        navigation.popToTop();
+      }
     },
     INVITE_CODE_ERROR_FIELDS,
   );
@@ -43,7 +49,11 @@ export function JoinOrganisationScreen({
     <AccountFormScreen
       title="Use an invite"
       heading="Join your team"
-      description={`Enter the code from the invite that was sent to ${email}.`}
+      description={
+        route.params
+          ? `This code came from the invite link that was sent to ${email}.`
+          : `Enter the code from the invite that was sent to ${email}.`
+      }
       submitLabel="Join"
       submission={submission}
       guard={guard}

@@ -6,6 +6,8 @@ import { StyleSheet } from 'react-native';
 import { AlertCircle, LogOut } from 'react-native-feather';
 import { BrandHeader } from '../../components/auth/BrandHeader';
 import { EMAIL_FIELD, PASSWORD_FIELD } from '../../components/auth/fieldPresets';
+import { ForgotPasswordButton } from '../../components/auth/ForgotPasswordButton';
+import { SingleSignOnButton } from '../../components/auth/SingleSignOnButton';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { FormTextField } from '../../components/ui/FormTextField';
@@ -17,15 +19,15 @@ import { signInSchema } from '../../domain/accountForms';
 import { formatServerUrl } from '../../domain/serverUrl';
 import { useOnlineSubmit } from '../../hooks/app/useOnlineSubmit';
 import { useAppSelector } from '../../hooks/app/useStore';
+import { useAuthOptions } from '../../hooks/auth/useAuthOptions';
 import { useAuthSession } from '../../hooks/auth/useAuthSession';
-import { useGetAuthOptionsQuery } from '../../store/api/accountApi';
 import { spacing } from '../../styles/metrics';
 import { describeErrorCode } from '../../utils/errorMessages';
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
   const { serverUrl, signOutCause } = useAppSelector(state => state.account);
-  const canRegister = useGetAuthOptionsQuery(serverUrl).currentData?.registrationOpen ?? true;
+  const canRegister = useAuthOptions()?.registrationOpen ?? true;
   const { signIn } = useAuthSession();
   const form = useForm({
     resolver: zodResolver(signInSchema),
@@ -56,9 +58,13 @@ export function SignInScreen(): ReactElement {
           name="password"
           onSubmitEditing={submit}
         />
+        <ForgotPasswordButton
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        />
         {errorMessage ? <Banner tone="danger" icon={AlertCircle} message={errorMessage} /> : null}
-        <Column gap="xs" style={styles.actions}>
+        <Column>
           <Button label="Sign in" arrow loading={isSubmitting} onPress={submit} />
+          <SingleSignOnButton />
           <Row justify="center" wrap>
             <Typography color="textMuted">{formatServerUrl(serverUrl)}</Typography>
             <TextButton label="Change server" onPress={() => navigation.navigate('ChangeServer')} />
@@ -85,5 +91,4 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   form: { flexGrow: 2, paddingHorizontal: spacing.sm },
-  actions: { paddingTop: spacing.sm },
 });

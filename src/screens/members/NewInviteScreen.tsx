@@ -1,25 +1,20 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
-import { MapPin } from 'react-native-feather';
-import { v5 as uuidV5 } from 'uuid';
+import { Controller, useWatch } from 'react-hook-form';
+import { MapPin, Users } from 'react-native-feather';
 import { AccountFormScreen } from '../../components/auth/AccountFormScreen';
-import { EMAIL_FIELD } from '../../components/auth/fieldPresets';
 import { Field } from '../../components/ui/Field';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { MultiSelectField } from '../../components/ui/MultiSelectField';
 import { type Option, OptionList } from '../../components/ui/OptionList';
-import { newInviteSchema } from '../../domain/accountForms';
-import { isAdmin, ROLE_LABELS } from '../../domain/permissions';
+import { MAX_INVITE_COUNT } from '../../config/limits';
+import { listTeams } from '../../database/queries/organisation';
+import { canManageSites, isAdmin, ROLE_LABELS } from '../../domain/permissions';
 import { listAvailableSites } from '../../domain/siteChoices';
-import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
-import { useNewId } from '../../hooks/app/useNewId';
-import { useOnlineSubmit } from '../../hooks/app/useOnlineSubmit';
-import { useToast } from '../../hooks/app/useToast';
+import { useLiveQuery } from '../../hooks/app/useLiveQuery';
+import { useInviteForm } from '../../hooks/invites/useInviteForm';
+import { useMembers } from '../../hooks/sites/useMembers';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
-import { useCreateInviteMutation } from '../../store/api/accountApi';
-import type { Role, Schemas } from '../../types/api';
+import type { Role } from '../../types/api';
 
 const ROLE_OPTIONS: Option<Role>[] = [
   { value: 'worker', label: ROLE_LABELS.worker, description: 'Clocks in and runs checklists' },
@@ -32,29 +27,17 @@ const ROLE_OPTIONS: Option<Role>[] = [
 ];
 
 export function NewInviteScreen(): ReactElement {
-  const navigation = useNavigation();
   const workspace = useWorkspace();
-  const { showSuccess } = useToast();
-  const [createInvite] = useCreateInviteMutation();
-  const formId = useNewId();
-  const form = useForm<Omit<Schemas['InviteRequest'], 'id'>>({
-    resolver: zodResolver(newInviteSchema),
-    defaultValues: { email: '', role: 'worker', siteIds: [workspace.site.id] },
-  });
+  const { members } = useMembers();
+  const { form, submission, guard } = useInviteForm();
   const role = useWatch({ control: form.control, name: 'role' });
-  const guard = useLeaveGuard(form.formState.isDirty);
-  const submission = useOnlineSubmit(
-    form,
-    async values => {
-      // A retry repeats the id and sends no second mail. Changed values make another invite.
-      const id = uuidV5(JSON.stringify(values), formId);
-      await createInvite({ orgId: workspace.org.id, invite: { id, ...values } }).unwrap();
-      showSuccess(`Invite on its way to ${values.email}`);
-      guard.allowLeave();
-      navigation.goBack();
-    },
-    { already_member: 'email' },
-  );
+  const teamOptions = (useLiveQuery(listTeams, workspace.org.id) ?? [])
+    .filter(team =>
+      members
+        .filter(({ userId, active }) => active && team.memberIds.includes(userId))
+        .every(({ siteIds }) => canManageSites(workspace.member, siteIds)),
+    )
+    .map(team => ({ value: team.id, label: team.name }));
   const siteOptions = listAvailableSites(workspace).map(site => ({
     value: site.id,
     label: site.name,
@@ -64,20 +47,23 @@ export function NewInviteScreen(): ReactElement {
   return (
     <AccountFormScreen
       title="New invite"
-      heading={isAdmin(workspace.member) ? 'Invite a colleague' : 'Invite a worker'}
-      description={`We email them a code to join ${workspace.org.name}.`}
+      heading={isAdmin(workspace.member) ? 'Invite colleagues' : 'Invite workers'}
+      description={`We email each person their own code to join ${workspace.org.name}.`}
       submitLabel="Send invite"
       submission={submission}
       guard={guard}
     >
       <FormTextField
-        {...EMAIL_FIELD}
         control={form.control}
-        name="email"
-        hint="The code works once, and only with this email."
+        name="emails"
+        label="Emails"
+        hint={`Type one, or paste up to ${MAX_INVITE_COUNT}, separated by commas or lines.`}
+        placeholder="name@example.com"
+        multiline
+        inputMode="email"
         autoComplete="off"
-        enterKeyHint="done"
-        submitBehavior="blurAndSubmit"
+        autoCapitalize="none"
+        autoCorrect={false}
       />
       {isAdmin(workspace.member) && (
         <Controller
@@ -107,6 +93,22 @@ export function NewInviteScreen(): ReactElement {
               values={field.value}
               onChange={field.onChange}
               error={fieldState.error?.message}
+            />
+          )}
+        />
+      )}
+      {teamOptions.length > 0 && (
+        <Controller
+          control={form.control}
+          name="teamIds"
+          render={({ field }) => (
+            <MultiSelectField
+              label="Teams"
+              placeholder="No team"
+              icon={Users}
+              options={teamOptions}
+              values={field.value}
+              onChange={field.onChange}
             />
           )}
         />

@@ -11,33 +11,7 @@ export const accountApi = serverApi.injectEndpoints({
     createOrg: build.mutation<Schemas['Me'], Schemas['OrgCreationRequest']>({
       query: data => ({ method: 'POST', url: '/orgs', data }),
     }),
-    createInvite: build.mutation<
-      Schemas['InviteResponse'],
-      { orgId: string; invite: Schemas['InviteRequest'] }
-    >({
-      query: ({ orgId, invite }) => ({
-        method: 'POST',
-        url: '/invites',
-        params: { orgId },
-        data: invite,
-      }),
-    }),
-    lookUpInvite: build.mutation<Schemas['InviteLookupResponse'], Schemas['InviteLookupRequest']>({
-      query: data => ({ method: 'POST', url: '/invites/lookup', data }),
-    }),
-    acceptInvite: build.mutation<
-      Schemas['InviteAcceptanceResponse'],
-      Schemas['InviteAcceptanceRequest']
-    >({
-      query: data => ({ method: 'POST', url: '/invites/accept', data }),
-    }),
   }),
 });
 
-export const {
-  useGetAuthOptionsQuery,
-  useCreateOrgMutation,
-  useCreateInviteMutation,
-  useLookUpInviteMutation,
-  useAcceptInviteMutation,
-} = accountApi;
+export const { useGetAuthOptionsQuery, useCreateOrgMutation } = accountApi;

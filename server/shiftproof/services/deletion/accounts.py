@@ -9,6 +9,7 @@ from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from shiftproof.domain.redaction import FORMER_MEMBER_NAME, Redactor
 from shiftproof.models.accounts import AuthSession, User
+from shiftproof.models.credentials import OidcAttempt, PasswordReset
 from shiftproof.models.departures import PendingDeletion, PendingUnassignment
 from shiftproof.models.invites import Invite
 from shiftproof.models.mail import PendingMail
@@ -21,6 +22,7 @@ DELETED_REFERENCES: list[InstrumentedAttribute[Any]] = [
     Invite.accepted_by,
     MutedKind.user_id,
     Notification.user_id,
+    PasswordReset.user_id,
     PendingUnassignment.user_id,
 ]
 MOVED_REFERENCES: list[InstrumentedAttribute[Any]] = [Invite.created_by, Notification.actor_id]
@@ -41,6 +43,7 @@ def close_account(session: Session, user: User) -> None:
     )
     delete_user_rows(session, user.id)
     session.execute(delete(Invite).filter_by(email=user.email))
+    session.execute(delete(OidcAttempt).filter_by(email=user.email))
     session.execute(delete(PendingMail).filter_by(recipient=user.email))
     user.display_name = FORMER_MEMBER_NAME
     user.email = user.password_hash = user.push_token = None

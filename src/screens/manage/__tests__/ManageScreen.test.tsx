@@ -10,10 +10,10 @@ it('hides Regions from a supervisor', async () => {
   expect(screen.queryByRole('button', { name: /^Regions/ })).toBeNull();
 });
 
-it('opens a new invite', async () => {
-  await renderScreen(ManageScreen, { role: 'admin', routes: ['NewInvite'] });
+it('opens the invites', async () => {
+  await renderScreen(ManageScreen, { role: 'admin', routes: ['Invites'] });
 
-  fireEvent.press(await screen.findByRole('button', { name: /^Invite someone/ }));
+  fireEvent.press(await screen.findByRole('button', { name: /^Invites/ }));
 
-  expect(await screen.findByText('Route: NewInvite')).toBeOnTheScreen();
+  expect(await screen.findByText('Route: Invites')).toBeOnTheScreen();
 });

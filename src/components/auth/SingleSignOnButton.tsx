@@ -1,0 +1,50 @@
+import { type ReactElement, useState } from 'react';
+import { AlertCircle, Key } from 'react-native-feather';
+import { useAction } from '../../hooks/app/useAction';
+import { useAdapters } from '../../hooks/app/useAdapters';
+import { useAppSelector } from '../../hooks/app/useStore';
+import { useAuthOptions } from '../../hooks/auth/useAuthOptions';
+import { useAuthSession } from '../../hooks/auth/useAuthSession';
+import { authorizeInBrowser } from '../../services/singleSignOn';
+import { describeError } from '../../utils/errorMessages';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Column } from '../ui/Layout';
+
+interface SingleSignOnButtonProps {
+  /** An invite to accept while signing in. */
+  inviteCode?: string;
+}
+
+/** Renders nothing unless the server has a provider. */
+export function SingleSignOnButton({ inviteCode }: SingleSignOnButtonProps): ReactElement | null {
+  const { browser } = useAdapters();
+  const { signIn } = useAuthSession();
+  const serverUrl = useAppSelector(state => state.account.serverUrl);
+  const providerName = useAuthOptions()?.ssoProviderName;
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const signInAction = useAction(
+    async () => {
+      setErrorMessage(null);
+      const grant = await authorizeInBrowser(browser, serverUrl);
+      await signIn({ url: '/auth/oidc/token', data: { ...grant, inviteCode } });
+    },
+    error => setErrorMessage(describeError(error)),
+  );
+
+  if (!providerName) {
+    return null;
+  }
+  return (
+    <Column>
+      {errorMessage ? <Banner tone="danger" icon={AlertCircle} message={errorMessage} /> : null}
+      <Button
+        label={`Continue with ${providerName}`}
+        variant="secondary"
+        icon={Key}
+        loading={signInAction.isRunning}
+        onPress={signInAction.run}
+      />
+    </Column>
+  );
+}
