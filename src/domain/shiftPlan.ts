@@ -1,4 +1,10 @@
-import { addDaysToDate, getIsoWeekday, getSiteDate, getSiteInstant, getSiteTimeOfDay } from './siteTime';
+import {
+  addDaysToDate,
+  getIsoWeekday,
+  getSiteDate,
+  getSiteInstant,
+  getSiteTimeOfDay,
+} from './siteTime';
 import type { ShiftHours } from './workSession';
 
 export const DAYS_PER_WEEK = 7;

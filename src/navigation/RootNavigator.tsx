@@ -15,6 +15,7 @@ import { handoverRoutes } from './routes/handoverRoutes';
 import { manageRoutes, siteEditorRoutes } from './routes/manageRoutes';
 import { notificationRoutes } from './routes/notificationRoutes';
 import { runRoutes } from './routes/runRoutes';
+import { shiftRoutes } from './routes/shiftRoutes';
 import { syncRoutes } from './routes/syncRoutes';
 import { taskRoutes } from './routes/taskRoutes';
 import { timesheetRoutes } from './routes/timesheetRoutes';
@@ -45,6 +46,7 @@ export function RootNavigator(): ReactElement {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {clockRoutes}
+          {shiftRoutes}
           {runRoutes}
           {checklistRoutes}
           {taskRoutes}

@@ -18,7 +18,11 @@ async function insertShift(
   { id, siteId }: Pick<Shift, 'id' | 'siteId'>,
   assignment: ShiftAssignment,
 ): Promise<void> {
-  const fields = { ...assignment, cancelled: false, updatedAt: context.timeProvider.now().toISOString() };
+  const fields = {
+    ...assignment,
+    cancelled: false,
+    updatedAt: context.timeProvider.now().toISOString(),
+  };
   await transaction.insert(shifts).values({ ...fields, id, siteId, orgId: context.orgId });
   await enqueueChange(transaction, context, {
     collection: 'shifts',
@@ -42,10 +46,17 @@ export function createShift(
   });
 }
 
-function updateShift(context: WriteContext, shift: Shift, changes: Schemas['ShiftChanges']): Promise<void> {
+function updateShift(
+  context: WriteContext,
+  shift: Shift,
+  changes: Schemas['ShiftChanges'],
+): Promise<void> {
   const updatedAt = context.timeProvider.now().toISOString();
   return context.database.write(async transaction => {
-    await transaction.update(shifts).set({ ...changes, updatedAt }).where(eq(shifts.id, shift.id));
+    await transaction
+      .update(shifts)
+      .set({ ...changes, updatedAt })
+      .where(eq(shifts.id, shift.id));
     await enqueueChange(transaction, context, {
       collection: 'shifts',
       docId: shift.id,
@@ -57,7 +68,11 @@ function updateShift(context: WriteContext, shift: Shift, changes: Schemas['Shif
 }
 
 /** The start and the end travel together, so that concurrent edits never mix two periods. */
-export async function editShift(context: WriteContext, before: Shift, after: ShiftAssignment): Promise<void> {
+export async function editShift(
+  context: WriteContext,
+  before: Shift,
+  after: ShiftAssignment,
+): Promise<void> {
   const { userId, scheduledStart, scheduledEnd } = after;
   const hasMoved = scheduledStart !== before.scheduledStart || scheduledEnd !== before.scheduledEnd;
   const isReassigned = userId !== before.userId;
@@ -69,7 +84,11 @@ export async function editShift(context: WriteContext, before: Shift, after: Shi
   }
 }
 
-export function setShiftCancelled(context: WriteContext, shift: Shift, cancelled: boolean): Promise<void> {
+export function setShiftCancelled(
+  context: WriteContext,
+  shift: Shift,
+  cancelled: boolean,
+): Promise<void> {
   return updateShift(context, shift, { cancelled });
 }
 

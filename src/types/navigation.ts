@@ -45,6 +45,11 @@ export type RouteParams = {
   Templates: undefined;
   TemplateEditor: { templateId?: string };
 
+  // Shifts
+  ShiftPlan: undefined;
+  ShiftEditor: { date: string; shiftId?: string };
+  MyShifts: undefined;
+
   // Clock
   ClockIn: undefined;
   ClockOut: undefined;
@@ -54,7 +59,11 @@ export type RouteParams = {
   WorkSession: { workSession: Schemas['WorkSessionRecord'] };
   CorrectTime: { workSession: Schemas['WorkSessionRecord'] };
   Timesheets: undefined;
-  PersonHours: { userId: string; siteId: string | null; period: { fromDate: string; toDate: string } };
+  PersonHours: {
+    userId: string;
+    siteId: string | null;
+    period: { fromDate: string; toDate: string };
+  };
   MyHours: undefined;
 
   // Tasks

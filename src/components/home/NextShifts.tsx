@@ -17,7 +17,10 @@ export function NextShifts(): ReactElement | null {
     return null;
   }
   return (
-    <Section title="Next shifts" action={{ label: 'All shifts', onPress: () => navigation.navigate('MyShifts') }}>
+    <Section
+      title="Next shifts"
+      action={{ label: 'All shifts', onPress: () => navigation.navigate('MyShifts') }}
+    >
       <ListGroup>
         {nextShifts.slice(0, MAX_ROW_COUNT).map(nextShift => (
           <UpcomingShiftRow key={nextShift.shift.id} {...nextShift} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { BarChart2 } from 'react-native-feather';
+import { BarChart2, Calendar } from 'react-native-feather';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
@@ -10,6 +10,12 @@ export function OperationsSection(): ReactElement {
   return (
     <Section title="Run the site">
       <ListGroup>
+        <ListRow
+          icon={Calendar}
+          title="Shifts"
+          subtitle="Plan the week"
+          onPress={() => navigation.navigate('ShiftPlan')}
+        />
         <ListRow
           icon={BarChart2}
           title="Reports"

@@ -27,7 +27,9 @@ function renderBadge(shift: ShiftPlanDay['shifts'][number]): ReactElement | unde
   if (shift.cancelled) {
     return <Badge label="Cancelled" />;
   }
-  return shift.overlaps ? <Badge label="Overlaps" tone="warning" icon={AlertTriangle} /> : undefined;
+  return shift.overlaps ? (
+    <Badge label="Overlaps" tone="warning" icon={AlertTriangle} />
+  ) : undefined;
 }
 
 export function ShiftDay({ day, isToday }: ShiftDayProps): ReactElement {
@@ -57,12 +59,20 @@ export function ShiftDay({ day, isToday }: ShiftDayProps): ReactElement {
         {day.shifts.map(shift => (
           <ListRow
             key={shift.id}
-            leading={shift.userId ? <Avatar name={getName(shift.userId)} /> : <IconTile icon={User} tone="warning" />}
+            leading={
+              shift.userId ? (
+                <Avatar name={getName(shift.userId)} />
+              ) : (
+                <IconTile icon={User} tone="warning" />
+              )
+            }
             title={shift.userId ? getName(shift.userId) : UNASSIGNED_LABEL}
             titleColor={shift.cancelled ? 'textMuted' : 'text'}
             subtitle={describeShiftHours(shift, site.timezone, timeFormat)}
             trailing={renderBadge(shift)}
-            onPress={() => navigation.navigate('ShiftEditor', { date: day.date, shiftId: shift.id })}
+            onPress={() =>
+              navigation.navigate('ShiftEditor', { date: day.date, shiftId: shift.id })
+            }
           />
         ))}
       </ListGroup>

@@ -48,7 +48,12 @@ export function ShiftForm({ shift, date }: ShiftFormProps): ReactElement {
   const closeSheet = (): void => setOpenSheet(null);
 
   const footer = disabled ? (
-    <Button label="Restore shift" icon={RotateCcw} loading={setCancelled.isRunning} onPress={() => setCancelled.run(false)} />
+    <Button
+      label="Restore shift"
+      icon={RotateCcw}
+      loading={setCancelled.isRunning}
+      onPress={() => setCancelled.run(false)}
+    />
   ) : (
     <Button label="Save shift" icon={Check} loading={form.save.isRunning} onPress={form.save.run} />
   );
@@ -56,9 +61,29 @@ export function ShiftForm({ shift, date }: ShiftFormProps): ReactElement {
   return (
     <Screen header={<ScreenHeader title={shift ? 'Shift' : 'New shift'} />} footer={footer}>
       {disabled && <Banner tone="neutral" icon={Slash} message="This shift is cancelled." />}
-      <PickerField label="Person" icon={User} valueText={values.userId ? getName(values.userId) : UNASSIGNED_LABEL} disabled={disabled} onPress={() => setOpenSheet('person')} />
-      <DateTimeField label="Date" mode="date" value={values.date} initialValue={values.date} disabled={disabled} onChange={newDate => changeValues({ date: newDate })} />
-      <DateTimeField label="Starts" mode="time" value={values.startTime} initialValue={values.startTime} disabled={disabled} onChange={startTime => changeValues({ startTime })} />
+      <PickerField
+        label="Person"
+        icon={User}
+        valueText={values.userId ? getName(values.userId) : UNASSIGNED_LABEL}
+        disabled={disabled}
+        onPress={() => setOpenSheet('person')}
+      />
+      <DateTimeField
+        label="Date"
+        mode="date"
+        value={values.date}
+        initialValue={values.date}
+        disabled={disabled}
+        onChange={newDate => changeValues({ date: newDate })}
+      />
+      <DateTimeField
+        label="Starts"
+        mode="time"
+        value={values.startTime}
+        initialValue={values.startTime}
+        disabled={disabled}
+        onChange={startTime => changeValues({ startTime })}
+      />
       <DateTimeField
         label="Ends"
         mode="time"
@@ -69,14 +94,34 @@ export function ShiftForm({ shift, date }: ShiftFormProps): ReactElement {
         disabled={disabled}
         onChange={endTime => changeValues({ endTime })}
       />
-      {isOvernight(values) && !form.endTimeError && <Banner icon={Moon} message="This shift ends the next day." />}
+      {isOvernight(values) && !form.endTimeError && (
+        <Banner icon={Moon} message="This shift ends the next day." />
+      )}
       {form.overlappingShift && <OverlapWarning shift={form.overlappingShift} />}
-      {shift && !disabled && <Button label="Cancel shift" variant="dangerOutline" compact onPress={() => setOpenSheet('cancel')} />}
-      <AssigneeSheet visible={openSheet === 'person'} site={site} value={values.userId} unassignedHint="Choose someone later" onChange={userId => changeValues({ userId })} onClose={closeSheet} />
+      {shift && !disabled && (
+        <Button
+          label="Cancel shift"
+          variant="dangerOutline"
+          compact
+          onPress={() => setOpenSheet('cancel')}
+        />
+      )}
+      <AssigneeSheet
+        visible={openSheet === 'person'}
+        site={site}
+        value={values.userId}
+        unassignedHint="Choose someone later"
+        onChange={userId => changeValues({ userId })}
+        onClose={closeSheet}
+      />
       <ConfirmSheet
         visible={openSheet === 'cancel'}
         title="Cancel this shift?"
-        message={shift?.userId ? `${getName(shift.userId)} will be told that it is cancelled.` : 'It will show as cancelled in the plan.'}
+        message={
+          shift?.userId
+            ? `${getName(shift.userId)} will be told that it is cancelled.`
+            : 'It will show as cancelled in the plan.'
+        }
         confirmLabel="Yes, cancel it"
         cancelLabel="Keep shift"
         onConfirm={() => {

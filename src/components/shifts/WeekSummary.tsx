@@ -21,11 +21,20 @@ export function WeekSummary({ plan }: WeekSummaryProps): ReactElement {
     <Column>
       <Row gap="md" align="stretch">
         <MetricCard label="Shifts" value={String(shifts.length)} icon={Calendar} />
-        <MetricCard label="Hours planned" value={formatHoursAndMinutes(totalMs)} icon={Clock} tone="success" />
+        <MetricCard
+          label="Hours planned"
+          value={formatHoursAndMinutes(totalMs)}
+          icon={Clock}
+          tone="success"
+        />
       </Row>
       <Row wrap>
-        {plan.canShowEarlierWeek && <Chip label="Copy last week" icon={Copy} onPress={() => setIsConfirmingCopy(true)} />}
-        {plan.teams.length > 0 && <TeamFilter teams={plan.teams} team={plan.team} onChange={plan.selectTeam} />}
+        {plan.canShowEarlierWeek && (
+          <Chip label="Copy last week" icon={Copy} onPress={() => setIsConfirmingCopy(true)} />
+        )}
+        {plan.teams.length > 0 && (
+          <TeamFilter teams={plan.teams} team={plan.team} onChange={plan.selectTeam} />
+        )}
       </Row>
       <ConfirmSheet
         visible={isConfirmingCopy}

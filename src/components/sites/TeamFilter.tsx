@@ -17,7 +17,12 @@ export function TeamFilter({ teams, team, onChange }: TeamFilterProps): ReactEle
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Chip icon={Users} label={team?.name ?? ALL_TEAMS_LABEL} selected={team !== undefined} onPress={() => setIsOpen(true)} />
+      <Chip
+        icon={Users}
+        label={team?.name ?? ALL_TEAMS_LABEL}
+        selected={team !== undefined}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet visible={isOpen} title="Team" onClose={() => setIsOpen(false)}>
         <OptionList
           role="radio"

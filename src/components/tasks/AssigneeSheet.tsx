@@ -13,6 +13,7 @@ interface AssigneeSheetProps {
   visible: boolean;
   site: Site;
   value: string | null;
+  unassignedHint?: string;
   /** Called only when the choice differs from `value`. */
   onChange: (assigneeId: string | null) => void;
   onClose: () => void;
@@ -24,6 +25,7 @@ export function AssigneeSheet({
   visible,
   site,
   value,
+  unassignedHint = 'Anyone at the site can take it',
   onChange,
   onClose,
 }: AssigneeSheetProps): ReactElement {
@@ -36,7 +38,7 @@ export function AssigneeSheet({
   );
   const team = teams.find(({ id }) => id === teamId);
   const options: Option<string | null>[] = [
-    { value: null, label: UNASSIGNED_LABEL, description: 'Anyone at the site can take it' },
+    { value: null, label: UNASSIGNED_LABEL, description: unassignedHint },
     ...siteMembers
       .filter(({ userId }) => !team || team.memberIds.includes(userId))
       .map(({ userId, displayName, role }) => ({

@@ -1,11 +1,31 @@
-import { and, asc, desc, eq, gt, gte, inArray, isNotNull, lte, notExists, type SQL } from 'drizzle-orm';
+import {
+  and,
+  asc,
+  desc,
+  eq,
+  gt,
+  gte,
+  inArray,
+  isNotNull,
+  lte,
+  notExists,
+  type SQL,
+} from 'drizzle-orm';
 import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { canAccessSite } from '../../domain/permissions';
 import { findNearestShift, MAX_SHIFT_OFFSET_MS } from '../../domain/workSession';
 import type { Connection } from '../client';
-import { type Shift, shifts, timeEntries, type TimeEntry, type TimeReview, timeReviews } from '../schema/attendance';
+import {
+  type Shift,
+  shifts,
+  timeEntries,
+  type TimeEntry,
+  type TimeReview,
+  timeReviews,
+} from '../schema/attendance';
 import { members, type Site, sites } from '../schema/organisation';
 import { findLocalValue } from './localValues';
+import { findShift } from './shifts';
 
 export interface OpenWorkSession {
   clockIn: TimeEntry;
@@ -85,10 +105,6 @@ async function isClosed(connection: Connection, clockIn: TimeEntry): Promise<boo
   return closedId === clockIn.id || Boolean(clockOut ?? correction);
 }
 
-async function findShift(connection: Connection, id: string): Promise<Shift | null> {
-  return (await connection.select().from(shifts).where(eq(shifts.id, id)).get()) ?? null;
-}
-
 /**
  * Returns the user's open work session at any of their sites in the organisation.
  * `reportedClockIn` is the one from the last `GET /me`, which may not be on this device.
@@ -166,7 +182,10 @@ export function listUpcomingShifts(
     .orderBy(asc(shifts.scheduledStart));
 }
 
-export function listTimeReviews(connection: Connection, clockInIds: string[]): Promise<TimeReview[]> {
+export function listTimeReviews(
+  connection: Connection,
+  clockInIds: string[],
+): Promise<TimeReview[]> {
   return connection.select().from(timeReviews).where(inArray(timeReviews.clockInId, clockInIds));
 }
 

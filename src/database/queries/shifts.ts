@@ -16,7 +16,13 @@ export function listSiteShifts(
   return connection
     .select()
     .from(shifts)
-    .where(and(inArray(shifts.siteId, siteIds), gte(shifts.scheduledStart, from), lt(shifts.scheduledStart, until)))
+    .where(
+      and(
+        inArray(shifts.siteId, siteIds),
+        gte(shifts.scheduledStart, from),
+        lt(shifts.scheduledStart, until),
+      ),
+    )
     .orderBy(shifts.scheduledStart, shifts.scheduledEnd, shifts.id);
 }
 
@@ -30,6 +36,8 @@ export function listUserShifts(
   return connection
     .select()
     .from(shifts)
-    .where(and(eq(shifts.userId, userId), eq(shifts.orgId, orgId), gte(shifts.scheduledStart, from)))
+    .where(
+      and(eq(shifts.userId, userId), eq(shifts.orgId, orgId), gte(shifts.scheduledStart, from)),
+    )
     .orderBy(shifts.scheduledStart);
 }

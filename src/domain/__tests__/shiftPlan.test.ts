@@ -1,4 +1,10 @@
-import { convertToShiftHours, findOverlap, getShiftDurationMs, getWeekStart, planWeekCopy } from '../shiftPlan';
+import {
+  convertToShiftHours,
+  findOverlap,
+  getShiftDurationMs,
+  getWeekStart,
+  planWeekCopy,
+} from '../shiftPlan';
 
 const LONDON = 'Europe/London';
 const HOUR_MS = 3_600_000;
@@ -42,7 +48,11 @@ describe('planWeekCopy', () => {
 
   it('keeps wall-clock times across a daylight saving change', () => {
     expect(planWeekCopy([shift], [], ['maya'], LONDON)).toEqual([
-      { userId: 'maya', scheduledStart: '2027-03-31T05:00:00.000Z', scheduledEnd: '2027-03-31T13:00:00.000Z' },
+      {
+        userId: 'maya',
+        scheduledStart: '2027-03-31T05:00:00.000Z',
+        scheduledEnd: '2027-03-31T13:00:00.000Z',
+      },
     ]);
   });
 

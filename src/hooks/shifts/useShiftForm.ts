@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { Shift } from '../../database/schema/attendance';
-import { convertToShiftHours, convertToWallClock, findOverlap, getShiftDurationMs, type WallClockHours } from '../../domain/shiftPlan';
+import {
+  convertToShiftHours,
+  convertToWallClock,
+  findOverlap,
+  getShiftDurationMs,
+  type WallClockHours,
+} from '../../domain/shiftPlan';
 import { createShift, editShift, setShiftCancelled } from '../../services/shifts';
 import { getChangedFields, hasFields } from '../../utils/changedFields';
 import { type Action, useAction } from '../app/useAction';
@@ -62,7 +68,9 @@ export function useShiftForm(storedShift: Shift | undefined, date: string): Shif
     if (isEmpty) {
       return;
     }
-    await (shift ? editShift(context, shift, assignment) : createShift(context, { id, siteId: site.id }, assignment));
+    await (shift
+      ? editShift(context, shift, assignment)
+      : createShift(context, { id, siteId: site.id }, assignment));
     finish('Shift saved');
   });
 

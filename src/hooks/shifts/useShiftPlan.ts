@@ -59,7 +59,9 @@ export function useShiftPlan(): ShiftPlan {
       .filter(shift => shift.siteId === site.id)
       .filter(shift => !team || team.memberIds.includes(shift.userId ?? ''))
       .map(shift => ({ ...shift, overlaps: findOverlap(shift, allShifts) !== undefined }));
-    const shiftsByDate = groupBy(shownShifts, shift => getSiteDate(new Date(shift.scheduledStart), site.timezone));
+    const shiftsByDate = groupBy(shownShifts, shift =>
+      getSiteDate(new Date(shift.scheduledStart), site.timezone),
+    );
     return listWeekDates(weekStart).map(date => ({ date, shifts: shiftsByDate.get(date) ?? [] }));
   }, [allShifts, site, team, weekStart]);
 

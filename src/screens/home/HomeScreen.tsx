@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { TabHeader } from '../../components/app/TabHeader';
 import { TodayChecklists } from '../../components/checklists/TodayChecklists';
 import { MyTasks } from '../../components/home/MyTasks';
+import { NextShifts } from '../../components/home/NextShifts';
 import { OffShiftCard } from '../../components/home/OffShiftCard';
 import { OnShiftCard } from '../../components/home/OnShiftCard';
 import { Screen } from '../../components/ui/Screen';
@@ -18,6 +19,7 @@ export function HomeScreen(): ReactElement {
           {workSession ? <OnShiftCard workSession={workSession} /> : <OffShiftCard />}
           <TodayChecklists />
           <MyTasks />
+          <NextShifts />
         </>
       )}
     </Screen>

@@ -25,7 +25,11 @@ export function MyShiftsScreen(): ReactElement {
       <Screen header={header} refreshControl={refreshControl}>
         {isLoaded === false && <Skeleton />}
         {isLoaded && shifts && (
-          <EmptyState icon={Calendar} title="No shifts planned" message="Shifts appear here when your supervisor plans them. You can clock in without one." />
+          <EmptyState
+            icon={Calendar}
+            title="No shifts planned"
+            message="Shifts appear here when your supervisor plans them. You can clock in without one."
+          />
         )}
       </Screen>
     );

@@ -14,7 +14,11 @@ function StoredShift({ shiftId, date }: { shiftId: string; date: string }): Reac
   if (shift === null) {
     return <UnavailableScreen title="Shift" />;
   }
-  return shift ? <ShiftForm shift={shift} date={date} /> : <Screen header={<ScreenHeader title="Shift" />} />;
+  return shift ? (
+    <ShiftForm shift={shift} date={date} />
+  ) : (
+    <Screen header={<ScreenHeader title="Shift" />} />
+  );
 }
 
 export function ShiftEditorScreen({ route }: ScreenProps<'ShiftEditor'>): ReactElement {

@@ -39,7 +39,13 @@ export function ShiftPlanScreen({ navigation }: ScreenProps<'ShiftPlan'>): React
   const header = (
     <ScreenHeader title="Shifts">
       <Row gap="none">
-        <IconButton icon={ChevronLeft} label="Previous week" color="primary" disabled={!plan.canShowEarlierWeek} onPress={() => plan.moveWeek(-1)} />
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous week"
+          color="primary"
+          disabled={!plan.canShowEarlierWeek}
+          onPress={() => plan.moveWeek(-1)}
+        />
         <Column grow gap="none">
           <Typography variant="rowTitle" align="center" aria-live="polite">
             {formatDate(weekStart)} – {formatDate(addDaysToDate(weekStart, DAYS_PER_WEEK - 1))}
@@ -48,16 +54,29 @@ export function ShiftPlanScreen({ navigation }: ScreenProps<'ShiftPlan'>): React
             {joinDetails(isThisWeek && 'This week', site.name)}
           </Typography>
         </Column>
-        <IconButton icon={ChevronRight} label="Next week" color="primary" onPress={() => plan.moveWeek(1)} />
+        <IconButton
+          icon={ChevronRight}
+          label="Next week"
+          color="primary"
+          onPress={() => plan.moveWeek(1)}
+        />
       </Row>
     </ScreenHeader>
   );
   const addButton = (
-    <Button label="Add shift" icon={Plus} onPress={() => navigation.navigate('ShiftEditor', { date: isThisWeek ? today : weekStart })} />
+    <Button
+      label="Add shift"
+      icon={Plus}
+      onPress={() => navigation.navigate('ShiftEditor', { date: isThisWeek ? today : weekStart })}
+    />
   );
 
   if (!isLoaded || !days) {
-    return <Screen header={header} footer={addButton}>{isLoaded === false && <Skeleton rowCount={5} />}</Screen>;
+    return (
+      <Screen header={header} footer={addButton}>
+        {isLoaded === false && <Skeleton rowCount={5} />}
+      </Screen>
+    );
   }
   return (
     <Screen header={header} footer={addButton} scrollable={false}>

@@ -27,7 +27,12 @@ async function choosePerson(name: string) {
 
 function renderNewShift() {
   const params = { date: '2027-02-02' };
-  return renderScreen(ShiftEditorScreen, { role: 'supervisor', device, params, seed: seedTuesdayShift });
+  return renderScreen(ShiftEditorScreen, {
+    role: 'supervisor',
+    device,
+    params,
+    seed: seedTuesdayShift,
+  });
 }
 
 it('queues a new shift for the chosen person', async () => {
@@ -58,7 +63,13 @@ it('adds nothing when last week is copied a second time', async () => {
 });
 
 it('hides the shifts of people outside the chosen team', async () => {
-  const team = { id: 'bakery', orgId: ORG_ID, name: 'Bakery', memberIds: [COLLEAGUE_ID], updatedAt: '' };
+  const team = {
+    id: 'bakery',
+    orgId: ORG_ID,
+    name: 'Bakery',
+    memberIds: [COLLEAGUE_ID],
+    updatedAt: '',
+  };
   const seed = async context => {
     await seedTuesdayShift(context);
     await context.database.write(transaction => transaction.insert(teams).values(team));
