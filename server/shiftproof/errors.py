@@ -45,6 +45,12 @@ class ErrorCode(StrEnum):
     MEDIA_LIMIT_REACHED = auto()
     EVIDENCE_LOCKED = auto()
 
+    # Exports
+    INVALID_PACK_PERIOD = auto()
+    EXPORT_TOO_LARGE = auto()
+    PACK_QUEUE_FULL = auto()
+    PACK_EXPIRED = auto()
+
     # Sites and templates
     REGION_IN_USE = auto()
 

@@ -7,6 +7,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from shiftproof.database import create_session_factory
 from shiftproof.routers import (
     auth,
+    exports,
     health,
     invite_page,
     invites,
@@ -43,6 +44,7 @@ ROUTERS: list[APIRouter] = [
     overview.router,
     reports.router,
     runs.router,
+    exports.router,
     sync.router,
     media.router,
     tasks.router,

@@ -3,39 +3,21 @@
 Tests isolate themselves by creating their own organisations, so no table is emptied between them.
 """
 
-import os
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
-from alembic import command
-from alembic.config import Config
 from fastapi.testclient import TestClient
-from sqlalchemy import NullPool, create_engine, make_url, text
 
 from shiftproof.main import create_app
-from shiftproof.settings import DatabaseSettings, Settings
+from shiftproof.settings import Settings
+from tests.support.database import create_temporary_database
 from tests.support.tenants import create_tenant
 
 
 @pytest.fixture(scope="session")
 def database_url():
-    server_url = make_url(DatabaseSettings(database_url=os.environ["DATABASE_URL"]).database_url)
-    database_name = f"shiftproof_test_{uuid4().hex}"
-    test_url = server_url.set(database=database_name).render_as_string(hide_password=False)
-    engine = create_engine(
-        server_url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
-    )
-    with engine.connect() as connection:
-        connection.execute(text(f"CREATE DATABASE {database_name}"))
-    try:
-        config = Config(Path(__file__).parent.parent / "alembic.ini")
-        config.attributes["database_url"] = test_url
-        command.upgrade(config, "head")
-        yield test_url
-    finally:
-        with engine.connect() as connection:
-            connection.execute(text(f"DROP DATABASE {database_name} WITH (FORCE)"))
+    with create_temporary_database() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")

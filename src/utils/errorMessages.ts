@@ -51,6 +51,10 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   photo_too_large: 'This photo could not be made small enough. Take it again.',
 
   // Exports
+  invalid_pack_period: 'Choose a period of up to 92 days that ends today or earlier.',
+  export_too_large: 'One PDF holds up to 1,000 photos and 15,000 answers. Choose fewer days.',
+  pack_queue_full: 'You already have 3 packs on the way. Wait for one to finish.',
+  pack_expired: 'This pack is no longer on the server. Create it again.',
   download_failed: 'The download stopped. Check your connection and free space, then try again.',
 
   // Sites and templates

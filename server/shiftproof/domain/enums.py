@@ -114,6 +114,13 @@ class UploadState(StrEnum):
     UPLOADED = auto()
 
 
+class PackStatus(StrEnum):
+    QUEUED = auto()
+    RUNNING = auto()
+    READY = auto()
+    FAILED = auto()
+
+
 class AuditAction(StrEnum):
     CREATED = auto()
     EDITED = auto()

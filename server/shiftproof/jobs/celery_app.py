@@ -24,6 +24,8 @@ app.conf.update(
     worker_enable_remote_control=False,
     # Forked processes would share the connections that this module opens.
     worker_pool="threads",
+    # An inspection pack occupies one thread, so the default of one per core is too few on one core.
+    worker_concurrency=4,
 )
 
 

@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 from shiftproof.jobs.broker import purge_broker_messages
 from shiftproof.jobs.credentials import purge_expired_credentials
 from shiftproof.jobs.deletions import delete_due_accounts
+from shiftproof.jobs.inspection_packs import build_queued_packs, purge_expired_packs
 from shiftproof.jobs.mail import send_pending_mail
 from shiftproof.jobs.missed_clock_outs import flag_missed_clock_outs
 from shiftproof.jobs.notifications import (
@@ -34,7 +35,12 @@ def list_jobs(settings: JobSettings) -> list[Job]:
     return [
         Job(send_pending_mail, settings.job_poll_interval_seconds),
         Job(purge_broker_messages, 60),
+<<<<<<< HEAD
         Job(purge_expired_credentials, 300),
+=======
+        Job(build_queued_packs, settings.job_poll_interval_seconds),
+        Job(purge_expired_packs, 600),
+>>>>>>> f9d50b2 (Export a run and an inspection pack as PDF)
         Job(deliver_notifications, settings.job_poll_interval_seconds),
         Job(mail_unseen_assignments, 30),
         Job(report_overdue_checklists, 60),

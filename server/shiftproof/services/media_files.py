@@ -10,7 +10,7 @@ from PIL import Image
 
 from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.models.media import Media
-from shiftproof.schemas.media import MAX_SIDE_PX
+from shiftproof.schemas.media import MAX_SIDE_PX, MediaDocument
 from shiftproof.settings import Settings
 
 MAX_FILE_BYTES = 1024 * 1024
@@ -22,7 +22,7 @@ def get_author_directory(settings: Settings, org_id: UUID, author_id: UUID) -> P
     return settings.media_directory / str(org_id) / str(author_id)
 
 
-def get_media_path(settings: Settings, media: Media) -> Path:
+def get_media_path(settings: Settings, media: Media | MediaDocument) -> Path:
     directory = get_author_directory(settings, media.org_id, media.author_id)
     return directory / media.kind / str(media.id)
 

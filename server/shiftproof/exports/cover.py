@@ -1,0 +1,146 @@
+"""The title band of an export, and the cover of an inspection pack with its summary figures."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from shiftproof.domain.enums import RunStatus, TaskStatus, UploadState
+from shiftproof.domain.run_results import RunScore
+from shiftproof.domain.schedule import OccurrenceState
+from shiftproof.exports import styles, wording
+from shiftproof.exports.document import CONTENT_WIDTH, MARGIN, Cell, Document, Text
+from shiftproof.exports.pack_days import DayEntry
+from shiftproof.exports.records import SiteRecords
+
+FIGURE_COLUMN_COUNT = 4
+FIGURE_GAP = 3
+FIGURE_HEIGHT = 20
+FIGURE_WIDTH = (CONTENT_WIDTH - FIGURE_GAP * (FIGURE_COLUMN_COUNT - 1)) / FIGURE_COLUMN_COUNT
+
+READING_NOTES = (
+    "Times are the site's, as the phone recorded them. Work can be done offline, so anything that "
+    "reached the server more than an hour later is marked as synced late.",
+    "A location is recorded once per checklist, not per answer. A changed answer shows what it was "
+    "before. The score is passes over passes plus fails. Only a failed critical check creates a "
+    "corrective task.",
+    "Images are reduced copies. The SHA-256 under each one identifies the original on the server, "
+    "and was checked against it when this document was made.",
+)
+
+
+@dataclass(frozen=True)
+class Figure:
+    value: str
+    label: str
+    color: str = styles.PRIMARY
+
+
+def write_title_band(document: Document, kind: str, title: Text, subtitles: Sequence[str]) -> None:
+    cell = [
+        Text(title.content, title.style.with_color(styles.WHITE)),
+        *(Text(subtitle, styles.Style(11, styles.WHITE)) for subtitle in subtitles),
+    ]
+    lines = document.wrap_cell(cell, CONTENT_WIDTH)
+    bottom = 36 + sum(line.style.line_height_mm for line in lines)
+    document.fill_rectangle(styles.PRIMARY, 0, 0, document.w, bottom)
+    with document.local_context(
+        line_width=0.8, stroke_cap_style="round", stroke_join_style="round"
+    ):
+        document.set_draw_color(styles.PRIMARY_CONTAINER)
+        document.arc(MARGIN, 13, a=7, start_angle=-10, end_angle=285)
+        document.set_draw_color(styles.WHITE)
+        document.polyline([(MARGIN + 2, 16.3), (MARGIN + 3.4, 17.7), (MARGIN + 7, 13.6)])
+    brand = Text(f"Shiftproof  ·  {kind}", styles.Style(10, styles.WHITE, is_bold=True))
+    document.draw_lines([brand], MARGIN + 10, 14)
+    document.draw_lines(lines, MARGIN, 27)
+    document.set_y(bottom + 5)
+
+
+def create_problem_figure(count: int, label: str, color: str = styles.WARNING) -> Figure:
+    return Figure(f"{count:,}", label, color if count else styles.MUTED)
+
+
+def list_figures(records: SiteRecords, entries: Sequence[DayEntry]) -> list[Figure]:
+    runs = records.runs
+    states = [entry.occurrence.state for entry in entries if entry.occurrence]
+    statuses = [record.run.status for record in runs]
+    scores = [record.score for record in runs]
+    completed_scores = [record.score for record in runs if record.run.completed_at]
+    total_score = RunScore(
+        pass_count=sum(score.pass_count for score in completed_scores),
+        fail_count=sum(score.fail_count for score in completed_scores),
+        not_applicable_count=0,
+    )
+    fix_statuses = [fix.task.status for record in runs for fix in record.fixes]
+    upload_states = [media.upload_state for record in runs for media in record.media]
+    return [
+        Figure(f"{states.count(OccurrenceState.DONE):,} of {len(states):,}", "Due checklists done"),
+        create_problem_figure(states.count(OccurrenceState.MISSED), "Missed", styles.DANGER),
+        create_problem_figure(sum(entry.is_completed_late for entry in entries), "Completed late"),
+        create_problem_figure(statuses.count(RunStatus.ABANDONED), "Abandoned", styles.DANGER),
+        Figure(wording.format_percent(total_score.percent), "Score of completed"),
+        create_problem_figure(
+            sum(score.fail_count for score in scores), "Failed checks", styles.DANGER
+        ),
+        Figure(
+            f"{fix_statuses.count(TaskStatus.DONE):,} of {len(fix_statuses):,}",
+            "Corrective tasks done",
+        ),
+        create_problem_figure(
+            sum(record.changed_answer_count for record in runs), "Changed answers"
+        ),
+        Figure(f"{len(runs):,}", "Records in this pack"),
+        create_problem_figure(sum(record.has_late_sync for record in runs), "Records synced late"),
+        Figure(f"{len(upload_states):,}", "Photos and signatures"),
+        create_problem_figure(upload_states.count(UploadState.PENDING), "Images not uploaded yet"),
+    ]
+
+
+def write_figures(document: Document, figures: Sequence[Figure]) -> None:
+    for start_index in range(0, len(figures), FIGURE_COLUMN_COUNT):
+        document.ensure_space(FIGURE_HEIGHT)
+        y = document.y
+        for index, figure in enumerate(figures[start_index : start_index + FIGURE_COLUMN_COUNT]):
+            x = MARGIN + index * (FIGURE_WIDTH + FIGURE_GAP)
+            document.fill_rectangle(styles.BACKGROUND, x, y, FIGURE_WIDTH, FIGURE_HEIGHT)
+            document.fill_rectangle(figure.color, x, y, 1, FIGURE_HEIGHT)
+            value = Text(figure.value, styles.Style(15, figure.color, is_bold=True))
+            document.draw_lines([value, Text(figure.label, styles.CAPTION)], x + 4, y + 4)
+        document.set_y(y + FIGURE_HEIGHT + FIGURE_GAP)
+
+
+def describe_origin(records: SiteRecords) -> tuple[str, Cell]:
+    read_at = wording.format_instant(records.read_at, records.site.timezone)
+    return (
+        "Exported",
+        [
+            Text(f"{read_at} by {records.get_name(records.reader_id)}"),
+            Text("It holds what had reached the server by then.", styles.CAPTION),
+        ],
+    )
+
+
+def write_reading_notes(document: Document) -> None:
+    document.write_heading("How to read this document")
+    for note in READING_NOTES:
+        document.write_text(Text(note, styles.CAPTION))
+        document.ln(1.5)
+
+
+def write_cover(
+    document: Document, records: SiteRecords, period: str, entries: Sequence[DayEntry]
+) -> None:
+    site = records.site
+    document.start_page()
+    document.start_section("Summary")
+    title = Text(site.name, styles.DISPLAY)
+    write_title_band(document, "Inspection pack", title, [records.org_name, period])
+    document.write_facts(
+        [
+            ("Site zone", [Text(f"{site.radius_m:,} m around {site.lat:.5f}, {site.lng:.5f}")]),
+            ("Time zone", [Text(f"{site.timezone}, with days that start at {site.day_start}")]),
+            describe_origin(records),
+        ]
+    )
+    document.write_heading("Summary")
+    write_figures(document, list_figures(records, entries))
+    write_reading_notes(document)

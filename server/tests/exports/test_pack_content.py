@@ -1,0 +1,84 @@
+from dataclasses import replace
+from datetime import timedelta
+
+from tests.support.exports import (
+    NOON,
+    attach_photo,
+    build_pack,
+    download_pack,
+    read_text,
+    request_pack,
+    run_pack_job,
+)
+from tests.support.statements import record_statements
+from tests.support.sync import apply_entries
+
+
+def export_text(member, **overrides):
+    return read_text(download_pack(member, build_pack(member, **overrides)))
+
+
+def count_read_statements(app, member):
+    """The statements on the pack's own row report progress, at most once per percent."""
+    request_pack(member)
+    with record_statements(app) as statements:
+        run_pack_job(member.client)
+    return len([statement for statement in statements if "inspection_packs" not in statement])
+
+
+def test_cover_counts_done_and_missed_checklists(due_run):
+    apply_entries(due_run.member, due_run.create_completed_run(3))
+
+    assert "1 of 3 Due checklists done 2 Missed" in export_text(due_run.member)
+
+
+def test_missed_day_is_listed(due_run):
+    assert "Tue 3 Mar 2026 Opening checks Missed" in export_text(due_run.member)
+
+
+def test_abandoned_run_counts_as_missed(due_run):
+    apply_entries(due_run.member, [due_run.create_start(), due_run.create_abandonment()])
+
+    assert "3 Missed 0 Completed late 1 Abandoned" in export_text(due_run.member)
+
+
+def test_completion_after_the_due_time_is_late(due_run):
+    late_run = replace(due_run, instant=NOON + timedelta(hours=2))
+    apply_entries(due_run.member, late_run.create_completed_run(3))
+
+    assert "Mon 2 Mar 2026 Opening checks Completed late" in export_text(due_run.member)
+
+
+def test_failure_is_listed_with_the_state_of_its_fix(due_run):
+    apply_entries(due_run.member, due_run.create_completed_run(9.5))
+
+    assert "Dairy fridge 9.5 °C Not fixed: open 1" in export_text(due_run.member)
+
+
+def test_cover_counts_pending_photos(due_run):
+    apply_entries(due_run.member, [due_run.create_start(), due_run.create_answer(0, 3)])
+    attach_photo(due_run.member, "responses", due_run.get_response_id(0))
+
+    assert "1 Images not uploaded yet" in export_text(due_run.member)
+
+
+def test_run_outside_the_period_is_left_out(due_run):
+    apply_entries(due_run.member, due_run.create_completed_run(3))
+
+    assert "Dairy fridge" not in export_text(due_run.member, fromDate="2026-03-03")
+
+
+def test_run_of_another_site_is_left_out(tenant, due_run):
+    apply_entries(due_run.member, due_run.create_completed_run(3))
+
+    assert "Dairy fridge" not in export_text(tenant.supervisor)
+
+
+def test_read_statements_do_not_grow_with_runs(app, due_run):
+    apply_entries(due_run.member, due_run.create_completed_run(9.5))
+    expected = count_read_statements(app, due_run.member)
+    for day_offset in (1, 2):
+        run = replace(due_run, instant=NOON + timedelta(days=day_offset))
+        apply_entries(run.member, run.create_completed_run(9.5))
+
+    assert count_read_statements(app, due_run.member) == expected

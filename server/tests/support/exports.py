@@ -1,0 +1,74 @@
+"""Requests PDF exports, and reads their text."""
+
+from datetime import UTC, datetime
+from io import BytesIO
+from uuid import uuid4
+
+from PIL import Image
+from pypdf import PdfReader
+
+from shiftproof.jobs.inspection_packs import build_queued_packs
+from tests.support.entries import create_media_entry
+from tests.support.sync import apply_entries
+
+NOON = datetime(2026, 3, 2, 12, tzinfo=UTC)
+
+
+def encode_photo():
+    buffer = BytesIO()
+    Image.new("RGB", (80, 60), "teal").save(buffer, "JPEG")
+    return buffer.getvalue()
+
+
+def attach_photo(member, parent_collection, parent_id, content=None):
+    """Return the media id. With no `content`, the file is not uploaded."""
+    entry = create_media_entry(parent_collection, parent_id)
+    apply_entries(member, [entry])
+    if content:
+        fields = {"id": entry["docId"], "orgId": str(member.org_id)}
+        files = {"file": ("photo.jpg", content, "image/jpeg")}
+        member.post("/media", data=fields, files=files).raise_for_status()
+    return entry["docId"]
+
+
+def read_pdf(response):
+    return PdfReader(BytesIO(response.raise_for_status().content))
+
+
+def read_text(response):
+    """Return the text of every page, with each run of white space as one space."""
+    return " ".join(" ".join(page.extract_text() for page in read_pdf(response).pages).split())
+
+
+def request_run_pdf(member, run):
+    return member.get(f"/runs/{run.run_id}/pdf")
+
+
+def request_pack(member, **overrides):
+    body = {
+        "id": str(uuid4()),
+        "siteId": str(member.site_id),
+        "fromDate": "2026-03-02",
+        "toDate": "2026-03-04",
+    }
+    return member.post("/inspection-packs", json=body | overrides)
+
+
+def run_pack_job(client):
+    with client.app.state.session_factory() as session:
+        build_queued_packs(session, client.app.state.settings)
+
+
+def build_pack(member, **overrides):
+    """Return the id of a pack that the job has processed."""
+    pack_id = request_pack(member, **overrides).raise_for_status().json()["id"]
+    run_pack_job(member.client)
+    return pack_id
+
+
+def download_pack(member, pack_id):
+    return member.get(f"/inspection-packs/{pack_id}/pdf")
+
+
+def list_packs(member):
+    return member.get("/inspection-packs").raise_for_status().json()
