@@ -7,6 +7,7 @@ import { AlertBanner } from './NotificationTray';
 import { installAirplaneMode } from './airplaneMode';
 import { createBrowserCamera } from './browserCamera';
 import { createBrowserDevice } from './browserDevice';
+import { browserDocumentPicker } from './browserDocumentPicker';
 import { patchReactNativeWeb } from './browserPatches';
 import { createBrowserShareSheet } from './browserShareSheet';
 import { browserFileStore, browserTokenStore, openBrowserSqlDriver } from './browserStorage';
@@ -24,6 +25,7 @@ export function createPreviewApp(): ComponentType {
     tokenStore: browserTokenStore,
     browser: createPopupBrowser(),
     files: browserFileStore,
+    documentPicker: browserDocumentPicker,
     shareSheet: createBrowserShareSheet(),
     camera: createBrowserCamera(device),
   };

@@ -72,6 +72,7 @@ export function createTestAdapters(device = createSimulatedDevice()): Adapters {
     tokenStore: createMemoryTokenStore(),
     browser: { returnUrl: 'shiftproof://sso', openAuthSession: async () => null },
     files: createMemoryFileStore(),
+    documentPicker: { pickFile: async () => null },
     shareSheet: createMemoryShareSheet(),
     camera: createMemoryCamera(device),
   };

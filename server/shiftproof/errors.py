@@ -53,6 +53,10 @@ class ErrorCode(StrEnum):
 
     # Sites and templates
     REGION_IN_USE = auto()
+    IMPORT_TOO_LARGE = auto()
+    IMPORT_NOT_UTF8 = auto()
+    IMPORT_UNREADABLE = auto()
+    IMPORT_EMPTY = auto()
 
     # Clock
     ALREADY_CLOCKED_IN = auto()

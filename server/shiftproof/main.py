@@ -9,6 +9,7 @@ from shiftproof.routers import (
     auth,
     exports,
     health,
+    imports,
     invite_page,
     invites,
     me,
@@ -34,6 +35,7 @@ from shiftproof.settings import Settings
 ROUTERS: list[APIRouter] = [
     auth.router,
     health.router,
+    imports.router,
     invite_page.router,
     invites.router,
     oidc.router,

@@ -120,6 +120,19 @@ export interface ShareSheet {
   clear(): Promise<void>;
 }
 
+export interface PickedFile {
+  name: string;
+  /** Null when the file's provider does not report it. */
+  sizeBytes: number | null;
+  /** The file, in the form that the platform's `FormData` uploads. */
+  content: Blob;
+}
+
+export interface DocumentPicker {
+  /** Opens the system's file picker. Resolves to null on cancel. */
+  pickFile(): Promise<PickedFile | null>;
+}
+
 export interface NetworkMonitor {
   /** Reports the current state, then each change. It is a hint: a request is the real test. */
   subscribe(serverUrl: string, onChange: (isOnline: boolean) => void): Unsubscribe;
@@ -225,6 +238,7 @@ export interface Adapters {
   permissions: PermissionGateway;
   camera: Camera;
   files: FileStore;
+  documentPicker: DocumentPicker;
   shareSheet: ShareSheet;
   network: NetworkMonitor;
   push: PushService;

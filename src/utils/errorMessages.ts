@@ -58,6 +58,10 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   download_failed: 'The download stopped. Check your connection and free space, then try again.',
 
   // Sites and templates
+  import_too_large: 'This file is too large. The limit is 1 MB, 1,000 rows and 50 columns.',
+  import_not_utf8: 'This file is in a format that cannot be read. Save it as CSV UTF-8 or XLSX.',
+  import_unreadable: 'This is not a workbook that can be read. Save it as XLSX or CSV UTF-8.',
+  import_empty: 'This file has no rows.',
   region_in_use: 'Move the sites in this region to another one first.',
 
   // Clock

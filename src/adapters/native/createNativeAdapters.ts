@@ -2,6 +2,7 @@ import type { Adapters } from '../types';
 import { CodeScanner } from './CodeScanner';
 import { DateTimePicker } from './DateTimePicker';
 import { camera } from './camera';
+import { documentPicker } from './documentPicker';
 import { files } from './files';
 import { createLinkSource } from './links';
 import { createLocationProvider } from './location';
@@ -22,6 +23,7 @@ export function createNativeAdapters(): Adapters {
     permissions,
     camera,
     files,
+    documentPicker,
     shareSheet,
     network: createNetworkMonitor(),
     push: createPushService(),

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ArrowDown, ArrowUp, Copy, List, Trash2 } from 'react-native-feather';
+import { ArrowDown, ArrowUp, Copy, Download, List, Trash2 } from 'react-native-feather';
 import { v4 as uuidV4 } from 'uuid';
 import { MAX_TEMPLATE_ITEM_COUNT } from '../../config/limits';
 import {
@@ -11,6 +11,7 @@ import {
 import { useToast } from '../../hooks/app/useToast';
 import type { TemplateItem } from '../../types/api';
 import { formatCount } from '../../utils/text';
+import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
@@ -22,6 +23,7 @@ interface EditableItemListProps {
   items: TemplateItem[];
   onChange: (items: TemplateItem[]) => void;
   onOpenItem: (item: TemplateItem) => void;
+  onImport: () => void;
 }
 
 interface MoveButtonsProps {
@@ -56,6 +58,7 @@ export function EditableItemList({
   items,
   onChange,
   onOpenItem,
+  onImport,
 }: EditableItemListProps): ReactElement {
   const { showError } = useToast();
   const [isReordering, setIsReordering] = useState(false);
@@ -105,7 +108,15 @@ export function EditableItemList({
         icon={List}
         title="No items yet"
         message="Add what your team should check: a pass or fail, a reading, a photo, a signature or a scan."
-      />
+      >
+        <Button
+          label="Import items"
+          variant="secondary"
+          icon={Download}
+          compact
+          onPress={onImport}
+        />
+      </EmptyState>
     );
   }
   const reorderAction = {

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Check, Plus } from 'react-native-feather';
+import { Check, Download, Plus } from 'react-native-feather';
 import { v4 as uuidV4 } from 'uuid';
 import { MAX_TEMPLATE_ITEM_COUNT } from '../../config/limits';
 import type { Template } from '../../database/schema/templates';
@@ -8,8 +8,10 @@ import type { ItemDetails } from '../../domain/templateItemForm';
 import { listSectionNames, upsertItem } from '../../domain/templateItemOrder';
 import { useTemplateEditor } from '../../hooks/templates/useTemplateEditor';
 import type { TemplateItem } from '../../types/api';
+import { ItemImporter } from '../itemImport/ItemImporter';
 import { Button } from '../ui/Button';
 import { DiscardChangesSheet } from '../ui/DiscardChangesSheet';
+import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/Layout';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -31,7 +33,9 @@ export function TemplateEditor({
   items: storedItems,
 }: TemplateEditorProps): ReactElement {
   const [openItem, setOpenItem] = useState<OpenItem | null>(null);
-  const editor = useTemplateEditor(template, storedItems, openItem !== null);
+  const [isImporting, setIsImporting] = useState(false);
+  const isCovered = openItem !== null || isImporting;
+  const editor = useTemplateEditor(template, storedItems, isCovered);
   const { items, setItems, tab, save } = editor;
   const isOpenItemNew = !items.some(({ id }) => id === openItem?.id);
 
@@ -46,6 +50,13 @@ export function TemplateEditor({
     } else {
       setOpenItem(null);
     }
+  }
+
+  function addImportedItems(importedItems: ItemDetails[]): void {
+    setItems(
+      importedItems.map(details => ({ ...details, id: uuidV4() })).reduce(upsertItem, items),
+    );
+    setIsImporting(false);
   }
 
   function renderFooter(): ReactElement {
@@ -75,7 +86,15 @@ export function TemplateEditor({
   }
 
   const header = (
-    <ScreenHeader title={template?.name ?? 'New template'}>
+    <ScreenHeader
+      title={template?.name ?? 'New template'}
+      trailing={
+        tab === 'items' &&
+        items.length > 0 && (
+          <IconButton icon={Download} label="Import items" onPress={() => setIsImporting(true)} />
+        )
+      }
+    >
       <SegmentedControl
         label="Template"
         options={[
@@ -91,7 +110,7 @@ export function TemplateEditor({
   // The item form covers the list instead of replacing it, so the list keeps its scroll position.
   return (
     <View style={styles.fill}>
-      <View aria-hidden={openItem !== null} style={styles.fill}>
+      <View aria-hidden={isCovered} style={styles.fill}>
         <Screen
           header={header}
           footer={renderFooter()}
@@ -100,7 +119,12 @@ export function TemplateEditor({
           {tab === 'details' ? (
             <TemplateDetailsFields control={editor.control} />
           ) : (
-            <EditableItemList items={items} onChange={setItems} onOpenItem={setOpenItem} />
+            <EditableItemList
+              items={items}
+              onChange={setItems}
+              onOpenItem={setOpenItem}
+              onImport={() => setIsImporting(true)}
+            />
           )}
         </Screen>
       </View>
@@ -116,6 +140,15 @@ export function TemplateEditor({
               saveItem({ ...openItem, ...details }, shouldAddAnother)
             }
             onClose={() => setOpenItem(null)}
+          />
+        </View>
+      )}
+      {isImporting && (
+        <View style={StyleSheet.absoluteFill}>
+          <ItemImporter
+            existingItemCount={items.length}
+            onImport={addImportedItems}
+            onClose={() => setIsImporting(false)}
           />
         </View>
       )}

@@ -1,0 +1,126 @@
+"""Reads CSV and XLSX files into rows of cells. The app decides what the columns mean."""
+
+import csv
+import re
+from collections.abc import Iterable, Sequence
+from io import BytesIO, StringIO
+from math import isfinite
+from zipfile import ZipFile, is_zipfile
+
+from openpyxl import load_workbook
+from openpyxl.cell.read_only import EmptyCell, ReadOnlyCell
+
+from shiftproof.errors import ApiError, ErrorCode
+from shiftproof.schemas.imports import Sheet, SheetRow
+
+MAX_FILE_BYTES = 1_000_000
+MAX_UNZIPPED_BYTES = 10_000_000
+MAX_ROW_COUNT = 1000
+MAX_COLUMN_COUNT = 50
+# Excel's last row. Formatted blank rows can reach it.
+MAX_ROW_NUMBER = 1_048_576
+
+# In order of preference: labels and decimals hold commas, and seldom a tab or a semicolon.
+DELIMITERS = ("\t", ";", ",")
+# Text never holds this ASCII unit separator, so it reads a file as one column.
+NO_DELIMITER = "\x1f"
+ZERO_PADDED_FORMAT = re.compile(r"0{2,}")
+
+Cell = str | float
+
+
+def create_size_error(message: str) -> ApiError:
+    return ApiError(413, ErrorCode.IMPORT_TOO_LARGE, message)
+
+
+def collect_rows(records: Iterable[Sequence[Cell]]) -> list[SheetRow]:
+    """Number `records`, and drop blank ones and trailing blank cells."""
+    rows = []
+    for number, record in enumerate(records, start=1):
+        cells = [cell.strip() if isinstance(cell, str) else cell for cell in record]
+        while cells and cells[-1] == "":
+            cells.pop()
+        if cells:
+            rows.append(SheetRow(number=number, cells=cells))
+        if len(rows) > MAX_ROW_COUNT or number > MAX_ROW_NUMBER:
+            raise create_size_error(f"a sheet must have at most {MAX_ROW_COUNT} rows")
+        if len(cells) > MAX_COLUMN_COUNT:
+            raise create_size_error(f"row {number} has more than {MAX_COLUMN_COUNT} columns")
+    return rows
+
+
+def parse_csv(text: str, delimiter: str) -> tuple[list[list[str]], int | None]:
+    """Return the records before the first malformed one, and that one's row number."""
+    reader = csv.reader(
+        StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
+    )
+    records: list[list[str]] = []
+    try:
+        records.extend(reader)
+    except csv.Error:
+        return records, len(records) + 1
+    return records, None
+
+
+def count_split_records(text: str, delimiter: str) -> int:
+    """Return how many records `delimiter` splits, or 0 if it leaves most of them whole."""
+    records = [record for record in parse_csv(text, delimiter)[0] if any(record)]
+    split_count = sum(len(record) > 1 for record in records)
+    return split_count if 2 * split_count >= len(records) else 0
+
+
+def read_csv(content: bytes) -> Sheet:
+    try:
+        text = content.decode("utf-8-sig")
+    except UnicodeDecodeError as error:
+        raise ApiError(422, ErrorCode.IMPORT_NOT_UTF8, "file is not UTF-8 text") from error
+    delimiter = max(
+        (NO_DELIMITER, *DELIMITERS), key=lambda candidate: count_split_records(text, candidate)
+    )
+    records, malformed_row_number = parse_csv(text, delimiter)
+    return Sheet(name="", rows=collect_rows(records), malformed_row_number=malformed_row_number)
+
+
+def convert_cell(cell: ReadOnlyCell | EmptyCell) -> Cell:
+    """Return a plain number as a number, and anything else as the text that the sheet shows."""
+    value = cell.value
+    if isinstance(value, bool) or not isinstance(value, int | float) or not isfinite(value):
+        return "" if value is None else str(value)
+    number_format = cell.number_format or ""
+    if "%" in number_format:
+        return f"{value * 100:g}%"
+    if ZERO_PADDED_FORMAT.fullmatch(number_format):
+        return f"{value:0{len(number_format)}.0f}"
+    return float(value)
+
+
+def read_xlsx(content: bytes) -> list[Sheet]:
+    with ZipFile(BytesIO(content)) as archive:
+        if sum(member.file_size for member in archive.infolist()) > MAX_UNZIPPED_BYTES:
+            raise create_size_error(f"file must unzip to at most {MAX_UNZIPPED_BYTES} bytes")
+    sheets = []
+    for worksheet in load_workbook(BytesIO(content), read_only=True, data_only=True).worksheets:
+        if worksheet.sheet_state == "visible":
+            # Some programs write a wrong size, which would cut the sheet short.
+            worksheet.reset_dimensions()
+            rows = collect_rows(list(map(convert_cell, row)) for row in worksheet.iter_rows())
+            sheets.append(Sheet(name=worksheet.title, rows=rows, malformed_row_number=None))
+    return sheets
+
+
+def read_sheets(content: bytes) -> list[Sheet]:
+    """Return the sheets that have content."""
+    if len(content) > MAX_FILE_BYTES:
+        raise create_size_error(f"file must be at most {MAX_FILE_BYTES} bytes")
+    try:
+        sheets = read_xlsx(content) if is_zipfile(BytesIO(content)) else [read_csv(content)]
+    except ApiError:
+        raise
+    # openpyxl has no error type of its own: a damaged file raises whatever its parsers raise.
+    except Exception as error:
+        message = f"file is not a readable XLSX workbook: {type(error).__name__}"
+        raise ApiError(422, ErrorCode.IMPORT_UNREADABLE, message) from error
+    sheets = [sheet for sheet in sheets if sheet.rows or sheet.malformed_row_number]
+    if not sheets:
+        raise ApiError(422, ErrorCode.IMPORT_EMPTY, "file has no rows")
+    return sheets
