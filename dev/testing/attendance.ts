@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { shifts, timeEntries, type TimeEntry } from '../../src/database/schema/attendance';
 import { type Site, sites, members } from '../../src/database/schema/organisation';
 import type { WriteContext } from '../../src/services/writeContext';
+import type { Schemas } from '../../src/types/api';
 import { createPosition } from '../standIns/simulatedDevice';
 import { ORG_ID, SITE_ID, TEST_SITE, USER_ID } from './workspace';
 
@@ -38,6 +39,26 @@ export function createClockIn(overrides: Partial<TimeEntry> = {}) {
     flags: [],
     ...overrides,
   } satisfies TimeEntry;
+}
+
+/** Returns an open work session that needs review, as the server describes it. */
+export function createWorkSessionRecord(clockInOverrides: Partial<TimeEntry> = {}) {
+  const clockIn = createClockIn({
+    distanceM: 500,
+    insideFence: false,
+    reason: 'Delivery',
+    flagged: true,
+    flags: ['outside_zone'],
+    ...clockInOverrides,
+  }) as Schemas['TimeEntryDocument'];
+  return {
+    clockIn,
+    clockOut: null,
+    reviews: [],
+    start: clockIn.deviceTime,
+    end: null,
+    needsReview: true,
+  };
 }
 
 export function seedClockIn({ database }: WriteContext, overrides: Partial<TimeEntry> = {}) {

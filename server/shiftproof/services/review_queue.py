@@ -1,9 +1,11 @@
 """What waits for a manager across their sites: flagged time, failed checks and incidents."""
 
 from datetime import UTC, datetime, timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, case, func, or_, select, union
+from sqlalchemy import CompoundSelect, and_, case, func, or_, select, union
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
 from shiftproof.domain.enums import IncidentSeverity, ResponseResult
@@ -64,14 +66,14 @@ def list_failed_checks(session: Session, site_ids: list[UUID]) -> tuple[list[Fai
     """Return one check per run and item, those with an open task first, and the count of all."""
     since = datetime.now(UTC).date() - FAILED_CHECK_PERIOD
     is_task_open = Task.status.not_in(FINAL_STATUSES)
-    run_ids = union(
+    run_ids: CompoundSelect[Any] = union(
         select(Run.id).where(Run.site_id.in_(site_ids), Run.for_date >= since),
         select(Task.source_run_id).where(Task.site_id.in_(site_ids), is_task_open),
     )
     first_failure_ids = (
         select(ItemResponse.id)
         .where(ItemResponse.run_id.in_(run_ids), ItemResponse.result == ResponseResult.FAIL)
-        .distinct(ItemResponse.run_id, ItemResponse.item_id)
+        .ext(distinct_on(ItemResponse.run_id, ItemResponse.item_id))
         .order_by(ItemResponse.run_id, ItemResponse.item_id, ItemResponse.answered_at)
     )
     rows = session.execute(

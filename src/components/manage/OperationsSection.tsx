@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { BarChart2, Calendar } from 'react-native-feather';
+import { BarChart2, Calendar, Clock, Flag } from 'react-native-feather';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
@@ -15,6 +15,18 @@ export function OperationsSection(): ReactElement {
           title="Shifts"
           subtitle="Plan the week"
           onPress={() => navigation.navigate('ShiftPlan')}
+        />
+        <ListRow
+          icon={Flag}
+          title="Review queue"
+          subtitle="Flagged time, failed checks and incidents"
+          onPress={() => navigation.navigate('ReviewQueue')}
+        />
+        <ListRow
+          icon={Clock}
+          title="Timesheets"
+          subtitle="Hours, corrections and export"
+          onPress={() => navigation.navigate('Timesheets')}
         />
         <ListRow
           icon={BarChart2}

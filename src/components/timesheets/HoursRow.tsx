@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { format, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { UploadCloud } from 'react-native-feather';
 import { formatMinutes, formatSessionTimes } from '../../domain/timeReview';
 import { useRecordSite } from '../../hooks/timesheets/useRecordSite';
@@ -23,7 +23,11 @@ interface HoursRowProps {
   hasUnsentReview: boolean;
 }
 
-export function HoursRow({ workSession, daySessions, hasUnsentReview }: HoursRowProps): ReactElement {
+export function HoursRow({
+  workSession,
+  daySessions,
+  hasUnsentReview,
+}: HoursRowProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { clockIn, siteDate, end, workedMinutes, overlapMinutes } = workSession;
@@ -37,8 +41,12 @@ export function HoursRow({ workSession, daySessions, hasUnsentReview }: HoursRow
     <RecordRow
       leading={
         <View style={styles.date}>
-          <Typography variant="caption" color="primary">{format(parseISO(siteDate), 'EEE')}</Typography>
-          <Typography variant="badge" color="primary">{format(parseISO(siteDate), 'd MMM')}</Typography>
+          <Typography variant="caption" color="primary">
+            {format(parseISO(siteDate), 'EEE')}
+          </Typography>
+          <Typography variant="badge" color="primary">
+            {format(parseISO(siteDate), 'd MMM')}
+          </Typography>
         </View>
       }
       title={end === null ? 'No clock-out, not counted' : formatMinutes(workedMinutes)}
@@ -54,12 +62,14 @@ export function HoursRow({ workSession, daySessions, hasUnsentReview }: HoursRow
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  date: {
-    minWidth: 56,
-    alignItems: 'center',
-    padding: spacing.xs,
-    borderRadius: radius.tile,
-    backgroundColor: colors.primaryTint,
-  },
-}));
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    date: {
+      minWidth: 56,
+      alignItems: 'center',
+      padding: spacing.xs,
+      borderRadius: radius.tile,
+      backgroundColor: colors.primaryTint,
+    },
+  }),
+);

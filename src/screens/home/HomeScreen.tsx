@@ -5,6 +5,7 @@ import { MyTasks } from '../../components/home/MyTasks';
 import { NextShifts } from '../../components/home/NextShifts';
 import { OffShiftCard } from '../../components/home/OffShiftCard';
 import { OnShiftCard } from '../../components/home/OnShiftCard';
+import { MyHoursLink } from '../../components/timesheets/MyHoursLink';
 import { Screen } from '../../components/ui/Screen';
 import { useOpenWorkSession } from '../../hooks/clock/useOpenWorkSession';
 import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
@@ -20,6 +21,7 @@ export function HomeScreen(): ReactElement {
           <TodayChecklists />
           <MyTasks />
           <NextShifts />
+          <MyHoursLink />
         </>
       )}
     </Screen>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useContext } from 'react';
 import { Bell, Briefcase, Server } from 'react-native-feather';
 import { SignOutButton } from '../../components/profile/SignOutButton';
+import { MyHoursLink } from '../../components/timesheets/MyHoursLink';
 import { Avatar } from '../../components/ui/Avatar';
 import { Badge } from '../../components/ui/Badge';
 import { Card } from '../../components/ui/Card';
@@ -37,6 +38,7 @@ export function ProfileScreen(): ReactElement | null {
           </Column>
         </Row>
       </Card>
+      {workspace && <MyHoursLink />}
       {me.memberships.length > 0 && (
         <Section title={me.memberships.length > 1 ? 'Switch organisation' : 'Organisation'}>
           <ListGroup>

@@ -128,3 +128,37 @@ describe('a task done today, with a photo', () => {
     expect(await phone.listRows('tasks')).toHaveLength(1);
   });
 });
+
+function saveCorrection(clockInId: string, correctedEnd: string) {
+  server.api.store.save('timeReviews', {
+    ...SITE_FIELDS,
+    id: 'correction',
+    reviewerId: USER_ID,
+    clockInId,
+    clockInFlags: [],
+    correctedStart: OLD_TIME,
+    correctedEnd,
+    createdAt: OLD_TIME,
+  });
+}
+
+it('removes an old work session that a correction closed, with its review', async () => {
+  saveOldTimeEntry('in', null);
+  saveCorrection('in', OLD_TIME);
+
+  await phone.sync();
+
+  expect(await phone.listRows('timeEntries')).toEqual([]);
+  expect(await phone.listRows('timeReviews')).toEqual([]);
+});
+
+it('keeps the whole of a work session whose corrected end is recent', async () => {
+  saveOldTimeEntry('in', null);
+  saveOldTimeEntry('out', 'in');
+  saveCorrection('in', new Date().toISOString());
+
+  await phone.sync();
+
+  expect(await phone.listRows('timeEntries')).toHaveLength(2);
+  expect(await phone.listRows('timeReviews')).toHaveLength(1);
+});

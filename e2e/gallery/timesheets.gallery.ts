@@ -1,0 +1,73 @@
+import type { Page } from '@playwright/test';
+import { expect, test } from '../support/fixtures';
+import { getButton, getField, getText, updateDevice } from '../support/phone';
+import { ensureSampleData, signInAsSampleSupervisor } from '../support/sampleData';
+import { captureScreen } from '../support/screenshots';
+import { chooseCustomPeriod, fillPickers, openManageScreen } from '../support/timesheetSteps';
+
+const FLAGGED_ROW_NAME = /Outside the zone|No location/;
+
+test.beforeAll(async () => {
+  test.setTimeout(240_000);
+  await ensureSampleData();
+});
+
+function openSegment(page: Page, name: string) {
+  return page.getByRole('tab', { name }).click();
+}
+
+test('review queue', async ({ openPhone }) => {
+  const page = await openPhone();
+  await signInAsSampleSupervisor(page, 'Canal Street');
+  await openManageScreen(page, 'Review queue');
+  await expect(getButton(page, FLAGGED_ROW_NAME).first()).toBeVisible();
+  await captureScreen(page, 'review-time');
+  await openSegment(page, 'Checks');
+  await captureScreen(page, 'review-checks');
+  await openSegment(page, 'Incidents');
+  await captureScreen(page, 'review-incidents');
+
+  await openSegment(page, 'Time');
+  await getButton(page, FLAGGED_ROW_NAME).first().click();
+  await captureScreen(page, 'review-session');
+  await getButton(page, 'Correct times').click();
+  await captureScreen(page, 'review-correct');
+  await fillPickers(page, { 'End time': '00:05' });
+  await getButton(page, 'Save correction').click();
+  await captureScreen(page, 'review-correct-invalid');
+
+  await fillPickers(page, { 'Start time': '00:00' });
+  await getField(page, 'Reason').fill('Agreed with the closing team');
+  await updateDevice(page, { isOnline: false });
+  await getButton(page, 'Save correction').click();
+  await expect(getText(page, 'You are offline.')).toBeVisible();
+  await captureScreen(page, 'review-offline');
+});
+
+test('timesheets', async ({ openPhone }) => {
+  const page = await openPhone();
+  await signInAsSampleSupervisor(page, 'Canal Street');
+  await openManageScreen(page, 'Timesheets');
+  await expect(getText(page, 'Hours worked')).toBeVisible();
+  await captureScreen(page, 'timesheets-week');
+  await openSegment(page, 'Month');
+  await getButton(page, /\d+ days/)
+    .first()
+    .click();
+  await expect(getText(page, 'Hours worked')).toBeVisible();
+  await captureScreen(page, 'timesheets-person');
+});
+
+test('empty and invalid states', async ({ tenant, openPhone }) => {
+  const page = await openPhone({ account: tenant.admin, site: tenant });
+  await getButton(page, /^My hours/).click();
+  await expect(getText(page, 'No hours in this period')).toBeVisible();
+  await captureScreen(page, 'timesheets-own-empty');
+  await chooseCustomPeriod(page, '2026-01-01', '2026-03-01');
+  await captureScreen(page, 'timesheets-invalid');
+
+  await getButton(page, 'Back').click();
+  await openManageScreen(page, 'Review queue');
+  await expect(getText(page, 'No time to review')).toBeVisible();
+  await captureScreen(page, 'review-empty');
+});

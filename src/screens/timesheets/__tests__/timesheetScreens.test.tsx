@@ -1,0 +1,109 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createWorkSessionRecord } from '../../../../dev/testing/attendance';
+import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { startScriptedServer } from '../../../../dev/testing/scriptedServer';
+import { COLLEAGUE_ID, USER_ID } from '../../../../dev/testing/workspace';
+import { outbox } from '../../../database/schema/sync';
+import { saveTimeReview } from '../../../services/timeReviews';
+import { CorrectTimeScreen } from '../CorrectTimeScreen';
+import { ReviewQueueScreen } from '../ReviewQueueScreen';
+import { TimesheetsScreen } from '../TimesheetsScreen';
+import { WorkSessionScreen } from '../WorkSessionScreen';
+
+const workSession = createWorkSessionRecord({ userId: COLLEAGUE_ID });
+
+function listOutboxEntries(database) {
+  return database.read(connection => connection.select().from(outbox));
+}
+
+describe('with a server', () => {
+  let server;
+
+  beforeEach(async () => {
+    server = await startScriptedServer();
+    const otherLists = { failedChecks: [], failedCheckCount: 0, incidents: [], incidentCount: 0 };
+    server.respond('/review-queue', {
+      body: { workSessions: [workSession], workSessionCount: 1, ...otherLists },
+    });
+  });
+
+  afterEach(() => server.stop());
+
+  it('lists a flagged entry with its cause, distance and reason', async () => {
+    await renderScreen(ReviewQueueScreen, { role: 'supervisor', serverUrl: server.url });
+
+    expect(await screen.findByText('Outside the zone, 500 m away')).toBeVisible();
+    expect(screen.getByText('“Delivery”')).toBeVisible();
+  });
+
+  it('leaves out an entry whose review has not synced yet', async () => {
+    await renderScreen(ReviewQueueScreen, {
+      role: 'supervisor',
+      serverUrl: server.url,
+      seed: context =>
+        saveTimeReview(context, { id: 'review', workSession, personName: 'Jon', correction: null }),
+    });
+
+    expect(await screen.findByText('No time to review')).toBeVisible();
+  });
+
+  it('says that an open session is not counted', async () => {
+    const counts = { dayCount: 2, openCount: 1, correctedCount: 0, needsReviewCount: 0 };
+    server.respond('/timesheets', {
+      body: { people: [{ userId: COLLEAGUE_ID, workedMinutes: 485, ...counts }] },
+    });
+
+    await renderScreen(TimesheetsScreen, { role: 'supervisor', serverUrl: server.url });
+
+    expect(await screen.findByText('Not counted yet: 1 shift with no clock-out.')).toBeVisible();
+  });
+});
+
+it('queues an approval and goes back', async () => {
+  const { database } = await renderScreen(WorkSessionScreen, {
+    role: 'supervisor',
+    params: { workSession },
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Approve' }));
+
+  await screen.findByText('Route: Tabs');
+  expect(await listOutboxEntries(database)).toMatchObject([{ payload: { action: 'approve' } }]);
+});
+
+it('offers only a correction for a missed clock-out', async () => {
+  const params = {
+    workSession: createWorkSessionRecord({ userId: COLLEAGUE_ID, flags: ['missed_clock_out'] }),
+  };
+
+  await renderScreen(WorkSessionScreen, { role: 'supervisor', params });
+
+  expect(await screen.findByRole('button', { name: 'Correct times' })).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+});
+
+it.each([
+  ['worker', 0],
+  ['supervisor', 0],
+  ['admin', 1],
+] as const)('offers the role %s %i ways to correct their own time', async (role, expectedCount) => {
+  const params = { workSession: createWorkSessionRecord({ userId: USER_ID }) };
+
+  await renderScreen(WorkSessionScreen, { role, params });
+
+  await screen.findByText('Recorded');
+  expect(screen.queryAllByRole('button', { name: 'Correct times' })).toHaveLength(expectedCount);
+});
+
+it('saves no correction without an end and a reason', async () => {
+  const { database } = await renderScreen(CorrectTimeScreen, {
+    role: 'supervisor',
+    params: { workSession },
+  });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Save correction' }));
+
+  expect(await screen.findByText('Choose the time this shift ended')).toBeVisible();
+  expect(screen.getByText('Say why the times are changing')).toBeVisible();
+  expect(await listOutboxEntries(database)).toEqual([]);
+});
