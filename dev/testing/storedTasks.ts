@@ -6,29 +6,39 @@ import { COLLEAGUE_ID, ORG_ID, SITE_ID, SUPERVISOR_ID, USER_ID } from './workspa
 
 const CREATED_AT = '2021-03-09T06:00:00.000Z';
 
-/** Stores a synced, open task of the user, and resolves to its id. */
+/** Returns a synced, open task of the user. */
+export function createStoredTask(overrides: Partial<Task> = {}): Task {
+  return {
+    id: randomUUID(),
+    orgId: ORG_ID,
+    siteId: SITE_ID,
+    syncVersion: 1,
+    title: 'Restock till rolls',
+    description: '',
+    source: 'manual',
+    status: 'open',
+    statusUpdatedAt: CREATED_AT,
+    priority: 'medium',
+    assigneeId: USER_ID,
+    createdBy: SUPERVISOR_ID,
+    createdAt: CREATED_AT,
+    updatedAt: CREATED_AT,
+    sourceRunId: null,
+    sourceItemId: null,
+    dueAt: null,
+    completedAt: null,
+    completedBy: null,
+    lat: null,
+    lng: null,
+    ...overrides,
+  };
+}
+
+/** Resolves to the task's id. */
 export async function seedStoredTask(context: WriteContext, overrides: Partial<Task> = {}) {
-  const id = overrides.id ?? randomUUID();
-  await context.database.write(transaction =>
-    transaction.insert(tasks).values({
-      id,
-      orgId: ORG_ID,
-      siteId: SITE_ID,
-      syncVersion: 1,
-      title: 'Restock till rolls',
-      description: '',
-      source: 'manual',
-      status: 'open',
-      statusUpdatedAt: CREATED_AT,
-      priority: 'medium',
-      assigneeId: USER_ID,
-      createdBy: SUPERVISOR_ID,
-      createdAt: CREATED_AT,
-      updatedAt: CREATED_AT,
-      ...overrides,
-    }),
-  );
-  return id;
+  const task = createStoredTask(overrides);
+  await context.database.write(transaction => transaction.insert(tasks).values(task));
+  return task.id;
 }
 
 /** Stores a handover in which the colleague carried the task over. */

@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
 import { createEntry, pushEntries } from '../../dev/api/account';
-import { test } from '../support/fixtures';
+import { createStatusEntry } from '../../dev/sampleData/taskEntries';
+import { expect, test } from '../support/fixtures';
 import { getButton, getField, getText, updateDevice } from '../support/phone';
 import { captureScreen } from '../support/screenshots';
 import {
   addComment,
   addTaskPhoto,
+  createTaskEntry,
   openTask,
   openTasks,
   pushCriticalFailure,
@@ -37,11 +39,19 @@ test('task list and form', async ({ tenant, openPhone }) => {
   await captureScreen(page, 'tasks-empty');
 
   await pushCriticalFailure(tenant, maya, 'Fire exit is clear');
-  await pushTask(tenant, { title: LONG_TITLE, assigneeId: maya.userId, dueAt: getTimeInHours(-30) });
+  await pushTask(tenant, {
+    title: LONG_TITLE,
+    assigneeId: maya.userId,
+    dueAt: getTimeInHours(-30),
+  });
   await pushTask(tenant, { source: 'handover', dueAt: getTimeInHours(2) });
   await pushTask(tenant, { title: 'Label the new shelf', priority: 'low' });
   await getText(page, 'Site 4').waitFor();
   await captureScreen(page, 'tasks-list');
+
+  await getButton(page, 'Filter tasks').click();
+  await captureScreen(page, 'tasks-filter');
+  await closeSheet(page);
 
   await getButton(page, 'New task').click();
   await getButton(page, 'Create task').click();
@@ -73,4 +83,31 @@ test('task detail', async ({ tenant, openPhone }) => {
   await getButton(page, 'Mark done').click();
   await getField(page, 'Write a comment').fill('All clear now');
   await captureScreen(page, 'tasks-done-offline');
+});
+
+test('hundreds of tasks', async ({ tenant, openPhone }) => {
+  const entries = Array.from({ length: 370 }, (_, index) =>
+    createTaskEntry({ title: `Count aisle ${index}`, createdAt: getTimeInHours(-3) }),
+  );
+  const cancellations = entries
+    .slice(0, 70)
+    .map(({ docId }, index) =>
+      createStatusEntry(docId, 'open', 'cancelled', getTimeInHours(index / 100 - 2)),
+    );
+  for (const batch of [entries.slice(0, 200), entries.slice(200), cancellations]) {
+    await pushEntries(tenant.admin, tenant, batch);
+  }
+  const page = await openPhone({ account: tenant.admin, site: tenant });
+  await openTasks(page);
+  await getText(page, 'Site 300').waitFor();
+  await getButton(page, 'Filter tasks').click();
+  await page.getByRole('switch', { name: 'Finished tasks' }).first().click();
+  await captureScreen(page, 'tasks-finished');
+
+  await expect(async () => {
+    await page.mouse.move(8, 400);
+    await page.mouse.wheel(0, 3000);
+    await expect(getText(page, /^Count aisle 0$/)).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+  await captureScreen(page, 'tasks-finished-last-page');
 });

@@ -1,6 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 import { type Account, createEntry, pushEntries } from '../../dev/api/account';
-import { createAnswerEntry, createCompletionEntry, createRunAddress, createStartEntry } from '../../dev/api/runs';
+import {
+  createAnswerEntry,
+  createCompletionEntry,
+  createRunAddress,
+  createStartEntry,
+} from '../../dev/api/runs';
 import { createItem, createTemplate } from '../../dev/api/templates';
 import type { Schemas } from '../../src/types/api';
 import { getPastDate } from './historySteps';
@@ -66,9 +71,8 @@ export async function addTaskPhoto(page: Page) {
   await expect(page.getByRole('button', { name: 'View photo' }).first()).toBeVisible();
 }
 
-/** Creates an open task through the API, as the admin, and resolves to its id. */
-export async function pushTask(tenant: Tenant, overrides: Partial<Schemas['TaskCreate']>) {
-  const entry = createEntry('tasks', {
+export function createTaskEntry(overrides: Partial<Schemas['TaskCreate']>) {
+  return createEntry('tasks', {
     action: 'create',
     title: 'Restock till rolls',
     description: '',
@@ -79,6 +83,11 @@ export async function pushTask(tenant: Tenant, overrides: Partial<Schemas['TaskC
     createdAt: new Date().toISOString(),
     ...overrides,
   });
+}
+
+/** Creates an open task through the API, as the admin, and resolves to its id. */
+export async function pushTask(tenant: Tenant, overrides: Partial<Schemas['TaskCreate']>) {
+  const entry = createTaskEntry(overrides);
   await pushEntries(tenant.admin, tenant, [entry]);
   return entry.docId;
 }

@@ -36,7 +36,7 @@ export function AssigneeRow({ task, canAssign }: AssigneeRowProps): ReactElement
           isOverdue && describeTaskTiming(task, now, timeFormat).toLowerCase(),
         )}
         subtitleColor={isOverdue ? 'danger' : 'textMuted'}
-        icon={User}
+        icon={task.assigneeId ? undefined : User}
         tone="neutral"
         leading={task.assigneeId ? <Avatar name={name} /> : undefined}
         trailing={

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Clipboard } from 'react-native-feather';
 import type { Task } from '../../database/schema/tasks';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
-import { createRecordItems } from '../../hooks/checklists/recordItems';
+import { createRecordItems, type RecordAnswer } from '../../hooks/checklists/recordItems';
 import { useRunRecord } from '../../hooks/checklists/useRunRecord';
 import { spacing } from '../../styles/metrics';
 import { RecordAnswerView } from '../checklists/RecordAnswerView';
@@ -16,13 +16,25 @@ interface FailedCheckProps {
   task: Task;
 }
 
+function hasReading({ item }: RecordAnswer): boolean {
+  return item.kind !== 'passfail';
+}
+
+/** Keeps what the task does not already say. Its description starts as a copy of the note. */
+function listEvidence(answers: RecordAnswer[], task: Task): RecordAnswer[] {
+  return answers
+    .map(answer => (answer.note === task.description ? { ...answer, note: null } : answer))
+    .filter(answer => hasReading(answer) || answer.note !== null || answer.media.length > 0);
+}
+
 /** The source of a corrective task: a link to the run, and the answers that failed. */
 export function FailedCheck({ runId, task }: FailedCheckProps): ReactElement {
   const navigation = useNavigation();
   const { formatDayAndTime } = useTimeFormat();
   const { record } = useRunRecord(runId);
-  const recordItem = record && createRecordItems(record).find(({ item }) => item.id === task.sourceItemId);
-  const failedAnswers = recordItem?.answers.filter(({ result }) => result === 'fail') ?? [];
+  const recordItems = record ? createRecordItems(record) : [];
+  const answers = recordItems.find(({ item }) => item.id === task.sourceItemId)?.answers ?? [];
+  const failedAnswers = answers.filter(({ result }) => result === 'fail');
   const failedAt = failedAnswers[0]?.answeredAt;
   return (
     <ListGroup>
@@ -32,11 +44,13 @@ export function FailedCheck({ runId, task }: FailedCheckProps): ReactElement {
         subtitle={failedAt ? `Failed ${formatDayAndTime(failedAt)}` : 'A critical check failed'}
         onPress={() => navigation.navigate('RunRecord', { runId })}
       />
-      {failedAnswers.map(answer => (
+      {listEvidence(failedAnswers, task).map(answer => (
         <View key={answer.id} style={styles.answer}>
-          <RecordAnswerView 
-            // The task's description starts as a copy of the note.
-            answer={answer.note === task.description ? { ...answer, note: null } : answer} shownItem={answer.item} showsValue />
+          <RecordAnswerView
+            answer={answer}
+            shownItem={answer.item}
+            showsValue={hasReading(answer)}
+          />
         </View>
       ))}
     </ListGroup>

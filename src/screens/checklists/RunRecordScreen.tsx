@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Lock, Search } from 'react-native-feather';
-import { RecordList } from '../../components/checklists/RecordList';
 import { RecordWorkspaceProvider } from '../../components/app/RecordWorkspaceProvider';
+import { RecordList } from '../../components/checklists/RecordList';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ErrorState } from '../../components/ui/ErrorState';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { RecordWorkspaceProvider } from '../../components/app/RecordWorkspaceProvider';
 import { TaskForm } from '../../components/tasks/TaskForm';
+import { TaskUnavailable } from '../../components/tasks/TaskUnavailable';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { TaskUnavailable } from '../../components/tasks/TaskUnavailable';
 import { findTask } from '../../database/queries/tasks';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import type { ScreenProps } from '../../types/navigation';

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { TabHeader } from '../../components/app/TabHeader';
 import { TaskList } from '../../components/tasks/TaskList';

@@ -23,6 +23,8 @@ export const taskApi = serverApi.injectEndpoints({
     getTaskRecord: build.query<TaskRecord | null, string>({
       query: taskId => ({ url: `/tasks/${encodeURIComponent(taskId)}/record` }),
       transformResponse: createTaskRecord,
+      // No sync updates this result, so an earlier visit's status could mislead.
+      keepUnusedDataFor: 0,
     }),
   }),
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { startScriptedServer } from '../../../../dev/testing/scriptedServer';
-import { seedStoredTask } from '../../../../dev/testing/storedTasks';
+import { createStoredTask, seedStoredTask } from '../../../../dev/testing/storedTasks';
 import { COLLEAGUE_ID, ORG_ID, SITE_ID } from '../../../../dev/testing/workspace';
 import { listOpenTasks } from '../../../database/queries/tasks';
 import { teams } from '../../../database/schema/organisation';
@@ -70,7 +70,8 @@ describe('TasksScreen', () => {
   it('shows finished tasks on request', async () => {
     await renderList('worker');
 
-    await press('Finished', 'checkbox');
+    await press('Filter tasks');
+    await press(/Finished tasks/, 'switch');
 
     await expectTitles(['Task finished']);
   });
@@ -78,7 +79,7 @@ describe('TasksScreen', () => {
   it('filters by team', async () => {
     await renderList('supervisor');
 
-    await press('All teams');
+    await press('Filter tasks');
     await press('Bakery', 'radio');
 
     await expectTitles(['Task urgent']);
@@ -165,6 +166,16 @@ describe('TaskDetailScreen', () => {
       await renderRefusedTask(status, code);
 
       expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+    });
+
+    it('shows the server’s copy read-only', async () => {
+      const documents = { tasks: [createStoredTask({ id: TASK_ID, status: 'cancelled' })] };
+      server.respond(`/tasks/${TASK_ID}/record`, { body: { documents } });
+
+      await renderScreen(TaskDetailScreen, { params: { taskId: TASK_ID }, serverUrl: server.url });
+
+      expect(await screen.findByText(/so it is read-only/)).toBeOnTheScreen();
+      expect(screen.queryByLabelText('Write a comment')).toBeNull();
     });
 
     it('shows the task when a pull stores it', async () => {
