@@ -35,12 +35,9 @@ def list_jobs(settings: JobSettings) -> list[Job]:
     return [
         Job(send_pending_mail, settings.job_poll_interval_seconds),
         Job(purge_broker_messages, 60),
-<<<<<<< HEAD
         Job(purge_expired_credentials, 300),
-=======
         Job(build_queued_packs, settings.job_poll_interval_seconds),
         Job(purge_expired_packs, 600),
->>>>>>> f9d50b2 (Export a run and an inspection pack as PDF)
         Job(deliver_notifications, settings.job_poll_interval_seconds),
         Job(mail_unseen_assignments, 30),
         Job(report_overdue_checklists, 60),
