@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { TZDate, tzScan } from '@date-fns/tz';
 import type { Page } from '@playwright/test';
+import { parse } from 'csv-parse/sync';
 import { addDays, format, subDays } from 'date-fns';
-import { parse } from 'papaparse';
 import { type Account, createEntry, pullDocuments, pushEntries } from '../dev/api/account';
 import { createPosition } from '../dev/standIns/simulatedDevice';
 import { clockIn, clockOut } from './support/clockSteps';
@@ -179,10 +179,7 @@ test('the exported totals match a separate calculation across the clock change',
   await getButton(supervisorPhone, 'Export for payroll').click();
 
   const text = await readFile(await (await download).path(), 'utf8');
-  const { data: rows } = parse<{ Person: string; Minutes: string }>(text, {
-    header: true,
-    skipEmptyLines: true,
-  });
+  const rows = parse<{ Person: string; Minutes: string }>(text, { bom: true, columns: true });
   const minutes: Record<string, number> = {};
   for (const row of rows) {
     minutes[row.Person] = (minutes[row.Person] ?? 0) + Number(row.Minutes);
