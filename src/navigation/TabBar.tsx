@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CheckCircle, Clipboard, Home, Sliders } from 'react-native-feather';
+import { CheckCircle, Clipboard, Home, Repeat, Sliders } from 'react-native-feather';
 import { Icon, type IconSource } from '../components/ui/Icon';
 import { Touchable } from '../components/ui/Touchable';
 import { Typography } from '../components/ui/Typography';
@@ -14,6 +14,7 @@ const TAB_ICONS: Record<keyof TabParams, IconSource> = {
   Home,
   Checklists: Clipboard,
   Tasks: CheckCircle,
+  Handover: Repeat,
   Manage: Sliders,
 };
 

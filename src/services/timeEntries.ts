@@ -1,4 +1,3 @@
-import { v4 as uuidV4 } from 'uuid';
 import type { Connection } from '../database/client';
 import {
   findClockOut,
@@ -6,12 +5,10 @@ import {
   findShiftForClockIn,
   findTimeEntry,
   getClosedClockInKey,
-  getHandoverDraftKey,
   type OpenWorkSession,
 } from '../database/queries/attendance';
-import { deleteLocalValue, saveLocalValue } from '../database/queries/localValues';
+import { saveLocalValue } from '../database/queries/localValues';
 import { timeEntries, type TimeEntry } from '../database/schema/attendance';
-import { handovers } from '../database/schema/handovers';
 import type { Site } from '../database/schema/organisation';
 import {
   ABSENT_LOCATION,
@@ -22,6 +19,7 @@ import {
 } from '../domain/workSession';
 import type { LocationFix } from '../types/api';
 import { AppError } from '../utils/errors';
+import { insertHandover } from './handovers';
 import { enqueueChange } from './sync/enqueue';
 import type { WriteContext } from './writeContext';
 
@@ -162,38 +160,10 @@ async function insertClockOut(
   });
 }
 
-async function insertHandover(
-  transaction: Connection,
-  context: WriteContext,
-  { id: clockOutId, workSession, note }: ClockOutInput,
-): Promise<void> {
-  const id = uuidV4();
-  const fields = {
-    fromTimeEntryId: clockOutId,
-    note: note.trim(),
-    carriedTaskIds: [],
-    incidentIds: [],
-    createdAt: context.timeProvider.now().toISOString(),
-  };
-  await transaction.insert(handovers).values({
-    ...fields,
-    id,
-    orgId: context.orgId,
-    siteId: workSession.site.id,
-    fromUserId: context.userId,
-    periodStart: workSession.clockIn.deviceTime,
-  });
-  await enqueueChange(transaction, context, {
-    collection: 'handovers',
-    docId: id,
-    siteId: workSession.site.id,
-    payload: { action: 'create', ...fields },
-    parentIds: [clockOutId],
-    label: getClockOutLabel(workSession.site),
-  });
-}
-
-/** Saves the time entry and its handover together. A second call with the same `id` changes nothing. */
+/**
+ * Saves the time entry, its handover and the draft's tasks and incidents together. A second call
+ * with the same `id` changes nothing.
+ */
 export function clockOut(context: WriteContext, input: ClockOutInput): Promise<void> {
   const clockInId = input.workSession.clockIn.id;
   return context.database.write(async transaction => {
@@ -205,18 +175,12 @@ export function clockOut(context: WriteContext, input: ClockOutInput): Promise<v
       throw new AppError('already_clocked_out', `clock-in ${clockInId} has a clock-out`);
     }
     await insertClockOut(transaction, context, input);
-    await insertHandover(transaction, context, input);
+    await insertHandover(transaction, context, {
+      clockIn: input.workSession.clockIn,
+      clockOutId: input.id,
+      note: input.note,
+      label: getClockOutLabel(input.workSession.site),
+    });
     await saveLocalValue(transaction, getClosedClockInKey(context.orgId), clockInId);
-    await deleteLocalValue(transaction, getHandoverDraftKey(clockInId));
   });
-}
-
-export function saveHandoverDraft(
-  context: WriteContext,
-  clockInId: string,
-  note: string,
-): Promise<void> {
-  return context.database.write(transaction =>
-    saveLocalValue(transaction, getHandoverDraftKey(clockInId), note),
-  );
 }

@@ -6,6 +6,7 @@ export type TabParams = {
   Home: undefined;
   Checklists: undefined;
   Tasks: { segment: 'mine' | 'site' | 'overdue' } | undefined;
+  Handover: { segment: 'handovers' | 'incidents' } | undefined;
   Manage: undefined;
 };
 
@@ -73,7 +74,7 @@ export type RouteParams = {
   // Handover and incidents
   HandoverDetail: { handoverId: string };
   WaitingHandovers: { handoverIds: string[] };
-  HandoverTask: { siteId: string; clockInId: string; taskId?: string };
+  HandoverTask: { siteId: string; clockInId: string };
   IncidentDetail: { incidentId: string };
   IncidentForm: { siteId: string; clockInId?: string } | undefined;
 

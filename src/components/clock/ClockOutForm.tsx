@@ -3,6 +3,7 @@ import type { TextInput } from 'react-native';
 import type { OpenWorkSession } from '../../database/queries/attendance';
 import type { HandoverForm } from '../../hooks/clock/useHandoverForm';
 import { useSiteLocation } from '../../hooks/clock/useSiteLocation';
+import { UnfinishedChecklistsBanner } from '../handover/UnfinishedChecklistsBanner';
 import { ClockOutLayout } from './ClockOutLayout';
 import { HandoverFields } from './HandoverFields';
 import { LocationBadge } from './LocationBadge';
@@ -47,6 +48,7 @@ export function ClockOutForm({ workSession, handover }: ClockOutFormProps): Reac
       onSubmit={handleSubmit}
     >
       <WorkSessionMetrics clockIn={workSession.clockIn} />
+      <UnfinishedChecklistsBanner />
       <HandoverFields form={handover} />
       <LocationBadge location={location} />
       {isReasonVisible && (

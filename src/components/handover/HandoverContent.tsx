@@ -12,7 +12,6 @@ import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { ExpandableGroup } from '../ui/ExpandableGroup';
-import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { Typography } from '../ui/Typography';
@@ -65,16 +64,14 @@ export function HandoverContent({ record, isNew }: HandoverContentProps): ReactE
   return (
     <>
       <Card>
-        <Column>
-          <AuthorLine
-            name={getName(handover.fromUserId)}
-            detail={`Handed over ${formatDayAndTime(handover.createdAt)}`}
-            trailing={isNew && <Badge label="New" tone="warning" />}
-          />
-          <Typography variant="input" selectable>
-            {handover.note}
-          </Typography>
-        </Column>
+        <AuthorLine
+          name={getName(handover.fromUserId)}
+          detail={`Handed over ${formatDayAndTime(handover.createdAt)}`}
+          trailing={isNew && <Badge label="New" tone="warning" />}
+        />
+        <Typography variant="input" selectable>
+          {handover.note}
+        </Typography>
       </Card>
       <TaskSection title="Open tasks" tasks={tasks.filter(isTaskOpen)} />
       <IncidentSection title="Incidents" incidents={record.incidents} />

@@ -7,6 +7,7 @@ import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useNextShift } from '../../hooks/home/useNextShift';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { capitalize } from '../../utils/text';
+import { ReportIncidentButton } from './ReportIncidentButton';
 import { ShiftCardButton } from './ShiftCardButton';
 import { ShiftCardFrame } from './ShiftCardFrame';
 
@@ -33,6 +34,7 @@ export function OffShiftCard(): ReactElement {
         icon={LogIn}
         onPress={() => navigation.navigate('ClockIn')}
       />
+      <ReportIncidentButton siteId={site.id} />
     </ShiftCardFrame>
   );
 }

@@ -9,6 +9,7 @@ import { useNow } from '../../hooks/app/useNow';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { joinDetails } from '../../utils/text';
+import { ReportIncidentButton } from './ReportIncidentButton';
 import { ShiftCardButton } from './ShiftCardButton';
 import { ShiftCardFrame } from './ShiftCardFrame';
 
@@ -39,6 +40,7 @@ export function OnShiftCard({
         detail={`You clocked in ${clockInTime}. Tell us when you left, then you can clock in again.`}
       >
         <ShiftCardButton label="Enter when I left" icon={Clock} onPress={openClockOut} />
+        <ReportIncidentButton siteId={activeSite.id} />
       </ShiftCardFrame>
     );
   }
@@ -50,6 +52,7 @@ export function OnShiftCard({
       detail={`Clocked in ${clockInTime}, ${describeClockLocation(clockIn)}`}
     >
       <ShiftCardButton label="Clock out" icon={LogOut} onPress={openClockOut} />
+      <ReportIncidentButton siteId={site.id} />
     </ShiftCardFrame>
   );
 }

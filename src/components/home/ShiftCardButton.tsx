@@ -10,14 +10,26 @@ interface ShiftCardButtonProps {
   label: string;
   icon: IconSource;
   onPress: () => void;
+  /** Draws an outline, for the card's second action. */
+  secondary?: boolean;
 }
 
-export function ShiftCardButton({ label, icon, onPress }: ShiftCardButtonProps): ReactElement {
+export function ShiftCardButton({
+  label,
+  icon,
+  onPress,
+  secondary = false,
+}: ShiftCardButtonProps): ReactElement {
   const styles = useStyles();
+  const color = secondary ? 'onShiftCard' : 'shiftCard';
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
-      <Icon source={icon} size={18} color="shiftCard" />
-      <Typography variant="button" color="shiftCard" style={styles.label}>
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.button, !secondary && styles.filled]}
+    >
+      <Icon source={icon} size={18} color={color} />
+      <Typography variant="button" color={color} style={styles.label}>
         {label}
       </Typography>
     </Touchable>
@@ -36,8 +48,10 @@ const useStyles = createThemedStyles(colors =>
       gap: spacing.sm,
       paddingHorizontal: spacing.md,
       borderRadius: radius.card,
-      backgroundColor: colors.onShiftCard,
+      borderWidth: 1,
+      borderColor: colors.onShiftCard,
     },
+    filled: { backgroundColor: colors.onShiftCard },
     label: { flexShrink: 1 },
   }),
 );

@@ -11,7 +11,7 @@ import { AuthorLine } from '../handover/AuthorLine';
 import { PhotoStrip } from '../media/PhotoStrip';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
-import { Column, Row } from '../ui/Layout';
+import { Row } from '../ui/Layout';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
@@ -38,19 +38,17 @@ export function IncidentDetail({
     <Screen header={header} footer={canResolve && <ResolveButton incident={incident} />}>
       <OtherSiteBanner />
       <Card>
-        <Column>
-          <Row wrap>
-            <Badge label={`${severity.label} severity`} tone={severity.tone} icon={AlertTriangle} />
-            {incident.resolved && <Badge label="Resolved" tone="success" icon={Check} />}
-          </Row>
-          <Typography variant="input" selectable>
-            {incident.description}
-          </Typography>
-          <AuthorLine
-            name={getName(incident.reporterId)}
-            detail={`Reported ${formatDayAndTime(incident.createdAt)}`}
-          />
-        </Column>
+        <Row wrap>
+          <Badge label={`${severity.label} severity`} tone={severity.tone} icon={AlertTriangle} />
+          {incident.resolved && <Badge label="Resolved" tone="success" icon={Check} />}
+        </Row>
+        <Typography variant="input" selectable>
+          {incident.description}
+        </Typography>
+        <AuthorLine
+          name={getName(incident.reporterId)}
+          detail={`Reported ${formatDayAndTime(incident.createdAt)}`}
+        />
       </Card>
       {photos.length > 0 && (
         <Section title="Photos">
@@ -60,17 +58,15 @@ export function IncidentDetail({
       <Section title="Resolution">
         {incident.resolvedAt ? (
           <Card>
-            <Column>
-              {incident.resolutionNote && (
-                <Typography variant="input" selectable>
-                  {incident.resolutionNote}
-                </Typography>
-              )}
-              <AuthorLine
-                name={getName(incident.resolvedBy)}
-                detail={`Resolved ${formatDayAndTime(incident.resolvedAt)}`}
-              />
-            </Column>
+            {incident.resolutionNote && (
+              <Typography variant="input" selectable>
+                {incident.resolutionNote}
+              </Typography>
+            )}
+            <AuthorLine
+              name={getName(incident.resolvedBy)}
+              detail={`Resolved ${formatDayAndTime(incident.resolvedAt)}`}
+            />
           </Card>
         ) : (
           <ListGroup>

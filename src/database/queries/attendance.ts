@@ -44,17 +44,6 @@ export function getClosedClockInKey(orgId: string): string {
   return `closedClockInId:${orgId}`;
 }
 
-export function getHandoverDraftKey(clockInId: string): string {
-  return `handoverDraft:${clockInId}`;
-}
-
-export async function findHandoverDraft(
-  connection: Connection,
-  clockInId: string,
-): Promise<string> {
-  return (await findLocalValue<string>(connection, getHandoverDraftKey(clockInId))) ?? '';
-}
-
 export async function findTimeEntry(connection: Connection, id: string): Promise<TimeEntry | null> {
   return (await connection.select().from(timeEntries).where(eq(timeEntries.id, id)).get()) ?? null;
 }

@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { clockIn } from '../../services/timeEntries';
 import { type Action, useAction } from '../app/useAction';
 import { type LeaveGuard, useLeaveGuard } from '../app/useLeaveGuard';
 import { useToast } from '../app/useToast';
 import { useWriteContext } from '../app/useWriteContext';
+import { useWaitingHandovers } from '../handover/useWaitingHandovers';
 import { useWorkspace } from '../sites/useWorkspace';
 import { useReportedClockIn } from './useOpenWorkSession';
 import { type SiteLocation, useSiteLocation } from './useSiteLocation';
@@ -19,7 +20,7 @@ export interface ClockInFormState {
   leaveGuard: LeaveGuard;
 }
 
-/** Clocks in at the active site, as the time entry `id`. */
+/** Clocks in at the active site, as the time entry `id`, then shows the waiting handovers. */
 export function useClockInForm(id: string): ClockInFormState {
   const navigation = useNavigation();
   const { org, site } = useWorkspace();
@@ -27,6 +28,7 @@ export function useClockInForm(id: string): ClockInFormState {
   const { showSuccess } = useToast();
   const reportedClockIn = useReportedClockIn();
   const location = useSiteLocation(site);
+  const handoverIds = useWaitingHandovers(site.id).map(handover => handover.id);
   const [reason, setReason] = useState('');
 
   const hasReason = reason.trim() !== '';
@@ -41,7 +43,11 @@ export function useClockInForm(id: string): ClockInFormState {
     await clockIn(context, { id, site, locationFix, reason, reportedClockIn });
     showSuccess(`Clocked in at ${site.name}`);
     leaveGuard.allowLeave();
-    navigation.goBack();
+    if (handoverIds.length > 0) {
+      navigation.dispatch(StackActions.replace('WaitingHandovers', { handoverIds }));
+    } else {
+      navigation.goBack();
+    }
   });
 
   const canSubmit = hasSearchResult && (isInside || hasReason);

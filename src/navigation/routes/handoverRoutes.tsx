@@ -1,4 +1,5 @@
 import { HandoverDetailScreen } from '../../screens/handover/HandoverDetailScreen';
+import { HandoverTaskScreen } from '../../screens/handover/HandoverTaskScreen';
 import { WaitingHandoversScreen } from '../../screens/handover/WaitingHandoversScreen';
 import { IncidentDetailScreen } from '../../screens/incidents/IncidentDetailScreen';
 import { IncidentFormScreen } from '../../screens/incidents/IncidentFormScreen';
@@ -11,6 +12,7 @@ export const handoverRoutes = (
       component={HandoverDetailScreen}
       getId={({ params }) => params.handoverId}
     />
+    <Stack.Screen name="HandoverTask" component={HandoverTaskScreen} />
     <Stack.Screen name="WaitingHandovers" component={WaitingHandoversScreen} />
     <Stack.Screen
       name="IncidentDetail"

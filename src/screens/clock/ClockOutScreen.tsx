@@ -7,22 +7,23 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { findHandoverDraft, type OpenWorkSession } from '../../database/queries/attendance';
+import type { OpenWorkSession } from '../../database/queries/attendance';
 import { isClockOutMissed } from '../../domain/workSession';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useNow } from '../../hooks/app/useNow';
 import { useHandoverForm } from '../../hooks/clock/useHandoverForm';
 import { useOpenWorkSession } from '../../hooks/clock/useOpenWorkSession';
 import { useWorkspace, WorkspaceContext } from '../../hooks/sites/useWorkspace';
+import { type HandoverDraft, readHandoverDraft } from '../../services/handoverDrafts';
 
 interface WorkSessionEndProps {
   workSession: OpenWorkSession;
-  draftNote: string;
+  draft: HandoverDraft;
 }
 
-function WorkSessionEnd({ workSession, draftNote }: WorkSessionEndProps): ReactElement {
+function WorkSessionEnd({ workSession, draft }: WorkSessionEndProps): ReactElement {
   const workspace = useWorkspace();
-  const handover = useHandoverForm(workSession, draftNote);
+  const handover = useHandoverForm(workSession, draft);
   const Form = isClockOutMissed(workSession.clockIn, useNow()) ? MissedClockOutForm : ClockOutForm;
   // Everything in the form concerns the session's site, even when another one is active.
   return (
@@ -40,10 +41,10 @@ export function ClockOutScreen(): ReactElement {
   if (openWorkSession && openWorkSession !== workSession) {
     setWorkSession(openWorkSession);
   }
-  const draftNote = useLiveQuery(findHandoverDraft, workSession?.clockIn.id ?? '');
+  const draft = useLiveQuery(readHandoverDraft, workSession?.clockIn.id ?? '');
 
-  if (workSession && draftNote !== undefined) {
-    return <WorkSessionEnd workSession={workSession} draftNote={draftNote} />;
+  if (workSession && draft) {
+    return <WorkSessionEnd workSession={workSession} draft={draft} />;
   }
   return (
     <Screen header={<ScreenHeader title="Clock out" />}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { TabHeader } from '../../components/app/TabHeader';
 import { TodayChecklists } from '../../components/checklists/TodayChecklists';
+import { WaitingHandoverRow } from '../../components/handover/WaitingHandoverRow';
 import { MyTasks } from '../../components/home/MyTasks';
 import { NextShifts } from '../../components/home/NextShifts';
 import { OffShiftCard } from '../../components/home/OffShiftCard';
@@ -18,6 +19,7 @@ export function HomeScreen(): ReactElement {
       {workSession !== undefined && (
         <>
           {workSession ? <OnShiftCard workSession={workSession} /> : <OffShiftCard />}
+          {workSession && <WaitingHandoverRow site={workSession.site} />}
           <TodayChecklists />
           <MyTasks />
           <NextShifts />

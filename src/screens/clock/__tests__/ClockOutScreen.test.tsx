@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createPosition, type DeviceChanges } from '../../../../dev/standIns/simulatedDevice';
 import { getClockOffsetMs, listTimeEntries, seedClockIn } from '../../../../dev/testing/attendance';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { findHandoverDraft } from '../../../database/queries/attendance';
+import { readHandoverDraft } from '../../../services/handoverDrafts';
 import { ClockOutScreen } from '../ClockOutScreen';
 
 const CLOCK_IN = { id: 'clock-in', deviceTime: '2027-01-11T06:00:00.000Z' };
@@ -43,8 +43,8 @@ it('stores the note on each change', async () => {
 
   fireEvent.changeText(await screen.findByLabelText('Note for next shift'), 'Bread is late');
 
-  const draft = await database.read(connection => findHandoverDraft(connection, CLOCK_IN.id));
-  expect(draft).toBe('Bread is late');
+  const draft = await database.read(connection => readHandoverDraft(connection, CLOCK_IN.id));
+  expect(draft.note).toBe('Bread is late');
 });
 
 it('requires a reason outside the geofence', async () => {

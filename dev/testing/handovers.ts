@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import {
+  type Handover,
+  handovers,
+  type Incident,
+  incidents,
+} from '../../src/database/schema/handovers';
+import { outbox } from '../../src/database/schema/sync';
+import type { NewIncident } from '../../src/services/incidents';
+import type { CapturedMedia } from '../../src/services/media/capture';
+import type { WriteContext } from '../../src/services/writeContext';
+import { COLLEAGUE_ID, ORG_ID, SITE_ID } from './workspace';
+
+const SYNCED_COLUMNS = { orgId: ORG_ID, siteId: SITE_ID, syncVersion: 1 };
+
+/** Stores a colleague's synced handover, and resolves to it. */
+export async function seedHandover({ database }: WriteContext, overrides: Partial<Handover> = {}) {
+  const now = new Date().toISOString();
+  const handover = {
+    ...SYNCED_COLUMNS,
+    id: randomUUID(),
+    fromUserId: COLLEAGUE_ID,
+    fromTimeEntryId: randomUUID(),
+    periodStart: now,
+    note: 'Bread delivery is late',
+    carriedTaskIds: [],
+    incidentIds: [],
+    createdAt: now,
+    ...overrides,
+  };
+  await database.write(transaction => transaction.insert(handovers).values(handover));
+  return handover;
+}
+
+/** Stores a colleague's synced, unresolved incident, and resolves to its id. */
+export async function seedIncident({ database }: WriteContext, overrides: Partial<Incident> = {}) {
+  const incident = {
+    ...SYNCED_COLUMNS,
+    id: randomUUID(),
+    reporterId: COLLEAGUE_ID,
+    severity: 'medium' as const,
+    description: 'Leak under the sink',
+    createdAt: new Date().toISOString(),
+    resolved: false,
+    ...overrides,
+  };
+  await database.write(transaction => transaction.insert(incidents).values(incident));
+  return incident.id;
+}
+
+function createPhoto(): CapturedMedia {
+  const id = randomUUID();
+  const capturedAt = new Date().toISOString();
+  return { id, kind: 'photo', width: 800, height: 600, capturedAt, localPath: `media/${id}.jpg` };
+}
+
+export function createNewIncident(photoCount = 0): NewIncident {
+  return {
+    id: randomUUID(),
+    siteId: SITE_ID,
+    severity: 'high',
+    description: 'Broken glass at the door',
+    photos: Array.from({ length: photoCount }, createPhoto),
+  };
+}
+
+export function listOutboxEntries({ database }: WriteContext) {
+  return database.read(connection => connection.select().from(outbox).orderBy(outbox.sequence));
+}

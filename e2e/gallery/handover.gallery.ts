@@ -1,0 +1,82 @@
+import { createItem, createTemplate } from '../../dev/api/templates';
+import { clockIn, openClockIn, openClockOut, submitClockOut } from '../support/clockSteps';
+import { expect, test } from '../support/fixtures';
+import {
+  addHandoverTask,
+  fillIncident,
+  logHandoverIncident,
+  pushTask,
+} from '../support/handoverSteps';
+import { getButton, getField, getText, openTab } from '../support/phone';
+import { captureScreen } from '../support/screenshots';
+import { addMember } from '../support/tenant';
+
+const DAY_MS = 24 * 3_600_000;
+const NOTE = 'Bread delivery is late, expect it at 07:30. Till 2 printer jams, so use till 1.';
+
+test('a handover from one shift to the next', async ({ tenant, openPhone }) => {
+  test.slow();
+  const jon = await addMember(tenant, { displayName: 'Jon Park', role: 'worker' });
+  await pushTask(tenant, { title: 'Label the new shelf', priority: 'low' });
+  await pushTask(tenant, { assigneeId: jon.userId });
+  await createTemplate(tenant.admin, tenant.orgId, {
+    name: 'Opening checks',
+    dueTime: '00:01',
+    siteIds: [tenant.siteId],
+    items: [createItem()],
+    createdAt: new Date(Date.now() - DAY_MS).toISOString(),
+  });
+  const jonPage = await openPhone({ account: jon, site: tenant });
+  await openTab(jonPage, 'Handover');
+  await expect(getText(jonPage, 'No handovers yet')).toBeVisible();
+  await captureScreen(jonPage, 'handover-empty');
+  await openTab(jonPage, 'Incidents');
+  await captureScreen(jonPage, 'incidents-empty');
+
+  await openTab(jonPage, 'Home');
+  await clockIn(jonPage);
+  await getButton(jonPage, 'Report incident').click();
+  await getButton(jonPage, 'Send report').click();
+  await captureScreen(jonPage, 'incident-form-invalid');
+  await fillIncident(jonPage, 'Leak under the bakery sink\nA bucket is under it for now.', 2);
+  await captureScreen(jonPage, 'incident-form');
+  await getButton(jonPage, 'Send report').click();
+
+  await openClockOut(jonPage);
+  await getField(jonPage, 'Note for next shift').fill(NOTE);
+  await jonPage.getByRole('checkbox', { name: 'Restock till rolls' }).click();
+  await captureScreen(jonPage, 'handover-clock-out');
+  await addHandoverTask(jonPage, 'Call the plumber');
+  await logHandoverIncident(
+    jonPage,
+    'A customer slipped near the entrance mat, was not hurt and did not want to leave a name',
+  );
+  await getButton(jonPage, 'Log an incident').scrollIntoViewIfNeeded();
+  await captureScreen(jonPage, 'handover-clock-out-additions');
+  await submitClockOut(jonPage, NOTE);
+
+  const page = await openPhone({ account: tenant.admin, site: tenant });
+  await openClockIn(page);
+  await expect(getText(page, 'Handover waiting')).toBeVisible();
+  await captureScreen(page, 'handover-clock-in');
+  await getButton(page, /^Clock in at /).click();
+  await expect(getButton(page, 'Acknowledge')).toBeEnabled();
+  await captureScreen(page, 'handover-waiting');
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'handover-home');
+  await page.getByRole('button', { name: 'Handover waiting' }).click();
+  await getButton(page, 'Acknowledge').click();
+
+  await openTab(page, 'Handover');
+  await captureScreen(page, 'handover-history');
+  await openTab(page, 'Incidents');
+  await page.getByRole('button', { name: 'Leak under the bakery sink' }).click();
+  await captureScreen(page, 'incident-detail');
+  await getButton(page, 'Resolve').click();
+  await getField(page, 'What was done?').fill('The plumber replaced the seal.');
+  await captureScreen(page, 'incident-resolve');
+  await getButton(page, 'Mark resolved').click();
+  await captureScreen(page, 'incident-resolved');
+  await getButton(page, 'Back').click();
+  await captureScreen(page, 'incidents-list');
+});

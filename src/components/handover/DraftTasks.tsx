@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Plus } from 'react-native-feather';
+import { listOpenTasks } from '../../database/queries/tasks';
+import type { Task } from '../../database/schema/tasks';
+import { describeTaskTiming, PRIORITY_BADGES } from '../../domain/tasks';
+import { useLiveQuery } from '../../hooks/app/useLiveQuery';
+import { useNow } from '../../hooks/app/useNow';
+import { useTimeFormat } from '../../hooks/app/useTimeFormat';
+import type { HandoverForm } from '../../hooks/clock/useHandoverForm';
+import { useMembers } from '../../hooks/sites/useMembers';
+import { toggleValue } from '../../utils/arrays';
+import { joinDetails } from '../../utils/text';
+import { Button } from '../ui/Button';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { ExpandableGroup } from '../ui/ExpandableGroup';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+import { RemoveDraftButton } from './RemoveDraftButton';
+
+interface DraftTasksProps {
+  form: HandoverForm;
+}
+
+/** The site's open tasks to carry over, the user's own first, and new ones for the next shift. */
+export function DraftTasks({
+  form: { clockIn, draft, changeDraft },
+}: DraftTasksProps): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  const timeFormat = useTimeFormat();
+  const { getName } = useMembers();
+  const openTasks = useLiveQuery(listOpenTasks, clockIn.siteId) ?? [];
+  const ownTasks = openTasks.filter(task => task.assigneeId === clockIn.userId);
+  const otherTasks = openTasks.filter(task => task.assigneeId !== clockIn.userId);
+
+  function describeTask(task: Task): string {
+    return joinDetails(
+      PRIORITY_BADGES[task.priority].label,
+      describeTaskTiming(task, now, timeFormat),
+      task.assigneeId !== null && task.assigneeId !== clockIn.userId && getName(task.assigneeId),
+    );
+  }
+
+  function toggleTask(taskId: string): void {
+    changeDraft(({ carriedTaskIds }) => ({ carriedTaskIds: toggleValue(carriedTaskIds, taskId) }));
+  }
+
+  function removeNewTask(taskId: string): void {
+    changeDraft(({ newTasks }) => ({ newTasks: newTasks.filter(({ id }) => id !== taskId) }));
+  }
+
+  return (
+    <Section title={openTasks.length > 0 ? 'Carry over tasks' : 'Leave for next shift'}>
+      {openTasks.length > 0 && (
+        <ExpandableGroup>
+          {[...ownTasks, ...otherTasks].map(task => (
+            <ChoiceRow
+              key={task.id}
+              role="checkbox"
+              title={task.title}
+              subtitle={describeTask(task)}
+              checked={draft.carriedTaskIds.includes(task.id)}
+              onPress={() => toggleTask(task.id)}
+            />
+          ))}
+        </ExpandableGroup>
+      )}
+      {draft.newTasks.length > 0 && (
+        <ListGroup>
+          {draft.newTasks.map(({ id, title, priority, dueAt }) => (
+            <ListRow
+              key={id}
+              icon={Plus}
+              title={title}
+              subtitle={joinDetails(
+                'New',
+                PRIORITY_BADGES[priority].label,
+                dueAt && `Due ${timeFormat.formatDayAndTime(dueAt)}`,
+              )}
+              trailing={
+                <RemoveDraftButton noun="task" title={title} onRemove={() => removeNewTask(id)} />
+              }
+            />
+          ))}
+        </ListGroup>
+      )}
+      <Button
+        label="Add a task for next shift"
+        variant="secondary"
+        icon={Plus}
+        compact
+        onPress={() =>
+          navigation.navigate('HandoverTask', { siteId: clockIn.siteId, clockInId: clockIn.id })
+        }
+      />
+    </Section>
+  );
+}

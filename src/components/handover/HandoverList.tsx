@@ -1,0 +1,57 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Repeat } from 'react-native-feather';
+import { listHandoverOverviews } from '../../database/queries/handovers';
+import { useLiveQuery } from '../../hooks/app/useLiveQuery';
+import { useWaitingHandovers } from '../../hooks/handover/useWaitingHandovers';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { useIsStreamLoaded } from '../../hooks/sync/useIsStreamLoaded';
+import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
+import { spacing } from '../../styles/metrics';
+import { listStyles } from '../checklists/listStyles';
+import { EmptyState } from '../ui/EmptyState';
+import { Skeleton } from '../ui/Skeleton';
+import { HandoverCard } from './HandoverCard';
+
+export function HandoverList(): ReactElement {
+  const { site } = useWorkspace();
+  const refreshControl = useSyncRefreshControl();
+  const isLoaded = useIsStreamLoaded(site.id);
+  const handovers = useLiveQuery(listHandoverOverviews, site.id);
+  const waitingIds = useWaitingHandovers(site.id).map(({ id }) => id);
+
+  if (!handovers?.length) {
+    return (
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={listStyles.scrollContent}>
+        {isLoaded === false && <Skeleton />}
+        {isLoaded && handovers && (
+          <EmptyState
+            icon={Repeat}
+            title="No handovers yet"
+            message="Everyone leaves a note for the next shift when they clock out. You can read them here."
+          />
+        )}
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      data={handovers}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          <HandoverCard handover={item} isWaiting={waitingIds.includes(item.id)} />
+        </View>
+      )}
+      // A new handover belongs in view, at the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      contentContainerStyle={listStyles.listContent}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import { createClockIn, listTimeEntries, seedClockIn } from '../../../dev/testing/attendance';
+import {
+  createNewIncident,
+  listOutboxEntries,
+  seedHandover,
+  seedIncident,
+} from '../../../dev/testing/handovers';
+import { createTask } from '../../../dev/testing/syncedPhone';
+import { createWriteContext, SITE_ID, TEST_SITE, USER_ID } from '../../../dev/testing/workspace';
+import { listEntrySummaries } from '../../database/queries/outbox';
+import { handovers } from '../../database/schema/handovers';
+import { tasks } from '../../database/schema/tasks';
+import { EMPTY_TASK_FORM } from '../../domain/taskForm';
+import { type HandoverDraft, readHandoverDraft, updateHandoverDraft } from '../handoverDrafts';
+import { acknowledgeHandover } from '../handovers';
+import { selectSendableEntries } from '../sync/dependencies';
+import { clockOut } from '../timeEntries';
+import type { WriteContext } from '../writeContext';
+
+const CLOCK_IN = createClockIn({ deviceTime: '2020-01-11T06:00:00.000Z' });
+const NEW_TASK = {
+  ...EMPTY_TASK_FORM,
+  id: randomUUID(),
+  siteId: SITE_ID,
+  title: 'Call the engineer',
+  source: 'handover' as const,
+};
+
+let context: WriteContext;
+
+beforeEach(async () => {
+  context = await createWriteContext();
+  await seedClockIn(context, CLOCK_IN);
+});
+
+async function clockOutWithDraft(draft: Partial<HandoverDraft>) {
+  await updateHandoverDraft(context, CLOCK_IN.id, () => draft);
+  await clockOut(context, {
+    id: randomUUID(),
+    workSession: { clockIn: CLOCK_IN, site: TEST_SITE, shift: null },
+    departure: { statedTime: new Date('2020-01-11T14:00:00Z') },
+    note: 'All fine',
+  });
+  return context.database.read(connection => connection.select().from(handovers).get());
+}
+
+function readDraft() {
+  return context.database.read(connection => readHandoverDraft(connection, CLOCK_IN.id));
+}
+
+describe('a clock-out with a draft', () => {
+  it('queues the time entry first, and the handover after what it names', async () => {
+    await clockOutWithDraft({ newTasks: [NEW_TASK], newIncidents: [createNewIncident(1)] });
+
+    const collections = (await listOutboxEntries(context)).map(entry => entry.collection);
+    expect(collections).toEqual(['timeEntries', 'tasks', 'incidents', 'media', 'handovers']);
+  });
+
+  it('carries the chosen tasks that are still open, and the new ones', async () => {
+    const [openTask, doneTask] = [createTask(), createTask({ status: 'done' })];
+    await context.database.write(transaction =>
+      transaction.insert(tasks).values([openTask, doneTask, createTask()]),
+    );
+
+    const handover = await clockOutWithDraft({
+      carriedTaskIds: [openTask.id, doneTask.id],
+      newTasks: [NEW_TASK],
+    });
+
+    expect(handover?.carriedTaskIds).toEqual([openTask.id, NEW_TASK.id]);
+  });
+
+  it('names the incidents that the user reported during the work session', async () => {
+    const incidentId = await seedIncident(context, { reporterId: USER_ID });
+    await seedIncident(context, { reporterId: USER_ID, createdAt: '2020-01-10T09:00:00.000Z' });
+    await seedIncident(context);
+
+    expect((await clockOutWithDraft({}))?.incidentIds).toEqual([incidentId]);
+  });
+
+  it('still sends the time entry and the note when a task and an incident are rejected', async () => {
+    await clockOutWithDraft({ newTasks: [NEW_TASK], newIncidents: [createNewIncident(1)] });
+    const entries = (await context.database.read(listEntrySummaries)).map(entry =>
+      ['tasks', 'incidents'].includes(entry.collection)
+        ? { ...entry, state: 'failed' as const }
+        : entry,
+    );
+
+    const collections = selectSendableEntries(entries).map(entry => entry.collection);
+
+    expect(collections).toEqual(['timeEntries', 'handovers']);
+  });
+
+  it('stores nothing and keeps the draft when one part fails', async () => {
+    const result = clockOutWithDraft({
+      newTasks: [NEW_TASK],
+      newIncidents: [createNewIncident(6)],
+    });
+
+    await expect(result).rejects.toMatchObject({ code: 'media_limit_reached' });
+    expect(await listTimeEntries(context)).toHaveLength(1);
+    expect(await listOutboxEntries(context)).toEqual([]);
+    expect((await readDraft()).newTasks).toEqual([NEW_TASK]);
+  });
+
+  it('deletes the draft', async () => {
+    await clockOutWithDraft({ newTasks: [NEW_TASK] });
+
+    expect((await readDraft()).newTasks).toEqual([]);
+  });
+});
+
+it('queues one acknowledgement for a double tap', async () => {
+  const handover = await seedHandover(context);
+
+  await Promise.all([1, 2].map(() => acknowledgeHandover(context, handover, 'Jon Park')));
+
+  expect(await listOutboxEntries(context)).toMatchObject([{ collection: 'acknowledgements' }]);
+});
