@@ -11,6 +11,7 @@ import {
 } from './routes/accountRoutes';
 import { checklistRoutes } from './routes/checklistRoutes';
 import { clockRoutes } from './routes/clockRoutes';
+import { exportRoutes } from './routes/exportRoutes';
 import { handoverRoutes } from './routes/handoverRoutes';
 import { manageRoutes, siteEditorRoutes } from './routes/manageRoutes';
 import { notificationRoutes } from './routes/notificationRoutes';
@@ -49,6 +50,7 @@ export function RootNavigator(): ReactElement {
           {shiftRoutes}
           {runRoutes}
           {checklistRoutes}
+          {exportRoutes}
           {taskRoutes}
           {handoverRoutes}
           {manageRoutes}

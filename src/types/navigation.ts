@@ -51,6 +51,10 @@ export type RouteParams = {
   ShiftEditor: { date: string; shiftId?: string };
   MyShifts: undefined;
 
+  // Exports
+  InspectionPack: undefined;
+  NewPack: undefined;
+
   // Clock
   ClockIn: undefined;
   ClockOut: undefined;

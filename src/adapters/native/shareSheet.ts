@@ -8,7 +8,7 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { shareAsync } from 'expo-sharing';
 import { REQUEST_TIMEOUT_MS } from '../../config/server';
-import type { ShareSheet } from '../types';
+import type { DownloadRequest, ShareSheet } from '../types';
 
 const DOWNLOAD_DIRECTORY = `${CachesDirectoryPath}/shared`;
 const PROGRESS_INTERVAL_MS = 250;
@@ -27,30 +27,44 @@ function getContentType({ headers = {} }: DownloadResultT): string {
   return name ? String(headers[name]) : '';
 }
 
+function streamToFile({
+  url,
+  headers,
+  fileName,
+  onProgress,
+}: DownloadRequest): Promise<DownloadResultT> {
+  return new Promise((resolve, reject) => {
+    downloadFile({
+      fromUrl: url,
+      toFile: `${DOWNLOAD_DIRECTORY}/${fileName}`,
+      // A compressed response states no length, so it would report no progress.
+      headers: { ...headers, 'Accept-Encoding': 'identity' },
+      cacheable: false,
+      connectionTimeout: REQUEST_TIMEOUT_MS,
+      readTimeout: READ_TIMEOUT_MS,
+      progressInterval: PROGRESS_INTERVAL_MS,
+      progress: ({ bytesWritten, contentLength }) => {
+        if (contentLength > 0) {
+          onProgress(bytesWritten / contentLength);
+        }
+      },
+      // After an interruption that it could resume, iOS calls this and never settles the promise.
+      resumable: () => reject(new Error(`download of ${url} was interrupted`)),
+    }).promise.then(resolve, reject);
+  });
+}
+
 export const shareSheet: ShareSheet = {
-  async download({ url, headers, fileName, onProgress }) {
+  async download(request) {
     // An Android app can read its file after the sheet closes, so it stays until the next download.
     await removeDownloads();
     await mkdir(DOWNLOAD_DIRECTORY);
     try {
-      const result = await downloadFile({
-        fromUrl: url,
-        toFile: `${DOWNLOAD_DIRECTORY}/${fileName}`,
-        headers,
-        cacheable: false,
-        connectionTimeout: REQUEST_TIMEOUT_MS,
-        readTimeout: READ_TIMEOUT_MS,
-        progressInterval: PROGRESS_INTERVAL_MS,
-        progress: ({ bytesWritten, contentLength }) => {
-          if (contentLength > 0) {
-            onProgress(bytesWritten / contentLength);
-          }
-        },
-      }).promise;
+      const result = await streamToFile(request);
       return {
         status: result.statusCode,
         contentType: getContentType(result),
-        uri: `file://${encodeURI(DOWNLOAD_DIRECTORY)}/${encodeURIComponent(fileName)}`,
+        uri: `file://${encodeURI(DOWNLOAD_DIRECTORY)}/${encodeURIComponent(request.fileName)}`,
         errorBody: result.body ?? '',
       };
     } catch (error) {

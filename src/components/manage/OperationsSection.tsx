@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { BarChart2, Calendar, Clock, Flag } from 'react-native-feather';
+import { BarChart2, Calendar, Clock, FileText, Flag } from 'react-native-feather';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
@@ -33,6 +33,12 @@ export function OperationsSection(): ReactElement {
           title="Reports"
           subtitle="Completion, scores and readings"
           onPress={() => navigation.navigate('Reports')}
+        />
+        <ListRow
+          icon={FileText}
+          title="Inspection packs"
+          subtitle="Proof of a site's checks, as a PDF"
+          onPress={() => navigation.navigate('InspectionPack')}
         />
       </ListGroup>
     </Section>

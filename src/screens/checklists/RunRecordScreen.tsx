@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Lock, Search } from 'react-native-feather';
 import { RecordWorkspaceProvider } from '../../components/app/RecordWorkspaceProvider';
 import { RecordList } from '../../components/checklists/RecordList';
+import { ShareRunButton } from '../../components/exports/ShareRunButton';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ErrorState } from '../../components/ui/ErrorState';
@@ -18,7 +19,12 @@ export function RunRecordScreen({ navigation, route }: ScreenProps<'RunRecord'>)
   const { runId } = route.params;
   const { site } = useWorkspace();
   const { record, isOnDevice, error, retry } = useRunRecord(runId);
-  const header = <ScreenHeader title="Checklist record" />;
+  const header = (
+    <ScreenHeader
+      title="Checklist record"
+      trailing={record && <ShareRunButton detail={record} />}
+    />
+  );
   const errorCode = getErrorCode(error);
 
   if (errorCode === 'forbidden' || errorCode === 'not_found') {

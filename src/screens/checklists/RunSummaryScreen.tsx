@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { FileText } from 'react-native-feather';
+import { ShareRunButton } from '../../components/exports/ShareRunButton';
 import { MissingRun } from '../../components/runs/MissingRun';
 import { RunResultCard } from '../../components/runs/RunResultCard';
 import { RunSyncBanner } from '../../components/runs/RunSyncBanner';
@@ -36,7 +37,13 @@ export function RunSummaryScreen({ navigation, route }: ScreenProps<'RunSummary'
   }
   return (
     <Screen
-      header={<ScreenHeader title="Summary" leading="close" />}
+      header={
+        <ScreenHeader
+          title="Summary"
+          leading="close"
+          trailing={detail && <ShareRunButton detail={detail} />}
+        />
+      }
       footer={<Button label="Done" onPress={navigation.goBack} />}
     >
       {detail && tasks && (

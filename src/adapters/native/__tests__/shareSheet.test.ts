@@ -81,6 +81,15 @@ it('removes the partial file of a failed download', async () => {
   expect(unlink).toHaveBeenCalledWith('/App Cache/shared');
 });
 
+it('rejects when iOS reports a resumable interruption', async () => {
+  downloadFile.mockImplementation(({ resumable }) => {
+    resumable();
+    return { promise: new Promise(() => undefined) };
+  });
+
+  await expect(shareSheet.download(request)).rejects.toThrow('interrupted');
+});
+
 it('opens the sheet with the MIME type', async () => {
   await shareSheet.open('file:///a.csv', 'text/csv');
 

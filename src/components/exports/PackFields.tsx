@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import { getRecentPeriod, MAX_PACK_DAY_COUNT, type PackPeriod } from '../../domain/packForm';
+import type { PackForm } from '../../hooks/exports/usePackForm';
+import { useManagedSites } from '../../hooks/sites/useManagedSites';
+import { Chip } from '../ui/Chip';
+import { DateTimeField } from '../ui/DateTimeField';
+import { Field } from '../ui/Field';
+import { Row } from '../ui/Layout';
+import { SelectField } from '../ui/SelectField';
+
+type PackFieldsProps = Pick<PackForm, 'form' | 'today'>;
+
+const PRESET_DAY_COUNTS = [7, 30, 90];
+const DATE_FIELDS = [
+  { name: 'fromDate', label: 'First day', hint: undefined },
+  { name: 'toDate', label: 'Last day', hint: `A pack covers up to ${MAX_PACK_DAY_COUNT} days.` },
+] as const;
+
+export function PackFields({ form, today }: PackFieldsProps): ReactElement {
+  const sites = useManagedSites();
+  const { fromDate, toDate } = useWatch({ control: form.control });
+
+  // Each date's validity depends on the other, so both are validated after any change.
+  function changePeriod(changes: Partial<PackPeriod>): void {
+    const period = { ...form.getValues(), ...changes };
+    form.setValue('fromDate', period.fromDate);
+    form.setValue('toDate', period.toDate);
+    void form.trigger();
+  }
+
+  return (
+    <>
+      <Controller
+        control={form.control}
+        name="siteId"
+        render={({ field }) => (
+          <SelectField
+            label="Site"
+            options={sites.map(site => ({ value: site.id, label: site.name }))}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Field label="Period">
+        <Row wrap role="radiogroup" aria-label="Period">
+          {PRESET_DAY_COUNTS.map(dayCount => {
+            const period = getRecentPeriod(today, dayCount);
+            return (
+              <Chip
+                key={dayCount}
+                role="radio"
+                label={`${dayCount} days`}
+                selected={period.fromDate === fromDate && period.toDate === toDate}
+                onPress={() => changePeriod(period)}
+              />
+            );
+          })}
+        </Row>
+      </Field>
+      {DATE_FIELDS.map(({ name, label, hint }) => (
+        <Controller
+          key={name}
+          control={form.control}
+          name={name}
+          render={({ field, fieldState }) => (
+            <DateTimeField
+              mode="date"
+              label={label}
+              hint={hint}
+              error={fieldState.error?.message}
+              value={field.value}
+              initialValue={today}
+              onChange={date => changePeriod({ [name]: date })}
+            />
+          )}
+        />
+      ))}
+    </>
+  );
+}
