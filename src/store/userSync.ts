@@ -54,6 +54,7 @@ export function retainSync(runtime: Runtime, services: UserServices): Unsubscrib
     if (store.getState().account.me?.id !== services.userId) {
       release();
       adapters.push.clear().catch(console.error);
+      adapters.shareSheet.clear().catch(console.error);
     }
   });
   return release;

@@ -63,7 +63,7 @@ class Document(FPDF):
         lines = self.wrap_text(Text(self.footer_text, styles.CAPTION), text_width)
         self.draw_lines(lines[:2], MARGIN, CONTENT_BOTTOM + 6)
         page_label = Text(f"Page {self.page_no()} of {PAGE_COUNT_ALIAS}", styles.CAPTION)
-        self.draw_lines([page_label], MARGIN + text_width + 6, CONTENT_BOTTOM + 6)
+        self.draw_lines([page_label], MARGIN + text_width + 8, CONTENT_BOTTOM + 6)
 
     def apply_style(self, text: Text) -> None:
         self.set_font(text.style.family, "B" if text.style.is_bold else "", text.style.size_pt)

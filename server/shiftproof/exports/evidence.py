@@ -17,9 +17,10 @@ from shiftproof.settings import Settings
 
 COLUMN_COUNT = 3
 GAP = 3
+TOP_GAP = 1
 TILE_WIDTH = (CONTENT_WIDTH - 2 * CELL_PADDING - GAP * (COLUMN_COUNT - 1)) / COLUMN_COUNT
 TILE_HEIGHTS = {MediaKind.PHOTO: 42, MediaKind.SIGNATURE: 22}
-CAPTION_HEIGHT = 18
+CAPTION_HEIGHT = 20
 # A photo's copy prints at about 360 dpi. A signature needs fewer pixels, and has no count limit.
 MAX_SIDES_PX = {MediaKind.PHOTO: 800, MediaKind.SIGNATURE: 400}
 JPEG_QUALITY = 70
@@ -99,7 +100,8 @@ def write_evidence(
             TILE_HEIGHTS[tile.kind] + sum(line.style.line_height_mm for line in caption)
             for tile, caption in zip(row, captions, strict=True)
         )
-        document.ensure_space(height)
+        document.ensure_space(TOP_GAP + height)
+        document.advance(TOP_GAP, fill)
         y = document.y
         if fill:
             document.fill_rectangle(fill, MARGIN, y, CONTENT_WIDTH, height)

@@ -16,7 +16,7 @@ MONOSPACE_FAMILY = "monospace"
 BASE_FONTS = [
     (TEXT_FAMILY, "", "figo"),
     (TEXT_FAMILY, "B", "figbo"),
-    (MONOSPACE_FAMILY, "", "fimo"),
+    (MONOSPACE_FAMILY, "", "cascadia"),
 ]
 # Family to package and file. A document loads only those that its text needs.
 FALLBACK_FONTS = {

@@ -22,6 +22,7 @@ from shiftproof.models.organisation import Membership, Site
 from shiftproof.services.admins import list_dependent_orgs, lock_admins
 from shiftproof.services.deletion import accounts, files
 from shiftproof.services.deletion.records import redact_stream
+from shiftproof.services.inspection_packs import delete_org_exports
 from shiftproof.services.members import end_membership, find_membership
 from shiftproof.services.profile import DELETION_DELAY, list_org_ids
 from shiftproof.settings import JobSettings
@@ -101,6 +102,7 @@ def delete_member(
         redact_stream(writer, redactor, pending.former_member_key)
         accounts.move_references(session, org_id, redactor)
         accounts.redact_pending_mail(session, redactor)
+        delete_org_exports(session, settings, org_id)
         writer.delete(membership)
     session.commit()
 

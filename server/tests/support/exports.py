@@ -37,7 +37,9 @@ def read_pdf(response):
 
 def read_text(response):
     """Return the text of every page, with each run of white space as one space."""
-    return " ".join(" ".join(page.extract_text() for page in read_pdf(response).pages).split())
+    text = " ".join(page.extract_text() for page in read_pdf(response).pages)
+    # pypdf returns a U+0000 before each character of the CJK font, which has CFF outlines.
+    return " ".join(text.replace("\x00", "").split())
 
 
 def request_run_pdf(member, run):
