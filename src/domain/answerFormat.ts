@@ -7,12 +7,14 @@ export const RESULT_LABELS: Record<ResponseResult, string> = {
   na: 'N/A',
 };
 
-function appendUnit(text: string, item: TemplateItem): string {
+type NumberFormat = Pick<TemplateItem, 'min' | 'max' | 'unit'>;
+
+export function appendUnit(text: string, item: NumberFormat): string {
   return item.unit ? `${text} ${item.unit}` : text;
 }
 
 /** Returns "0 to 5 °C", "at least 63 °C" or "at most -18 °C", or null for an item with no limits. */
-export function formatLimits(item: TemplateItem): string | null {
+export function formatLimits(item: NumberFormat): string | null {
   if (item.min !== null && item.max !== null) {
     return appendUnit(`${item.min} to ${item.max}`, item);
   }

@@ -43,18 +43,22 @@ export function combineResults(
   return RESULT_PRECEDENCE.find(result => answers.some(answer => answer.result === result)) ?? null;
 }
 
+export function calculatePercent(passCount: number, failCount: number): number | null {
+  if (passCount + failCount === 0) {
+    return null;
+  }
+  // One failure among hundreds of passes must not round up to 100%.
+  const maxPercent = failCount > 0 ? 99 : 100;
+  return Math.min(maxPercent, Math.round((100 * passCount) / (passCount + failCount)));
+}
+
 export function calculateScore(answers: readonly GradedAnswer[]): RunScore {
   const scoredAnswers = answers.filter(({ item, result }) => canFail(item) || result === 'na');
   const results = [...groupBy(scoredAnswers, ({ item }) => item.id).values()].map(combineResults);
   const passCount = results.filter(result => result === 'pass').length;
   const failCount = results.filter(result => result === 'fail').length;
   const notApplicableCount = results.filter(result => result === 'na').length;
-  if (passCount + failCount === 0) {
-    return { passCount, failCount, notApplicableCount, percent: null };
-  }
-  // One failure among hundreds of passes must not round up to 100%.
-  const maxPercent = failCount > 0 ? 99 : 100;
-  const percent = Math.min(maxPercent, Math.round((100 * passCount) / (passCount + failCount)));
+  const percent = calculatePercent(passCount, failCount);
   return { passCount, failCount, notApplicableCount, percent };
 }
 

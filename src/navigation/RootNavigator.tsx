@@ -15,6 +15,7 @@ import { exportRoutes } from './routes/exportRoutes';
 import { handoverRoutes } from './routes/handoverRoutes';
 import { manageRoutes, siteEditorRoutes } from './routes/manageRoutes';
 import { notificationRoutes } from './routes/notificationRoutes';
+import { overviewRoutes } from './routes/overviewRoutes';
 import { runRoutes } from './routes/runRoutes';
 import { shiftRoutes } from './routes/shiftRoutes';
 import { syncRoutes } from './routes/syncRoutes';
@@ -54,6 +55,7 @@ export function RootNavigator(): ReactElement {
           {taskRoutes}
           {handoverRoutes}
           {manageRoutes}
+          {overviewRoutes}
           {timesheetRoutes}
           {memberRoutes}
         </>

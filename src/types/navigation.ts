@@ -37,6 +37,9 @@ export type RouteParams = {
   SyncQueue: undefined;
 
   // Overview and reports
+  Overview: undefined;
+  SiteOverview: { siteId: string };
+  OverviewRecords: { figure: keyof Schemas['OverviewFigures']; siteId?: string };
   Reports: { siteId?: string } | undefined;
 
   // Sites and templates

@@ -6,7 +6,9 @@ from uuid import UUID
 from pydantic import Field
 
 from shiftproof.domain.enums import IncidentSeverity, TaskPriority, TaskStatus
+from shiftproof.schemas.attendance import ShiftDocument
 from shiftproof.schemas.base import ApiModel, Instant
+from shiftproof.schemas.timesheets import WorkSessionRecord
 
 AttendanceFigure = Literal["onShift", "late", "absent"]
 ChecklistFigure = Literal["done", "due", "overdue", "missed"]
@@ -49,9 +51,8 @@ class AttendanceRecord(SiteRecord):
     type: Literal["attendance"]
     figure: AttendanceFigure
     user_id: UUID
-    clock_in_id: UUID | None
-    clocked_in_at: Instant | None
-    scheduled_start: Instant | None
+    shift: ShiftDocument | None
+    work_session: WorkSessionRecord | None
 
 
 class ChecklistRecord(SiteRecord):
@@ -73,6 +74,7 @@ class CorrectiveTaskRecord(SiteRecord):
     title: str
     status: TaskStatus
     status_updated_at: Instant
+    created_at: Instant
     priority: TaskPriority
     due_at: Instant | None
 

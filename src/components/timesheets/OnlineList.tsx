@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
+import type { OnlineQuery } from '../../store/api/onlineQuery';
 import { spacing } from '../../styles/metrics';
 import { useColors } from '../../styles/theme';
 import { getErrorCode, isTransportErrorCode } from '../../utils/errors';
 import { Column } from '../ui/Layout';
 import { ListGroupItem } from '../ui/ListGroup';
-import { OnlineContent, type OnlineQuery } from '../ui/OnlineContent';
+import { OnlineContent } from '../ui/OnlineContent';
 
 interface OnlineListProps<Data, Item> {
   /** Null while the filters are invalid. Only they are shown then. */
@@ -46,12 +47,21 @@ export function OnlineList<Data, Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       refreshControl={
-        <RefreshControl refreshing={isRefreshing} onRefresh={() => void refresh()} tintColor={colors.primary} colors={[colors.primary]} />
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={() => void refresh()}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+        />
       }
       ListHeaderComponent={
         <Column style={styles.header}>
           {filters}
-          {query && <OnlineContent query={query} compact>{renderSummary}</OnlineContent>}
+          {query && (
+            <OnlineContent query={query} compact>
+              {renderSummary}
+            </OnlineContent>
+          )}
         </Column>
       }
       renderItem={({ item, index }) => (

@@ -2,21 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { CloudOff } from 'react-native-feather';
 import { formatDuration } from '../../domain/timeFormat';
 import { useNow } from '../../hooks/app/useNow';
+import { getVisibleData, type OnlineQuery } from '../../store/api/onlineQuery';
 import { describeError } from '../../utils/errorMessages';
-import { getErrorCode, isTransportErrorCode } from '../../utils/errors';
+import { getErrorCode } from '../../utils/errors';
 import { Banner } from './Banner';
 import { ErrorState } from './ErrorState';
 import { Skeleton } from './Skeleton';
 import { TextButton } from './TextButton';
-
-/** The parts of an RTK Query result that are needed here. */
-export interface OnlineQuery<Data> {
-  currentData?: Data;
-  error?: unknown;
-  isFetching: boolean;
-  fulfilledTimeStamp?: number;
-  refetch: () => unknown;
-}
 
 interface OnlineContentProps<Data> {
   query: OnlineQuery<Data>;
@@ -38,12 +30,11 @@ export function OnlineContent<Data>({
   children,
 }: OnlineContentProps<Data>): ReactElement {
   const now = useNow();
-  const { currentData, error, isFetching, fulfilledTimeStamp = 0, refetch } = query;
+  const { error, isFetching, fulfilledTimeStamp = 0, refetch } = query;
   const errorCode = getErrorCode(error);
-  // After a refusal the user may no longer read the last result, so it is not shown.
-  const isRefused = error !== undefined && !isTransportErrorCode(errorCode);
+  const data = getVisibleData(query);
 
-  if (currentData === undefined || isRefused) {
+  if (data === undefined) {
     return error && !isFetching ? (
       <ErrorState error={error} onRetry={refetch} compact={compact} />
     ) : (
@@ -63,7 +54,7 @@ export function OnlineContent<Data>({
           }
         />
       )}
-      {children(currentData)}
+      {children(data)}
     </>
   );
 }

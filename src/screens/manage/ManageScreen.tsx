@@ -3,11 +3,19 @@ import { TabHeader } from '../../components/app/TabHeader';
 import { OperationsSection } from '../../components/manage/OperationsSection';
 import { PeopleSection } from '../../components/manage/PeopleSection';
 import { SetupSection } from '../../components/manage/SetupSection';
+import { OverviewSummary } from '../../components/overview/OverviewSummary';
+import { OnlineContent } from '../../components/ui/OnlineContent';
 import { Screen } from '../../components/ui/Screen';
+import { useRefreshControl } from '../../hooks/app/useRefreshControl';
+import { useOverview } from '../../hooks/overview/useOverview';
 
 export function ManageScreen(): ReactElement {
+  const overview = useOverview();
   return (
-    <Screen header={<TabHeader />}>
+    <Screen header={<TabHeader />} refreshControl={useRefreshControl(overview.refetch)}>
+      <OnlineContent query={overview} compact>
+        {({ sites }) => <OverviewSummary sites={sites} />}
+      </OnlineContent>
       <OperationsSection />
       <SetupSection />
       <PeopleSection />

@@ -1,7 +1,8 @@
 """Who is on shift, late or absent."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Sequence, Set
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -18,11 +19,22 @@ from shiftproof.domain.site_time import get_site_date, get_site_instant
 from shiftproof.domain.work_sessions import MAX_CLOCK_SKEW, MAX_WORK_SESSION_DURATION, WorkSession
 from shiftproof.models.attendance import Shift
 from shiftproof.models.organisation import Site
-from shiftproof.schemas.overview import AttendanceRecord
-from shiftproof.services.work_sessions import list_work_sessions
+from shiftproof.schemas.overview import AttendanceFigure, AttendanceRecord
+from shiftproof.schemas.timesheets import WorkSessionRecord
+from shiftproof.services.work_sessions import list_work_sessions, select_sessions_needing_review
 
 # Bounds the index scan: a site's day, plus a shift of up to a day that runs into it.
 SHIFT_LOOKBACK = timedelta(hours=49)
+
+
+@dataclass(frozen=True)
+class Attendance:
+    figure: AttendanceFigure
+    id: UUID
+    site_id: UUID
+    user_id: UUID
+    shift: Shift | None
+    work_session: WorkSession | None
 
 
 def get_day_start(site: Site, now: datetime) -> datetime:
@@ -50,23 +62,7 @@ def load_started_shifts(session: Session, sites: Sequence[Site], now: datetime) 
     ]
 
 
-def create_on_shift_record(work_session: WorkSession) -> AttendanceRecord:
-    clock_in = work_session.clock_in
-    return AttendanceRecord(
-        type="attendance",
-        figure="onShift",
-        id=clock_in.id,
-        site_id=clock_in.site_id,
-        user_id=clock_in.user_id,
-        clock_in_id=clock_in.id,
-        clocked_in_at=work_session.start,
-        scheduled_start=None,
-    )
-
-
-def list_attendance_records(
-    session: Session, sites: Sequence[Site], now: datetime
-) -> list[AttendanceRecord]:
+def list_attendance(session: Session, sites: Sequence[Site], now: datetime) -> list[Attendance]:
     shifts = load_started_shifts(session, sites, now)
     earliest_start = min((shift.scheduled_start for shift in shifts), default=now)
     work_sessions = list_work_sessions(
@@ -75,31 +71,54 @@ def list_attendance_records(
         earliest_start - MAX_WORK_SESSION_DURATION,
         now + MAX_CLOCK_SKEW,
     )
-    records = []
+    entries = []
     sessions_by_site_and_user: defaultdict[tuple[UUID, UUID], list[WorkSession]] = defaultdict(list)
     for work_session in work_sessions:
-        clock_in = work_session.clock_in
-        sessions_by_site_and_user[clock_in.site_id, clock_in.user_id].append(work_session)
+        site_id, user_id = work_session.clock_in.site_id, work_session.clock_in.user_id
+        sessions_by_site_and_user[site_id, user_id].append(work_session)
         if is_on_shift(work_session, now):
-            records.append(create_on_shift_record(work_session))
+            clock_in_id = work_session.clock_in.id
+            entries.append(Attendance("onShift", clock_in_id, site_id, user_id, None, work_session))
 
     for shift in shifts:
         if shift.user_id is None:
             continue
         arrival = find_first_session(shift, sessions_by_site_and_user[shift.site_id, shift.user_id])
-        arrived_at = arrival.start if arrival else None
-        punctuality = get_punctuality(shift, arrived_at, now)
+        punctuality = get_punctuality(shift, arrival.start if arrival else None, now)
         if punctuality is not Punctuality.ON_TIME:
-            records.append(
-                AttendanceRecord(
-                    type="attendance",
-                    figure="late" if punctuality is Punctuality.LATE else "absent",
-                    id=shift.id,
-                    site_id=shift.site_id,
-                    user_id=shift.user_id,
-                    clock_in_id=arrival.clock_in.id if arrival else None,
-                    clocked_in_at=arrived_at,
-                    scheduled_start=shift.scheduled_start,
-                )
+            figure: AttendanceFigure = "late" if punctuality is Punctuality.LATE else "absent"
+            entries.append(
+                Attendance(figure, shift.id, shift.site_id, shift.user_id, shift, arrival)
             )
-    return records
+    return entries
+
+
+def create_session_record(work_session: WorkSession, pending_ids: Set[UUID]) -> WorkSessionRecord:
+    return WorkSessionRecord(
+        clock_in=work_session.clock_in,
+        clock_out=work_session.clock_out,
+        reviews=work_session.reviews,
+        start=work_session.start,
+        end=work_session.end,
+        needs_review=work_session.clock_in.id in pending_ids,
+    )
+
+
+def list_attendance_records(
+    session: Session, sites: Sequence[Site], now: datetime
+) -> list[AttendanceRecord]:
+    pending = select_sessions_needing_review([site.id for site in sites])
+    pending_ids = set(session.scalars(pending))
+    return [
+        AttendanceRecord(
+            type="attendance",
+            figure=entry.figure,
+            id=entry.id,
+            site_id=entry.site_id,
+            user_id=entry.user_id,
+            shift=entry.shift,
+            work_session=entry.work_session
+            and create_session_record(entry.work_session, pending_ids),
+        )
+        for entry in list_attendance(session, sites, now)
+    ]

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from shiftproof.domain.enums import RunStatus, Schedule
 from shiftproof.domain.ids import derive_daily_run_id
-from shiftproof.domain.schedule import OccurrenceState, find_occurrence
+from shiftproof.domain.schedule import find_occurrence
 from shiftproof.domain.site_time import get_site_date
 from shiftproof.models.organisation import Site
 from shiftproof.models.runs import Run
@@ -67,6 +67,6 @@ def list_checklist_records(
             for site_date in (today - ONE_DAY, today):
                 run = runs.get((template.id, site_id, site_date))
                 record = find_checklist_record(template, sites_by_id[site_id], site_date, run, now)
-                if record and (site_date == today or record.figure == OccurrenceState.MISSED):
+                if record and (site_date == today or record.figure == "missed"):
                     records.append(record)
     return sorted(records, key=lambda record: (record.due_at, record.name, record.site_id))

@@ -7,11 +7,13 @@ from sqlalchemy import ColumnElement, and_, case, func, literal, select
 from sqlalchemy.orm import Session
 
 from shiftproof.domain.enums import IncidentSeverity, TaskSource, TaskStatus
+from shiftproof.domain.task_status import FINAL_STATUSES
 from shiftproof.models.handovers import Incident
 from shiftproof.models.tasks import Task
 from shiftproof.schemas.overview import CorrectiveTaskRecord, OpenIncidentRecord
 
-OPEN_TASK_STATUSES = (TaskStatus.OPEN, TaskStatus.IN_PROGRESS, TaskStatus.BLOCKED)
+# Listed, because the index on status serves IN but not NOT IN.
+OPEN_TASK_STATUSES = [status for status in TaskStatus if status not in FINAL_STATUSES]
 SEVERITY_RANKS = {IncidentSeverity.HIGH: 0, IncidentSeverity.MEDIUM: 1, IncidentSeverity.LOW: 2}
 
 
@@ -29,13 +31,13 @@ def create_incident_condition(site_ids: Sequence[UUID]) -> ColumnElement[bool]:
 
 def count_corrective_tasks(session: Session, site_ids: Sequence[UUID]) -> dict[UUID, int]:
     statement = select(Task.site_id, func.count()).where(create_task_condition(site_ids))
-    return {site_id: count for site_id, count in session.execute(statement.group_by(Task.site_id))}
+    return dict(session.execute(statement.group_by(Task.site_id)).all())
 
 
 def count_incidents(session: Session, site_ids: Sequence[UUID]) -> dict[UUID, int]:
     statement = select(Incident.site_id, func.count()).where(create_incident_condition(site_ids))
     rows = session.execute(statement.group_by(Incident.site_id))
-    return {site_id: count for site_id, count in rows}
+    return dict(rows.all())
 
 
 def list_task_records(

@@ -20,7 +20,7 @@ from shiftproof.schemas.overview import (
     SiteOverview,
 )
 from shiftproof.services.managed_sites import load_managed_sites
-from shiftproof.services.overview.attendance import list_attendance_records
+from shiftproof.services.overview.attendance import list_attendance, list_attendance_records
 from shiftproof.services.overview.checklists import list_checklist_records
 from shiftproof.services.overview.open_issues import (
     count_corrective_tasks,
@@ -37,15 +37,16 @@ MAX_RECORD_COUNT = 1000
 def count_pending_reviews(session: Session, site_ids: Sequence[UUID]) -> dict[UUID, int]:
     pending = select_sessions_needing_review(site_ids).subquery()
     rows = session.execute(select(pending.c.site_id, func.count()).group_by(pending.c.site_id))
-    return {site_id: count for site_id, count in rows}
+    return dict(rows.all())
 
 
 def read_overview(session: Session, caller: Caller, now: datetime) -> OverviewResponse:
     sites = load_managed_sites(session, caller)
     site_ids = [site.id for site in sites]
     checklists = list_checklist_records(session, caller.org_id, sites, now)
-    records: list[OverviewRecord] = [*list_attendance_records(session, sites, now), *checklists]
-    counts = Counter((record.site_id, record.figure) for record in records)
+    counts: Counter[tuple[UUID, Figure]] = Counter()
+    counts.update((record.site_id, record.figure) for record in checklists)
+    counts.update((entry.site_id, entry.figure) for entry in list_attendance(session, sites, now))
     for site_id, task_count in count_corrective_tasks(session, site_ids).items():
         counts[site_id, "correctiveTasks"] = task_count
     for site_id, incident_count in count_incidents(session, site_ids).items():

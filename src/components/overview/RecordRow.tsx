@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { getIncidentTitle, SEVERITY_BADGES } from '../../domain/incidents';
+import type { OverviewRecord } from '../../domain/overview';
+import { getSiteDate } from '../../domain/siteTime';
+import { describeTaskTiming, isTaskOverdue, PRIORITY_BADGES } from '../../domain/tasks';
+import { formatDuration, type TimeFormat } from '../../domain/timeFormat';
+import { useNow } from '../../hooks/app/useNow';
+import { useTimeFormat } from '../../hooks/app/useTimeFormat';
+import { useMembers } from '../../hooks/sites/useMembers';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import type { Schemas } from '../../types/api';
+import { joinDetails } from '../../utils/text';
+import { Avatar } from '../ui/Avatar';
+import { Badge } from '../ui/Badge';
+import { ListRow } from '../ui/ListRow';
+import { FIGURE_STYLES } from './figureStyles';
+
+interface RowProps<SiteRecord> {
+  record: SiteRecord;
+  timeFormat: TimeFormat;
+}
+
+function describeAttendance(
+  { shift, workSession }: Schemas['AttendanceRecord'],
+  { formatTime }: TimeFormat,
+  now: Date,
+): string {
+  const hours = shift && `${formatTime(shift.scheduledStart)} – ${formatTime(shift.scheduledEnd)}`;
+  if (!workSession) {
+    return joinDetails(hours, 'not clocked in');
+  }
+  const startMs = Date.parse(workSession.start);
+  return shift
+    ? joinDetails(hours, `${formatDuration(startMs - Date.parse(shift.scheduledStart))} late`)
+    : joinDetails(
+        `Since ${formatTime(workSession.start)}`,
+        formatDuration(now.getTime() - startMs),
+      );
+}
+
+function AttendanceRow({
+  record,
+  timeFormat,
+}: RowProps<Schemas['AttendanceRecord']>): ReactElement {
+  const navigation = useNavigation();
+  const { site } = useWorkspace();
+  const name = useMembers().getName(record.userId);
+  const { shift, workSession } = record;
+  // The shift editor plans the active site only.
+  const canOpen = workSession !== null || record.siteId === site.id;
+
+  function openRecord(): void {
+    if (workSession) {
+      navigation.navigate('WorkSession', { workSession });
+    } else if (shift) {
+      const date = getSiteDate(new Date(shift.scheduledStart), site.timezone);
+      navigation.navigate('ShiftEditor', { shiftId: shift.id, date });
+    }
+  }
+
+  return (
+    <ListRow
+      title={name}
+      subtitle={describeAttendance(record, timeFormat, useNow())}
+      leading={<Avatar name={name} />}
+      onPress={canOpen ? openRecord : undefined}
+    />
+  );
+}
+
+function ChecklistRow({ record, timeFormat }: RowProps<Schemas['ChecklistRecord']>): ReactElement {
+  const navigation = useNavigation();
+  const { getName } = useMembers();
+  const { icon, tone } = FIGURE_STYLES[record.figure];
+  const subtitle = record.completedAt
+    ? `Done ${timeFormat.formatTime(record.completedAt)} by ${getName(record.completedBy)}`
+    : joinDetails(
+        record.dueTime ? `Due ${timeFormat.formatTimeOfDay(record.dueTime)}` : 'Any time',
+        record.isStarted ? 'not finished' : 'not started',
+      );
+  return (
+    <ListRow
+      title={record.name}
+      subtitle={subtitle}
+      icon={icon}
+      tone={tone}
+      onPress={
+        record.isStarted ? () => navigation.navigate('RunRecord', { runId: record.id }) : undefined
+      }
+    />
+  );
+}
+
+function CorrectiveTaskRow({
+  record,
+  timeFormat,
+}: RowProps<Schemas['CorrectiveTaskRecord']>): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  return (
+    <ListRow
+      title={record.title}
+      subtitle={describeTaskTiming({ ...record, completedAt: null }, now, timeFormat)}
+      subtitleColor={isTaskOverdue(record, now) ? 'danger' : 'textMuted'}
+      trailing={<Badge {...PRIORITY_BADGES[record.priority]} />}
+      onPress={() => navigation.navigate('TaskDetail', { taskId: record.id })}
+    />
+  );
+}
+
+function OpenIncidentRow({
+  record,
+  timeFormat,
+}: RowProps<Schemas['OpenIncidentRecord']>): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={getIncidentTitle(record)}
+      subtitle={`Reported ${timeFormat.formatDayAndTime(record.createdAt)}`}
+      trailing={<Badge {...SEVERITY_BADGES[record.severity]} />}
+      onPress={() => navigation.navigate('IncidentDetail', { incidentId: record.id })}
+    />
+  );
+}
+
+/** Shows a record's times in the zone of its own site. */
+export function RecordRow({ record }: { record: OverviewRecord }): ReactElement {
+  const site = useWorkspace().sites.find(({ id }) => id === record.siteId);
+  const timeFormat = useTimeFormat(site?.timezone);
+  switch (record.type) {
+    case 'attendance':
+      return <AttendanceRow record={record} timeFormat={timeFormat} />;
+    case 'checklist':
+      return <ChecklistRow record={record} timeFormat={timeFormat} />;
+    case 'task':
+      return <CorrectiveTaskRow record={record} timeFormat={timeFormat} />;
+    case 'incident':
+      return <OpenIncidentRow record={record} timeFormat={timeFormat} />;
+  }
+}

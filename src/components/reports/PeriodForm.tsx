@@ -1,0 +1,57 @@
+import { type ReactElement, useState } from 'react';
+import {
+  countPeriodDays,
+  createRecentPeriod,
+  findPeriodError,
+  MAX_REPORT_DAY_COUNT,
+  type ReportPeriod,
+} from '../../domain/reportPeriod';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import { DateTimeField } from '../ui/DateTimeField';
+import { Row } from '../ui/Layout';
+
+interface PeriodFormProps {
+  initialPeriod: ReportPeriod;
+  today: string;
+  onSubmit: (period: ReportPeriod) => void;
+}
+
+const PRESET_DAY_COUNTS = [7, 30, 90];
+
+export function PeriodForm({ initialPeriod, today, onSubmit }: PeriodFormProps): ReactElement {
+  const [period, setPeriod] = useState(initialPeriod);
+  const error = findPeriodError(period);
+  return (
+    <>
+      <Row wrap role="radiogroup" aria-label="Recent days">
+        {PRESET_DAY_COUNTS.map(dayCount => (
+          <Chip
+            key={dayCount}
+            role="radio"
+            label={`${dayCount} days`}
+            selected={period.toDate === today && countPeriodDays(period) === dayCount}
+            onPress={() => onSubmit(createRecentPeriod(today, dayCount))}
+          />
+        ))}
+      </Row>
+      <DateTimeField
+        label="First day"
+        mode="date"
+        value={period.fromDate}
+        initialValue={today}
+        onChange={fromDate => setPeriod({ ...period, fromDate })}
+      />
+      <DateTimeField
+        label="Last day"
+        mode="date"
+        value={period.toDate}
+        initialValue={today}
+        hint={`A report covers up to ${MAX_REPORT_DAY_COUNT} days.`}
+        error={error}
+        onChange={toDate => setPeriod({ ...period, toDate })}
+      />
+      <Button label="Show report" disabled={Boolean(error)} onPress={() => onSubmit(period)} />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { FIGURE_STYLES } from '../../components/overview/figureStyles';
+import { GroupedList } from '../../components/overview/GroupedList';
+import { RecordRow } from '../../components/overview/RecordRow';
+import { TruncationNotice } from '../../components/overview/TruncationNotice';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { OnlineContent } from '../../components/ui/OnlineContent';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { useRefreshControl } from '../../hooks/app/useRefreshControl';
+import { useOverviewRecords } from '../../hooks/overview/useOverview';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { getVisibleData } from '../../store/api/onlineQuery';
+import type { ScreenProps } from '../../types/navigation';
+import { groupBy } from '../../utils/arrays';
+
+export function OverviewRecordsScreen({ route }: ScreenProps<'OverviewRecords'>): ReactElement {
+  const { title, icon, emptyMessage } = FIGURE_STYLES[route.params.figure];
+  const { sites } = useWorkspace();
+  const query = useOverviewRecords(route.params);
+  const refreshControl = useRefreshControl(query.refetch);
+  const recordsBySiteId = groupBy(getVisibleData(query)?.records ?? [], record => record.siteId);
+  const groups = [...recordsBySiteId]
+    .map(([siteId, records]) => ({
+      key: siteId,
+      title: sites.find(({ id }) => id === siteId)?.name ?? 'New site',
+      detail: String(records.length),
+      items: records,
+    }))
+    .sort((first, second) => second.items.length - first.items.length);
+
+  return (
+    <Screen scrollable={false} header={<ScreenHeader title={title} />}>
+      <GroupedList
+        groups={groups}
+        refreshControl={refreshControl}
+        renderRow={record => <RecordRow record={record} />}
+        header={
+          <OnlineContent query={query}>
+            {({ records, isTruncated }) => (
+              <>
+                {records.length === 0 && (
+                  <EmptyState icon={icon} title="Nothing here" message={emptyMessage} />
+                )}
+                {isTruncated && <TruncationNotice recordCount={records.length} />}
+              </>
+            )}
+          </OnlineContent>
+        }
+      />
+    </Screen>
+  );
+}

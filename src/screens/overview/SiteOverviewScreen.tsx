@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { BarChart2, Flag } from 'react-native-feather';
+import { FigureBoard } from '../../components/overview/FigureBoard';
+import { FIGURE_STYLES } from '../../components/overview/figureStyles';
+import { GroupedList } from '../../components/overview/GroupedList';
+import { RecordRow } from '../../components/overview/RecordRow';
+import { TruncationNotice } from '../../components/overview/TruncationNotice';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { OnlineContent } from '../../components/ui/OnlineContent';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { calculateFigures, type Figure } from '../../domain/overview';
+import { useRefreshControl } from '../../hooks/app/useRefreshControl';
+import { useOverviewRecords } from '../../hooks/overview/useOverview';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { getVisibleData } from '../../store/api/onlineQuery';
+import type { ScreenProps } from '../../types/navigation';
+import { groupBy } from '../../utils/arrays';
+
+const FIGURES_BY_URGENCY: Figure[] = [
+  'overdue',
+  'absent',
+  'incidents',
+  'correctiveTasks',
+  'missed',
+  'late',
+  'due',
+  'onShift',
+  'done',
+];
+
+export function SiteOverviewScreen({
+  navigation,
+  route,
+}: ScreenProps<'SiteOverview'>): ReactElement {
+  const { siteId } = route.params;
+  const site = useWorkspace().sites.find(({ id }) => id === siteId);
+  const query = useOverviewRecords({ siteId });
+  const refreshControl = useRefreshControl(query.refetch);
+  const recordsByFigure = groupBy(getVisibleData(query)?.records ?? [], record => record.figure);
+  const figures = calculateFigures(figure => recordsByFigure.get(figure)?.length ?? 0);
+  const groups = FIGURES_BY_URGENCY.map(figure => ({
+    key: figure,
+    title: FIGURE_STYLES[figure].title,
+    detail: String(figures[figure]),
+    items: recordsByFigure.get(figure) ?? [],
+  }));
+
+  return (
+    <Screen scrollable={false} header={<ScreenHeader title={site?.name ?? 'Site'} />}>
+      <GroupedList
+        groups={groups}
+        refreshControl={refreshControl}
+        renderRow={record => <RecordRow record={record} />}
+        header={
+          <OnlineContent query={query}>
+            {({ records, isTruncated }) => (
+              <>
+                <FigureBoard figures={figures} siteId={siteId} />
+                {isTruncated && <TruncationNotice recordCount={records.length} />}
+              </>
+            )}
+          </OnlineContent>
+        }
+        footer={
+          <ListGroup>
+            <ListRow
+              icon={Flag}
+              title="Review"
+              subtitle="Flagged time and failed checks"
+              onPress={() => navigation.navigate('ReviewQueue', { siteId })}
+            />
+            <ListRow
+              icon={BarChart2}
+              title="Reports"
+              subtitle="This site over time"
+              onPress={() => navigation.navigate('Reports', { siteId })}
+            />
+          </ListGroup>
+        }
+      />
+    </Screen>
+  );
+}
