@@ -13,6 +13,20 @@ interface TeamFilterProps {
 
 const ALL_TEAMS_LABEL = 'All teams';
 
+export function TeamOptionList({ teams, team, onChange }: TeamFilterProps): ReactElement {
+  return (
+    <OptionList
+      role="radio"
+      options={[
+        { value: null, label: ALL_TEAMS_LABEL },
+        ...teams.map(({ id, name }) => ({ value: id, label: name })),
+      ]}
+      selectedValues={[team?.id ?? null]}
+      onSelect={onChange}
+    />
+  );
+}
+
 export function TeamFilter({ teams, team, onChange }: TeamFilterProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -24,14 +38,10 @@ export function TeamFilter({ teams, team, onChange }: TeamFilterProps): ReactEle
         onPress={() => setIsOpen(true)}
       />
       <Sheet visible={isOpen} title="Team" onClose={() => setIsOpen(false)}>
-        <OptionList
-          role="radio"
-          options={[
-            { value: null, label: ALL_TEAMS_LABEL },
-            ...teams.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          selectedValues={[team?.id ?? null]}
-          onSelect={teamId => {
+        <TeamOptionList
+          teams={teams}
+          team={team}
+          onChange={teamId => {
             setIsOpen(false);
             onChange(teamId);
           }}

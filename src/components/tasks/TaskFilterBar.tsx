@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { Filter, X } from 'react-native-feather';
 import type { TaskListState } from '../../hooks/tasks/useTaskList';
+import { TeamOptionList } from '../sites/TeamFilter';
 import { Chip } from '../ui/Chip';
 import { Field } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { ListGroup } from '../ui/ListGroup';
-import { OptionList } from '../ui/OptionList';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { SwitchRow } from '../ui/SwitchRow';
@@ -81,14 +81,10 @@ export function TaskFilterBar({ list }: TaskFilterBarProps): ReactElement {
         )}
         {offersTeams && (
           <Field label="Team">
-            <OptionList
-              role="radio"
-              options={[
-                { value: null, label: 'All teams' },
-                ...teams.map(({ id, name }) => ({ value: id, label: name })),
-              ]}
-              selectedValues={[team?.id ?? null]}
-              onSelect={teamId => applyFilter({ teamId })}
+            <TeamOptionList
+              teams={teams}
+              team={team}
+              onChange={teamId => applyFilter({ teamId })}
             />
           </Field>
         )}
