@@ -5,9 +5,12 @@ import {
   enterInviteCode,
   getSiteButton,
   inviteWorker,
+  openInvitePage,
   openNewInvite,
   openSignOutSheet,
+  readAppLink,
   signIn,
+  signInWithProvider,
   signOut,
 } from './support/accountSteps';
 import { clockIn } from './support/clockSteps';
@@ -25,6 +28,14 @@ import {
 
 function readStoredAccessToken(page: Page): Promise<string> {
   return page.evaluate(() => JSON.parse(localStorage.getItem('preview.tokens')!).accessToken);
+}
+
+async function relaunchWithLink(page: Page, url: string | null) {
+  await page.evaluate(openedLink => {
+    const state = { ...window.preview.device.getState(), openedLink };
+    localStorage.setItem('preview.device', JSON.stringify(state));
+  }, url);
+  await restartApp(page);
 }
 
 test('a new user registers, creates an organisation and is asked for a site', async ({
@@ -61,6 +72,69 @@ test('an admin invites a worker, who joins with the mailed code and clocks in', 
   await getField(page, 'Password').fill(TEST_PASSWORD);
   await getButton(page, 'Join').click();
   await clockIn(page);
+
+  await expect(getSiteButton(page, 'Canal Street')).toBeVisible();
+});
+
+test('an invite link asks before it connects a new phone, and the worker joins', async ({
+  tenant,
+  openPhone,
+}) => {
+  const email = createEmailAddress();
+  await inviteWorker(tenant, email);
+  const page = await openPhone();
+  await page.evaluate(() => window.preview.setServerUrl(''));
+  const invitePage = await openInvitePage(page, await waitForMail(INBOX_URL, email));
+
+  await updateDevice(page, { openedLink: await readAppLink(invitePage) });
+  await getButton(page, 'Use this server').click();
+  await getButton(page, 'Continue').click();
+  await getField(page, 'Your name').fill('Maya Osei');
+  await getField(page, 'Password').fill(TEST_PASSWORD);
+  await getButton(page, 'Join').click();
+
+  await expect(getSiteButton(page, 'Canal Street')).toBeVisible();
+});
+
+test('an invite link launches the app of a member, who joins a second organisation', async ({
+  tenant,
+  openPhone,
+}) => {
+  const other = await createTenant('Northgate Bakery');
+  await inviteWorker(other, tenant.admin.email);
+  const page = await openPhone({ account: tenant.admin, site: tenant });
+  await expect(getSiteButton(page, 'Canal Street')).toBeVisible();
+  const invitePage = await openInvitePage(page, await waitForMail(INBOX_URL, tenant.admin.email));
+
+  await relaunchWithLink(page, await readAppLink(invitePage));
+  await getButton(page, 'Join').click();
+
+  await expect(getButton(page, 'Switch site: Canal Street, Northgate Bakery')).toBeVisible();
+});
+
+test('a user signs in through the OIDC provider', async ({ tenant, openPhone }) => {
+  const page = await openPhone();
+
+  await signInWithProvider(page, tenant.admin.email);
+
+  await expect(getSiteButton(page, 'Canal Street')).toBeVisible();
+});
+
+test('a user resets a forgotten password with the mailed code', async ({ tenant, openPhone }) => {
+  const { email } = tenant.admin;
+  const password = 'a brand new password';
+  const page = await openPhone();
+
+  await getButton(page, 'Forgot password?').click();
+  await expect(getButton(page, 'Send code')).toBeVisible();
+  await getField(page, 'Email').fill(email);
+  await getButton(page, 'Send code').click();
+  const mail = await waitForMail(INBOX_URL, email);
+  await getField(page, 'Reset code').fill(/^Your reset code: (\S+)$/m.exec(mail.text)![1]!);
+  await getField(page, 'New password').fill(password);
+  await getButton(page, 'Save and sign in').click();
+  await signOut(page);
+  await signIn(page, { email, password });
 
   await expect(getSiteButton(page, 'Canal Street')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { type Account, createEntry, pushEntries } from '../../dev/api/account';
-import { sendInvite } from '../../dev/api/invites';
+import { type Mail, sendInvite } from '../../dev/api/invites';
 import { INBOX_URL } from './environment';
 import { getButton, getField, openTab } from './phone';
 import type { Tenant } from './tenant';
@@ -34,9 +34,13 @@ export async function enterInviteCode(page: Page, email: string, code: string) {
   await getButton(page, 'Continue').click();
 }
 
-export async function openNewInvite(page: Page) {
+export async function openInvites(page: Page) {
   await openTab(page, 'Manage');
   await getButton(page, /^Invites/).click();
+}
+
+export async function openNewInvite(page: Page) {
+  await openInvites(page);
   await getButton(page, 'Invite people').click();
 }
 
@@ -50,4 +54,32 @@ export async function createRegion({ admin, orgId }: Tenant, name: string) {
   const entry = createEntry('regions', { action: 'create', name, updatedAt });
   await pushEntries(admin, { orgId }, [entry]);
   return entry.docId;
+}
+
+/** Resolves to the provider's page, in the stand-in for the system browser. */
+export async function openProvider(page: Page) {
+  const popup = page.waitForEvent('popup');
+  await getButton(page, 'Continue with single sign-on').click();
+  return popup;
+}
+
+export async function signInWithProvider(page: Page, email: string) {
+  const providerPage = await openProvider(page);
+  await getField(providerPage, 'Work email').fill(email);
+  await getButton(providerPage, 'Continue').click({ noWaitAfter: true });
+}
+
+/** Opens the mail's link in the phone's browser. */
+export async function openInvitePage(page: Page, mail: Mail) {
+  const invitePage = await page.context().newPage();
+  await invitePage.goto(/^http\S+$/m.exec(mail.text)![0]);
+  return invitePage;
+}
+
+/** Resolves to the address that the invite page's button hands to the app. */
+export async function readAppLink(invitePage: Page) {
+  const link = invitePage.getByRole('link', { name: 'Open in Shiftproof' });
+  const url = await link.getAttribute('href');
+  await invitePage.close();
+  return url;
 }

@@ -40,6 +40,7 @@ class Settings(DatabaseSettings):
     # Each is a count per 5 minutes.
     rate_limit_failures_per_account: int = Field(default=10, ge=1)
     rate_limit_mails_per_recipient: int = Field(default=3, ge=1)
+    rate_limit_invites_per_user: int = Field(default=500, ge=1)
     rate_limit_per_address: int = Field(default=500, ge=1)
 
     @field_validator("public_url")

@@ -10,8 +10,9 @@ export interface EmailList {
 }
 
 const MAX_TEXT_LENGTH = 10_000;
-// A name ends at its bracketed address. It may hold commas ("Park, Jon"), but never an @ unless quoted.
-const NAMED_ADDRESS_PATTERN = /(^|[\s,;])(?:"[^"\n]*"[ \t]*|[^@<>;\n]*)<([^<>\n]*)>/g;
+// An unquoted name may start with one surname and a comma, as in "Park, Jon <address>".
+const NAMED_ADDRESS_PATTERN =
+  /(?:^|[\s,;])(?:"[^"\n]*" *|[^\s<>;,]*|(?:[^\s@<>;,.]+, *)?[^@<>;,\n]{0,100})<([^<>\n]*)>/g;
 
 function isEmail(entry: string): boolean {
   return entry.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(entry);
@@ -26,7 +27,7 @@ function splitOnSpaces(entry: string): string[] {
 /** Reads addresses as they are pasted: between commas, semicolons or lines, or as `Name <address>`. */
 export function parseEmailList(text: string): EmailList {
   const entries = text
-    .replace(NAMED_ADDRESS_PATTERN, ',$2,')
+    .replace(NAMED_ADDRESS_PATTERN, ',$1,')
     .split(/[,;\t\r\n]/)
     .map(entry => entry.trim())
     .filter(entry => entry !== '')

@@ -30,9 +30,11 @@ router = APIRouter(prefix="/invites", tags=["invites"])
 def create_invites(
     session: SessionDependency,
     settings: SettingsDependency,
+    limiter: RateLimiterDependency,
     caller: CallerDependency,
     request: InviteRequest,
 ) -> InviteResponse:
+    limiter.count_invites(caller.user_id, len(request.emails))
     return invite_management.create_invites(session, settings, caller, request)
 
 

@@ -1,7 +1,7 @@
 """Looking up and accepting invites."""
 
 from datetime import UTC, datetime
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 from sqlalchemy import exists, select, update
 from sqlalchemy.orm import Session
@@ -15,21 +15,11 @@ from shiftproof.schemas.accounts import SignInResponse
 from shiftproof.schemas.invites import InviteLookupRequest, InviteLookupResponse
 from shiftproof.services.audit import record_audit_event
 from shiftproof.services.auth_sessions import start_auth_session
+from shiftproof.services.members import find_membership, save_changes
 from shiftproof.services.one_time_codes import hash_code
 from shiftproof.services.rate_limits import RateLimiter
 from shiftproof.settings import Settings
 from shiftproof.streams import StreamWriter, write_stream
-
-
-def require_no_membership(session: Session, org_id: UUID, email: str) -> None:
-    is_member = exists().where(
-        Membership.org_id == org_id,
-        Membership.active,
-        Membership.user_id == User.id,
-        User.email == email,
-    )
-    if session.scalar(select(is_member)):
-        raise ApiError(409, ErrorCode.ALREADY_MEMBER, f"email is a member of org_id {org_id}")
 
 
 def get_invite(session: Session, settings: Settings, email: str | None, code: str) -> Invite:
@@ -71,42 +61,40 @@ def look_up_invite(
     )
 
 
-def join_teams(writer: StreamWriter, user_id: UUID, team_ids: list[UUID]) -> None:
+def join_teams(writer: StreamWriter, user: User, invite: Invite) -> None:
     """A team that was deleted since the invite was sent is skipped."""
     teams = writer.session.scalars(
-        select(Team).where(Team.org_id == writer.org_id, Team.id.in_(team_ids))
+        select(Team).where(Team.org_id == invite.org_id, Team.id.in_(invite.team_ids))
     )
     for team in teams:
-        if user_id not in team.member_ids:
-            team.member_ids = [*team.member_ids, user_id]
-            writer.save(team)
+        if user.id not in team.member_ids:
+            save_changes(
+                writer, team, {"member_ids": [*team.member_ids, user.id]}, invite.created_by
+            )
 
 
-def grant_membership(session: Session, user: User, invite: Invite) -> None:
+def grant_membership(writer: StreamWriter, user: User, invite: Invite) -> None:
     """Create the membership, or reactivate that of a removed member."""
-    with write_stream(session, invite.org_id, None) as writer:
-        require_no_membership(session, invite.org_id, invite.email)
-        membership = session.scalar(
-            select(Membership).filter_by(org_id=invite.org_id, user_id=user.id)
-        )
-        if membership is None:
-            membership = Membership(id=uuid4(), org_id=invite.org_id, user_id=user.id)
-        else:
-            membership.access_version += 1
-        membership.display_name = user.display_name
-        membership.role = invite.role
-        membership.site_ids = invite.site_ids
-        membership.active = True
-        writer.save(membership)
-        join_teams(writer, user.id, invite.team_ids)
-        record_audit_event(
-            writer,
-            membership,
-            AuditAction.CREATED,
-            actor_id=invite.created_by,
-            device_time=datetime.now(UTC),
-            after={"role": invite.role, "site_ids": invite.site_ids},
-        )
+    membership = find_membership(writer.session, invite.org_id, user.id)
+    if membership is None:
+        membership = Membership(id=uuid4(), org_id=invite.org_id, user_id=user.id)
+    elif membership.active:
+        raise ApiError(409, ErrorCode.ALREADY_MEMBER, f"user is a member of org_id {invite.org_id}")
+    else:
+        membership.access_version += 1
+    membership.display_name = user.display_name
+    membership.role = invite.role
+    membership.site_ids = invite.site_ids
+    membership.active = True
+    writer.save(membership)
+    record_audit_event(
+        writer,
+        membership,
+        AuditAction.CREATED,
+        actor_id=invite.created_by,
+        device_time=datetime.now(UTC),
+        after={"role": invite.role, "site_ids": invite.site_ids},
+    )
 
 
 def accept_invite(session: Session, settings: Settings, user: User, code: str) -> Invite:
@@ -115,19 +103,23 @@ def accept_invite(session: Session, settings: Settings, user: User, code: str) -
     session.flush()
     # The lock on the user serialises their acceptances, also of different codes.
     session.refresh(user, with_for_update={"key_share": True})
-    invite = get_invite(session, settings, user.email, code)
-    session.refresh(invite, with_for_update=True)
-    is_member = exists().where(
-        Membership.org_id == invite.org_id, Membership.user_id == user.id, Membership.active
-    )
-    if invite.accepted_by == user.id and session.scalar(select(is_member)):
-        return invite
-    require_usable_invite(invite)
-    grant_membership(session, user, invite)
+    org_id = get_invite(session, settings, user.email, code).org_id
+    with write_stream(session, org_id, None) as writer:
+        # Removing the inviter locks the stream and then the invite, so the order here is the same.
+        invite = get_invite(session, settings, user.email, code)
+        session.refresh(invite, with_for_update=True)
+        is_member = exists().where(
+            Membership.org_id == org_id, Membership.user_id == user.id, Membership.active
+        )
+        if invite.accepted_by == user.id and session.scalar(select(is_member)):
+            return invite
+        require_usable_invite(invite)
+        grant_membership(writer, user, invite)
+        join_teams(writer, user, invite)
     # Spending the user's other invites keeps them from returning with one after a removal.
     session.execute(
         update(Invite)
-        .filter_by(org_id=invite.org_id, email=invite.email, accepted_at=None)
+        .filter_by(org_id=org_id, email=invite.email, accepted_at=None)
         .values(accepted_by=user.id, accepted_at=datetime.now(UTC))
     )
     user.email_verified = True

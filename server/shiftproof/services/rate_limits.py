@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from math import ceil
 from typing import Literal
+from uuid import UUID
 
 from sqlalchemy import case, func
 from sqlalchemy.dialects.postgresql import insert
@@ -38,6 +39,10 @@ class RateLimiter:
     def count_mail(self, action: Literal["reset_mail", "invite_mail"], target: str) -> None:
         self.count_attempt({f"{action}:{target}": self.settings.rate_limit_mails_per_recipient})
 
+    def count_invites(self, inviter_id: UUID, email_count: int) -> None:
+        limits = {f"invites:{inviter_id}": self.settings.rate_limit_invites_per_user}
+        self.count_attempt(limits, increment=email_count)
+
     @contextmanager
     def limit_failures(
         self, secret_kind: Literal["password", "invite_code", "reset_code"], email: str | None
@@ -57,9 +62,9 @@ class RateLimiter:
         self.add_to_counters(list(limits), -1)
         self.session.commit()
 
-    def count_attempt(self, limits_by_key: dict[str, int]) -> None:
+    def count_attempt(self, limits_by_key: dict[str, int], increment: int = 1) -> None:
         """A refused attempt is not counted, so it never extends the wait."""
-        counters = self.add_to_counters(list(limits_by_key), 1)
+        counters = self.add_to_counters(list(limits_by_key), increment)
         blocked_until = [
             expires_at
             for key, (attempt_count, expires_at) in counters.items()

@@ -57,5 +57,9 @@ def create_invite_code(inviter, email, **overrides):
     """Invite `email`, and return the code in the queued mail."""
     response = send_invite(inviter, email=email, **overrides)
     assert response.status_code == 201, response.text
-    body = list_pending_mail(inviter.client, email)[-1].body
+    return read_invite_code(inviter.client, email)
+
+
+def read_invite_code(client, email):
+    body = list_pending_mail(client, email)[-1].body
     return re.search(r"^Your invite code: (\S+)$", body, re.MULTILINE)[1]

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AlertCircle, Key } from 'react-native-feather';
 import { useAction } from '../../hooks/app/useAction';
 import { useAdapters } from '../../hooks/app/useAdapters';
@@ -6,10 +7,12 @@ import { useAppSelector } from '../../hooks/app/useStore';
 import { useAuthOptions } from '../../hooks/auth/useAuthOptions';
 import { useAuthSession } from '../../hooks/auth/useAuthSession';
 import { authorizeInBrowser } from '../../services/singleSignOn';
+import { createThemedStyles } from '../../styles/theme';
 import { describeError } from '../../utils/errorMessages';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { Column } from '../ui/Layout';
+import { Column, Row } from '../ui/Layout';
+import { Typography } from '../ui/Typography';
 
 interface SingleSignOnButtonProps {
   /** An invite to accept while signing in. */
@@ -18,6 +21,7 @@ interface SingleSignOnButtonProps {
 
 /** Renders nothing unless the server has a provider. */
 export function SingleSignOnButton({ inviteCode }: SingleSignOnButtonProps): ReactElement | null {
+  const styles = useStyles();
   const { browser } = useAdapters();
   const { signIn } = useAuthSession();
   const serverUrl = useAppSelector(state => state.account.serverUrl);
@@ -37,6 +41,11 @@ export function SingleSignOnButton({ inviteCode }: SingleSignOnButtonProps): Rea
   }
   return (
     <Column>
+      <Row>
+        <View style={styles.rule} />
+        <Typography color="textMuted">or</Typography>
+        <View style={styles.rule} />
+      </Row>
       {errorMessage ? <Banner tone="danger" icon={AlertCircle} message={errorMessage} /> : null}
       <Button
         label={`Continue with ${providerName}`}
@@ -48,3 +57,9 @@ export function SingleSignOnButton({ inviteCode }: SingleSignOnButtonProps): Rea
     </Column>
   );
 }
+
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    rule: { flex: 1, height: 1, backgroundColor: colors.border },
+  }),
+);

@@ -35,13 +35,13 @@ function getWording(link: InviteLink, { serverUrl, me }: AccountState): Wording 
   if (me) {
     return {
       title: 'Switch to another server?',
-      message: `${warning} You will be signed out of ${currentServer}. ${UNSENT_WORK_NOTE}`,
+      message: `${warning}\n\nYou will be signed out of ${currentServer}. ${UNSENT_WORK_NOTE}`,
       confirmLabel: 'Sign out and switch',
     };
   }
   return {
     title: 'Connect to this server?',
-    message: serverUrl ? `${warning} This phone now uses ${currentServer}.` : warning,
+    message: serverUrl ? `${warning}\n\nThis phone now uses ${currentServer}.` : warning,
     confirmLabel: 'Use this server',
   };
 }

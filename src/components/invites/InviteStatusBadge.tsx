@@ -11,7 +11,7 @@ interface InviteStatusBadgeProps {
 
 const BADGES: Record<InviteStatus, ComponentProps<typeof Badge>> = {
   queued: { label: 'Sending', tone: 'primary', icon: Send },
-  retrying: { label: 'Not sent yet', tone: 'warning', icon: AlertTriangle },
+  retrying: { label: 'Not sent', tone: 'warning', icon: AlertTriangle },
   sent: { label: 'Sent', tone: 'success', icon: Check },
   expired: { label: 'Expired', tone: 'neutral', icon: Clock },
 };

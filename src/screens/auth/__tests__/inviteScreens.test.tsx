@@ -3,6 +3,7 @@ import { fillFields, pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { type ScriptedServer, startScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { ORG_ID } from '../../../../dev/testing/workspace';
+import { InviteLinkRouter } from '../../../navigation/InviteLinkRouter';
 import { FindInviteScreen } from '../FindInviteScreen';
 import { InviteAccountScreen } from '../InviteAccountScreen';
 import { JoinOrganisationScreen } from '../JoinOrganisationScreen';
@@ -30,10 +31,20 @@ function renderInviteAccount(hasAccount: boolean) {
   return renderScreen(InviteAccountScreen, { role: null, serverUrl: server.url, params });
 }
 
+function renderLink(linkServerUrl: string, email = EMAIL) {
+  const query = new URLSearchParams({ server: linkServerUrl, email, code: CODE });
+  return renderScreen(InviteLinkRouter, {
+    serverUrl: 'https://shifts.example.com',
+    routes: ['AcceptInvite'],
+    device: { openedLink: `shiftproof://invite?${query}` },
+  });
+}
+
 it.each([
   ['invite_invalid', 404, /That code does not match/],
   ['invite_expired', 410, /This invite has expired/],
   ['invite_used', 410, /already been used/],
+  ['invite_revoked', 410, /withdrawn or replaced/],
 ] as const)('explains %s', async (errorCode, status, expectedMessage) => {
   server.refuse('/invites/lookup', status, errorCode);
   await renderScreen(FindInviteScreen, { role: null, serverUrl: server.url });
@@ -74,4 +85,40 @@ it('tells a signed-in user which email the code must be for', async () => {
   await renderScreen(JoinOrganisationScreen, { serverUrl: server.url });
 
   expect(screen.getByText(/sent to maya@example.com/)).toBeOnTheScreen();
+});
+
+it('opens a link for this server and account without asking', async () => {
+  await renderLink('https://shifts.example.com');
+
+  expect(await screen.findByText('Route: AcceptInvite')).toBeOnTheScreen();
+});
+
+it('asks before using a link for another account', async () => {
+  await renderLink('https://shifts.example.com', 'jon@example.com');
+
+  expect(await screen.findByText('This invite is for someone else')).toBeOnTheScreen();
+});
+
+it('keeps the server when the switch is declined', async () => {
+  const { store } = await renderLink(server.url);
+
+  await pressButton('Not now');
+
+  expect(store.getState().account.serverUrl).toBe('https://shifts.example.com');
+});
+
+it('stays signed in when no server answers at the address of the link', async () => {
+  server.respond('/auth/options', { body: '<h1>Not found</h1>' });
+  const { store } = await renderLink(server.url);
+
+  await pressButton('Sign out and switch');
+
+  expect(await screen.findByText(/No Shiftproof server answered/)).toBeOnTheScreen();
+  expect(store.getState().account.me).not.toBeNull();
+});
+
+it('explains a link that cannot be read', async () => {
+  await renderLink('');
+
+  expect(await screen.findByText(/This invite link does not work/)).toBeOnTheScreen();
 });
