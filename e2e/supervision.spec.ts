@@ -152,7 +152,7 @@ test('giving the forgotten shift an end empties the queue', async () => {
 
   await correctTimes(supervisorPhone, { 'End date': SUNDAY, 'End time': '06:00' }, 'Left with Jon');
 
-  await expect(getText(supervisorPhone, 'No time to review')).toBeVisible();
+  await expect(getText(supervisorPhone, 'No flagged time')).toBeVisible();
 });
 
 test('the correction ends the shift on the phone of the worker', async () => {

@@ -68,6 +68,6 @@ test('empty and invalid states', async ({ tenant, openPhone }) => {
 
   await getButton(page, 'Back').click();
   await openManageScreen(page, 'Review queue');
-  await expect(getText(page, 'No time to review')).toBeVisible();
+  await expect(getText(page, 'No flagged time')).toBeVisible();
   await captureScreen(page, 'review-empty');
 });

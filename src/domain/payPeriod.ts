@@ -1,5 +1,7 @@
-import { addMonths, differenceInCalendarDays, endOfMonth, formatISO, parseISO } from 'date-fns';
-import { addDaysToDate, getIsoWeekday } from './siteTime';
+import { addMonths, endOfMonth, formatISO, parseISO } from 'date-fns';
+import { countPeriodDays } from './reportPeriod';
+import { getWeekStart } from './shiftPlan';
+import { addDaysToDate } from './siteTime';
 
 /** Both dates are included. */
 export interface PayPeriod {
@@ -16,7 +18,7 @@ function formatIsoDate(date: Date): string {
 }
 
 export function getWeekPeriod(date: string): PayPeriod {
-  const fromDate = addDaysToDate(date, 1 - getIsoWeekday(date));
+  const fromDate = getWeekStart(date);
   return { fromDate, toDate: addDaysToDate(fromDate, 6) };
 }
 
@@ -31,8 +33,8 @@ export function stepPeriod(period: PayPeriod, kind: 'week' | 'month', step: numb
     : getMonthPeriod(formatIsoDate(addMonths(parseISO(period.fromDate), step)));
 }
 
-export function getPeriodError({ fromDate, toDate }: PayPeriod): string | undefined {
-  const dayCount = differenceInCalendarDays(parseISO(toDate), parseISO(fromDate)) + 1;
+export function getPeriodError(period: PayPeriod): string | undefined {
+  const dayCount = countPeriodDays(period);
   if (dayCount < 1) {
     return 'Choose a last day on or after the first';
   }

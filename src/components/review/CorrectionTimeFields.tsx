@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import type { CorrectionValues } from '../../domain/correctionForm';
+import { FieldRow } from '../timesheets/FieldRow';
 import { DateTimeField } from '../ui/DateTimeField';
-import { Column, Row } from '../ui/Layout';
 
 interface CorrectionTimeFieldsProps {
   control: Control<CorrectionValues>;
@@ -12,37 +12,38 @@ interface CorrectionTimeFieldsProps {
   onChanged: () => void;
 }
 
-export function CorrectionTimeFields({ control, boundary, initialTime, onChanged }: CorrectionTimeFieldsProps): ReactElement {
+export function CorrectionTimeFields({
+  control,
+  boundary,
+  initialTime,
+  onChanged,
+}: CorrectionTimeFieldsProps): ReactElement {
   const date = useController({ control, name: `${boundary}Date` });
   const time = useController({ control, name: `${boundary}Time` });
   const label = boundary === 'start' ? 'Start' : 'End';
   return (
-    <Row gap="md" align="flex-start">
-      <Column grow>
-        <DateTimeField
-          label={`${label} date`}
-          mode="date"
-          value={date.field.value}
-          initialValue={date.field.value}
-          onChange={value => {
-            date.field.onChange(value);
-            onChanged();
-          }}
-        />
-      </Column>
-      <Column grow>
-        <DateTimeField
-          label={`${label} time`}
-          mode="time"
-          value={time.field.value}
-          initialValue={initialTime}
-          error={time.fieldState.error?.message}
-          onChange={value => {
-            time.field.onChange(value);
-            onChanged();
-          }}
-        />
-      </Column>
-    </Row>
+    <FieldRow>
+      <DateTimeField
+        label={`${label} date`}
+        mode="date"
+        value={date.field.value}
+        initialValue={date.field.value}
+        onChange={value => {
+          date.field.onChange(value);
+          onChanged();
+        }}
+      />
+      <DateTimeField
+        label={`${label} time`}
+        mode="time"
+        value={time.field.value}
+        initialValue={initialTime}
+        error={time.fieldState.error?.message}
+        onChange={value => {
+          time.field.onChange(value);
+          onChanged();
+        }}
+      />
+    </FieldRow>
   );
 }

@@ -18,12 +18,13 @@ interface SessionHistoryProps {
 
 function describeLocation({ type, distanceM, accuracyM, insideFence, flags }: TimeEntry): string {
   if (distanceM === null) {
-    const isStated = type === 'out' && flags.includes('missed_clock_out') && !flags.includes('no_fix');
+    const isStated =
+      type === 'out' && flags.includes('missed_clock_out') && !flags.includes('no_fix');
     return isStated ? 'Time given afterwards' : 'No location';
   }
   return joinDetails(
     describeGeofence({ distanceM, insideFence }),
-    accuracyM !== null && `accurate to ${formatDistance(accuracyM)}`,
+    accuracyM !== null && `±${formatDistance(accuracyM)}`,
   );
 }
 
@@ -56,14 +57,20 @@ function ReviewRow({ review }: { review: Schemas['TimeReviewDocument'] }): React
     <ListRow
       icon={start ? Edit3 : Check}
       tone={start ? 'primary' : 'success'}
-      title={start ? `Corrected to ${formatSessionTimes({ start, end }, timeZone, timeFormat)}` : 'Approved'}
+      title={
+        start
+          ? `Corrected to ${formatSessionTimes({ start, end }, timeZone, timeFormat)}`
+          : 'Approved'
+      }
       subtitle={appendReason(details, review.reason)}
     />
   );
 }
 
 /** What the phone recorded, which no review changes, and then each review. */
-export function SessionHistory({ workSession: { clockIn, clockOut, reviews } }: SessionHistoryProps): ReactElement {
+export function SessionHistory({
+  workSession: { clockIn, clockOut, reviews },
+}: SessionHistoryProps): ReactElement {
   return (
     <>
       <Section title="Recorded">
@@ -75,7 +82,9 @@ export function SessionHistory({ workSession: { clockIn, clockOut, reviews } }: 
       {reviews.length > 0 && (
         <Section title="Reviews">
           <ListGroup>
-            {reviews.map(review => <ReviewRow key={review.id} review={review} />)}
+            {reviews.map(review => (
+              <ReviewRow key={review.id} review={review} />
+            ))}
           </ListGroup>
         </Section>
       )}

@@ -9,6 +9,7 @@ import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Typography } from '../ui/Typography';
+import { FieldRow } from './FieldRow';
 
 interface PayPeriodPickerProps {
   selection: PayPeriodSelection;
@@ -24,20 +25,33 @@ export function PayPeriodPicker({ selection }: PayPeriodPickerProps): ReactEleme
   const { kind, period, error, hasNext, setKind, setPeriod } = selection;
   const { formatDate } = useTimeFormat();
   return (
-    <Column gap="sm">
+    <Column>
       <SegmentedControl label="Period" options={KIND_OPTIONS} value={kind} onChange={setKind} />
       {kind === 'custom' ? (
-        <Row gap="md" align="flex-start">
-          <Column grow>
-            <DateTimeField label="First day" mode="date" value={period.fromDate} initialValue={period.fromDate} onChange={fromDate => setPeriod({ ...period, fromDate })} />
-          </Column>
-          <Column grow>
-            <DateTimeField label="Last day" mode="date" value={period.toDate} initialValue={period.toDate} onChange={toDate => setPeriod({ ...period, toDate })} error={error} />
-          </Column>
-        </Row>
+        <FieldRow>
+          <DateTimeField
+            label="First day"
+            mode="date"
+            value={period.fromDate}
+            initialValue={period.fromDate}
+            onChange={fromDate => setPeriod({ ...period, fromDate })}
+          />
+          <DateTimeField
+            label="Last day"
+            mode="date"
+            value={period.toDate}
+            initialValue={period.toDate}
+            onChange={toDate => setPeriod({ ...period, toDate })}
+            error={error}
+          />
+        </FieldRow>
       ) : (
         <Row gap="none">
-          <IconButton icon={ChevronLeft} label={`Previous ${kind}`} onPress={() => setPeriod(stepPeriod(period, kind, -1))} />
+          <IconButton
+            icon={ChevronLeft}
+            label={`Previous ${kind}`}
+            onPress={() => setPeriod(stepPeriod(period, kind, -1))}
+          />
           <Column grow>
             <Typography variant="rowTitle" align="center" aria-live="polite">
               {kind === 'month'
@@ -45,7 +59,12 @@ export function PayPeriodPicker({ selection }: PayPeriodPickerProps): ReactEleme
                 : `${formatDate(period.fromDate)} – ${formatDate(period.toDate)}`}
             </Typography>
           </Column>
-          <IconButton icon={ChevronRight} label={`Next ${kind}`} disabled={!hasNext} onPress={() => setPeriod(stepPeriod(period, kind, 1))} />
+          <IconButton
+            icon={ChevronRight}
+            label={`Next ${kind}`}
+            disabled={!hasNext}
+            onPress={() => setPeriod(stepPeriod(period, kind, 1))}
+          />
         </Row>
       )}
     </Column>

@@ -10,24 +10,23 @@ interface RefetchableQuery {
   refetch: () => unknown;
 }
 
-/** Reads `query` again after a return to the screen, a reconnection, or a confirmed review. */
+/** Reads `query` again after a return to the screen, a change of connectivity, or a new review. */
 export function useReviewRefetch({ isFetching, isUninitialized, refetch }: RefetchableQuery): void {
   const isFocused = useIsFocused();
   const { isOnline } = useSyncStatus();
   const reviewCount = useLiveQuery(countConfirmedReviews);
-  const isActive = isFocused && isOnline;
-  const lastReadRef = useRef({ isActive, reviewCount });
+  const stateKey = reviewCount === undefined ? null : `${isFocused}:${isOnline}:${reviewCount}`;
+  const handledKeyRef = useRef<string | null>(null);
 
   useEffect(() => {
-    // A request that is already running may predate the change, and `refetch` would join it.
-    if (isActive && isFetching && lastReadRef.current.reviewCount !== undefined) {
+    handledKeyRef.current ??= stateKey;
+    // A running request may predate the change, and `refetch` would only join it.
+    if (stateKey === handledKeyRef.current || isFetching) {
       return;
     }
-    const last = lastReadRef.current;
-    lastReadRef.current = { isActive, reviewCount };
-    const hasNewReview = last.reviewCount !== undefined && last.reviewCount !== reviewCount;
-    if (isActive && !isUninitialized && (!last.isActive || hasNewReview)) {
+    handledKeyRef.current = stateKey;
+    if (isFocused && !isUninitialized) {
       refetch();
     }
-  }, [isActive, isFetching, isUninitialized, reviewCount, refetch]);
+  }, [stateKey, isFocused, isFetching, isUninitialized, refetch]);
 }

@@ -13,7 +13,11 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Typography } from '../../components/ui/Typography';
 import { isManager } from '../../domain/permissions';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
-import { type QueueItem, type QueueSegment, useReviewQueue } from '../../hooks/timesheets/useReviewQueue';
+import {
+  type QueueItem,
+  type QueueSegment,
+  useReviewQueue,
+} from '../../hooks/timesheets/useReviewQueue';
 import type { ScreenProps } from '../../types/navigation';
 
 const SEGMENTS: QueueSegment[] = ['time', 'checks', 'incidents'];
@@ -21,7 +25,7 @@ const SEGMENTS: QueueSegment[] = ['time', 'checks', 'incidents'];
 const WORDING: Record<QueueSegment, { label: string; emptyTitle: string; description: string }> = {
   time: {
     label: 'Time',
-    emptyTitle: 'No time to review',
+    emptyTitle: 'No flagged time',
     description: 'Flagged clock-ins and clock-outs wait here until they are approved or corrected.',
   },
   checks: {
@@ -61,11 +65,15 @@ export function ReviewQueueScreen({ route }: ScreenProps<'ReviewQueue'>): ReactE
 
   function renderSummary(): ReactElement {
     if (count === 0) {
-      return <EmptyState icon={CheckCircle} tone="success" title={emptyTitle} message={description} />;
+      return (
+        <EmptyState icon={CheckCircle} tone="success" title={emptyTitle} message={description} />
+      );
     }
     return (
       <Typography variant="detail" color="textMuted">
-        {count > items.length ? `Showing ${items.length} of ${count}. More appear as you clear these.` : description}
+        {count > items.length
+          ? `Showing ${items.length} of ${count}. More appear as you clear these.`
+          : description}
       </Typography>
     );
   }
@@ -78,7 +86,12 @@ export function ReviewQueueScreen({ route }: ScreenProps<'ReviewQueue'>): ReactE
       scrollable={false}
       header={
         <ScreenHeader title="Review queue">
-          <SegmentedControl label="What to review" options={options} value={segment} onChange={setSegment} />
+          <SegmentedControl
+            label="What to review"
+            options={options}
+            value={segment}
+            onChange={setSegment}
+          />
         </ScreenHeader>
       }
     >

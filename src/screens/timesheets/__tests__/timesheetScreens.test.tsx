@@ -44,7 +44,7 @@ describe('with a server', () => {
         saveTimeReview(context, { id: 'review', workSession, personName: 'Jon', correction: null }),
     });
 
-    expect(await screen.findByText('No time to review')).toBeVisible();
+    expect(await screen.findByText('No flagged time')).toBeVisible();
   });
 
   it('says that an open session is not counted', async () => {
