@@ -1,0 +1,60 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { CompletionChart } from '../TrendCharts';
+
+function createFigures(doneCount: number, missedCount: number, completionPercent: number) {
+  const score = { passCount: 0, failCount: 0, scorePercent: null };
+  return { doneCount, missedCount, overdueCount: 0, completionPercent, ...score };
+}
+
+const trends = {
+  total: createFigures(3, 1, 75),
+  days: [
+    { date: '2026-06-14', ...createFigures(1, 1, 50) },
+    { date: '2026-06-15', ...createFigures(2, 0, 100) },
+  ],
+};
+
+async function renderChart() {
+  await renderScreen(() => <CompletionChart trends={trends} />, { role: 'supervisor' });
+  const chart = await screen.findByRole('slider', { name: 'Completion chart' });
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
+  return chart;
+}
+
+function touchChart(locationX: number) {
+  fireEvent(screen.getByRole('slider'), 'responderGrant', { nativeEvent: { locationX } });
+}
+
+it('shows the value of the touched day', async () => {
+  await renderChart();
+
+  touchChart(300);
+
+  expect(screen.getByText('2 done')).toBeOnTheScreen();
+});
+
+it('returns to the whole period when the same day is touched again', async () => {
+  await renderChart();
+  touchChart(300);
+
+  touchChart(300);
+
+  expect(screen.getByText('3 done · 1 missed')).toBeOnTheScreen();
+});
+
+it('lets a screen reader step to the first day', async () => {
+  const chart = await renderChart();
+
+  fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+  expect(chart).toHaveAccessibilityValue({ text: /Sun 14 Jun.*: 50%, 1 done · 1 missed/ });
+});
+
+it('lists the values as text', async () => {
+  await renderChart();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Show Completion as a list' }));
+
+  expect(screen.getByText('1 done · 1 missed')).toBeOnTheScreen();
+});
