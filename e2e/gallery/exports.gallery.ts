@@ -51,7 +51,7 @@ test('every state of a pack', async ({ tenant, openPhone }) => {
   }));
   await page.route('**/inspection-packs?*', route => route.fulfill({ json: packs }));
   await openInspectionPacks(page);
-  await getText(page, 'Building the pack').waitFor();
+  await page.getByRole('progressbar', { name: 'Building the pack' }).waitFor();
   await captureScreen(page, 'exports-states');
   await updateDevice(page, { isOnline: false });
   await getText(page, /You are offline/).waitFor();

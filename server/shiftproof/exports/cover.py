@@ -18,7 +18,7 @@ FIGURE_WIDTH = (CONTENT_WIDTH - FIGURE_GAP * (FIGURE_COLUMN_COUNT - 1)) / FIGURE
 
 READING_NOTES = (
     "Times are the site's, as the phone recorded them. Work can be done offline, so anything that "
-    "reached the server more than an hour later is marked as synced late.",
+    "reached the server over 15 minutes later is marked as synced late.",
     "A location is recorded once per checklist, not per answer. A changed answer shows what it was "
     "before. The score is passes over passes plus fails. Only a failed critical check creates a "
     "corrective task.",

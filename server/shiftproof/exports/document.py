@@ -153,7 +153,7 @@ class Document(FPDF):
         heights = [
             max(line.style.line_height_mm for line in lines if line) for lines in line_groups
         ]
-        self.ensure_space(min(sum(heights) + 2 * padding + keep_with_next, MAX_UNBROKEN_HEIGHT))
+        self.ensure_space(min(sum(heights), MAX_UNBROKEN_HEIGHT) + 2 * padding + keep_with_next)
         self.advance(padding, fill)
         for lines, height in zip(line_groups, heights, strict=True):
             self.ensure_space(height)

@@ -50,8 +50,9 @@ def read_verified_file(settings: Settings, media: MediaDocument) -> bytes:
 def reduce_image(content: bytes, max_side_px: int) -> BytesIO:
     """Return an upright JPEG on white, without the original's metadata, such as its position."""
     with Image.open(BytesIO(content), formats=IMAGE_FORMATS) as original:
+        # With this gap a JPEG is decoded at a reduced scale, which is several times faster.
+        original.thumbnail((max_side_px, max_side_px), reducing_gap=1)
         image = ImageOps.exif_transpose(original).convert("RGBA")
-    image.thumbnail((max_side_px, max_side_px))
     flattened = Image.new("RGB", image.size, styles.WHITE)
     flattened.paste(image, mask=image)
     output = BytesIO()

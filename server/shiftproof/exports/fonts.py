@@ -50,9 +50,11 @@ def read_base_code_points() -> frozenset[int]:
 
 
 def needs_shaping(text: str) -> bool:
-    """Shaping is several times slower, and Latin, Greek and Cyrillic letters do without it."""
+    """Shaping is several times slower, and Latin, Greek, Cyrillic and CJK text does without it."""
     return not text.isascii() and any(
-        unicodedata.category(character) in ("Lo", "Mn", "Mc") for character in text
+        unicodedata.category(character) in ("Lo", "Mn", "Mc")
+        and unicodedata.east_asian_width(character) != "W"
+        for character in text
     )
 
 

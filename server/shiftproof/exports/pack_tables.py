@@ -41,7 +41,7 @@ def describe_status(entry: DayEntry) -> Cell:
 
 def describe_checklist(entry: DayEntry) -> Cell:
     if entry.occurrence is None:
-        timing = "Not scheduled"
+        timing = "Extra check"
     else:
         timing = f"Due {entry.occurrence.due_time or 'by the end of the day'}"
     return [Text(entry.name), Text(timing, styles.CAPTION)]

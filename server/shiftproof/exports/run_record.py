@@ -12,7 +12,7 @@ from shiftproof.schemas.runs import ResponseDocument, RunDocument
 from shiftproof.schemas.tasks import CommentDocument, TaskDocument
 from shiftproof.schemas.templates import TemplateItem
 
-LATE_SYNC_DELAY = timedelta(hours=1)
+LATE_SYNC_DELAY = timedelta(minutes=15)
 OTHER_VERSION_SECTION = "From another version of this checklist"
 
 

@@ -11,6 +11,7 @@ from shiftproof.models.exports import InspectionPack
 from shiftproof.models.organisation import Membership
 from shiftproof.services.inspection_packs import delete_org_exports, get_export_directory
 from tests.support.exports import build_pack, download_pack, list_packs, request_pack, run_pack_job
+from tests.support.members import delete_account
 
 RENDER_PACK = "shiftproof.jobs.inspection_packs.render_pack"
 EMPTY_PDF = RenderedPdf(bytearray(b"%PDF"), 1)
@@ -170,5 +171,13 @@ def test_pack_deleted_while_rendering_leaves_no_file(session, settings, tenant):
 
     with patch(RENDER_PACK, render):
         build_pack(tenant.admin)
+
+    assert list_files(settings, tenant) == []
+
+
+def test_account_deletion_removes_the_organisations_packs(settings, tenant):
+    build_pack(tenant.supervisor)
+
+    delete_account(tenant.supervisor)
 
     assert list_files(settings, tenant) == []

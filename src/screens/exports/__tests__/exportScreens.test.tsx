@@ -41,7 +41,9 @@ describe('the list of packs', () => {
   it('shows the progress of a running pack', async () => {
     await renderPacks({ status: 'running', progressPercent: 40 });
 
-    expect(await screen.findByRole('progressbar')).toHaveAccessibilityValue({ now: 40 });
+    const progressBar = await screen.findByRole('progressbar', { name: 'Building the pack' });
+
+    expect(progressBar).toHaveAccessibilityValue({ now: 40 });
   });
 
   it('shows the size of a ready pack', async () => {
