@@ -1,3 +1,4 @@
+import { createEntry, pushEntries } from '../../dev/api/account';
 import { createItem, createTemplate } from '../../dev/api/templates';
 import { clockIn, openClockIn, openClockOut, submitClockOut } from '../support/clockSteps';
 import { expect, test } from '../support/fixtures';
@@ -7,7 +8,7 @@ import {
   logHandoverIncident,
   pushTask,
 } from '../support/handoverSteps';
-import { getButton, getField, getText, openTab } from '../support/phone';
+import { getButton, getField, getText, openTab, updateDevice } from '../support/phone';
 import { captureScreen } from '../support/screenshots';
 import { addMember } from '../support/tenant';
 
@@ -79,4 +80,69 @@ test('a handover from one shift to the next', async ({ tenant, openPhone }) => {
   await captureScreen(page, 'incident-resolved');
   await getButton(page, 'Back').click();
   await captureScreen(page, 'incidents-list');
+});
+
+test('records older than the history window', async ({ tenant, openPhone }) => {
+  const createdAt = new Date(Date.now() - 40 * DAY_MS).toISOString();
+  const evidence = { deviceTime: createdAt, locationFix: null, reason: 'No signal' };
+  const clockInEntry = createEntry('timeEntries', { action: 'clockIn', ...evidence });
+  const clockOutEntry = createEntry('timeEntries', {
+    action: 'clockOut',
+    clockInId: clockInEntry.docId,
+    missed: false,
+    ...evidence,
+  });
+  const incident = createEntry('incidents', {
+    action: 'create',
+    severity: 'high',
+    description: 'Broken glass at the door',
+    createdAt,
+  });
+  const resolution = createEntry('incidents', {
+    action: 'resolve',
+    note: 'Swept',
+    resolvedAt: createdAt,
+  });
+  const handover = createEntry('handovers', {
+    action: 'create',
+    fromTimeEntryId: clockOutEntry.docId,
+    note: NOTE,
+    carriedTaskIds: [],
+    incidentIds: [incident.docId],
+    createdAt,
+  });
+  await pushEntries(tenant.admin, tenant, [
+    clockInEntry,
+    clockOutEntry,
+    incident,
+    { ...resolution, docId: incident.docId },
+    handover,
+  ]);
+  // The list offers older records only at a site that is older than the history window.
+  const page = await openPhone({
+    account: tenant.admin,
+    site: tenant,
+    device: { clockOffsetMs: 31 * DAY_MS },
+  });
+  await openTab(page, 'Handover');
+  await expect(getText(page, 'No recent handovers')).toBeVisible();
+  await captureScreen(page, 'handover-no-recent');
+  await getButton(page, 'Show older than 30 days').click();
+  await getText(page, NOTE).click();
+  await expect(getText(page, 'not stored on this phone')).toBeVisible();
+  await captureScreen(page, 'handover-older');
+
+  await updateDevice(page, { isOnline: false });
+  await getText(page, 'Broken glass at the door').click();
+  await expect(getText(page, 'This incident is not on this phone yet')).toBeVisible();
+  await captureScreen(page, 'incident-offline');
+  await updateDevice(page, { isOnline: true });
+  await getButton(page, 'Retry').click();
+  await expect(getText(page, 'Swept')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Incidents');
+  await getButton(page, 'Show older than 30 days').click();
+  await expect(getText(page, 'Broken glass at the door')).toBeVisible();
+  await captureScreen(page, 'incidents-older');
 });

@@ -8,6 +8,7 @@ from shiftproof.database import create_session_factory
 from shiftproof.routers import (
     auth,
     exports,
+    handovers,
     health,
     imports,
     invite_page,
@@ -34,6 +35,7 @@ from shiftproof.settings import Settings
 
 ROUTERS: list[APIRouter] = [
     auth.router,
+    handovers.router,
     health.router,
     imports.router,
     invite_page.router,

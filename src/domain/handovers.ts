@@ -26,3 +26,16 @@ export function selectWaitingHandovers<Item extends { createdAt: string; isAckno
     return !isAcknowledged && (index === 0 || isRecent);
   });
 }
+
+/** Appends the server's records that the device does not hold, newest first and each once. */
+export function appendOlderRecords<Item extends { id: string; createdAt: string }>(
+  localRecords: readonly Item[],
+  serverRecords: readonly Item[],
+): Item[] {
+  const olderRecordsById = new Map(serverRecords.map(record => [record.id, record]));
+  localRecords.forEach(({ id }) => olderRecordsById.delete(id));
+  const olderRecords = [...olderRecordsById.values()].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+  return [...localRecords, ...olderRecords];
+}

@@ -13,7 +13,7 @@ export const SEVERITY_BADGES: Record<IncidentSeverity, { label: string; tone: To
   high: { label: 'High', tone: 'danger' },
 };
 
-const MAX_TITLE_CHARACTER_COUNT = 60;
+const MAX_TITLE_CHARACTER_COUNT = 50;
 
 function createParagraphSchema(emptyMessage: string): z.ZodString {
   return z
@@ -37,6 +37,10 @@ export const resolutionFormSchema = z.object({
 /** An incident has no title, so lists show the start of its description's first line. */
 export function getIncidentTitle({ description }: { description: string }): string {
   const characters = Array.from(description.trim().split('\n')[0] ?? '');
-  const title = characters.slice(0, MAX_TITLE_CHARACTER_COUNT).join('').trimEnd();
-  return characters.length > MAX_TITLE_CHARACTER_COUNT ? `${title}…` : title;
+  if (characters.length <= MAX_TITLE_CHARACTER_COUNT) {
+    return characters.join('');
+  }
+  const lastSpaceIndex = characters.lastIndexOf(' ', MAX_TITLE_CHARACTER_COUNT);
+  const endIndex = lastSpaceIndex > 0 ? lastSpaceIndex : MAX_TITLE_CHARACTER_COUNT;
+  return `${characters.slice(0, endIndex).join('')}…`;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { MapPin } from 'react-native-feather';
 import type { Site } from '../../database/schema/organisation';
+import { useDoubleTapGuard } from '../../hooks/app/useDoubleTapGuard';
 import { useAppSelector } from '../../hooks/app/useStore';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -21,11 +22,18 @@ export function ClockOutLayout({
   children,
 }: ClockOutLayoutProps): ReactElement {
   const activeSiteId = useAppSelector(state => state.workspace.siteId);
+  const isDisabled = useDoubleTapGuard();
   return (
     <Screen
       header={<ScreenHeader title="Clock out" />}
       footer={
-        <Button label="Hand over and clock out" arrow loading={isSubmitting} onPress={onSubmit} />
+        <Button
+          label="Hand over and clock out"
+          arrow
+          disabled={isDisabled}
+          loading={isSubmitting}
+          onPress={onSubmit}
+        />
       }
     >
       {site.id !== activeSiteId && (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Archive } from 'react-native-feather';
 import type { HandoverRecord } from '../../database/queries/handovers';
 import type { IncidentOverview } from '../../database/queries/incidents';
 import type { Task } from '../../database/schema/tasks';
@@ -10,6 +11,7 @@ import { IncidentRow } from '../incidents/IncidentRow';
 import { TaskRow } from '../tasks/TaskRow';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
+import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { ExpandableGroup } from '../ui/ExpandableGroup';
 import { ListRow } from '../ui/ListRow';
@@ -21,6 +23,7 @@ import { PeriodRecords } from './PeriodRecords';
 interface HandoverContentProps {
   record: HandoverRecord;
   isNew: boolean;
+  isOnDevice: boolean;
 }
 
 interface TaskSectionProps {
@@ -57,7 +60,7 @@ function IncidentSection({ title, incidents }: IncidentSectionProps): ReactEleme
   );
 }
 
-export function HandoverContent({ record, isNew }: HandoverContentProps): ReactElement {
+export function HandoverContent({ record, isNew, isOnDevice }: HandoverContentProps): ReactElement {
   const { handover, tasks, acknowledgements } = record;
   const { getName } = useMembers();
   const { formatDayAndTime } = useTimeFormat();
@@ -75,7 +78,14 @@ export function HandoverContent({ record, isNew }: HandoverContentProps): ReactE
       </Card>
       <TaskSection title="Open tasks" tasks={tasks.filter(isTaskOpen)} />
       <IncidentSection title="Incidents" incidents={record.incidents} />
-      <PeriodRecords handover={handover} />
+      {isOnDevice ? (
+        <PeriodRecords handover={handover} />
+      ) : (
+        <Banner
+          icon={Archive}
+          message="This handover is not stored on this phone. Its failed and missed checks are in Checklists, under History."
+        />
+      )}
       <IncidentSection title="Still unresolved" incidents={record.otherIncidents} />
       <TaskSection title="Tasks closed since" tasks={tasks.filter(task => !isTaskOpen(task))} />
       {acknowledgements.length > 0 && (

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Repeat } from 'react-native-feather';
 import { listHandoverOverviews } from '../../database/queries/handovers';
+import { appendOlderRecords } from '../../domain/handovers';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
+import { useOlderRecords } from '../../hooks/handover/useOlderRecords';
 import { useWaitingHandovers } from '../../hooks/handover/useWaitingHandovers';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { useIsStreamLoaded } from '../../hooks/sync/useIsStreamLoaded';
@@ -13,12 +15,17 @@ import { listStyles } from '../checklists/listStyles';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
 import { HandoverCard } from './HandoverCard';
+import { OlderRecordsFooter } from './OlderRecordsFooter';
 
 export function HandoverList(): ReactElement {
   const { site } = useWorkspace();
   const refreshControl = useSyncRefreshControl();
   const isLoaded = useIsStreamLoaded(site.id);
-  const handovers = useLiveQuery(listHandoverOverviews, site.id);
+  const localHandovers = useLiveQuery(listHandoverOverviews, site.id);
+  const olderRecords = useOlderRecords('handovers');
+  const olderHandovers = olderRecords.pages.flatMap(page => page.handovers ?? []);
+  const handovers = localHandovers && appendOlderRecords(localHandovers, olderHandovers);
+  const footer = <OlderRecordsFooter records={olderRecords} />;
   const waitingIds = useWaitingHandovers(site.id).map(({ id }) => id);
 
   if (!handovers?.length) {
@@ -28,9 +35,11 @@ export function HandoverList(): ReactElement {
         {isLoaded && handovers && (
           <EmptyState
             icon={Repeat}
-            title="No handovers yet"
+            title={olderRecords.hasNextPage ? 'No recent handovers' : 'No handovers yet'}
             message="Everyone leaves a note for the next shift when they clock out. You can read them here."
-          />
+          >
+            {footer}
+          </EmptyState>
         )}
       </ScrollView>
     );
@@ -48,6 +57,7 @@ export function HandoverList(): ReactElement {
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       contentContainerStyle={listStyles.listContent}
+      ListFooterComponent={footer}
     />
   );
 }

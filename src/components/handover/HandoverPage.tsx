@@ -1,12 +1,14 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Check } from 'react-native-feather';
 import { findHandoverRecord, type HandoverRecord } from '../../database/queries/handovers';
 import { useAction } from '../../hooks/app/useAction';
+import { useDoubleTapGuard } from '../../hooks/app/useDoubleTapGuard';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useToast } from '../../hooks/app/useToast';
 import { useWriteContext } from '../../hooks/app/useWriteContext';
 import { useMembers } from '../../hooks/sites/useMembers';
 import { acknowledgeHandover } from '../../services/handovers';
+import { handoverHistoryApi } from '../../store/api/handoverHistoryApi';
 import { OtherSiteBanner } from '../app/OtherSiteBanner';
 import { RecordWorkspaceProvider } from '../app/RecordWorkspaceProvider';
 import { MissingRecord } from '../sync/MissingRecord';
@@ -25,24 +27,25 @@ interface HandoverPageProps {
 
 interface LoadedPageProps extends Omit<HandoverPageProps, 'handoverId'> {
   record: HandoverRecord;
+  isOnDevice: boolean;
 }
 
-const DOUBLE_TAP_MS = 500;
-
-function LoadedPage({ record, header, delaysButton, onDone }: LoadedPageProps): ReactElement {
+function LoadedPage({
+  record,
+  isOnDevice,
+  header,
+  delaysButton,
+  onDone,
+}: LoadedPageProps): ReactElement {
   const { handover, acknowledgements } = record;
   const context = useWriteContext(handover.orgId);
   const { getName } = useMembers();
   const { showSuccess } = useToast();
-  const [isDisabled, setIsDisabled] = useState(delaysButton);
+  const isDisabled = useDoubleTapGuard(delaysButton);
   const isNew =
+    isOnDevice &&
     handover.fromUserId !== context.userId &&
     !acknowledgements.some(({ userId }) => userId === context.userId);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsDisabled(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   const acknowledge = useAction(async () => {
     await acknowledgeHandover(context, handover, getName(handover.fromUserId));
@@ -62,17 +65,20 @@ function LoadedPage({ record, header, delaysButton, onDone }: LoadedPageProps): 
   return (
     <Screen header={header} footer={footer}>
       <OtherSiteBanner />
-      <HandoverContent record={record} isNew={isNew} />
+      <HandoverContent record={record} isNew={isNew} isOnDevice={isOnDevice} />
     </Screen>
   );
 }
 
-/** A whole screen for one handover, of any site on the device. */
+/** A whole screen for one handover, of any site. One that is not on the device is read-only. */
 export function HandoverPage({ handoverId, ...pageProps }: HandoverPageProps): ReactElement {
-  const record = useLiveQuery(findHandoverRecord, handoverId);
+  const localRecord = useLiveQuery(findHandoverRecord, handoverId);
+  const isMissing = localRecord === null;
+  const query = handoverHistoryApi.useGetHandoverRecordQuery(handoverId, { skip: !isMissing });
+  const record = localRecord ?? query.currentData;
   const placeholder = (
     <Screen header={pageProps.header}>
-      {record === null && <MissingRecord noun="handover" />}
+      {isMissing && <MissingRecord noun="handover" query={query} />}
     </Screen>
   );
   if (!record) {
@@ -80,7 +86,7 @@ export function HandoverPage({ handoverId, ...pageProps }: HandoverPageProps): R
   }
   return (
     <RecordWorkspaceProvider record={record.handover} fallback={placeholder}>
-      <LoadedPage record={record} {...pageProps} />
+      <LoadedPage record={record} isOnDevice={!isMissing} {...pageProps} />
     </RecordWorkspaceProvider>
   );
 }

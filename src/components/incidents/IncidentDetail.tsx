@@ -22,17 +22,20 @@ import { ResolveButton } from './ResolveButton';
 interface IncidentDetailProps {
   header: ReactElement;
   record: IncidentRecord;
+  /** An incident that was read from the server is read-only. */
+  isOnDevice: boolean;
 }
 
 export function IncidentDetail({
   header,
   record: { incident, photos },
+  isOnDevice,
 }: IncidentDetailProps): ReactElement {
   const { member } = useWorkspace();
   const { getName } = useMembers();
   const { formatDayAndTime } = useTimeFormat();
   const severity = SEVERITY_BADGES[incident.severity];
-  const canResolve = isManager(member) && !incident.resolved;
+  const canResolve = isOnDevice && isManager(member) && !incident.resolved;
 
   return (
     <Screen header={header} footer={canResolve && <ResolveButton incident={incident} />}>

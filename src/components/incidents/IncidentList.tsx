@@ -3,11 +3,14 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Shield } from 'react-native-feather';
 import type { IncidentOverview } from '../../database/queries/incidents';
+import { appendOlderRecords } from '../../domain/handovers';
+import { useOlderRecords } from '../../hooks/handover/useOlderRecords';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { useIsStreamLoaded } from '../../hooks/sync/useIsStreamLoaded';
 import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
 import { spacing } from '../../styles/metrics';
 import { listStyles } from '../checklists/listStyles';
+import { OlderRecordsFooter } from '../handover/OlderRecordsFooter';
 import { EmptyState } from '../ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
 import { ListGroupItem } from '../ui/ListGroup';
@@ -17,12 +20,18 @@ import { IncidentRow } from './IncidentRow';
 
 interface IncidentListProps {
   /** Unresolved first. Undefined while loading. */
-  incidents: IncidentOverview[] | undefined;
+  localIncidents: IncidentOverview[] | undefined;
 }
 
-export function IncidentList({ incidents }: IncidentListProps): ReactElement {
+export function IncidentList({ localIncidents }: IncidentListProps): ReactElement {
   const refreshControl = useSyncRefreshControl();
   const isLoaded = useIsStreamLoaded(useWorkspace().site.id);
+  const olderRecords = useOlderRecords('incidents');
+  const olderIncidents = olderRecords.pages
+    .flatMap(page => page.incidents ?? [])
+    .map(incident => ({ ...incident, photoCount: incident.mediaIds.length }));
+  const incidents = localIncidents && appendOlderRecords(localIncidents, olderIncidents);
+  const footer = <OlderRecordsFooter records={olderRecords} />;
 
   function renderItem({ item, index }: { item: IncidentOverview; index: number }): ReactElement {
     const isFirst = incidents?.[index - 1]?.resolved !== item.resolved;
@@ -49,9 +58,11 @@ export function IncidentList({ incidents }: IncidentListProps): ReactElement {
           <EmptyState
             icon={Shield}
             tone="success"
-            title="No incidents"
+            title={olderRecords.hasNextPage ? 'No recent incidents' : 'No incidents'}
             message="Report injuries, damage and near misses as they happen, even without a signal."
-          />
+          >
+            {footer}
+          </EmptyState>
         )}
       </ScrollView>
     );
@@ -65,11 +76,14 @@ export function IncidentList({ incidents }: IncidentListProps): ReactElement {
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
     />
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  footer: { paddingTop: spacing.lg },
   heading: { paddingTop: spacing.lg, paddingBottom: spacing.md },
 });

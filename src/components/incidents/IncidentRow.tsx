@@ -28,7 +28,7 @@ export function IncidentRow({ incident }: IncidentRowProps): ReactElement {
         resolved && 'Resolved',
         severity.label,
         formatDayAndTime(incident.createdAt),
-        photoCount > 0 && formatCount(photoCount, 'photo'),
+        !resolved && photoCount > 0 && formatCount(photoCount, 'photo'),
       )}
       onPress={() => navigation.navigate('IncidentDetail', { incidentId: incident.id })}
     />

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
-import { CloudOff, Search } from 'react-native-feather';
+import { type ReactElement, useEffect } from 'react';
+import { CloudOff, Lock, Search } from 'react-native-feather';
 import { useSyncNow } from '../../hooks/sync/useSyncNow';
-import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
+import { describeError } from '../../utils/errorMessages';
+import { getErrorCode } from '../../utils/errors';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
@@ -10,44 +11,42 @@ import { Skeleton } from '../ui/Skeleton';
 interface MissingRecordProps {
   /** What the user calls the record, in lower case. */
   noun: string;
+  /** The request that reads the record from the server. */
+  query: { error?: unknown; isFetching: boolean; refetch: () => unknown };
 }
 
-/** Stands in for a record that is not on the device: it pulls, then says why nothing came. */
-export function MissingRecord({ noun }: MissingRecordProps): ReactElement {
+/** Stands in for a record that is not on the device, and starts a pull that may bring it. */
+export function MissingRecord({ noun, query }: MissingRecordProps): ReactElement {
   const navigation = useNavigation();
   const syncNow = useSyncNow();
-  const { isOnline, lastErrorCode } = useSyncStatus();
-  const [isPulling, setIsPulling] = useState(true);
+  const errorCode = getErrorCode(query.error);
 
-  useEffect(() => {
-    if (isPulling) {
-      void syncNow().then(() => setIsPulling(false));
-    }
-  }, [isPulling, syncNow]);
+  useEffect(() => void syncNow(), [syncNow]);
 
-  if (isPulling && isOnline) {
+  if (!query.error || query.isFetching) {
     return <Skeleton />;
   }
-  if (!isOnline || lastErrorCode) {
+  if (errorCode === 'forbidden' || errorCode === 'not_found') {
+    const isForbidden = errorCode === 'forbidden';
     return (
       <EmptyState
-        icon={CloudOff}
-        tone="warning"
-        title={`This ${noun} is not on this phone yet`}
-        message="It appears here as soon as the phone can reach the server."
+        icon={isForbidden ? Lock : Search}
+        tone="neutral"
+        title={isForbidden ? `You cannot open this ${noun}` : `This ${noun} was not found`}
+        message={describeError(query.error)}
       >
-        <Button label="Retry" variant="secondary" compact onPress={() => setIsPulling(true)} />
+        <Button label="Go back" variant="secondary" compact onPress={navigation.goBack} />
       </EmptyState>
     );
   }
   return (
     <EmptyState
-      icon={Search}
-      tone="neutral"
-      title={`This ${noun} was not found`}
-      message="It may be more than 30 days old, or belong to another site. If that site is one of yours, switch to it first."
+      icon={CloudOff}
+      tone="warning"
+      title={`This ${noun} is not on this phone yet`}
+      message={describeError(query.error)}
     >
-      <Button label="Go back" variant="secondary" compact onPress={navigation.goBack} />
+      <Button label="Retry" variant="secondary" compact onPress={query.refetch} />
     </EmptyState>
   );
 }

@@ -1,4 +1,4 @@
-import { selectWaitingHandovers } from '../handovers';
+import { appendOlderRecords, selectWaitingHandovers } from '../handovers';
 
 const NOW = new Date('2027-01-11T06:00:00Z');
 
@@ -27,4 +27,17 @@ it('selects a recent handover behind an acknowledged one', () => {
 
 it('does not go back through old handovers once the latest is acknowledged', () => {
   expect(selectWaitingHandovers([createHandover(1, true), createHandover(48)], NOW)).toEqual([]);
+});
+
+it('appends each older record once, newest first', () => {
+  const [local, newer, older] = [31, 32, 33].map(days => ({
+    ...createHandover(days * 24),
+    id: `${days}`,
+  }));
+
+  expect(appendOlderRecords([local!], [older!, local!, newer!, older!])).toEqual([
+    local,
+    newer,
+    older,
+  ]);
 });

@@ -42,7 +42,7 @@ export function HandoverScreen({
         <HandoverList />
       ) : (
         <>
-          <IncidentList incidents={incidents} />
+          <IncidentList localIncidents={incidents} />
           <FloatingButton
             label="Report incident"
             onPress={() => navigation.navigate('IncidentForm', { siteId: site.id })}
