@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Adapters } from './adapters/types';
 import { AppProviders } from './components/app/AppProviders';
+import { AccessEndedSheet } from './components/members/AccessEndedSheet';
 import { SyncController } from './components/sync/SyncController';
 import { InviteLinkRouter } from './navigation/InviteLinkRouter';
 import { NavigationRoot } from './navigation/NavigationRoot';
@@ -19,6 +20,7 @@ export function App({ adapters }: AppProps): ReactElement {
       <NavigationRoot>
         <RootNavigator />
         <NotificationRouter />
+        <AccessEndedSheet />
         <InviteLinkRouter />
       </NavigationRoot>
     </AppProviders>

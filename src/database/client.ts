@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlDriver, SqlValue, Unsubscribe } from '../adapters/types';
+import { eraseDatabase } from './erase';
 import { migrateDatabase } from './migrate';
 import { runTransaction } from './transaction';
 
@@ -21,6 +22,8 @@ export interface Database {
     onResult: (result: Result) => void,
     onError: (error: unknown) => void,
   ): Unsubscribe;
+  /** Irreversibly empties every table. Watchers are not told. */
+  erase(): Promise<void>;
 }
 
 // Drizzle quotes every table name and passes values as parameters, so user text cannot match.
@@ -94,5 +97,5 @@ export async function openDatabase(driver: SqlDriver): Promise<Database> {
     return () => commitListeners.delete(handleCommit);
   }
 
-  return { read, write, watch };
+  return { read, write, watch, erase: () => mutex.runExclusive(() => eraseDatabase(driver)) };
 }

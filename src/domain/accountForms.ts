@@ -9,7 +9,7 @@ import { isSecureServerUrl, parseServerUrl } from './serverUrl';
 
 export const EMAIL_PATTERN = /^[^\s@<>]+@[^\s@<>]+\.[^\s@<>]+$/;
 
-function createNameSchema(emptyMessage: string): z.ZodString {
+export function createNameSchema(emptyMessage: string): z.ZodString {
   return z
     .string()
     .trim()

@@ -16,6 +16,7 @@ import { handoverRoutes } from './routes/handoverRoutes';
 import { manageRoutes, siteEditorRoutes } from './routes/manageRoutes';
 import { notificationRoutes } from './routes/notificationRoutes';
 import { overviewRoutes } from './routes/overviewRoutes';
+import { peopleRoutes, profileRoutes } from './routes/peopleRoutes';
 import { runRoutes } from './routes/runRoutes';
 import { shiftRoutes } from './routes/shiftRoutes';
 import { syncRoutes } from './routes/syncRoutes';
@@ -58,9 +59,11 @@ export function RootNavigator(): ReactElement {
           {overviewRoutes}
           {timesheetRoutes}
           {memberRoutes}
+          {peopleRoutes}
         </>
       )}
       {accountRoutes}
+      {profileRoutes}
       {siteEditorRoutes}
       {syncRoutes}
       {notificationRoutes}

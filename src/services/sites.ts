@@ -1,7 +1,8 @@
 import { eq } from 'drizzle-orm';
-import { sites } from '../database/schema/organisation';
+import { type Site, sites } from '../database/schema/organisation';
 import { formatCoordinates } from '../domain/coordinates';
 import type { SiteDetails } from '../domain/siteForm';
+import type { Schemas } from '../types/api';
 import { getChangedFields, hasFields } from '../utils/changedFields';
 import { enqueueChange } from './sync/enqueue';
 import type { WriteContext } from './writeContext';
@@ -40,6 +41,28 @@ function getSiteChanges(before: SiteDetails, after: SiteDetails): Partial<SiteDe
   return hasCentreMoved ? { ...changes, lat, lng } : changes;
 }
 
+function saveSiteChanges(
+  context: WriteContext,
+  site: Pick<Site, 'id' | 'name'>,
+  changes: Schemas['SiteChanges'],
+): Promise<void> {
+  const updatedAt = context.timeProvider.now().toISOString();
+  return context.database.write(async transaction => {
+    await transaction
+      .update(sites)
+      .set({ ...changes, updatedAt })
+      .where(eq(sites.id, site.id));
+    await enqueueChange(transaction, context, {
+      collection: 'sites',
+      docId: site.id,
+      siteId: null,
+      payload: { action: 'edit', changes, updatedAt },
+      parentIds: changes.regionId ? [changes.regionId] : [],
+      label: `Site: ${site.name}`,
+    });
+  });
+}
+
 /** `before` is what the form opened with, so that a colleague's edit of another field stands. */
 export async function editSite(
   context: WriteContext,
@@ -48,22 +71,15 @@ export async function editSite(
   after: SiteDetails,
 ): Promise<void> {
   const changes = getSiteChanges(before, after);
-  if (!hasFields(changes)) {
-    return;
+  if (hasFields(changes)) {
+    await saveSiteChanges(context, { id: siteId, name: after.name }, changes);
   }
-  const updatedAt = context.timeProvider.now().toISOString();
-  await context.database.write(async transaction => {
-    await transaction
-      .update(sites)
-      .set({ ...changes, updatedAt })
-      .where(eq(sites.id, siteId));
-    await enqueueChange(transaction, context, {
-      collection: 'sites',
-      docId: siteId,
-      siteId: null,
-      payload: { action: 'edit', changes, updatedAt },
-      parentIds: changes.regionId ? [changes.regionId] : [],
-      label: `Site: ${after.name}`,
-    });
-  });
+}
+
+export function setSiteArchived(
+  context: WriteContext,
+  site: Site,
+  archived: boolean,
+): Promise<void> {
+  return saveSiteChanges(context, site, { archived });
 }

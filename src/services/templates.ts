@@ -1,9 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { v4 as uuidV4 } from 'uuid';
+import { MAX_NAME_LENGTH } from '../config/limits';
 import type { Connection } from '../database/client';
 import { findTemplateWithItems } from '../database/queries/templateEditing';
 import { type Template, templates, templateVersions } from '../database/schema/templates';
-import type { TemplateSettings } from '../domain/templateForm';
+import { normalizeSettings, type TemplateSettings } from '../domain/templateForm';
 import type { Schemas, TemplateItem } from '../types/api';
 import { getChangedFields, hasFields } from '../utils/changedFields';
 import { AppError } from '../utils/errors';
@@ -14,6 +15,8 @@ export interface TemplateDraft {
   settings: TemplateSettings;
   items: TemplateItem[];
 }
+
+const COPY_SUFFIX = ' (copy)';
 
 function getQueueLabel(name: string): string {
   return `Template: ${name}`;
@@ -138,5 +141,25 @@ export function editTemplate(
       const items = changedItems ?? stored.items ?? after.items;
       await publishVersion(transaction, context, template, items);
     }
+  });
+}
+
+/** The copy is inactive, so that nobody is asked to run the same checklist twice. */
+export async function duplicateTemplate(
+  context: WriteContext,
+  templateId: string,
+  copyId: string,
+  siteIds: string[],
+): Promise<void> {
+  const stored = await context.database.read(connection =>
+    findTemplateWithItems(connection, templateId),
+  );
+  if (!stored?.items) {
+    throw new AppError('not_found', `templateId ${templateId} has no items in the database`);
+  }
+  const name = stored.template.name.slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
+  await createTemplate(context, copyId, {
+    settings: normalizeSettings({ ...stored.template, name, siteIds, active: false }),
+    items: stored.items.map(item => ({ ...item, id: uuidV4() })),
   });
 }

@@ -11,12 +11,14 @@ import { serverApi, type StoreDependencies } from './api/serverApi';
 import { accountSlice } from './slices/account';
 import { inviteLinkSlice } from './slices/inviteLink';
 import { notificationTapSlice } from './slices/notificationTap';
+import { preferencesSlice } from './slices/preferences';
 import { toastSlice } from './slices/toast';
 import { workspaceSlice } from './slices/workspace';
 
 const rootReducer = combineSlices(
   accountSlice,
   workspaceSlice,
+  preferencesSlice,
   toastSlice,
   notificationTapSlice,
   inviteLinkSlice,
@@ -26,7 +28,7 @@ const rootReducer = combineSlices(
 const PERSIST_CONFIG = {
   key: 'shiftproof',
   storage: AsyncStorage,
-  whitelist: [accountSlice.name, workspaceSlice.name],
+  whitelist: [accountSlice.name, workspaceSlice.name, preferencesSlice.name],
   // By default a slow read is abandoned after 5 s, and the empty state then overwrites storage.
   timeout: 0,
 };

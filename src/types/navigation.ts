@@ -29,6 +29,14 @@ export type RouteParams = {
   Invites: undefined;
   ChangePassword: undefined;
 
+  // People and profile
+  People: undefined;
+  Member: { userId: string };
+  Teams: undefined;
+  TeamEditor: { teamId?: string };
+  EditName: undefined;
+  DataDeletion: undefined;
+
   // Notifications
   Notifications: undefined;
   NotificationSettings: undefined;

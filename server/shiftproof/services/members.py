@@ -15,6 +15,7 @@ from shiftproof.models.organisation import Membership, Site, Team
 from shiftproof.schemas.members import MemberAccess
 from shiftproof.services.admins import require_other_admin
 from shiftproof.services.audit import record_audit_event
+from shiftproof.services.invite_management import revoke_matching_invites
 from shiftproof.services.tenancy import Caller, create_caller
 from shiftproof.streams import StreamWriter, write_stream
 
@@ -55,11 +56,12 @@ def can_send_invite(membership: Membership, invite: Invite) -> bool:
 
 def revoke_unauthorized_invites(session: Session, membership: Membership) -> None:
     invites = select(Invite).filter_by(
-        org_id=membership.org_id, created_by=membership.user_id, accepted_at=None
+        org_id=membership.org_id, created_by=membership.user_id, accepted_at=None, revoked_at=None
     )
-    for invite in session.scalars(invites).all():
-        if not can_send_invite(membership, invite):
-            session.delete(invite)
+    invite_ids = [
+        invite.id for invite in session.scalars(invites) if not can_send_invite(membership, invite)
+    ]
+    revoke_matching_invites(session, Invite.id.in_(invite_ids), Invite.accepted_at.is_(None))
 
 
 def change_access(

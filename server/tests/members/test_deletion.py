@@ -12,6 +12,7 @@ from shiftproof.models.accounts import User
 from shiftproof.models.base import Base
 from shiftproof.models.departures import PendingDeletion
 from shiftproof.models.organisation import Site
+from shiftproof.services.inspection_packs import get_export_directory
 from shiftproof.services.tokens import decode_token, encode_token
 from tests.support.accounts import get_refusal, send_invite
 from tests.support.entries import (
@@ -33,7 +34,14 @@ from tests.support.sync import (
 )
 from tests.support.templates import create_item, create_template
 from tests.support.tenants import SITE_LAT, MemberClient, create_member
-from tests.support.time_entries import create_clock_in, create_clock_out, create_location_fix
+from tests.support.time_entries import (
+    create_clock_in,
+    create_clock_out,
+    create_location_fix,
+    create_work_session,
+    get_instant,
+)
+from tests.support.time_reviews import create_correction, push_flagged_clock_in
 from tests.test_media_files import encode_image, upload_file
 
 LOCATION_FIX = create_location_fix(lat=51.5987654, lng=-0.1298765)
@@ -88,6 +96,8 @@ def leaver(client, tenant, session):
     member = create_member(client, tenant.org_id, site_ids, Role.SUPERVISOR, name)
     email = session.scalar(select(User.email).filter_by(id=member.user_id))
     push_work_session(member)
+    flagged_clock_in = push_flagged_clock_in(member, hour=30)
+    apply_entries(tenant.admin, [create_correction(flagged_clock_in, 30, 34, reason=REASON)])
     other_site_member = replace(member, site_id=tenant.other_site_id)
     store_rows(other_site_member, RowFactory(other_site_member, 90).create_site_history())
     task_id = push_task(tenant.admin, title=f"Call {name.upper()}", assigneeId=member.user_id)
@@ -174,6 +184,34 @@ def test_deleted_users_share_one_former_member(tenant):
 
     [user_id] = {entry["userId"] for entry in pull_documents(tenant.admin, "timeEntries")}
     assert pull_member(tenant.admin, user_id)["displayName"] == "Former member"
+
+
+def sum_worked_minutes(reader):
+    period = {"fromDate": str(get_instant(-24).date()), "toDate": str(get_instant(48).date())}
+    people = reader.get("/timesheets", params=period).json()["people"]
+    return sum(person["workedMinutes"] for person in people)
+
+
+def test_attendance_totals_are_unchanged(tenant, leaver):
+    """The two people's sessions overlap each other, and two of the worker's overlap as well."""
+    apply_entries(tenant.worker, create_work_session(8, 16))
+    apply_entries(tenant.worker, create_work_session(7, 10))
+    minutes_before = sum_worked_minutes(tenant.admin)
+
+    delete_account(leaver.member)
+    delete_account(tenant.worker)
+
+    assert sum_worked_minutes(tenant.admin) == minutes_before == (8 + 4 + 9) * 60
+
+
+def test_stored_exports_are_removed(tenant, settings):
+    export_path = get_export_directory(settings, tenant.org_id) / "pack.pdf"
+    export_path.parent.mkdir(parents=True)
+    export_path.write_bytes(b"%PDF")
+
+    delete_account(tenant.worker)
+
+    assert not export_path.exists()
 
 
 def test_colleagues_time_entries_are_unchanged(tenant):

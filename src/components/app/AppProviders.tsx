@@ -1,12 +1,13 @@
 import { useFonts } from 'expo-font';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
+import { useChosenColorScheme } from '../../hooks/app/useChosenColorScheme';
 import { RuntimeContext } from '../../hooks/app/useRuntime';
 import { useAppSelector } from '../../hooks/app/useStore';
 import type { Runtime } from '../../store/runtime';
@@ -22,7 +23,7 @@ interface ProviderProps {
 }
 
 function ThemeProvider({ children }: ProviderProps): ReactElement | null {
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colorScheme = useChosenColorScheme();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   if (!areFontsLoaded && !fontError) {
     return null;

@@ -11,6 +11,8 @@ import { SearchField } from '../ui/SearchField';
 interface SearchableListProps<Item> {
   items: readonly Item[];
   searchLabel: string;
+  /** The number of items from which the search field shows. */
+  minSearchableCount?: number;
   getKey: (item: Item) => string;
   getSearchText: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
@@ -22,13 +24,14 @@ const MIN_SEARCHABLE_ITEM_COUNT = 9;
 export function SearchableList<Item>({
   items,
   searchLabel,
+  minSearchableCount = MIN_SEARCHABLE_ITEM_COUNT,
   getKey,
   getSearchText,
   renderRow,
 }: SearchableListProps<Item>): ReactElement {
   const [searchText, setSearchText] = useState('');
   const matches = items.filter(item => includesSearchText(getSearchText(item), searchText));
-  const isSearchable = items.length >= MIN_SEARCHABLE_ITEM_COUNT || searchText !== '';
+  const isSearchable = items.length >= minSearchableCount || searchText !== '';
   return (
     <>
       {isSearchable && (

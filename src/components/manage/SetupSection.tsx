@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { Clipboard, Layers, MapPin } from 'react-native-feather';
+import { type ReactElement, useState } from 'react';
+import { Briefcase, Clipboard, Layers, MapPin } from 'react-native-feather';
 import { isAdmin } from '../../domain/permissions';
 import { useManagedSites } from '../../hooks/sites/useManagedSites';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
@@ -9,10 +9,12 @@ import { formatCount } from '../../utils/text';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
+import { OrgSheet } from './OrgSheet';
 
 export function SetupSection(): ReactElement {
   const navigation = useNavigation();
-  const { member, regions } = useWorkspace();
+  const { org, member, regions } = useWorkspace();
+  const [isOrgSheetOpen, setIsOrgSheetOpen] = useState(false);
   const sites = useManagedSites();
   const activeCount = useTemplateSummaries()?.filter(({ template }) => template.active).length;
   return (
@@ -40,7 +42,16 @@ export function SetupSection(): ReactElement {
             onPress={() => navigation.navigate('Regions')}
           />
         )}
+        {isAdmin(member) && (
+          <ListRow
+            icon={Briefcase}
+            title="Organisation"
+            subtitle={org.name}
+            onPress={() => setIsOrgSheetOpen(true)}
+          />
+        )}
       </ListGroup>
+      {isOrgSheetOpen && <OrgSheet org={org} onClose={() => setIsOrgSheetOpen(false)} />}
     </Section>
   );
 }

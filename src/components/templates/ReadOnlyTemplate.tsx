@@ -6,6 +6,7 @@ import type { TemplateItem } from '../../types/api';
 import { Banner } from '../ui/Banner';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { DuplicateTemplateButton } from './DuplicateTemplateButton';
 import { TemplateItemList } from './TemplateItemList';
 import { describeSchedule } from './templateText';
 
@@ -17,7 +18,15 @@ interface ReadOnlyTemplateProps {
 export function ReadOnlyTemplate({ template, items }: ReadOnlyTemplateProps): ReactElement {
   const timeFormat = useTimeFormat();
   return (
-    <Screen header={<ScreenHeader title={template.name} />} scrollable={false}>
+    <Screen
+      header={
+        <ScreenHeader
+          title={template.name}
+          trailing={<DuplicateTemplateButton template={template} />}
+        />
+      }
+      scrollable={false}
+    >
       <TemplateItemList
         items={items}
         header={

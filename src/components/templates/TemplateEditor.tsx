@@ -16,6 +16,7 @@ import { Row } from '../ui/Layout';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { DuplicateTemplateButton } from './DuplicateTemplateButton';
 import { EditableItemList } from './EditableItemList';
 import { ItemEditor } from './ItemEditor';
 import { TemplateDetailsFields } from './TemplateDetailsFields';
@@ -89,9 +90,10 @@ export function TemplateEditor({
     <ScreenHeader
       title={template?.name ?? 'New template'}
       trailing={
-        tab === 'items' &&
-        items.length > 0 && (
+        tab === 'items' && items.length > 0 ? (
           <IconButton icon={Download} label="Import items" onPress={() => setIsImporting(true)} />
+        ) : (
+          template && <DuplicateTemplateButton template={template} />
         )
       }
     >

@@ -7,6 +7,7 @@ import { NextShifts } from '../../components/home/NextShifts';
 import { OffShiftCard } from '../../components/home/OffShiftCard';
 import { OnShiftCard } from '../../components/home/OnShiftCard';
 import { MyHoursLink } from '../../components/timesheets/MyHoursLink';
+import { SetupGuide } from '../../components/manage/SetupGuide';
 import { Screen } from '../../components/ui/Screen';
 import { useOpenWorkSession } from '../../hooks/clock/useOpenWorkSession';
 import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
@@ -20,6 +21,7 @@ export function HomeScreen(): ReactElement {
         <>
           {workSession ? <OnShiftCard workSession={workSession} /> : <OffShiftCard />}
           {workSession && <WaitingHandoverRow site={workSession.site} />}
+          <SetupGuide />
           <TodayChecklists />
           <MyTasks />
           <NextShifts />

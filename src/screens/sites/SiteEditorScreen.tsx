@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { Check } from 'react-native-feather';
+import { Archive, Check } from 'react-native-feather';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
+import { ArchiveSiteButton } from '../../components/sites/ArchiveSiteButton';
 import { RegionField } from '../../components/sites/RegionField';
 import { SiteRoutineFields } from '../../components/sites/SiteRoutineFields';
 import { SiteZoneFields } from '../../components/sites/SiteZoneFields';
+import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { DiscardChangesSheet } from '../../components/ui/DiscardChangesSheet';
 import { FormTextField } from '../../components/ui/FormTextField';
@@ -29,11 +31,25 @@ interface SiteFormProps {
 
 function SiteForm({ title, directory, site }: SiteFormProps): ReactElement {
   const { siteId, control, guard, save } = useSiteEditor(directory, site);
+  const archiveButton = site && isAdmin(directory.member) && (
+    <ArchiveSiteButton directory={directory} site={site} />
+  );
   return (
     <Screen
       header={<ScreenHeader title={title} />}
       footer={<Button label="Save site" icon={Check} loading={save.isRunning} onPress={save.run} />}
     >
+      {site?.archived && (
+        <>
+          <Banner
+            tone="neutral"
+            icon={Archive}
+            title="This site is archived."
+            message="Nobody can work here until you restore it."
+          />
+          {archiveButton}
+        </>
+      )}
       <FormTextField
         control={control}
         name="name"
@@ -55,6 +71,7 @@ function SiteForm({ title, directory, site }: SiteFormProps): ReactElement {
       <Section title="Day to day">
         <SiteRoutineFields control={control} orgId={directory.org.id} siteId={siteId} />
       </Section>
+      {site && !site.archived && archiveButton}
       <DiscardChangesSheet guard={guard} />
     </Screen>
   );

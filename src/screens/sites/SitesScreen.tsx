@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { MapPin, Plus } from 'react-native-feather';
+import { Archive, MapPin, Plus } from 'react-native-feather';
 import { SearchableList } from '../../components/manage/SearchableList';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
+import { Badge } from '../../components/ui/Badge';
 import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
@@ -15,9 +16,10 @@ import type { ScreenProps } from '../../types/navigation';
 import { joinDetails } from '../../utils/text';
 
 export function SitesScreen({ navigation }: ScreenProps<'Sites'>): ReactElement {
-  const { org, member, regions } = useWorkspace();
+  const { org, member, regions, sites: allSites } = useWorkspace();
   const { getName } = useMembers();
-  const sites = useManagedSites();
+  const archivedSites = isAdmin(member) ? allSites.filter(site => site.archived) : [];
+  const sites = [...useManagedSites(), ...archivedSites];
 
   function describeSite(site: Site): string {
     return joinDetails(
@@ -47,9 +49,11 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>): ReactElement 
         getSearchText={site => `${site.name} ${describeSite(site)}`}
         renderRow={site => (
           <ListRow
-            icon={MapPin}
+            icon={site.archived ? Archive : MapPin}
+            tone={site.archived ? 'neutral' : 'primary'}
             title={site.name}
             subtitle={describeSite(site)}
+            trailing={site.archived ? <Badge label="Archived" /> : undefined}
             onPress={() => openEditor(site.id)}
           />
         )}

@@ -10,7 +10,9 @@ from sqlalchemy.orm import InstrumentedAttribute, Session
 from shiftproof.domain.redaction import FORMER_MEMBER_NAME, Redactor
 from shiftproof.models.accounts import AuthSession, User
 from shiftproof.models.credentials import OidcAttempt, PasswordReset
+from shiftproof.models.credentials import OidcAttempt, PasswordReset
 from shiftproof.models.departures import PendingDeletion, PendingUnassignment
+from shiftproof.models.exports import InspectionPack
 from shiftproof.models.invites import Invite
 from shiftproof.models.mail import PendingMail
 from shiftproof.models.notifications import MutedKind, Notification
@@ -19,9 +21,11 @@ from shiftproof.streams import notify_access_change
 # Every reference to a user from such a table is in one of these two lists.
 DELETED_REFERENCES: list[InstrumentedAttribute[Any]] = [
     AuthSession.user_id,
+    InspectionPack.requested_by,
     Invite.accepted_by,
     MutedKind.user_id,
     Notification.user_id,
+    PasswordReset.user_id,
     PasswordReset.user_id,
     PendingUnassignment.user_id,
 ]
@@ -43,6 +47,7 @@ def close_account(session: Session, user: User) -> None:
     )
     delete_user_rows(session, user.id)
     session.execute(delete(Invite).filter_by(email=user.email))
+    session.execute(delete(OidcAttempt).filter_by(email=user.email))
     session.execute(delete(OidcAttempt).filter_by(email=user.email))
     session.execute(delete(PendingMail).filter_by(recipient=user.email))
     user.display_name = FORMER_MEMBER_NAME

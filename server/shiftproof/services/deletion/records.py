@@ -1,6 +1,6 @@
 """Removes a deleted user from the synced rows of one stream."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
@@ -51,7 +51,7 @@ def list_candidate_rows(writer: StreamWriter, redactor: Redactor) -> Sequence[Sy
     for model in list_synced_models():
         if (is_in_stream := create_stream_condition(writer, model)) is None:
             continue
-        row_text = cast(model.__table__.table_valued(), Text)
+        row_text = cast(Base.metadata.tables[model.__tablename__].table_valued(), Text)
         matches = [row_text.icontains(word, autoescape=True) for word in words]
         query = select(model).where(is_in_stream, or_(*matches))
         rows += writer.session.scalars(query.execution_options(populate_existing=True))
@@ -69,12 +69,8 @@ def clear_personal_columns(row: SyncedRow, user_id: UUID) -> None:
                 setattr(row, name, None)
 
 
-def clear_audit_events(writer: StreamWriter, user_id: UUID, reviewed_ids: Iterable[UUID]) -> None:
-    """Clear the user's own events, and their reviewers' events about `reviewed_ids`."""
-    events = select(AuditEvent).where(
-        AuditEvent.site_id == writer.stream_id,
-        (AuditEvent.actor_id == user_id) | AuditEvent.doc_id.in_(reviewed_ids),
-    )
+def clear_audit_events(writer: StreamWriter, user_id: UUID) -> None:
+    events = select(AuditEvent).filter_by(site_id=writer.stream_id, actor_id=user_id)
     for event in writer.session.scalars(events).all():
         event.before, event.after = map(clear_audit_values, (event.before, event.after))
         if writer.session.is_modified(event):
@@ -87,7 +83,7 @@ def redact_stream(writer: StreamWriter, redactor: Redactor, former_member_key: U
     rows = list_candidate_rows(writer, redactor)
     # The coordinates in the organisation stream's events are the centres of sites.
     if writer.site_id:
-        clear_audit_events(writer, user_id, list_reviewed_ids(rows, user_id))
+        clear_audit_events(writer, user_id)
     for row in rows:
         clear_personal_columns(row, user_id)
         if isinstance(row, TimeEntry) and row.user_id == user_id:
@@ -98,8 +94,3 @@ def redact_stream(writer: StreamWriter, redactor: Redactor, former_member_key: U
                 setattr(row, column.name, redacted_value)
         if writer.session.is_modified(row):
             writer.save(row)
-
-
-def list_reviewed_ids(rows: Iterable[SyncedRow], user_id: UUID) -> list[UUID]:
-    reviews = [row for row in rows if isinstance(row, TimeReview) and row.user_id == user_id]
-    return [doc_id for review in reviews for doc_id in (review.id, review.clock_in_id)]

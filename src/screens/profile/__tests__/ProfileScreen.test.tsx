@@ -1,10 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Appearance } from 'react-native';
 import { pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { type ScriptedServer, startScriptedServer } from '../../../../dev/testing/scriptedServer';
+import { ORG_ID, USER_ID } from '../../../../dev/testing/workspace';
+import { members } from '../../../database/schema/organisation';
+import { outbox } from '../../../database/schema/sync';
+import { getMediaPath } from '../../../services/media/paths';
 import { saveRegion } from '../../../services/regions';
+import { getStorageName } from '../../../services/userServices';
 import type { WriteContext } from '../../../services/writeContext';
+import { profileApi } from '../../../store/api/profileApi';
+import { DataDeletionScreen } from '../DataDeletionScreen';
 import { ProfileScreen } from '../ProfileScreen';
 
 let server: ScriptedServer;
@@ -57,4 +65,43 @@ it('opens the site picker from an organisation', async () => {
   await pressButton(/^Harbour Foods/);
 
   expect(await screen.findByText('Route: SitePicker')).toBeOnTheScreen();
+});
+
+it("applies the chosen appearance to the system's views", async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await renderProfile();
+
+  fireEvent.press(await screen.findByText('Dark'));
+
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+it('names the organisation that needs another admin before deletion', async () => {
+  const blockingOrgs = [{ id: ORG_ID, name: 'Harbour Foods' }];
+  server.respond('/me/deletion', { body: { dueAt: null, blockingOrgs } });
+
+  await renderScreen(DataDeletionScreen, { role: 'admin', serverUrl: server.url });
+
+  expect(await screen.findByText(/last admin of Harbour Foods/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Request deletion' })).toBeDisabled();
+});
+
+it('erases the database, files and tokens once the account is deleted', async () => {
+  server.respond('/me/deletion', { body: { dueAt: null, blockingOrgs: [] } });
+  const { adapters, database, store } = await renderScreen(DataDeletionScreen, {
+    serverUrl: server.url,
+    seed: seedUnsentChanges,
+  });
+  const path = getMediaPath(getStorageName(server.url, USER_ID), { id: 'a', kind: 'signature' });
+  await adapters.files.writeBase64(path, 'AAAA');
+  server.refuse('/me/deletion', 401, 'account_deleted');
+  server.refuse('/auth/refresh', 401, 'account_deleted');
+
+  await store.dispatch(profileApi.endpoints.setDeletionRequested.initiate(false));
+
+  await waitFor(() => expect(store.getState().account.signOutCause).toBe('account_deleted'));
+  expect(await database.read(connection => connection.$count(members))).toBe(0);
+  expect(await database.read(connection => connection.$count(outbox))).toBe(0);
+  expect(await adapters.files.getUri(path)).toBeNull();
+  expect(await adapters.tokenStore.load()).toBeNull();
 });

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Clipboard, Edit3, MapPin, Smartphone, User } from 'react-native-feather';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+
+export function DeletionEffects(): ReactElement {
+  return (
+    <>
+      <Section title="What is deleted">
+        <ListGroup>
+          <ListRow
+            icon={User}
+            tone="danger"
+            title="Your name, email and sign-in"
+            subtitle="Also where your full name was typed in a note"
+          />
+          <ListRow icon={Edit3} tone="danger" title="Your signatures" />
+          <ListRow
+            icon={MapPin}
+            tone="danger"
+            title="Your locations and reasons"
+            subtitle="On clock-ins, checklists and tasks"
+          />
+          <ListRow
+            icon={Smartphone}
+            tone="danger"
+            title="The copy on this phone"
+            subtitle="When it next connects, if you stay signed in"
+          />
+        </ListGroup>
+      </Section>
+      <Section title="What your organisations keep">
+        <ListGroup>
+          <ListRow
+            icon={Clipboard}
+            tone="neutral"
+            title="Hours, answers, notes and photos"
+            subtitle="Shown under “Former member”"
+          />
+        </ListGroup>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fillFields, pressButton } from '../../../../dev/testing/formActions';
+import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { type ScriptedServer, startScriptedServer } from '../../../../dev/testing/scriptedServer';
+import { COLLEAGUE_ID, SITE_ID, SUPERVISOR_ID, USER_ID } from '../../../../dev/testing/workspace';
+import { SetupGuide } from '../../../components/manage/SetupGuide';
+import type { Role } from '../../../types/api';
+import { TeamEditorScreen } from '../../teams/TeamEditorScreen';
+import { MemberScreen } from '../MemberScreen';
+import { PeopleScreen } from '../PeopleScreen';
+
+let server: ScriptedServer;
+
+beforeEach(async () => {
+  server = await startScriptedServer();
+});
+
+afterEach(() => server.stop());
+
+function renderMember(role: Role, userId: string) {
+  return renderScreen(MemberScreen, { role, serverUrl: server.url, params: { userId } });
+}
+
+it('finds people by role', async () => {
+  await renderScreen(PeopleScreen, { role: 'admin' });
+  await screen.findByText('Jon Park');
+
+  fillFields({ 'Search people': 'supervisor' });
+
+  expect(screen.getByText('Dana Lee')).toBeOnTheScreen();
+  expect(screen.queryByText('Jon Park')).toBeNull();
+});
+
+it('sends a new role', async () => {
+  server.respond(`/members/${COLLEAGUE_ID}`, { body: {} });
+  await renderMember('admin', COLLEAGUE_ID);
+
+  fireEvent.press(await screen.findByRole('radio', { name: /^Supervisor/ }));
+  await pressButton('Save changes');
+
+  await screen.findByText('Changes saved');
+  expect(server.listRequestBodies(`/members/${COLLEAGUE_ID}`)).toEqual([
+    { role: 'supervisor', siteIds: [SITE_ID] },
+  ]);
+});
+
+it('tells the last admin what to do first', async () => {
+  server.refuse(`/members/${USER_ID}`, 409, 'last_admin');
+  await renderMember('admin', USER_ID);
+
+  await pressButton('Leave organisation');
+  await pressButton('Leave');
+
+  expect(await screen.findByText(/Make someone else an admin first/)).toBeOnTheScreen();
+});
+
+it('does not offer a supervisor the removal of another supervisor', async () => {
+  await renderMember('supervisor', SUPERVISOR_ID);
+
+  await screen.findByText(/^Only an admin can change/);
+
+  expect(screen.queryByRole('button', { name: 'Remove from organisation' })).toBeNull();
+});
+
+it('asks for a team name', async () => {
+  await renderScreen(TeamEditorScreen, { role: 'admin', params: {} });
+
+  await pressButton('Save team');
+
+  expect(await screen.findByText('Enter a name for the team')).toBeOnTheScreen();
+});
+
+it('offers only the set-up steps that remain', async () => {
+  await renderScreen(SetupGuide, { role: 'admin' });
+
+  await screen.findByRole('button', { name: /^Create a checklist/ });
+
+  expect(screen.queryByRole('button', { name: /^Invite people/ })).toBeNull();
+});

@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { COLLEAGUE_ID, createWriteContext, ORG_ID, SITE_ID, SUPERVISOR_ID, TEST_SITE, USER_ID } from '../../../dev/testing/workspace';
+import { createItem } from '../../../dev/api/templates';
+import { listTeams } from '../../database/queries/organisation';
+import { findTemplateWithItems } from '../../database/queries/templateEditing';
+import type { Team } from '../../database/schema/organisation';
+import { outbox } from '../../database/schema/sync';
+import { createDefaultSettings } from '../../domain/templateForm';
+import { renameOrg } from '../orgs';
+import { setSiteArchived } from '../sites';
+import { createTeam, deleteTeam, editTeam } from '../teams';
+import { createTemplate, duplicateTemplate } from '../templates';
+import type { WriteContext } from '../writeContext';
+
+let context: WriteContext;
+
+beforeEach(async () => {
+  context = await createWriteContext('admin');
+});
+
+async function listPayloads() {
+  const entries = await context.database.read(connection => connection.select().from(outbox));
+  return entries.map(entry => entry.payload);
+}
+
+async function readTeam() {
+  const [team] = await context.database.read(connection => listTeams(connection, ORG_ID));
+  return team as Team;
+}
+
+async function storeTeam() {
+  await createTeam(context, randomUUID(), { name: 'Bakery', memberIds: [USER_ID] });
+  return readTeam();
+}
+
+it('queues one entry when a new team is saved twice', async () => {
+  const team = await storeTeam();
+
+  await createTeam(context, team.id, team);
+
+  expect(await listPayloads()).toHaveLength(1);
+});
+
+it('keeps a person who joined the team while its form was open', async () => {
+  const team = await storeTeam();
+  await editTeam(context, team, { ...team, memberIds: [USER_ID, COLLEAGUE_ID] });
+
+  await editTeam(context, team, { ...team, memberIds: [SUPERVISOR_ID] });
+
+  expect((await readTeam()).memberIds).toEqual([COLLEAGUE_ID, SUPERVISOR_ID]);
+});
+
+it('refuses to edit a deleted team', async () => {
+  const team = await storeTeam();
+  await deleteTeam(context, team);
+
+  await expect(editTeam(context, team, team)).rejects.toMatchObject({ code: 'not_found' });
+});
+
+it('queues a new organisation name', async () => {
+  await renameOrg(context, 'Quay Foods');
+
+  expect(await listPayloads()).toMatchObject([{ changes: { name: 'Quay Foods' } }]);
+});
+
+it('queues the archiving of a site', async () => {
+  await setSiteArchived(context, TEST_SITE, true);
+
+  expect(await listPayloads()).toMatchObject([{ changes: { archived: true } }]);
+});
+
+it('duplicates a template as an inactive copy with new item ids', async () => {
+  const [templateId, copyId, item] = [randomUUID(), randomUUID(), createItem({})];
+  const settings = { ...createDefaultSettings(SITE_ID), name: 'Opening' };
+  await createTemplate(context, templateId, { settings, items: [item] });
+
+  await duplicateTemplate(context, templateId, copyId, [SITE_ID]);
+
+  const copy = await context.database.read(connection => findTemplateWithItems(connection, copyId));
+  expect(copy).toMatchObject({
+    template: { name: 'Opening (copy)', active: false },
+    items: [{ ...item, id: expect.not.stringMatching(item.id) }],
+  });
+});
