@@ -16,7 +16,9 @@ export function NewInviteScreen(): ReactElement {
   const workspace = useWorkspace();
   const { form, submission, guard } = useInviteForm();
   const role = useWatch({ control: form.control, name: 'role' });
-  const teamOptions = (useTeamSummaries() ?? []).filter(({ isEditable }) => isEditable).map(({ team }) => ({ value: team.id, label: team.name }));
+  const teamOptions = (useTeamSummaries() ?? [])
+    .filter(({ isEditable }) => isEditable)
+    .map(({ team }) => ({ value: team.id, label: team.name }));
 
   return (
     <AccountFormScreen
@@ -43,9 +45,7 @@ export function NewInviteScreen(): ReactElement {
         <Controller
           control={form.control}
           name="role"
-          render={({ field }) => (
-            <RoleField value={field.value} onChange={field.onChange} />
-          )}
+          render={({ field }) => <RoleField value={field.value} onChange={field.onChange} />}
         />
       )}
       {role !== 'admin' && (

@@ -48,7 +48,18 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>): ReactElemen
   }
   return (
     <Screen
-      header={<ScreenHeader title="People" trailing={<IconButton icon={Mail} label="Invites" onPress={() => navigation.navigate('Invites')} />} />}
+      header={
+        <ScreenHeader
+          title="People"
+          trailing={
+            <IconButton
+              icon={Mail}
+              label="Invites"
+              onPress={() => navigation.navigate('Invites')}
+            />
+          }
+        />
+      }
       footer={
         <Button
           label="Invite people"

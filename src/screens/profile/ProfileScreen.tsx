@@ -39,7 +39,11 @@ export function ProfileScreen(): ReactElement | null {
             subtitle={me.displayName}
             onPress={() => navigation.navigate('EditName')}
           />
-          <ListRow icon={Lock} title="Change password" onPress={() => navigation.navigate('ChangePassword')} />
+          <ListRow
+            icon={Lock}
+            title="Change password"
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
           <ListRow
             icon={Bell}
             title="Notifications"
