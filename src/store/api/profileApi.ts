@@ -8,6 +8,7 @@ export const profileApi = serverApi.injectEndpoints({
     }),
     getDeletionStatus: build.query<Schemas['DeletionStatus'], void>({
       query: () => ({ url: '/me/deletion' }),
+      keepUnusedDataFor: 0,
     }),
     setDeletionRequested: build.mutation<Schemas['Me'], boolean>({
       query: isRequested => ({ method: isRequested ? 'POST' : 'DELETE', url: '/me/deletion' }),
