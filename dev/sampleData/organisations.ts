@@ -10,6 +10,7 @@ import {
   createSampleSite,
   type SampleSite,
 } from './sites';
+import { loadTeams } from './teams';
 import { loadTemplates, type SampleTemplate } from './templates';
 
 /** An organisation that is set up and staffed, with no history yet. */
@@ -67,6 +68,7 @@ export async function createHarbourFoods(
     staffSite(org, millRoad, dana, ['Tom Baker', 'Elena Rossi', 'Sam Okafor'], now),
     staffSite(org, marineParade, owen, ['Grace Lin', 'Marek Nowak', 'Ruby Walsh'], now),
   ]);
+  await loadTeams(org, sites, now);
   const siteIds = sites.map(({ siteId }) => siteId);
   return { sites, templates: await loadTemplates(org, STORE_CHECKLISTS, siteIds, now), dana };
 }

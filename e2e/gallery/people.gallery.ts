@@ -47,6 +47,7 @@ test('people and teams', async ({ tenant, openPhone }) => {
 test('archiving and duplicating', async ({ tenant, openPhone }) => {
   await createSite(tenant, { name: 'Mill Road' });
   await createTemplate(tenant.admin, tenant.orgId, {
+    name: 'Opening checks',
     siteIds: [tenant.siteId],
     items: [createItem()],
   });

@@ -10,7 +10,6 @@ from sqlalchemy.orm import InstrumentedAttribute, Session
 from shiftproof.domain.redaction import FORMER_MEMBER_NAME, Redactor
 from shiftproof.models.accounts import AuthSession, User
 from shiftproof.models.credentials import OidcAttempt, PasswordReset
-from shiftproof.models.credentials import OidcAttempt, PasswordReset
 from shiftproof.models.departures import PendingDeletion, PendingUnassignment
 from shiftproof.models.exports import InspectionPack
 from shiftproof.models.invites import Invite
@@ -25,7 +24,6 @@ DELETED_REFERENCES: list[InstrumentedAttribute[Any]] = [
     Invite.accepted_by,
     MutedKind.user_id,
     Notification.user_id,
-    PasswordReset.user_id,
     PasswordReset.user_id,
     PendingUnassignment.user_id,
 ]
@@ -47,7 +45,6 @@ def close_account(session: Session, user: User) -> None:
     )
     delete_user_rows(session, user.id)
     session.execute(delete(Invite).filter_by(email=user.email))
-    session.execute(delete(OidcAttempt).filter_by(email=user.email))
     session.execute(delete(OidcAttempt).filter_by(email=user.email))
     session.execute(delete(PendingMail).filter_by(recipient=user.email))
     user.display_name = FORMER_MEMBER_NAME
