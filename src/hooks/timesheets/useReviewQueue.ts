@@ -1,9 +1,9 @@
 import type { WorkSessionRecord } from '../../domain/timeReview';
 import { timesheetApi } from '../../store/api/timesheetApi';
 import type { Schemas } from '../../types/api';
+import { useLiveRefetch } from '../overview/useLiveRefetch';
 import { useWorkspace } from '../sites/useWorkspace';
 import { useLocallyReviewedIds } from './useLocallyReviewedIds';
-import { useReviewRefetch } from './useReviewRefetch';
 
 export type QueueSegment = 'time' | 'checks' | 'incidents';
 
@@ -26,7 +26,7 @@ export interface ReviewQueue {
 /** A work session leaves the queue as soon as this user reviews it, also offline. */
 export function useReviewQueue(siteId: string | null): ReviewQueue {
   const query = timesheetApi.useGetReviewQueueQuery({ orgId: useWorkspace().org.id, siteId });
-  useReviewRefetch(query);
+  useLiveRefetch(query.refetch);
   const {
     workSessions = [],
     workSessionCount = 0,
@@ -38,9 +38,21 @@ export function useReviewQueue(siteId: string | null): ReviewQueue {
   const reviewedIds = useLocallyReviewedIds(workSessions);
   const timeItems = workSessions
     .filter(({ clockIn }) => !reviewedIds.has(clockIn.id))
-    .map((workSession): QueueItem => ({ key: workSession.clockIn.id, segment: 'time', workSession }));
-  const checkItems = failedChecks.map((check): QueueItem => ({ key: `${check.runId}:${check.itemId}`, segment: 'checks', check }));
-  const incidentItems = incidents.map((incident): QueueItem => ({ key: incident.id, segment: 'incidents', incident }));
+    .map((workSession): QueueItem => ({
+      key: workSession.clockIn.id,
+      segment: 'time',
+      workSession,
+    }));
+  const checkItems = failedChecks.map((check): QueueItem => ({
+    key: `${check.runId}:${check.itemId}`,
+    segment: 'checks',
+    check,
+  }));
+  const incidentItems = incidents.map((incident): QueueItem => ({
+    key: incident.id,
+    segment: 'incidents',
+    incident,
+  }));
   return {
     query,
     segments: {
