@@ -39,14 +39,13 @@ export function ShiftDay({ day, isToday }: ShiftDayProps): ReactElement {
   const timeFormat = useTimeFormat();
   const dateText = timeFormat.formatDate(day.date);
   return (
-    <Column gap="none" style={day.shifts.length > 0 && styles.filledDay}>
+    <Column gap="none" style={styles.day}>
       <Row>
         <Row grow wrap>
           <Typography role="heading" variant="rowTitle">
             {dateText}
           </Typography>
           {isToday && <Badge label="Today" tone="primary" />}
-          {day.shifts.length === 0 && <Typography color="textMuted">No shifts</Typography>}
         </Row>
         <TextButton
           label="Add"
@@ -56,6 +55,11 @@ export function ShiftDay({ day, isToday }: ShiftDayProps): ReactElement {
         />
       </Row>
       <ListGroup>
+        {day.shifts.length === 0 && (
+          <Typography color="textMuted" style={styles.noShifts}>
+            No shifts
+          </Typography>
+        )}
         {day.shifts.map(shift => (
           <ListRow
             key={shift.id}
@@ -81,5 +85,6 @@ export function ShiftDay({ day, isToday }: ShiftDayProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  filledDay: { paddingBottom: spacing.sm },
+  day: { paddingBottom: spacing.sm },
+  noShifts: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

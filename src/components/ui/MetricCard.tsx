@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { type Tone, TONE_COLORS } from '../../styles/colors';
 import { spacing } from '../../styles/metrics';
 import { useColors } from '../../styles/theme';
@@ -17,6 +17,8 @@ interface MetricCardProps {
   onPress?: () => void;
 }
 
+const MIN_WIDTH_FOR_LARGE_VALUE = 360;
+
 /** One figure with a coloured edge. Put two in a `Row` with `align="stretch"`. */
 export function MetricCard({
   label,
@@ -26,6 +28,7 @@ export function MetricCard({
   onPress,
 }: MetricCardProps): ReactElement {
   const borderLeftColor = useColors()[TONE_COLORS[tone].foreground];
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_VALUE;
   return (
     <Card
       accessible
@@ -36,7 +39,7 @@ export function MetricCard({
     >
       <Row justify="space-between" wrap>
         <IconTile icon={icon} tone={tone} />
-        <Typography variant="title" maxFontSizeMultiplier={1.4}>
+        <Typography variant={isNarrow ? 'heading' : 'title'} maxFontSizeMultiplier={1.4}>
           {value}
         </Typography>
       </Row>

@@ -66,6 +66,10 @@ it('makes a safety-critical item critical', () => {
   expect(items).toMatchObject([{ critical: true, safetyCritical: true }]);
 });
 
+it.each(['-2.55E+01', '-2,55E+01', '-２５.５'])('reads the limit %s as -25.5', text => {
+  expect(importRows(['Item', 'Min'], ['Freezer', text]).items).toMatchObject([{ min: -25.5 }]);
+});
+
 it('accepts three decimals in a cell that is stored as a number', () => {
   expect(importRows(['Item', 'Max'], ['Weight', 1.125]).items).toMatchObject([{ max: 1.125 }]);
 });

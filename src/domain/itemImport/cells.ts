@@ -33,7 +33,7 @@ const SWITCH_WORDS = {
 
 // "1,000" and "1.000" are a thousand in one country and one in another.
 const AMBIGUOUS_NUMBER_PATTERN = /^[-+\u2212]?[1-9]\d{0,2}[.,]\d{3}$/;
-const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
+const SCIENTIFIC_NOTATION_PATTERN = /^-?\d([.,]\d+)?e[+-]\d+$/i;
 // A spreadsheet keeps 15 digits of a number.
 const MAX_EXACT_NUMBER = 1e15;
 
@@ -50,7 +50,10 @@ function readSwitch(cell: Cell): CellReading {
 }
 
 function readLimit(cell: Cell): CellReading {
-  const text = String(cell);
+  const text = String(cell).normalize('NFKC');
+  if (SCIENTIFIC_NOTATION_PATTERN.test(text)) {
+    return { value: String(Number(text.replace(',', '.'))) };
+  }
   if (typeof cell === 'string' && AMBIGUOUS_NUMBER_PATTERN.test(text)) {
     const [whole, decimal] = [text.replace(/[.,]/, ''), `${text.replace(',', '.')}0`];
     return { problem: `can be read in two ways. Write ${whole} or ${decimal}.` };
