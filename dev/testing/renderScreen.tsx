@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { cleanup, render, screen, waitFor } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { Text } from 'react-native';
 import type { Adapters } from '../../src/adapters/types';
@@ -7,6 +7,8 @@ import { AppProviders } from '../../src/components/app/AppProviders';
 import { NavigationRoot } from '../../src/navigation/NavigationRoot';
 import { Stack } from '../../src/navigation/Stack';
 import type { WriteContext } from '../../src/services/writeContext';
+import { serverApi } from '../../src/store/api/serverApi';
+import type { Store } from '../../src/store/createStore';
 import { getRuntime } from '../../src/store/runtime';
 import { serverChanged, signedIn } from '../../src/store/slices/account';
 import { siteSelected } from '../../src/store/slices/workspace';
@@ -29,6 +31,14 @@ interface RenderOptions {
   /** Routes that the screen may open. Each shows the text `Route: <name>`. */
   routes?: (keyof RouteParams)[];
 }
+
+const stores: Store[] = [];
+
+// Unmounting starts a timer of hours for each cached query, which would keep Jest from exiting.
+afterEach(() => {
+  cleanup();
+  stores.splice(0).forEach(store => store.dispatch(serverApi.util.resetApiState()));
+});
 
 function RoutePlaceholder({ route }: { route: { name: string } }) {
   return <Text>Route: {route.name}</Text>;
@@ -64,6 +74,7 @@ export async function renderScreen(Component: ComponentType<never>, options: Ren
   const device = createSimulatedDevice(options.device);
   const adapters = { ...createTestAdapters(device), ...options.adapters };
   const runtime = getRuntime(adapters);
+  stores.push(runtime.store);
   await waitFor(() => expect(runtime.persistor.getState().bootstrapped).toBe(true));
   runtime.store.dispatch(serverChanged(serverUrl));
 
