@@ -37,11 +37,13 @@ test('overview and reports with records', async ({ openPhone }) => {
   await getText(page, 'Items that fail most').waitFor();
   await captureScreen(page, 'reports-failures');
   await openTab(page, 'Readings');
+  await getButton(page, /^Item in/).click();
+  await page.getByRole('radio', { name: /^Chilled goods/ }).click();
   await page.getByRole('slider').waitFor();
   await captureScreen(page, 'reports-readings');
   await getButton(page, 'Show Readings as a list').click();
   await captureScreen(page, 'reports-list');
-  await getButton(page, 'Last 30 days').click();
+  await getButton(page, 'Last 14 days').click();
   await captureScreen(page, 'reports-period');
   await page.getByRole('radio', { name: '90 days' }).click();
   await openTab(page, 'Trends');

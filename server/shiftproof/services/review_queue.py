@@ -20,7 +20,11 @@ from shiftproof.models.templates import TemplateVersion
 from shiftproof.schemas.handovers import IncidentDocument
 from shiftproof.schemas.timesheets import FailedCheck, ReviewQueueResponse, WorkSessionRecord
 from shiftproof.services.tenancy import Caller
-from shiftproof.services.work_sessions import load_work_sessions, select_sessions_needing_review
+from shiftproof.services.work_sessions import (
+    describe_work_session,
+    load_work_sessions,
+    select_sessions_needing_review,
+)
 
 MAX_LIST_LENGTH = 200
 # A failed check stays longer than this only while its corrective task is open.
@@ -49,14 +53,7 @@ def list_unreviewed_sessions(
         .limit(MAX_LIST_LENGTH)
     ).all()
     records = [
-        WorkSessionRecord(
-            clock_in=work_session.clock_in,
-            clock_out=work_session.clock_out,
-            reviews=work_session.reviews,
-            start=work_session.start,
-            end=work_session.end,
-            needs_review=True,
-        )
+        describe_work_session(work_session, needs_review=True)
         for work_session in reversed(load_work_sessions(session, [row.id for row in rows]))
     ]
     return records, rows[0].total_count if rows else 0

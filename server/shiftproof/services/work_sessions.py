@@ -12,6 +12,7 @@ from shiftproof.domain.enums import TimeEntryType
 from shiftproof.domain.work_sessions import WorkSession, get_session_order, pair_time_entries
 from shiftproof.models.attendance import TimeEntry, TimeReview
 from shiftproof.schemas.attendance import TimeEntryDocument
+from shiftproof.schemas.timesheets import WorkSessionRecord
 from shiftproof.services.tenancy import Caller
 
 SiteIds = Sequence[UUID] | Select[Any]
@@ -83,10 +84,7 @@ def load_work_sessions(
     ).all()
     time_entries = {entry for row in rows for entry in row[:2] if entry}
     reviews = {review for _, _, review in rows if review}
-    return sorted(
-        pair_time_entries(list(time_entries), reviews),
-        key=get_session_order
-    )
+    return sorted(pair_time_entries(list(time_entries), reviews), key=get_session_order)
 
 
 def list_work_sessions(
@@ -128,6 +126,17 @@ def list_work_sessions(
         for work_session in load_work_sessions(session, candidate_ids)
         if work_session.start == start or work_session.overlaps_period(start, end)
     ]
+
+
+def describe_work_session(work_session: WorkSession, *, needs_review: bool) -> WorkSessionRecord:
+    return WorkSessionRecord(
+        clock_in=work_session.clock_in,
+        clock_out=work_session.clock_out,
+        reviews=work_session.reviews,
+        start=work_session.start,
+        end=work_session.end,
+        needs_review=needs_review,
+    )
 
 
 def lock_work_sessions(session: Session, caller: Caller) -> None:

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { findShift } from '../../database/queries/shifts';
 import { getIncidentTitle, SEVERITY_BADGES } from '../../domain/incidents';
 import type { OverviewRecord } from '../../domain/overview';
 import { getSiteDate } from '../../domain/siteTime';
 import { describeTaskTiming, isTaskOverdue, PRIORITY_BADGES } from '../../domain/tasks';
 import { formatDuration, type TimeFormat } from '../../domain/timeFormat';
+import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useNow } from '../../hooks/app/useNow';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useMembers } from '../../hooks/sites/useMembers';
@@ -44,16 +46,17 @@ function AttendanceRow({
   timeFormat,
 }: RowProps<Schemas['AttendanceRecord']>): ReactElement {
   const navigation = useNavigation();
-  const { site } = useWorkspace();
+  const site = useWorkspace().sites.find(({ id }) => id === record.siteId);
   const name = useMembers().getName(record.userId);
   const { shift, workSession } = record;
-  // The shift editor plans the active site only.
-  const canOpen = workSession !== null || record.siteId === site.id;
+  // The shift editor reads from the device, which holds only some of the user's sites.
+  const storedShift = useLiveQuery(findShift, record.id);
+  const canOpen = Boolean(workSession ?? storedShift);
 
   function openRecord(): void {
     if (workSession) {
       navigation.navigate('WorkSession', { workSession });
-    } else if (shift) {
+    } else if (shift && site) {
       const date = getSiteDate(new Date(shift.scheduledStart), site.timezone);
       navigation.navigate('ShiftEditor', { shiftId: shift.id, date });
     }

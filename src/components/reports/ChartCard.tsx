@@ -74,7 +74,7 @@ export function ChartCard({
         </Row>
       </Row>
       {isList ? (
-        slots.map((slot, index) => (
+        [...slots].reverse().map((slot, index) => (
           <Row key={index} accessible align="flex-start">
             <Column gap="none" grow>
               <Typography variant="label">{formatDate(slot.date)}</Typography>

@@ -19,9 +19,9 @@ interface ChartLegendProps {
 export function ChartLegend({ entries }: ChartLegendProps): ReactElement {
   const colors = useColors();
   return (
-    <Row aria-hidden gap="xs" wrap style={styles.legend}>
+    <Row aria-hidden gap="xs" wrap>
       {entries.map(({ label, color, borderColor = color }) => (
-        <Row key={label} gap="xs">
+        <Row key={label} gap="xs" style={styles.entry}>
           <View
             style={[
               styles.swatch,
@@ -38,6 +38,6 @@ export function ChartLegend({ entries }: ChartLegendProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: spacing.lg },
+  entry: { marginRight: spacing.md },
   swatch: { width: 10, height: 10, borderRadius: 3, borderWidth: 1 },
 });

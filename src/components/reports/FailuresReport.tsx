@@ -46,7 +46,6 @@ export function FailuresReport({ failures }: FailuresReportProps): ReactElement 
   const navigation = useNavigation();
   const { items, fixTimes } = failures;
   const hasTasks = fixTimes.fixedCount + fixTimes.openCount > 0;
-  const highestCount = Math.max(...items.map(item => item.failCount));
   return (
     <>
       {hasTasks && <FixTimeSection fixTimes={fixTimes} />}
@@ -67,7 +66,7 @@ export function FailuresReport({ failures }: FailuresReportProps): ReactElement 
                 subtitle={joinDetails(item.templateName, item.critical && 'Critical')}
                 progress={{
                   text: `${item.failCount} of ${item.checkCount}`,
-                  fraction: item.failCount / highestCount,
+                  fraction: item.failCount / item.checkCount,
                   tone: item.critical ? 'danger' : 'warning',
                 }}
                 onPress={() => navigation.navigate('RunRecord', { runId: item.lastFailedRunId })}

@@ -17,7 +17,7 @@ interface PeriodFormProps {
   onSubmit: (period: ReportPeriod) => void;
 }
 
-const PRESET_DAY_COUNTS = [7, 30, 90];
+const PRESET_DAY_COUNTS = [7, 14, 30, 90];
 
 export function PeriodForm({ initialPeriod, today, onSubmit }: PeriodFormProps): ReactElement {
   const [period, setPeriod] = useState(initialPeriod);

@@ -16,7 +16,7 @@ export interface ReportFilter {
   setPeriod: (period: ReportPeriod) => void;
 }
 
-const DEFAULT_DAY_COUNT = 30;
+const DEFAULT_DAY_COUNT = 14;
 
 export function useReportFilter(initialSiteId: string | undefined): ReportFilter {
   const { org, member } = useWorkspace();

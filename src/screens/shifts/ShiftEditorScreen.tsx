@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { RecordWorkspaceProvider } from '../../components/app/RecordWorkspaceProvider';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { ShiftForm } from '../../components/shifts/ShiftForm';
 import { Screen } from '../../components/ui/Screen';
@@ -14,10 +15,14 @@ function StoredShift({ shiftId, date }: { shiftId: string; date: string }): Reac
   if (shift === null) {
     return <UnavailableScreen title="Shift" />;
   }
-  return shift ? (
-    <ShiftForm shift={shift} date={date} />
-  ) : (
-    <Screen header={<ScreenHeader title="Shift" />} />
+  const placeholder = <Screen header={<ScreenHeader title="Shift" />} />;
+  if (!shift) {
+    return placeholder;
+  }
+  return (
+    <RecordWorkspaceProvider record={shift} fallback={placeholder}>
+      <ShiftForm shift={shift} date={date} />
+    </RecordWorkspaceProvider>
   );
 }
 

@@ -1,7 +1,7 @@
 """Who is on shift, late or absent."""
 
 from collections import defaultdict
-from collections.abc import Sequence, Set
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -20,8 +20,11 @@ from shiftproof.domain.work_sessions import MAX_CLOCK_SKEW, MAX_WORK_SESSION_DUR
 from shiftproof.models.attendance import Shift
 from shiftproof.models.organisation import Site
 from shiftproof.schemas.overview import AttendanceFigure, AttendanceRecord
-from shiftproof.schemas.timesheets import WorkSessionRecord
-from shiftproof.services.work_sessions import list_work_sessions, select_sessions_needing_review
+from shiftproof.services.work_sessions import (
+    describe_work_session,
+    list_work_sessions,
+    select_sessions_needing_review,
+)
 
 # Bounds the index scan: a site's day, plus a shift of up to a day that runs into it.
 SHIFT_LOOKBACK = timedelta(hours=49)
@@ -93,17 +96,6 @@ def list_attendance(session: Session, sites: Sequence[Site], now: datetime) -> l
     return entries
 
 
-def create_session_record(work_session: WorkSession, pending_ids: Set[UUID]) -> WorkSessionRecord:
-    return WorkSessionRecord(
-        clock_in=work_session.clock_in,
-        clock_out=work_session.clock_out,
-        reviews=work_session.reviews,
-        start=work_session.start,
-        end=work_session.end,
-        needs_review=work_session.clock_in.id in pending_ids,
-    )
-
-
 def list_attendance_records(
     session: Session, sites: Sequence[Site], now: datetime
 ) -> list[AttendanceRecord]:
@@ -118,7 +110,9 @@ def list_attendance_records(
             user_id=entry.user_id,
             shift=entry.shift,
             work_session=entry.work_session
-            and create_session_record(entry.work_session, pending_ids),
+            and describe_work_session(
+                entry.work_session, needs_review=entry.work_session.clock_in.id in pending_ids
+            ),
         )
         for entry in list_attendance(session, sites, now)
     ]
