@@ -8,7 +8,8 @@ from math import isfinite
 from zipfile import ZipFile, is_zipfile
 
 from openpyxl import load_workbook
-from openpyxl.cell.read_only import EmptyCell, ReadOnlyCell
+from openpyxl.cell import Cell as WorksheetCell
+from openpyxl.cell import MergedCell
 
 from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.schemas.imports import Sheet, SheetRow
@@ -81,12 +82,12 @@ def read_csv(content: bytes) -> Sheet:
     return Sheet(name="", rows=collect_rows(records), malformed_row_number=malformed_row_number)
 
 
-def convert_cell(cell: ReadOnlyCell | EmptyCell) -> Cell:
+def convert_cell(cell: WorksheetCell | MergedCell) -> Cell:
     """Return a plain number as a number, and anything else as the text that the sheet shows."""
     value = cell.value
     if isinstance(value, bool) or not isinstance(value, int | float) or not isfinite(value):
         return "" if value is None else str(value)
-    number_format = cell.number_format or ""
+    number_format = cell.number_format
     if "%" in number_format:
         return f"{value * 100:g}%"
     if ZERO_PADDED_FORMAT.fullmatch(number_format):
