@@ -1,4 +1,5 @@
 import { createItem, createTemplate } from '../../dev/api/templates';
+import { getSiteButton } from '../support/accountSteps';
 import { test } from '../support/fixtures';
 import { openManageScreen } from '../support/manageSteps';
 import { confirmSheet, openPeople, removeMember } from '../support/peopleSteps';
@@ -73,6 +74,7 @@ test('archiving and duplicating', async ({ tenant, openPhone }) => {
 test('profile', async ({ tenant, openPhone }) => {
   const worker = await addMember(tenant, { displayName: 'Maya Osei', role: 'worker' });
   const page = await openPhone({ account: worker, site: tenant });
+  await getSiteButton(page, 'Canal Street').waitFor();
   await getButton(page, 'Profile').click();
   await captureScreen(page, 'people-profile');
   await getButton(page, /^Delete my data/).click();
