@@ -114,7 +114,7 @@ test('invite link', async ({ tenant, openPhone }) => {
 
 test('single sign-on, rate limit and reset', async ({ openPhone }) => {
   const page = await openPhone();
-  await expect(getButton(page, 'Continue with single sign-on')).toBeVisible();
+  await expect(getButton(page, 'Use single sign-on')).toBeVisible();
   await captureScreen(page, 'access-sign-in');
 
   await getButton(await openProvider(page), 'Cancel').click({ noWaitAfter: true });

@@ -59,7 +59,7 @@ export async function createRegion({ admin, orgId }: Tenant, name: string) {
 /** Resolves to the provider's page, in the stand-in for the system browser. */
 export async function openProvider(page: Page) {
   const popup = page.waitForEvent('popup');
-  await getButton(page, 'Continue with single sign-on').click();
+  await getButton(page, 'Use single sign-on').click();
   return popup;
 }
 

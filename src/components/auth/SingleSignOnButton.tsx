@@ -48,7 +48,7 @@ export function SingleSignOnButton({ inviteCode }: SingleSignOnButtonProps): Rea
       </Row>
       {errorMessage ? <Banner tone="danger" icon={AlertCircle} message={errorMessage} /> : null}
       <Button
-        label={`Continue with ${providerName}`}
+        label={`Use ${providerName}`}
         variant="secondary"
         icon={Key}
         loading={signInAction.isRunning}

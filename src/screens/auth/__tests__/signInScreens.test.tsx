@@ -100,7 +100,7 @@ it('offers single sign-on under the name of the provider', async () => {
 
   await renderSignIn();
 
-  expect(await screen.findByRole('button', { name: 'Continue with Okta' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Use Okta' })).toBeOnTheScreen();
 });
 
 it('offers no single sign-on when the server has no provider', async () => {
@@ -109,7 +109,7 @@ it('offers no single sign-on when the server has no provider', async () => {
   await renderSignIn();
   await waitFor(() => expect(screen.queryByText('create an account')).toBeNull());
 
-  expect(screen.queryByRole('button', { name: /^Continue with/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /^Use (?!an invite)/ })).toBeNull();
 });
 
 it.each([
