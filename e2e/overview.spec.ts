@@ -1,9 +1,9 @@
-import { expect, test } from './support/fixtures';
-import { completeDeliveryCheck, createOldSite, getPastDate } from './support/historySteps';
-import { getButton, getText, openTab } from './support/phone';
 import { pushEntries } from '../dev/api/account';
 import { createCompletionEntry, createRunAddress, createStartEntry } from '../dev/api/runs';
 import { createItem, createTemplate } from '../dev/api/templates';
+import { expect, test } from './support/fixtures';
+import { completeDeliveryCheck, createOldSite, getPastDate } from './support/historySteps';
+import { getButton, getText, openTab } from './support/phone';
 
 test("the overview follows another site's work and opens its record", async ({
   tenant,

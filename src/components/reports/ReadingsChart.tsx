@@ -8,8 +8,8 @@ import { groupBy } from '../../utils/arrays';
 import { formatCount, joinDetails } from '../../utils/text';
 import { ChartCard, type ChartText } from './ChartCard';
 import type { LegendEntry } from './ChartLegend';
-import { roundMean } from './chartText';
 import { LineMarks } from './LineMarks';
+import { roundMean } from './chartText';
 
 type ReadingDay = Schemas['ReadingDay'];
 

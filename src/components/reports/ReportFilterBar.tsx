@@ -11,8 +11,8 @@ import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { OptionList } from '../ui/OptionList';
 import { Sheet } from '../ui/Sheet';
-import { formatShortDate } from './chartText';
 import { PeriodForm } from './PeriodForm';
+import { formatShortDate } from './chartText';
 
 interface ReportFilterBarProps {
   filter: ReportFilter;

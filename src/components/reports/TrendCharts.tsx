@@ -6,8 +6,8 @@ import type { Schemas } from '../../types/api';
 import { joinDetails } from '../../utils/text';
 import { ChartCard, type ChartText } from './ChartCard';
 import type { LegendEntry } from './ChartLegend';
-import { formatPercent } from './chartText';
 import { LineMarks } from './LineMarks';
+import { formatPercent } from './chartText';
 
 type TrendFigures = Schemas['TrendFigures'];
 

@@ -1,5 +1,5 @@
-import { overviewApi, type OverviewRecordsRequest } from '../../store/api/overviewApi';
 import type { OnlineQuery } from '../../store/api/onlineQuery';
+import { overviewApi, type OverviewRecordsRequest } from '../../store/api/overviewApi';
 import type { Schemas } from '../../types/api';
 import { useWorkspace } from '../sites/useWorkspace';
 import { useLiveRefetch } from './useLiveRefetch';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { FIGURE_STYLES } from '../../components/overview/figureStyles';
 import { GroupedList } from '../../components/overview/GroupedList';
 import { RecordRow } from '../../components/overview/RecordRow';
 import { TruncationNotice } from '../../components/overview/TruncationNotice';
+import { FIGURE_STYLES } from '../../components/overview/figureStyles';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { OnlineContent } from '../../components/ui/OnlineContent';
 import { Screen } from '../../components/ui/Screen';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { BarChart2, Flag } from 'react-native-feather';
 import { FigureBoard } from '../../components/overview/FigureBoard';
-import { FIGURE_STYLES } from '../../components/overview/figureStyles';
 import { GroupedList } from '../../components/overview/GroupedList';
 import { RecordRow } from '../../components/overview/RecordRow';
 import { TruncationNotice } from '../../components/overview/TruncationNotice';
+import { FIGURE_STYLES } from '../../components/overview/figureStyles';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { OnlineContent } from '../../components/ui/OnlineContent';
