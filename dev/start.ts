@@ -5,9 +5,10 @@ import getPort from 'get-port';
 import { loadSampleData } from './sampleData';
 import { TEST_LOGINS } from './sampleData/logins';
 import { getLoopbackUrl, listBackendProcesses } from './services/backend';
-import { DATABASE_URL, executeSql, prepareDatabase } from './services/database';
+import { DATABASE_URL, prepareDatabase } from './services/database';
 import { checkServerPrerequisites, exitWithAdvice } from './services/prerequisites';
-import { EXPO_ENVIRONMENT, startProcesses, waitForUrl } from './services/processes';
+import { EXPO_ENVIRONMENT, startProcesses } from './services/processes';
+import { clearInterruptedLoad, loadIfEmpty } from './services/sampleLoad';
 
 const PORTS = {
   apiPort: 8000,
@@ -51,6 +52,7 @@ async function startDevelopment(): Promise<void> {
   await checkServerPrerequisites();
   await checkPortsAreFree();
   const databaseUrl = await prepareDatabase(new URL(DATABASE_URL).pathname.slice(1));
+  await clearInterruptedLoad(databaseUrl);
   const mediaDirectory = resolve('dev/.data/media');
   mkdirSync(mediaDirectory, { recursive: true });
 
@@ -67,13 +69,10 @@ async function startDevelopment(): Promise<void> {
   void processes.ended.then(() => process.exit());
 
   try {
-    await waitForUrl(`${serverUrl}/health`);
-    await waitForUrl(mailUrl);
-    if ((await executeSql(databaseUrl, 'select 1 from users limit 1')) === 0) {
-      console.log('Loading sample data...');
-      await loadSampleData({ serverUrl, mailUrl });
-    }
-    await waitForUrl(previewUrl);
+    await processes.waitForUrl(`${serverUrl}/health`);
+    await processes.waitForUrl(mailUrl);
+    await loadIfEmpty(databaseUrl, () => loadSampleData({ serverUrl, mailUrl }));
+    await processes.waitForUrl(previewUrl);
     printSummary();
   } catch (error) {
     console.error(error);

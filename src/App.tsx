@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Adapters } from './adapters/types';
 import { AppProviders } from './components/app/AppProviders';
+import { SignOutController } from './components/app/SignOutController';
 import { AccessEndedSheet } from './components/members/AccessEndedSheet';
 import { SyncController } from './components/sync/SyncController';
 import { InviteLinkRouter } from './navigation/InviteLinkRouter';
@@ -17,6 +18,7 @@ export function App({ adapters }: AppProps): ReactElement {
   return (
     <AppProviders runtime={getRuntime(adapters)}>
       <SyncController />
+      <SignOutController />
       <NavigationRoot>
         <RootNavigator />
         <NotificationRouter />

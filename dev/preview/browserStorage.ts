@@ -5,13 +5,13 @@ import wasmUrl from 'sql.js/dist/sql-wasm.wasm';
 import type { FileStore, SqlDriver, TokenStore } from '../../src/adapters/types';
 import { createSqlJsDriver } from '../standIns/sqlJsDriver';
 
-const TOKENS_KEY = 'preview.tokens';
-
-export const browserTokenStore: TokenStore = {
-  load: async () => JSON.parse(localStorage.getItem(TOKENS_KEY) ?? 'null'),
-  save: async tokens => localStorage.setItem(TOKENS_KEY, JSON.stringify(tokens)),
-  clear: async () => localStorage.removeItem(TOKENS_KEY),
-};
+export function createBrowserTokenStore(key: string): TokenStore {
+  return {
+    load: async () => JSON.parse(localStorage.getItem(key) ?? 'null'),
+    save: async tokens => localStorage.setItem(key, JSON.stringify(tokens)),
+    clear: async () => localStorage.removeItem(key),
+  };
+}
 
 /** Saves the database to IndexedDB on each commit, so that a reload acts as an app restart. */
 export async function openBrowserSqlDriver(name: string): Promise<SqlDriver> {

@@ -10,7 +10,7 @@ import { createBrowserDevice } from './browserDevice';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import { patchReactNativeWeb } from './browserPatches';
 import { createBrowserShareSheet } from './browserShareSheet';
-import { browserFileStore, browserTokenStore, openBrowserSqlDriver } from './browserStorage';
+import { browserFileStore, createBrowserTokenStore, openBrowserSqlDriver } from './browserStorage';
 import { createPopupBrowser } from './popupBrowser';
 import { createPreviewControls } from './previewControls';
 
@@ -22,7 +22,8 @@ export function createPreviewApp(): ComponentType {
   const adapters: Adapters = {
     ...createDeviceAdapters(device),
     openSqlDriver: openBrowserSqlDriver,
-    tokenStore: browserTokenStore,
+    tokenStore: createBrowserTokenStore('preview.tokens'),
+    signedOutTokenStore: createBrowserTokenStore('preview.signedOutTokens'),
     browser: createPopupBrowser(),
     files: browserFileStore,
     documentPicker: browserDocumentPicker,

@@ -85,7 +85,14 @@ function createNetworkMonitor(device: SimulatedDevice): NetworkMonitor {
 
 type DeviceAdapters = Omit<
   Adapters,
-  'openSqlDriver' | 'tokenStore' | 'browser' | 'camera' | 'files' | 'documentPicker' | 'shareSheet'
+  | 'openSqlDriver'
+  | 'tokenStore'
+  | 'signedOutTokenStore'
+  | 'browser'
+  | 'camera'
+  | 'files'
+  | 'documentPicker'
+  | 'shareSheet'
 >;
 
 /** The stand-ins that the preview and Jest share. */

@@ -22,3 +22,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
+// A finite retention starts a timer for each unused result, and that timer keeps Jest from exiting.
+jest.mock('@reduxjs/toolkit/query/react', () => {
+  const actual = jest.requireActual('@reduxjs/toolkit/query/react');
+  return {
+    ...actual,
+    createApi: (options: object) => actual.createApi({ ...options, keepUnusedDataFor: Infinity }),
+  };
+});

@@ -202,7 +202,7 @@ export async function signInPhone(
 
   async function discardFailedGroup() {
     const group = (await readQueue()).groups.find(({ failureCode }) => failureCode);
-    await discardGroup({ database, files, storageName }, group!);
+    await discardGroup({ ...context, files, storageName }, group!);
   }
 
   return {
@@ -211,6 +211,7 @@ export async function signInPhone(
     files,
     database,
     apiClient,
+    services,
     context,
     engine,
     onAuthSessionEnded,

@@ -70,6 +70,7 @@ export function createTestAdapters(device = createSimulatedDevice()): Adapters {
       return driver;
     },
     tokenStore: createMemoryTokenStore(),
+    signedOutTokenStore: createMemoryTokenStore(),
     browser: { returnUrl: 'shiftproof://sso', openAuthSession: async () => null },
     files: createMemoryFileStore(),
     documentPicker: { pickFile: async () => null },

@@ -9,7 +9,7 @@ import sirv from 'sirv';
 import { getLoopbackUrl, listBackendProcesses } from '../../dev/services/backend';
 import { dropDatabase, prepareDatabase } from '../../dev/services/database';
 import { checkServerPrerequisites } from '../../dev/services/prerequisites';
-import { EXPO_ENVIRONMENT, startProcesses, waitForUrl } from '../../dev/services/processes';
+import { EXPO_ENVIRONMENT, startProcesses } from '../../dev/services/processes';
 
 // Expo accepts an output directory inside its project root only.
 const PREVIEW_DIRECTORY = 'dev/build';
@@ -45,14 +45,35 @@ export default async function startEnvironment() {
   process.env.E2E_PREVIEW_URL = options.previewUrl;
   process.env.E2E_SERVER_URL = getLoopbackUrl(options.apiPort);
   process.env.E2E_INBOX_URL = getLoopbackUrl(options.inboxPort);
-  await waitForUrl(`${process.env.E2E_SERVER_URL}/health`);
-  await waitForUrl(`${process.env.E2E_INBOX_URL}/api/healthz`);
-  await waitForUrl(`${getLoopbackUrl(options.oidcPort)}/.well-known/openid-configuration`);
 
-  return async () => {
+  async function stopEnvironment() {
     previewServer.close();
     await backend.stop();
     await dropDatabase(databaseName);
     await rm(options.mediaDirectory, { recursive: true });
+  }
+
+  try {
+    await backend.waitForUrl(`${process.env.E2E_SERVER_URL}/health`);
+    await backend.waitForUrl(`${process.env.E2E_INBOX_URL}/api/healthz`);
+    await backend.waitForUrl(
+      `${getLoopbackUrl(options.oidcPort)}/.well-known/openid-configuration`,
+    );
+  } catch (error) {
+    await stopEnvironment();
+    throw error;
+  }
+
+  let isTearingDown = false;
+  void backend.ended.then(() => {
+    if (!isTearingDown) {
+      console.error('A backend process exited, so the test run is interrupted.');
+      // Playwright answers SIGINT by skipping the remaining tests and running the teardown.
+      process.kill(process.pid, 'SIGINT');
+    }
+  });
+  return () => {
+    isTearingDown = true;
+    return stopEnvironment();
   };
 }

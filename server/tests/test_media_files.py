@@ -7,8 +7,9 @@ import pytest
 from PIL import Image
 
 from shiftproof.domain.enums import Role
+from shiftproof.jobs.media_files import purge_removed_media_files
 from tests.support.entries import create_media_entry, push_task
-from tests.support.sync import apply_entries, pull_documents
+from tests.support.sync import apply_entries, create_entry, pull_documents, push_entries
 from tests.support.tenants import create_member
 
 
@@ -113,3 +114,38 @@ def test_file_is_forbidden_outside_its_site(client, tenant, other_tenant, media_
     ]
 
     assert {member.get(f"/media/{media_id}").status_code for member in outsiders} == {403}
+
+
+def create_discard_entry(media_id):
+    return create_entry("media", {"action": "discardUpload"}, media_id)
+
+
+def test_discarded_upload_is_marked_failed(tenant, media_id):
+    apply_entries(tenant.worker, [create_discard_entry(media_id)])
+
+    assert pull_documents(tenant.supervisor, "media")[0]["uploadState"] == "failed"
+
+
+def test_discard_does_not_affect_a_file_that_arrived(tenant, media_id):
+    upload_file(tenant.worker, media_id, encode_image())
+
+    push_entries(tenant.worker, [create_discard_entry(media_id)])
+
+    assert pull_documents(tenant.supervisor, "media")[0]["uploadState"] == "uploaded"
+
+
+def test_discarding_a_colleagues_upload_is_forbidden(tenant, media_id):
+    assert push_entries(tenant.colleague, [create_discard_entry(media_id)]) == ["forbidden"]
+
+
+def test_purge_deletes_only_the_file_of_a_removed_record(session, settings, tenant, media_id):
+    removed = create_media_entry("tasks", push_task(tenant.supervisor))
+    apply_entries(tenant.worker, [removed])
+    upload_file(tenant.worker, media_id, encode_image())
+    upload_file(tenant.worker, removed["docId"], encode_image())
+    apply_entries(tenant.worker, [create_entry("media", None, removed["docId"])])
+
+    purge_removed_media_files(session, settings)
+
+    paths = (settings.media_directory / str(tenant.org_id)).glob("*/photo/*")
+    assert [path.name for path in paths] == [media_id]

@@ -234,6 +234,8 @@ export interface Adapters {
   /** Opens or creates the SQLite file `name`. The same name resolves to the same data. */
   openSqlDriver(name: string): Promise<SqlDriver>;
   tokenStore: TokenStore;
+  /** Holds the tokens of a signed-out auth session, only until the server has revoked it. */
+  signedOutTokenStore: TokenStore;
   location: LocationProvider;
   permissions: PermissionGateway;
   camera: Camera;

@@ -1,6 +1,6 @@
-import type { StoredTokens, TokenStore } from '../adapters/types';
+import type { Adapters, StoredTokens, TokenStore } from '../adapters/types';
 import type { Schemas } from '../types/api';
-import { AppError, getErrorCode } from '../utils/errors';
+import { AppError, getErrorCode, RefusalError } from '../utils/errors';
 import { sendRequest } from './api/transport';
 
 export type SignInRequest =
@@ -36,14 +36,32 @@ async function revokeAuthSession({ serverUrl, refreshToken }: StoredTokens): Pro
   await sendRequest({ ...request, url: '/auth/logout', headers });
 }
 
-/** Erases the tokens without waiting for the server, so that signing out works offline. */
-export async function endAuthSession(tokenStore: TokenStore): Promise<void> {
+/** Works offline: the tokens are set aside for `revokeSignedOutSession`, and serve nothing else. */
+export async function endAuthSession({ tokenStore, signedOutTokenStore }: Adapters): Promise<void> {
   const tokens = await tokenStore.load();
-  await tokenStore.clear();
   if (tokens) {
-    revokeAuthSession(tokens).catch((error: unknown) =>
-      console.info(`auth session was not revoked: ${getErrorCode(error)}`),
-    );
+    await signedOutTokenStore.save(tokens);
+  }
+  await tokenStore.clear();
+}
+
+/** Does nothing if no session waits. Keeps the tokens for another try if the server is down. */
+export async function revokeSignedOutSession({ signedOutTokenStore }: Adapters): Promise<void> {
+  const tokens = await signedOutTokenStore.load();
+  if (!tokens) {
+    return;
+  }
+  try {
+    await revokeAuthSession(tokens);
+  } catch (error) {
+    if (!(error instanceof RefusalError && error.status === 401)) {
+      console.info(`auth session was not revoked: ${getErrorCode(error)}`);
+      return;
+    }
+  }
+  // A later sign-out may have stored its own tokens during the requests.
+  if ((await signedOutTokenStore.load())?.refreshToken === tokens.refreshToken) {
+    await signedOutTokenStore.clear();
   }
 }
 

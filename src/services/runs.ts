@@ -134,6 +134,20 @@ export function startRun(context: WriteContext, input: RunStartInput): Promise<s
   });
 }
 
+/** Gives a run in progress its first location. Completing the run replaces it. */
+export function locateRun(
+  context: WriteContext,
+  { site, runId, locationFix }: { site: Site; runId: string; locationFix: LocationFix },
+): Promise<void> {
+  return context.database.write(async transaction => {
+    const detail = await getRunDetail(transaction, runId);
+    if (detail.run.status === 'in_progress' && detail.run.locatedBy === null) {
+      const columns = buildLocationColumns(site, context.userId, locationFix);
+      await updateRun(transaction, context, detail, columns, { action: 'locate', locationFix });
+    }
+  });
+}
+
 /** These rows get no outbox entry: the server creates the same tasks under the same ids. */
 async function storeCorrectiveTasks(
   transaction: Connection,

@@ -131,6 +131,7 @@ export class DocumentStore {
       ...(existing ?? { orgId, siteId, ...deriveFields(entry, userId) }),
       ...fields,
       ...(changes as object | undefined),
+      ...(action === 'discardUpload' && { uploadState: 'failed' }),
       id: entry.docId,
     });
     return 'applied';

@@ -112,6 +112,7 @@ class MediaParent(StrEnum):
 class UploadState(StrEnum):
     PENDING = auto()
     UPLOADED = auto()
+    FAILED = auto()
 
 
 class PackStatus(StrEnum):

@@ -91,7 +91,10 @@ def list_figures(records: SiteRecords, entries: Sequence[DayEntry]) -> list[Figu
         Figure(f"{len(runs):,}", "Records in this pack"),
         create_problem_figure(sum(record.has_late_sync for record in runs), "Records synced late"),
         Figure(f"{len(upload_states):,}", "Photos and signatures"),
-        create_problem_figure(upload_states.count(UploadState.PENDING), "Images not uploaded yet"),
+        create_problem_figure(
+            len(upload_states) - upload_states.count(UploadState.UPLOADED),
+            "Images not uploaded yet",
+        ),
     ]
 
 

@@ -36,7 +36,7 @@ def get_evidence_height(media: Sequence[MediaDocument]) -> float:
 
 
 def read_verified_file(settings: Settings, media: MediaDocument) -> bytes:
-    if media.upload_state is UploadState.PENDING:
+    if media.upload_state is not UploadState.UPLOADED:
         raise UnavailableImageError("Not uploaded from the phone yet")
     try:
         content = get_media_path(settings, media).read_bytes()

@@ -54,7 +54,9 @@ def list_remarks(record: RunRecord) -> Cell:
         remarks.append(Text(failures, styles.CAPTION.with_color(styles.DANGER)))
     if changed_count := record.changed_answer_count:
         remarks.append(Text(wording.format_count(changed_count, "changed answer"), styles.NOTICE))
-    if pending_count := sum(media.upload_state is UploadState.PENDING for media in record.media):
+    if pending_count := sum(
+        media.upload_state is not UploadState.UPLOADED for media in record.media
+    ):
         images = wording.format_count(pending_count, "image")
         remarks.append(Text(f"{images} not uploaded", styles.NOTICE))
     if record.has_late_sync:

@@ -14,6 +14,7 @@ from shiftproof.jobs.credentials import purge_expired_credentials
 from shiftproof.jobs.deletions import delete_due_accounts
 from shiftproof.jobs.inspection_packs import build_queued_packs, purge_expired_packs
 from shiftproof.jobs.mail import send_pending_mail
+from shiftproof.jobs.media_files import purge_removed_media_files
 from shiftproof.jobs.missed_clock_outs import flag_missed_clock_outs
 from shiftproof.jobs.notifications import (
     deliver_notifications,
@@ -45,4 +46,5 @@ def list_jobs(settings: JobSettings) -> list[Job]:
         Job(delete_due_accounts, 60),
         Job(unassign_departed_members, settings.job_poll_interval_seconds),
         Job(purge_notifications, 3600),
+        Job(purge_removed_media_files, 3600),
     ]

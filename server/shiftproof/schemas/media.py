@@ -1,6 +1,6 @@
 """Documents, outbox entries and the upload response of photos and signatures."""
 
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -31,9 +31,15 @@ class MediaCreate(MediaFields):
     action: Literal["create"]
 
 
+class MediaUploadDiscard(ApiModel):
+    """The author has given up the upload. The record stays, to show that a file is missing."""
+
+    action: Literal["discardUpload"]
+
+
 class MediaEntry(Entry):
     collection: Literal["media"]
-    payload: MediaCreate | None
+    payload: Annotated[MediaCreate | MediaUploadDiscard, Field(discriminator="action")] | None
 
 
 class MediaUploadResponse(ApiModel):

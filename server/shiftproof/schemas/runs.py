@@ -65,9 +65,16 @@ class RunAbandonment(ApiModel):
     reason: Paragraph
 
 
+class RunLocation(ApiModel):
+    """The first fix after the start, which a device rarely has at the moment of starting."""
+
+    action: Literal["locate"]
+    location_fix: LocationFix
+
+
 class RunEntry(Entry):
     collection: Literal["runs"]
-    payload: RunStart | RunCompletion | RunAbandonment = Field(discriminator="action")
+    payload: RunStart | RunLocation | RunCompletion | RunAbandonment = Field(discriminator="action")
 
 
 class ResponseFields(ApiModel):

@@ -46,7 +46,7 @@ def upload_file(
     with write_stream(session, media.org_id, media.site_id) as writer:
         # The record may have changed while the file was written, which holds no stream lock.
         media = load_readable_media(session, caller, media_id)
-        if media.upload_state is UploadState.PENDING:
+        if media.upload_state is not UploadState.UPLOADED:
             media.upload_state = UploadState.UPLOADED
             media.remote_url = remote_url
             media.sha256 = digest
@@ -58,6 +58,6 @@ def upload_file(
 def read_file(session: Session, settings: Settings, caller: Caller, media_id: UUID) -> bytes:
     media = load_readable_media(session, caller, media_id)
     path = media_files.get_media_path(settings, media)
-    if media.upload_state is UploadState.PENDING or not path.exists():
+    if media.upload_state is not UploadState.UPLOADED or not path.exists():
         raise ApiError(404, ErrorCode.NOT_FOUND, f"media {media_id} has no file")
     return path.read_bytes()

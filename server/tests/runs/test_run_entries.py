@@ -107,3 +107,24 @@ def test_offline_run_is_graded_as_answered_after_its_template_changes(tenant, te
     apply_entries(tenant.worker, run.create_completed_run(4))
 
     assert pull_documents(tenant.supervisor, "responses")[0]["result"] == "pass"
+
+
+def create_location_entry(run, lat):
+    location_fix = {"lat": lat, "lng": SITE_LNG, "accuracyM": 10, "mocked": False}
+    return create_entry("runs", {"action": "locate", "locationFix": location_fix}, run.run_id)
+
+
+def test_abandoned_run_keeps_the_location_that_followed_its_start(tenant, run):
+    entries = [run.create_start(), create_location_entry(run, SITE_LAT), run.create_abandonment()]
+
+    apply_entries(tenant.worker, entries)
+
+    assert pull_run(tenant)["insideFence"] is True
+
+
+def test_later_location_does_not_replace_the_first(tenant, run, colleague_run):
+    apply_entries(tenant.worker, [run.create_start(), create_location_entry(run, SITE_LAT)])
+
+    push_entries(tenant.colleague, [create_location_entry(colleague_run, SITE_LAT + 1)])
+
+    assert pull_run(tenant)["lat"] == SITE_LAT

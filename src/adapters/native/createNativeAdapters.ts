@@ -19,6 +19,7 @@ export function createNativeAdapters(): Adapters {
   return {
     openSqlDriver,
     tokenStore: createTokenStore(),
+    signedOutTokenStore: createTokenStore('signedOutTokens'),
     location: createLocationProvider(),
     permissions,
     camera,

@@ -7,21 +7,20 @@ import {
 } from 'react-native-keychain';
 import type { StoredTokens, TokenStore } from '../types';
 
-const SERVICE = 'com.shiftproof.app.tokens';
-
-async function readKeychain(): Promise<StoredTokens | null> {
-  const credentials = await getGenericPassword({ service: SERVICE });
+async function readKeychain(service: string): Promise<StoredTokens | null> {
+  const credentials = await getGenericPassword({ service });
   return credentials ? (JSON.parse(credentials.password) as StoredTokens) : null;
 }
 
 /** Every request loads the tokens, and a Keystore read is slow, so they are cached in memory. */
-export function createTokenStore(): TokenStore {
+export function createTokenStore(entryName = 'tokens'): TokenStore {
+  const service = `com.shiftproof.app.${entryName}`;
   let cache: { tokens: StoredTokens | null } | undefined;
 
   return {
     async load() {
       if (!cache) {
-        const tokens = await readKeychain();
+        const tokens = await readKeychain(service);
         // A save or clear that finished during the read is newer than its result.
         cache ??= { tokens };
       }
@@ -30,20 +29,20 @@ export function createTokenStore(): TokenStore {
 
     async save(tokens) {
       const result = await setGenericPassword(tokens.userId, JSON.stringify(tokens), {
-        service: SERVICE,
+        service,
         // Background sync reads the tokens while the phone is locked.
         accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
         storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
       });
       if (!result) {
-        throw new Error(`setGenericPassword returned false for service ${SERVICE}`);
+        throw new Error(`setGenericPassword returned false for service ${service}`);
       }
       cache = { tokens };
     },
 
     async clear() {
       cache = { tokens: null };
-      await resetGenericPassword({ service: SERVICE });
+      await resetGenericPassword({ service });
     },
   };
 }

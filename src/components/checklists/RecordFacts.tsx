@@ -57,7 +57,7 @@ export function RecordFacts({ record: { run, answers } }: RecordFactsProps): Rea
     endedAt && run.serverTime ? Date.parse(run.serverTime) - Date.parse(endedAt) : 0;
   const pendingMedia = answers
     .flatMap(answer => answer.media)
-    .filter(({ uploadState }) => uploadState !== 'uploaded');
+    .filter(({ uploadState }) => uploadState === 'pending');
 
   return (
     <ListGroup>

@@ -33,6 +33,7 @@ export function ReasonField({
           <Chip
             key={reason}
             role="radio"
+            fill
             label={reason}
             selected={reason === value}
             onPress={() => onChange(reason)}

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { CloudOff, Image as ImageIcon, UploadCloud } from 'react-native-feather';
+import { AlertCircle, CloudOff, Image as ImageIcon, UploadCloud } from 'react-native-feather';
 import { useMediaUri } from '../../hooks/media/useMediaUri';
 import type { MediaSource } from '../../services/media/download';
 import { fixedColors } from '../../styles/colors';
@@ -21,6 +21,7 @@ interface MediaImageProps {
 const PLACEHOLDERS = {
   loading: { icon: ImageIcon, text: 'Loading' },
   not_uploaded: { icon: UploadCloud, text: 'Still uploading from the phone that took it' },
+  failed: { icon: AlertCircle, text: 'Could not be uploaded from the phone that took it' },
   unavailable: { icon: CloudOff, text: 'Shows when you are back online' },
 };
 
@@ -45,7 +46,7 @@ export function MediaImage({ media, fit = 'cover', style }: MediaImageProps): Re
       </View>
     );
   }
-  const { icon, text } = PLACEHOLDERS[file.state];
+  const { icon, text } = PLACEHOLDERS[media.uploadState === 'failed' ? 'failed' : file.state];
   return (
     <View
       accessible

@@ -18,6 +18,8 @@ import { PhotoViewer } from './PhotoViewer';
 
 interface PhotoStripProps<Photo> {
   photos: readonly Photo[];
+  /** Colleagues' photos that are shown elsewhere and count towards the same limit. */
+  otherPhotoCount?: number;
   /** Shows the camera tile while there is room, and receives each photo that it takes. */
   onAdd?: (photo: CapturedMedia) => unknown;
   /** Offers removal in the viewer, after a confirmation. */
@@ -30,6 +32,7 @@ interface PhotoStripProps<Photo> {
 /** Thumbnails that open the full-screen viewer. */
 export function PhotoStrip<Photo extends MediaSource>({
   photos,
+  otherPhotoCount = 0,
   onAdd,
   onRemove,
   canRemove = () => onRemove !== undefined,
@@ -44,7 +47,7 @@ export function PhotoStrip<Photo extends MediaSource>({
       await onRemove?.(photoToRemove);
     }
   });
-  const isFull = photos.length >= MAX_PHOTO_COUNT;
+  const isFull = photos.length + otherPhotoCount >= MAX_PHOTO_COUNT;
 
   return (
     <Row wrap>
@@ -68,7 +71,8 @@ export function PhotoStrip<Photo extends MediaSource>({
       {onAdd && !isFull && <AddPhotoTile onCapture={onAdd} />}
       {onAdd && isFull && (
         <Typography variant="detail" color="textMuted">
-          The limit is {MAX_PHOTO_COUNT} photos. Remove one to add another.
+          The limit is {MAX_PHOTO_COUNT} photos
+          {otherPhotoCount > 0 ? ', including your colleagues’.' : '. Remove one to add another.'}
         </Typography>
       )}
       {children}

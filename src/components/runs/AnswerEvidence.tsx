@@ -12,6 +12,7 @@ import { TextField } from '../ui/TextField';
 import type { AnswerProps } from './answerProps';
 
 interface AnswerEvidenceProps extends AnswerProps {
+  colleaguePhotoCount: number;
   isNoteRequired: boolean;
   noteError?: string;
   /** Called when the note gets focus, so that the parent keeps it on screen while it is empty. */
@@ -24,6 +25,7 @@ export function AnswerEvidence({
   answer,
   draft,
   error,
+  colleaguePhotoCount,
   isNoteRequired,
   noteError,
   onNoteFocus,
@@ -38,6 +40,7 @@ export function AnswerEvidence({
       <Field label="Photos" hideLabel error={error}>
         <PhotoStrip
           photos={answer?.media.filter(({ kind }) => kind === 'photo') ?? []}
+          otherPhotoCount={colleaguePhotoCount}
           onAdd={photo => write(context => addAnswerMedia(context, target, photo))}
           onRemove={photo => write(context => removeAnswerMedia(context, target, photo))}
         >

@@ -64,6 +64,9 @@ export const ItemCard = memo(function ItemCard({
   const hasEvidence =
     Boolean(draft?.noteText ?? answer?.note) || answer?.media.some(({ kind }) => kind === 'photo');
   const invitesEvidence = item.kind === 'photo' || answer?.result === 'fail' || isNoteRequired;
+  const colleaguePhotos = colleagueAnswers
+    .flatMap(other => other.media)
+    .filter(({ kind }) => kind === 'photo');
   const answerProps = { target, answer, draft };
 
   return (
@@ -104,6 +107,7 @@ export const ItemCard = memo(function ItemCard({
         <AnswerEvidence
           {...answerProps}
           error={item.kind === 'photo' ? error : undefined}
+          colleaguePhotoCount={colleaguePhotos.length}
           isNoteRequired={isNoteRequired}
           noteError={showsNoteError ? NOTE_REQUIRED_MESSAGE : undefined}
           onNoteFocus={() => setIsEvidenceOpen(true)}

@@ -34,7 +34,7 @@ export function RunInProgress({ form, drafts }: RunInProgressProps): ReactElemen
     void listRef.current?.scrollToIndex({ index, animated: !isMotionReduced });
   }
 
-  const { complete, abandon, showsProblems } = useRunEnding(run.id, scrollToRow);
+  const { complete, abandon, showsProblems } = useRunEnding(run, scrollToRow);
   const problemCount = showsProblems ? listProblemIndexes(rows, drafts).length : 0;
   const unansweredIndex = rows.findIndex(({ result }) => result === null);
   const scrollAction: MenuAction = {

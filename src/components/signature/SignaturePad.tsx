@@ -32,9 +32,13 @@ export function SignaturePad({
   const svgRef = useRef<Svg>(null);
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [error, setError] = useState<string>();
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  // A tap leaves a dot, which is not a signature.
+  const isSigned = strokes.some(stroke => stroke.length > 1);
 
   function startStroke(point: Point): void {
     setError(undefined);
+    setIsConfirmingClose(false);
     setStrokes(previous => [...previous, [point]]);
   }
 
@@ -45,8 +49,7 @@ export function SignaturePad({
   const save = useAction(
     async () => {
       const svg = svgRef.current;
-      // A tap leaves a dot, which is not a signature.
-      if (!svg || !strokes.some(stroke => stroke.length > 1)) {
+      if (!svg || !isSigned) {
         setError('Sign in the box before saving');
         return;
       }
@@ -59,27 +62,49 @@ export function SignaturePad({
     saveError => setError(describeError(saveError)),
   );
 
+  function requestClose(): void {
+    if (isSigned) {
+      setIsConfirmingClose(true);
+    } else {
+      onClose();
+    }
+  }
+
+  const buttons = (
+    <Row align="stretch">
+      <Button
+        label="Clear"
+        variant="secondary"
+        onPress={() => setStrokes([])}
+        style={styles.narrowButton}
+      />
+      <Button label="Save" loading={save.isRunning} onPress={save.run} style={styles.wideButton} />
+    </Row>
+  );
+  // A sheet would open behind this modal.
+  const closeConfirmation = (
+    <>
+      <Typography variant="rowTitle" align="center" aria-live="polite">
+        Discard this signature?
+      </Typography>
+      <Row align="stretch">
+        <Button label="Discard" variant="danger" onPress={onClose} style={styles.narrowButton} />
+        <Button
+          label="Keep signing"
+          variant="secondary"
+          onPress={() => setIsConfirmingClose(false)}
+          style={styles.wideButton}
+        />
+      </Row>
+    </>
+  );
+
   return (
-    <FullScreenModal label="Signature pad" onClose={onClose}>
+    <FullScreenModal label="Signature pad" onClose={requestClose}>
       <Screen
         scrollable={false}
-        header={<ScreenHeader title="Signature" leading="close" onLeadingPress={onClose} />}
-        footer={
-          <Row align="stretch">
-            <Button
-              label="Clear"
-              variant="secondary"
-              onPress={() => setStrokes([])}
-              style={styles.clearButton}
-            />
-            <Button
-              label="Save"
-              loading={save.isRunning}
-              onPress={save.run}
-              style={styles.saveButton}
-            />
-          </Row>
-        }
+        header={<ScreenHeader title="Signature" leading="close" onLeadingPress={requestClose} />}
+        footer={isConfirmingClose ? closeConfirmation : buttons}
       >
         <Column gap="lg" style={styles.content}>
           <Column gap="xs">
@@ -112,6 +137,6 @@ export function SignaturePad({
 const styles = StyleSheet.create({
   // Not centred: the canvas must not move under the finger when the error disappears.
   content: { paddingHorizontal: spacing.lg, paddingTop: '12%' },
-  clearButton: { flex: 2 },
-  saveButton: { flex: 3 },
+  narrowButton: { flex: 2 },
+  wideButton: { flex: 3 },
 });

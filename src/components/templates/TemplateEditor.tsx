@@ -7,6 +7,7 @@ import type { Template } from '../../database/schema/templates';
 import type { ItemDetails } from '../../domain/templateItemForm';
 import { listSectionNames, upsertItem } from '../../domain/templateItemOrder';
 import { useTemplateEditor } from '../../hooks/templates/useTemplateEditor';
+import type { UnsavedTemplate } from '../../services/unsavedTemplates';
 import type { TemplateItem } from '../../types/api';
 import { ItemImporter } from '../itemImport/ItemImporter';
 import { Button } from '../ui/Button';
@@ -25,6 +26,8 @@ interface TemplateEditorProps {
   /** Without one, the editor creates a template. */
   template?: Template;
   items: TemplateItem[];
+  /** What an earlier visit left when the app's process ended. */
+  unsavedChanges: UnsavedTemplate | null;
 }
 
 type OpenItem = Pick<TemplateItem, 'id'> & Partial<ItemDetails>;
@@ -32,11 +35,12 @@ type OpenItem = Pick<TemplateItem, 'id'> & Partial<ItemDetails>;
 export function TemplateEditor({
   template,
   items: storedItems,
+  unsavedChanges,
 }: TemplateEditorProps): ReactElement {
   const [openItem, setOpenItem] = useState<OpenItem | null>(null);
   const [isImporting, setIsImporting] = useState(false);
   const isCovered = openItem !== null || isImporting;
-  const editor = useTemplateEditor(template, storedItems, isCovered);
+  const editor = useTemplateEditor(template, storedItems, unsavedChanges, isCovered);
   const { items, setItems, tab, save } = editor;
   const isOpenItemNew = !items.some(({ id }) => id === openItem?.id);
 

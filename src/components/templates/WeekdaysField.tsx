@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ALL_WEEKDAYS } from '../../domain/templateForm';
-import { radius, sizes } from '../../styles/metrics';
+import { radius, sizes, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { toggleValue } from '../../utils/arrays';
 import { Field } from '../ui/Field';
@@ -16,8 +16,12 @@ interface WeekdaysFieldProps {
   onChange: (values: number[]) => void;
 }
 
+const GAP = 3;
+const MIN_SINGLE_ROW_WINDOW_WIDTH = 7 * sizes.touchTarget + 6 * GAP + 2 * spacing.lg;
+
 export function WeekdaysField({ values, error, onChange }: WeekdaysFieldProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < MIN_SINGLE_ROW_WINDOW_WIDTH;
   return (
     <Field label="Days" error={error}>
       <Row gap="none" wrap style={styles.days}>
@@ -30,7 +34,11 @@ export function WeekdaysField({ values, error, onChange }: WeekdaysFieldProps): 
               aria-label={getWeekdayName(weekday)}
               aria-checked={isSelected}
               onPress={() => onChange(toggleValue(values, weekday))}
-              style={[styles.day, isSelected && styles.selectedDay]}
+              style={[
+                styles.day,
+                isNarrow && styles.quarterWidth,
+                isSelected && styles.selectedDay,
+              ]}
             >
               <Typography
                 variant={isSelected ? 'bodyStrong' : 'label'}
@@ -48,11 +56,10 @@ export function WeekdaysField({ values, error, onChange }: WeekdaysFieldProps): 
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
-    // With this gap and minWidth, the seven days fit one row of a 360 pt phone.
-    days: { gap: 3 },
+    days: { gap: GAP },
     day: {
       flexGrow: 1,
-      minWidth: 44,
+      minWidth: sizes.touchTarget,
       maxWidth: 80,
       minHeight: sizes.touchTarget,
       alignItems: 'center',
@@ -62,6 +69,7 @@ const useStyles = createThemedStyles(colors =>
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
+    quarterWidth: { flexGrow: 0, width: '24%', maxWidth: '24%' },
     selectedDay: { borderColor: colors.primary, backgroundColor: colors.primary },
   }),
 );

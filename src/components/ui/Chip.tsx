@@ -13,6 +13,8 @@ interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   selected?: boolean;
   icon?: IconSource;
+  /** Shares the width of its row, so that more chips fit on one line. */
+  fill?: boolean;
 }
 
 export function Chip({
@@ -21,6 +23,7 @@ export function Chip({
   role = 'button',
   selected = false,
   icon = selected ? Check : undefined,
+  fill = false,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = selected ? 'primary' : 'text';
@@ -30,7 +33,7 @@ export function Chip({
       aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={() => onPress()}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, fill && styles.fill, selected && styles.selected]}
     >
       {icon && <Icon source={icon} size={16} color={color} />}
       <Typography variant="label" color={color} style={styles.label}>
@@ -54,6 +57,7 @@ const useStyles = createThemedStyles(colors =>
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
+    fill: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
     selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
     label: { flexShrink: 1 },
   }),

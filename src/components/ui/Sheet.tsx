@@ -16,6 +16,7 @@ import { createThemedStyles } from '../../styles/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { useHideScreenFromReader } from './SheetHost';
+import { useMoveToastToTop } from './ToastHost';
 import { Typography } from './Typography';
 
 interface SheetProps {
@@ -55,6 +56,7 @@ function PresentedSheet({ title, onClose, children }: Omit<SheetProps, 'visible'
   const isMountedRef = useRef(false);
   useBackButton(onClose);
   useHideScreenFromReader();
+  useMoveToastToTop();
   useAnnouncement(title);
 
   useEffect(() => {

@@ -4,7 +4,7 @@ import { AlertCircle, CheckCircle } from 'react-native-feather';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/app/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/useStore';
-import { toastExpired } from '../../store/slices/toast';
+import { sheetClosed, sheetOpened, toastExpired } from '../../store/slices/toast';
 import { fixedColors } from '../../styles/colors';
 import { radius, sizes, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
@@ -15,11 +15,21 @@ const DURATIONS_MS = { success: 2500, error: 6000 };
 // Clears a footer button or the tab bar.
 const BOTTOM_OFFSET = sizes.button + spacing.xxl + spacing.sm;
 
+/** Keeps toasts away from the calling sheet for as long as it is mounted. */
+export function useMoveToastToTop(): void {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    dispatch(sheetOpened());
+    return () => void dispatch(sheetClosed());
+  }, [dispatch]);
+}
+
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast.current);
+  const isSheetOpen = useAppSelector(state => state.toast.openSheetCount > 0);
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -34,10 +44,13 @@ export function ToastHost(): ReactElement | null {
     return null;
   }
   const isError = toast.kind === 'error';
+  const position = isSheetOpen
+    ? { top: insets.top + spacing.sm }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
   return (
     <View
       role={isError ? 'alert' : 'status'}
-      style={[styles.toast, isError && styles.error, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.toast, isError && styles.error, position]}
     >
       <Icon source={isError ? AlertCircle : CheckCircle} color="surface" />
       <Typography variant="label" color="surface" style={styles.message}>

@@ -16,7 +16,7 @@ export function useAuthSession(): AuthSessionControls {
       store.dispatch(signedIn(await startAuthSession(adapters.tokenStore, serverUrl, request)));
     },
     async signOut() {
-      await endAuthSession(adapters.tokenStore);
+      await endAuthSession(adapters);
       clearAccount(store, null);
     },
   };

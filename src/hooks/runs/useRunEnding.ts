@@ -1,11 +1,12 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import type { Run } from '../../database/schema/runs';
 import { abandonRun, completeRun } from '../../services/runs';
 import { type Action, useAction } from '../app/useAction';
 import { useWriteContext } from '../app/useWriteContext';
-import { useOptionalLocationFix } from '../clock/useOptionalLocationFix';
 import { useWorkspace } from '../sites/useWorkspace';
+import { useRunLocation } from './useRunLocation';
 
 export interface RunEnding {
   complete: Action<[]>;
@@ -15,10 +16,11 @@ export interface RunEnding {
 }
 
 /** `onProblem` receives the index of the first row that keeps the run from being completed. */
-export function useRunEnding(runId: string, onProblem: (rowIndex: number) => void): RunEnding {
+export function useRunEnding(run: Run, onProblem: (rowIndex: number) => void): RunEnding {
+  const runId = run.id;
   const { org, site } = useWorkspace();
   const context = useWriteContext(org.id);
-  const getLocationFix = useOptionalLocationFix();
+  const getLocationFix = useRunLocation(run);
   const [showsProblems, setShowsProblems] = useState(false);
 
   const complete = useAction(async () => {

@@ -22,8 +22,8 @@ export interface SyncQueueControls {
 }
 
 export function useSyncQueue(): SyncQueueControls {
-  const { database, storageName, syncEngine } = useUserServices();
-  const { files } = useAdapters();
+  const { database, storageName, syncEngine, userId } = useUserServices();
+  const { files, timeProvider } = useAdapters();
   const { showSuccess } = useToast();
   return {
     queue: useLiveQuery(readSyncQueue),
@@ -33,7 +33,7 @@ export function useSyncQueue(): SyncQueueControls {
       void syncEngine.syncNow();
     }),
     discard: useAction(async (group: QueueGroup) => {
-      await discardGroup({ database, files, storageName }, group);
+      await discardGroup({ database, files, storageName, timeProvider, userId }, group);
       showSuccess('Discarded');
       void syncEngine.syncNow();
     }),

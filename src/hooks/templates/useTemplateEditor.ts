@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { type Dispatch, type SetStateAction, useState } from 'react';
-import { type Control, useForm } from 'react-hook-form';
+import { type Dispatch, type SetStateAction, useEffect, useMemo, useState } from 'react';
+import { type Control, useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { Template } from '../../database/schema/templates';
 import {
@@ -11,7 +11,10 @@ import {
   type TemplateSettings,
 } from '../../domain/templateForm';
 import { createTemplate, editTemplate, type TemplateDraft } from '../../services/templates';
+import { storeUnsavedTemplate, type UnsavedTemplate } from '../../services/unsavedTemplates';
 import type { TemplateItem } from '../../types/api';
+import { getChangedFields, hasFields } from '../../utils/changedFields';
+import { describeError } from '../../utils/errorMessages';
 import { type Action, useAction } from '../app/useAction';
 import { type LeaveGuard, useLeaveGuard } from '../app/useLeaveGuard';
 import { useNewId } from '../app/useNewId';
@@ -37,6 +40,7 @@ export interface TemplateEditorState {
 export function useTemplateEditor(
   template: Template | undefined,
   storedItems: TemplateItem[],
+  unsavedChanges: UnsavedTemplate | null,
   isItemFormOpen: boolean,
 ): TemplateEditorState {
   const navigation = useNavigation();
@@ -48,13 +52,39 @@ export function useTemplateEditor(
     settings: template ? normalizeSettings(template) : createDefaultSettings(site.id),
     items: storedItems,
   }));
-  const [items, setItems] = useState(storedItems);
+  const [items, setItems] = useState(unsavedChanges?.items ?? storedItems);
   const [tab, setTab] = useState<TemplateEditorTab>(template ? 'items' : 'details');
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(templateFormSchema),
-    defaultValues: initialDraft.settings,
+    defaultValues: { ...initialDraft.settings, ...unsavedChanges?.settings },
   });
-  const guard = useLeaveGuard(formState.isDirty || items !== initialDraft.items || isItemFormOpen);
+  const formValues = useWatch({ control });
+  const changes = useMemo((): UnsavedTemplate | null => {
+    const settings = getChangedFields<Partial<TemplateSettings>>(initialDraft.settings, formValues);
+    const changedItems = items === initialDraft.items ? undefined : items;
+    return hasFields(settings) || changedItems ? { settings, items: changedItems } : null;
+  }, [initialDraft, formValues, items]);
+  const leaveGuard = useLeaveGuard(changes !== null || isItemFormOpen);
+  const templateId = template?.id;
+  const [isRestored] = useState(unsavedChanges !== null);
+
+  useEffect(() => {
+    if (isRestored) {
+      showSuccess('Your unsaved changes are back');
+    }
+  }, [isRestored, showSuccess]);
+
+  useEffect(() => {
+    storeUnsavedTemplate(context, templateId, changes).catch(error =>
+      showError(describeError(error)),
+    );
+  }, [context, templateId, changes, showError]);
+
+  const discard = useAction(async () => {
+    await storeUnsavedTemplate(context, templateId, null);
+    leaveGuard.confirmLeave();
+  });
+  const guard = { ...leaveGuard, confirmLeave: discard.run };
 
   function showItems(): void {
     Keyboard.dismiss();
@@ -72,6 +102,7 @@ export function useTemplateEditor(
     } else {
       await createTemplate(context, newTemplateId, { settings, items });
     }
+    await storeUnsavedTemplate(context, templateId, null);
     showSuccess('Template saved');
     guard.allowLeave();
     navigation.goBack();

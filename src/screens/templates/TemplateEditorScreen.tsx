@@ -9,9 +9,15 @@ import { findTemplateWithItems } from '../../database/queries/templateEditing';
 import { canEditTemplate, isManager } from '../../domain/permissions';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { findUnsavedTemplate, type UnsavedTemplate } from '../../services/unsavedTemplates';
 import type { ScreenProps } from '../../types/navigation';
 
-function StoredTemplate({ templateId }: { templateId: string }): ReactElement {
+interface StoredTemplateProps {
+  templateId: string;
+  unsavedChanges: UnsavedTemplate | null;
+}
+
+function StoredTemplate({ templateId, unsavedChanges }: StoredTemplateProps): ReactElement {
   const { member } = useWorkspace();
   const stored = useLiveQuery(findTemplateWithItems, templateId);
 
@@ -23,17 +29,25 @@ function StoredTemplate({ templateId }: { templateId: string }): ReactElement {
   }
   const { template, items } = stored;
   return canEditTemplate(member, template.siteIds) ? (
-    <TemplateEditor template={template} items={items} />
+    <TemplateEditor template={template} items={items} unsavedChanges={unsavedChanges} />
   ) : (
     <ReadOnlyTemplate template={template} items={items} />
   );
 }
 
 export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>): ReactElement {
-  const { member } = useWorkspace();
+  const { org, member } = useWorkspace();
   const { templateId } = route.params;
+  const unsavedChanges = useLiveQuery(findUnsavedTemplate, org.id, templateId);
   if (!isManager(member)) {
     return <UnavailableScreen title="Template" />;
   }
-  return templateId ? <StoredTemplate templateId={templateId} /> : <TemplateEditor items={[]} />;
+  if (unsavedChanges === undefined) {
+    return <Screen header={<ScreenHeader title="Template" />} />;
+  }
+  return templateId ? (
+    <StoredTemplate templateId={templateId} unsavedChanges={unsavedChanges} />
+  ) : (
+    <TemplateEditor items={[]} unsavedChanges={unsavedChanges} />
+  );
 }

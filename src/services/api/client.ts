@@ -53,7 +53,12 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         data: { refreshToken: tokens.refreshToken },
       });
       // Loading again fails if the user signed out while the request was in flight.
-      await tokenStore.save({ ...(await loadTokens()), accessToken, refreshToken });
+      const currentTokens = await loadTokens();
+      if (currentTokens.refreshToken !== tokens.refreshToken) {
+        // The user has signed in again, and the refreshed auth session is being revoked.
+        return currentTokens.accessToken;
+      }
+      await tokenStore.save({ ...tokens, accessToken, refreshToken });
       return accessToken;
     } catch (error) {
       if (isUnauthorized(error)) {

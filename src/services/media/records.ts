@@ -1,6 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Connection } from '../../database/client';
-import { type Media, media, mediaUploads } from '../../database/schema/media';
+import { type Media, media, type MediaUpload, mediaUploads } from '../../database/schema/media';
 import { enqueueChange } from '../sync/enqueue';
 import type { WriteContext } from '../writeContext';
 import type { CapturedMedia } from './capture';
@@ -20,17 +20,15 @@ export async function attachMedia(
   const { id, localPath, ...image } = file;
   const { siteId, label, ...parentFields } = parent;
   const { orgId, userId } = context;
-  await transaction
-    .insert(media)
-    .values({
-      id,
-      orgId,
-      siteId,
-      authorId: userId,
-      uploadState: 'pending',
-      ...image,
-      ...parentFields,
-    });
+  await transaction.insert(media).values({
+    id,
+    orgId,
+    siteId,
+    authorId: userId,
+    uploadState: 'pending',
+    ...image,
+    ...parentFields,
+  });
   await transaction.insert(mediaUploads).values({
     mediaId: id,
     orgId,
@@ -67,4 +65,26 @@ export async function removeMedia(
     parentIds: [parentId],
     label,
   });
+}
+
+/** Tells the server that the file will never arrive, unless its record has left this phone. */
+export async function markUploadDiscarded(
+  transaction: Connection,
+  context: WriteContext,
+  { mediaId, siteId, label }: MediaUpload,
+): Promise<void> {
+  const changedRows = await transaction
+    .update(media)
+    .set({ uploadState: 'failed' })
+    .where(and(eq(media.id, mediaId), eq(media.uploadState, 'pending')))
+    .returning({ id: media.id });
+  if (changedRows.length > 0) {
+    await enqueueChange(transaction, context, {
+      collection: 'media',
+      docId: mediaId,
+      siteId,
+      payload: { action: 'discardUpload' },
+      label,
+    });
+  }
 }

@@ -1,6 +1,6 @@
 import { and, desc, eq, inArray, isNotNull } from 'drizzle-orm';
 import type { Connection } from '../../database/client';
-import { listEntrySummaries } from '../../database/queries/outbox';
+import { type EntrySummary, listEntrySummaries } from '../../database/queries/outbox';
 import { tasks } from '../../database/schema/tasks';
 import { templates, templateVersions } from '../../database/schema/templates';
 import type { DocumentKey } from './documents';
@@ -9,6 +9,10 @@ export interface DerivedTask extends DocumentKey {
   sourceRunId: string | null;
   /** True while the completion or abandonment that makes the server create this task is in the outbox. */
   isAwaited: boolean;
+}
+
+export function isRunEnding({ action }: EntrySummary): boolean {
+  return action === 'complete' || action === 'abandon';
 }
 
 /** Lists the corrective tasks that the device shows and the server has not confirmed. */
@@ -27,11 +31,7 @@ export async function listDerivedTasks(
   return rows.map(row => ({
     ...row,
     collection: 'tasks',
-    isAwaited: entries.some(
-      entry =>
-        (entry.action === 'complete' || entry.action === 'abandon') &&
-        entry.docId === row.sourceRunId,
-    ),
+    isAwaited: entries.some(entry => isRunEnding(entry) && entry.docId === row.sourceRunId),
   }));
 }
 

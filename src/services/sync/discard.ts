@@ -7,10 +7,15 @@ import {
 } from '../../database/queries/outbox';
 import { heldDocuments, outbox, streamCursors } from '../../database/schema/sync';
 import { getStreamId, splitForStatements, SYNCED_TABLES } from '../../database/syncedTables';
+import { markUploadDiscarded } from '../media/records';
+import type { WriteContext } from '../writeContext';
 import { type DeviceStorage, type SyncTransaction, writeAndRemoveFiles } from './context';
-import { listDerivedTasks, restoreCurrentVersions } from './derivedRows';
+import { isRunEnding, listDerivedTasks, restoreCurrentVersions } from './derivedRows';
 import { deleteMediaFiles, deleteRows, type DocumentKey, releaseHeldDocuments } from './documents';
 import type { QueueGroup } from './queue';
+
+/** The queue spans organisations, so each upload names its own. */
+type DiscardAuthor = Omit<WriteContext, 'orgId'>;
 
 interface DiscardPlan {
   entries: EntrySummary[];
@@ -51,8 +56,7 @@ async function planDiscard(connection: Connection, entryIds: Set<string>): Promi
       continue;
     }
     entries.push(entry);
-    const derivedTasks =
-      entry.action === 'complete' ? await listDerivedTasks(connection, siteId) : [];
+    const derivedTasks = isRunEnding(entry) ? await listDerivedTasks(connection, siteId) : [];
     const candidates: DocumentKey[] = [
       { collection, id: docId },
       ...derivedTasks.filter(task => task.sourceRunId === docId),
@@ -83,20 +87,31 @@ async function discardEntries(transaction: SyncTransaction, entryIds: string[]):
     .where(inArray(streamCursors.streamId, [...new Set(entries.map(getStreamId))]));
 }
 
-async function discardUploads(transaction: SyncTransaction, mediaIds: string[]): Promise<void> {
-  const uploads = await listUnsentUploads(transaction.connection);
+async function discardUploads(
+  transaction: SyncTransaction,
+  author: DiscardAuthor,
+  mediaIds: string[],
+): Promise<void> {
+  const { connection } = transaction;
+  const uploads = (await listUnsentUploads(connection)).filter(
+    upload => upload.state === 'failed' && mediaIds.includes(upload.mediaId),
+  );
+  for (const upload of uploads) {
+    await markUploadDiscarded(connection, { ...author, orgId: upload.orgId }, upload);
+  }
   await deleteMediaFiles(
     transaction,
-    uploads
-      .filter(upload => upload.state === 'failed' && mediaIds.includes(upload.mediaId))
-      .map(upload => ({ collection: 'media', id: upload.mediaId })),
+    uploads.map(upload => ({ collection: 'media', id: upload.mediaId })),
   );
 }
 
 /** Gives up a failed group, and returns its rows to the server's state. The caller starts a cycle. */
-export function discardGroup(storage: DeviceStorage, group: QueueGroup): Promise<void> {
-  return writeAndRemoveFiles(storage, async transaction => {
+export function discardGroup(
+  context: DeviceStorage & DiscardAuthor,
+  group: QueueGroup,
+): Promise<void> {
+  return writeAndRemoveFiles(context, async transaction => {
     await discardEntries(transaction, group.entryIds);
-    await discardUploads(transaction, group.mediaIds);
+    await discardUploads(transaction, context, group.mediaIds);
   });
 }

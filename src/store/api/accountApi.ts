@@ -6,7 +6,6 @@ export const accountApi = serverApi.injectEndpoints({
     // The argument is the server's URL, which keeps each server's result apart in the cache.
     getAuthOptions: build.query<Schemas['AuthOptions'], string>({
       query: () => ({ url: '/auth/options' }),
-      keepUnusedDataFor: 0,
     }),
     createOrg: build.mutation<Schemas['Me'], Schemas['OrgCreationRequest']>({
       query: data => ({ method: 'POST', url: '/orgs', data }),

@@ -32,7 +32,9 @@ MAX_MEDIA_COUNT = 5
 
 def preload_entries(context: PushContext, entries: Sequence[MediaEntry]) -> None:
     rows = context.rows
-    references: list[Media | MediaCreate] = [entry.payload for entry in entries if entry.payload]
+    references: list[Media | MediaCreate] = [
+        entry.payload for entry in entries if isinstance(entry.payload, MediaCreate)
+    ]
     references += rows.list_loaded(Media)
     for collection, model in PARENT_MODELS.items():
         rows.load(
@@ -92,9 +94,21 @@ def find_lock_time(context: PushContext, parent: Parent) -> datetime | None:
     return None
 
 
-def delete_media(context: PushContext, entry: MediaEntry, media: Media) -> EntryOutcome:
+def check_author(context: PushContext, media: Media) -> None:
     if media.author_id != context.caller.user_id:
         raise ForbiddenError(f"media {media.id} belongs to another user")
+
+
+def discard_upload(context: PushContext, media: Media) -> EntryOutcome:
+    check_author(context, media)
+    if media.upload_state is UploadState.PENDING:
+        media.upload_state = UploadState.FAILED
+        context.save(media)
+    return EntryOutcome.APPLIED
+
+
+def delete_media(context: PushContext, entry: MediaEntry, media: Media) -> EntryOutcome:
+    check_author(context, media)
     parent = get_parent(context, media)
     if locked_at := find_lock_time(context, parent):
         if context.correct_time(entry, entry.created_at) >= locked_at:
@@ -113,6 +127,8 @@ def apply_entry(context: PushContext, entry: MediaEntry) -> EntryOutcome:
     media = context.rows.find(Media, entry.doc_id)
     if entry.payload is None:
         return delete_media(context, entry, media) if media else EntryOutcome.APPLIED
+    if entry.payload.action == "discardUpload":
+        return discard_upload(context, media) if media else EntryOutcome.APPLIED
     return EntryOutcome.SUPERSEDED if media else create_media(context, entry, entry.payload)
 
 

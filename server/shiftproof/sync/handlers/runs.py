@@ -28,11 +28,15 @@ MAX_DATE_DIFFERENCE_DAYS = 1
 
 
 def preload_entries(context: PushContext, entries: Sequence[RunEntry]) -> None:
-    ended_run_ids = [entry.doc_id for entry in entries if entry.payload.action != "start"]
+    ended_run_ids = [
+        entry.doc_id for entry in entries if entry.payload.action in ("complete", "abandon")
+    ]
     context.rows.load_by(ItemResponse, ItemResponse.run_id, ended_run_ids)
     preload_corrective_tasks(context, ended_run_ids)
     version_ids = [
-        entry.payload.template_version_id for entry in entries if entry.payload.action != "abandon"
+        entry.payload.template_version_id
+        for entry in entries
+        if isinstance(entry.payload, RunStart | RunCompletion)
     ]
     for run_id in ended_run_ids:
         responses = context.rows.list_by(ItemResponse, ItemResponse.run_id, run_id)
@@ -131,6 +135,14 @@ def start_run(context: PushContext, entry: RunEntry, start: RunStart) -> EntryOu
     return EntryOutcome.APPLIED
 
 
+def locate_run(context: PushContext, entry: RunEntry, location_fix: LocationFix) -> EntryOutcome:
+    run = context.rows.get(Run, entry.doc_id)
+    if run.located_by is None:
+        set_location(context, run, location_fix)
+        context.save(run)
+    return EntryOutcome.APPLIED
+
+
 def complete_run(context: PushContext, entry: RunEntry, completion: RunCompletion) -> EntryOutcome:
     run = context.rows.get(Run, entry.doc_id)
     version = get_run_version(context, run, completion.template_version_id)
@@ -166,6 +178,8 @@ def abandon_run(context: PushContext, entry: RunEntry, abandonment: RunAbandonme
 def apply_entry(context: PushContext, entry: RunEntry) -> EntryOutcome:
     if entry.payload.action == "start":
         return start_run(context, entry, entry.payload)
+    if entry.payload.action == "locate":
+        return locate_run(context, entry, entry.payload.location_fix)
     if entry.payload.action == "complete":
         return complete_run(context, entry, entry.payload)
     return abandon_run(context, entry, entry.payload)

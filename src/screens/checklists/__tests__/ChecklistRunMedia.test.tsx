@@ -7,7 +7,9 @@ import {
   typeAndBlur,
 } from '../../../../dev/testing/runForm';
 import { createItem } from '../../../../dev/testing/templates';
+import { COLLEAGUE_ID } from '../../../../dev/testing/workspace';
 import { media } from '../../../database/schema/media';
+import { addAnswerMedia } from '../../../services/responses';
 
 function createScanItem(expectedCode: string) {
   return createItem({ label: 'Extinguisher tag', kind: 'scan', expectedCode });
@@ -46,13 +48,28 @@ describe('a photo item', () => {
   const item = createItem({ label: 'Shop front', kind: 'photo' });
 
   it('queues its response before its photo', async () => {
-    const { context } = await renderRunScreen([item]);
+    const { context } = await renderRunScreen([item], { device: { position: null } });
 
     await pressButton('Add photo');
 
     await screen.findByText('1 of 1 answered');
     const { outbox } = await readRunTables(context);
     expect(outbox.map(entry => entry.collection)).toEqual(['runs', 'responses', 'media']);
+  });
+
+  it("counts a colleague's photos towards the limit", async () => {
+    const photo = { kind: 'photo', width: 8, height: 6, localPath: '', capturedAt: '' } as const;
+    await renderRunScreen([item], {
+      seed: async (context, { target }) => {
+        for (const id of ['a', 'b', 'c', 'd']) {
+          await addAnswerMedia({ ...context, userId: COLLEAGUE_ID }, target, { ...photo, id });
+        }
+      },
+    });
+
+    await pressButton('Add photo');
+
+    expect(await screen.findByText(/The limit is 5 photos/)).toBeOnTheScreen();
   });
 
   it('is unanswered once its last photo is removed', async () => {
@@ -116,6 +133,16 @@ describe('a signature item', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Sign in the box before saving')).toBeOnTheScreen();
+  });
+
+  it('asks before closing with strokes', async () => {
+    await renderRunScreen([item]);
+    await pressButton('Sign');
+    await drawStroke();
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard this signature?')).toBeOnTheScreen();
   });
 
   it('is answered by a saved signature', async () => {

@@ -175,3 +175,11 @@ it('explains a run that is gone', async () => {
 
   expect(await screen.findByText('This checklist is no longer available')).toBeOnTheScreen();
 });
+
+it('records the first location fix on a run in progress', async () => {
+  const { context } = await renderRunScreen([EXIT_ITEM]);
+
+  await waitFor(async () =>
+    expect((await readRunTables(context)).runs).toMatchObject([{ insideFence: true }]),
+  );
+});

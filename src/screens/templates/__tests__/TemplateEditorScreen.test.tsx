@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createItem } from '../../../../dev/testing/templates';
-import { SITE_ID } from '../../../../dev/testing/workspace';
+import { ORG_ID, SITE_ID } from '../../../../dev/testing/workspace';
 import { createDefaultSettings } from '../../../domain/templateForm';
 import { createTemplate } from '../../../services/templates';
+import { findUnsavedTemplate, storeUnsavedTemplate } from '../../../services/unsavedTemplates';
 import { TemplateEditorScreen } from '../TemplateEditorScreen';
 
 function renderStoredTemplate(siteIds = [SITE_ID]) {
@@ -61,6 +62,54 @@ it('asks before leaving with changed items', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('unsaved changes', () => {
+  async function duplicateItem() {
+    const { database } = await renderStoredTemplate();
+    await pressButton('Actions for Fire exit is clear');
+    await pressButton('Duplicate');
+    const readChanges = () => database.read(db => findUnsavedTemplate(db, ORG_ID, 'template-id'));
+    await waitFor(async () => expect(await readChanges()).not.toBeNull());
+    return readChanges;
+  }
+
+  it('are stored as they are made', async () => {
+    const readChanges = await duplicateItem();
+
+    expect((await readChanges()).items).toHaveLength(2);
+  });
+
+  it('are restored when the editor opens after a restart', async () => {
+    const changes = { settings: { name: 'Closing checks' }, items: [createItem()] };
+
+    await renderScreen(TemplateEditorScreen, {
+      role: 'admin',
+      params: {},
+      seed: context => storeUnsavedTemplate(context, undefined, changes),
+    });
+
+    expect(await screen.findByDisplayValue('Closing checks')).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: 'Items (1)' })).toBeOnTheScreen();
+  });
+
+  it('are deleted by a save', async () => {
+    const readChanges = await duplicateItem();
+
+    await pressButton('Save template');
+
+    await screen.findByText('Route: Tabs');
+    expect(await readChanges()).toBeNull();
+  });
+
+  it('are deleted by Discard changes', async () => {
+    const readChanges = await duplicateItem();
+    await pressButton('Back');
+
+    await pressButton('Discard changes');
+
+    await waitFor(async () => expect(await readChanges()).toBeNull());
+  });
 });
 
 it('is read-only for a supervisor when another site shares the template', async () => {

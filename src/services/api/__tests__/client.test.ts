@@ -45,6 +45,20 @@ describe('an expired access token', () => {
     expect(phone.onAuthSessionEnded).not.toHaveBeenCalled();
   });
 
+  it('keeps the tokens of a sign-in that happened during the refresh', async () => {
+    const { tokenStore } = phone.adapters;
+    const { userId } = phone.context;
+    const newTokens = { ...server.api.issueTokens(userId), serverUrl: server.url, userId };
+    server.injectFault('/auth/refresh', (_request, handle) => {
+      void tokenStore.save(newTokens);
+      return handle();
+    });
+
+    await requestMe();
+
+    expect(await tokenStore.load()).toEqual(newTokens);
+  });
+
   it('ends the auth session when the refresh is refused', async () => {
     server.api.revokeRefreshTokens();
 

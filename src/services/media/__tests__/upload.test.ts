@@ -82,6 +82,17 @@ it('fails a refused file at once', async () => {
   expect((await phone.readQueue()).groups).toMatchObject([{ failureCode: 'invalid_media_file' }]);
 });
 
+it('tells the server about a discarded upload', async () => {
+  const photo = await phone.addPhoto(taskId);
+  server.injectFault('/media', () => createRefusal(422, 'invalid_media_file'));
+  await phone.sync();
+
+  await phone.discardFailedGroup();
+  await phone.sync();
+
+  expect(server.api.store.find(photo.id)).toMatchObject({ uploadState: 'failed' });
+});
+
 it('fails a file that is missing from the phone', async () => {
   const photo = await phone.addPhoto(taskId);
   await phone.files.remove(photo.localPath);

@@ -130,7 +130,10 @@ describe('Discard', () => {
   });
 });
 
-describe('a corrective task that the device derived', () => {
+describe.each([
+  { action: 'complete', templateVersionId: '', completedAt: '', locationFix: null },
+  { action: 'abandon', abandonedAt: '', reason: 'Power cut' },
+] as const)('a corrective task that the device derived from $action', payload => {
   beforeEach(async () => {
     await phone.database.write(async transaction => {
       await transaction.insert(tasks).values(createTask({ sourceRunId: 'run' }));
@@ -138,13 +141,13 @@ describe('a corrective task that the device derived', () => {
         collection: 'runs',
         docId: 'run',
         siteId: SITE_ID,
-        payload: { action: 'complete', templateVersionId: '', completedAt: '', locationFix: null },
+        payload,
         label: 'Opening checks',
       });
     });
   });
 
-  it('stays through a reset while its completion is unsent', async () => {
+  it('stays through a reset while its entry is unsent', async () => {
     await syncWithRejection();
     server.api.store.accessVersion += 1;
 
@@ -153,7 +156,7 @@ describe('a corrective task that the device derived', () => {
     expect(await phone.listRows('tasks')).toHaveLength(1);
   });
 
-  it('is removed when its completion is discarded', async () => {
+  it('is removed when its entry is discarded', async () => {
     await syncWithRejection();
 
     await phone.discardFailedGroup();
@@ -161,7 +164,7 @@ describe('a corrective task that the device derived', () => {
     expect(await phone.listRows('tasks')).toEqual([]);
   });
 
-  it('is removed when its completion loses', async () => {
+  it('is removed when its entry loses', async () => {
     jest.spyOn(server.api.store, 'apply').mockReturnValue('superseded');
 
     await phone.sync();

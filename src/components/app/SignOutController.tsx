@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { useAdapters } from '../../hooks/app/useAdapters';
+import { useAppSelector } from '../../hooks/app/useStore';
+import { revokeSignedOutSession } from '../../services/authSessions';
+
+/** Revokes a signed-out auth session: at launch, at each sign-in or sign-out, and on reconnecting. */
+export function SignOutController(): null {
+  const adapters = useAdapters();
+  const serverUrl = useAppSelector(state => state.account.serverUrl);
+  const userId = useAppSelector(state => state.account.me?.id);
+
+  useEffect(() => {
+    if (!serverUrl) {
+      return undefined;
+    }
+    return adapters.network.subscribe(serverUrl, isOnline => {
+      if (isOnline) {
+        revokeSignedOutSession(adapters).catch(console.error);
+      }
+    });
+  }, [adapters, serverUrl, userId]);
+
+  return null;
+}
