@@ -1,8 +1,8 @@
 import { type CSSProperties, type ReactElement, useRef, useState } from 'react';
 import { TEST_LOGINS, type TestLogin } from '../sampleData/logins';
-import { createBrowserDevice } from './browserDevice';
 import { DevicePanel } from './DevicePanel';
 import { NotificationTray } from './NotificationTray';
+import { createBrowserDevice } from './browserDevice';
 
 export function PreviewPage(): ReactElement {
   const [device] = useState(createBrowserDevice);

@@ -3,6 +3,8 @@ import { type ReactElement, useContext } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useAppSelector } from '../hooks/app/useStore';
 import { WorkspaceContext } from '../hooks/sites/useWorkspace';
+import { Stack } from './Stack';
+import { TabNavigator } from './TabNavigator';
 import {
   accountRoutes,
   memberRoutes,
@@ -22,8 +24,6 @@ import { shiftRoutes } from './routes/shiftRoutes';
 import { syncRoutes } from './routes/syncRoutes';
 import { taskRoutes } from './routes/taskRoutes';
 import { timesheetRoutes } from './routes/timesheetRoutes';
-import { Stack } from './Stack';
-import { TabNavigator } from './TabNavigator';
 
 export function RootNavigator(): ReactElement {
   const hasServer = useAppSelector(state => state.account.serverUrl !== '');

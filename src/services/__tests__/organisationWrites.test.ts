@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { COLLEAGUE_ID, createWriteContext, ORG_ID, SITE_ID, SUPERVISOR_ID, TEST_SITE, USER_ID } from '../../../dev/testing/workspace';
 import { createItem } from '../../../dev/api/templates';
+import {
+  COLLEAGUE_ID,
+  createWriteContext,
+  ORG_ID,
+  SITE_ID,
+  SUPERVISOR_ID,
+  TEST_SITE,
+  USER_ID,
+} from '../../../dev/testing/workspace';
 import { listTeams } from '../../database/queries/organisation';
 import { findTemplateWithItems } from '../../database/queries/templateEditing';
 import type { Team } from '../../database/schema/organisation';
