@@ -21,9 +21,14 @@ TOP_GAP = 1
 TILE_WIDTH = (CONTENT_WIDTH - 2 * CELL_PADDING - GAP * (COLUMN_COUNT - 1)) / COLUMN_COUNT
 TILE_HEIGHTS = {MediaKind.PHOTO: 42, MediaKind.SIGNATURE: 22}
 CAPTION_HEIGHT = 20
-# A photo's copy prints at about 360 dpi. A signature needs fewer pixels, and has no count limit.
+# A photo's copy prints at up to 360 dpi. A signature needs fewer pixels, and has no count limit.
 MAX_SIDES_PX = {MediaKind.PHOTO: 800, MediaKind.SIGNATURE: 400}
 JPEG_QUALITY = 70
+# Shared by a document's photos. The PDF is built in memory, which holds each image several times.
+PHOTO_BUDGET_BYTES = 30_000_000
+# Scales both sides of an image that is over its share of the budget.
+REDUCTION_FACTOR = 0.85
+MIN_SIDE_PX = 200
 
 
 class UnavailableImageError(Exception):
@@ -47,7 +52,20 @@ def read_verified_file(settings: Settings, media: MediaDocument) -> bytes:
     return content
 
 
-def reduce_image(content: bytes, max_side_px: int) -> BytesIO:
+def encode_jpeg(image: Image.Image, max_bytes: int) -> BytesIO:
+    """Scale `image` down until it fits `max_bytes`, or its long side is `MIN_SIDE_PX`."""
+    side_px = max(image.size)
+    while True:
+        output = BytesIO()
+        scaled = image.copy()
+        scaled.thumbnail((side_px, side_px))
+        scaled.save(output, "JPEG", quality=JPEG_QUALITY)
+        if output.tell() <= max_bytes or side_px <= MIN_SIDE_PX:
+            return output
+        side_px = max(MIN_SIDE_PX, int(side_px * REDUCTION_FACTOR))
+
+
+def reduce_image(content: bytes, max_side_px: int, max_bytes: int) -> BytesIO:
     """Return an upright JPEG on white, without the original's metadata, such as its position."""
     with Image.open(BytesIO(content), formats=IMAGE_FORMATS) as original:
         # With this gap a JPEG is decoded at a reduced scale, which is several times faster.
@@ -55,16 +73,17 @@ def reduce_image(content: bytes, max_side_px: int) -> BytesIO:
         image = ImageOps.exif_transpose(original).convert("RGBA")
     flattened = Image.new("RGB", image.size, styles.WHITE)
     flattened.paste(image, mask=image)
-    output = BytesIO()
-    flattened.save(output, "JPEG", quality=JPEG_QUALITY)
-    return output
+    return encode_jpeg(flattened, max_bytes)
 
 
-def draw_tile(document: Document, settings: Settings, media: MediaDocument, x: float) -> None:
+def draw_tile(
+    document: Document, settings: Settings, media: MediaDocument, x: float, max_bytes: int
+) -> None:
     y, height = document.y, TILE_HEIGHTS[media.kind]
     document.fill_rectangle(styles.WHITE, x, y, TILE_WIDTH, height)
     try:
-        image = reduce_image(read_verified_file(settings, media), MAX_SIDES_PX[media.kind])
+        content = read_verified_file(settings, media)
+        image = reduce_image(content, MAX_SIDES_PX[media.kind], max_bytes)
         document.image(image, x, y, TILE_WIDTH, height, keep_aspect_ratio=True)
     except UnavailableImageError as error:
         lines = document.wrap_text(Text(str(error), styles.NOTICE), TILE_WIDTH - 8)
@@ -94,6 +113,7 @@ def write_evidence(
     media: Sequence[MediaDocument],
     fill: str | None = None,
 ) -> None:
+    max_bytes = PHOTO_BUDGET_BYTES // max(records.photo_count, 1)
     for start_index in range(0, len(media), COLUMN_COUNT):
         row = media[start_index : start_index + COLUMN_COUNT]
         captions = [document.wrap_cell(create_caption(records, tile), TILE_WIDTH) for tile in row]
@@ -108,6 +128,6 @@ def write_evidence(
             document.fill_rectangle(fill, MARGIN, y, CONTENT_WIDTH, height)
         for index, (tile, caption) in enumerate(zip(row, captions, strict=True)):
             x = MARGIN + CELL_PADDING + index * (TILE_WIDTH + GAP)
-            draw_tile(document, settings, tile, x)
+            draw_tile(document, settings, tile, x, max_bytes)
             document.draw_lines(caption, x, y + TILE_HEIGHTS[tile.kind] + 1)
         document.set_y(y + height)

@@ -4,6 +4,7 @@ from collections import defaultdict
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 from datetime import UTC, date, datetime
+from functools import cached_property
 from typing import TypeVar
 from uuid import UUID
 
@@ -38,6 +39,10 @@ class SiteRecords:
     read_at: datetime
     names_by_user_id: dict[UUID, str]
     runs: list[RunRecord]
+
+    @cached_property
+    def photo_count(self) -> int:
+        return sum(media.kind is MediaKind.PHOTO for record in self.runs for media in record.media)
 
     def get_name(self, user_id: UUID | None) -> str:
         return self.names_by_user_id.get(user_id, "Former member") if user_id else "Nobody"
