@@ -7,14 +7,10 @@ import {
   submitClockOut,
 } from './support/clockSteps';
 import { expect, test } from './support/fixtures';
-import {
-  addHandoverTask,
-  fillIncident,
-  logHandoverIncident,
-  pushTask,
-} from './support/handoverSteps';
+import { addHandoverTask, fillIncident, logHandoverIncident } from './support/handoverSteps';
 import { getButton, getField, getText, openTab, restartApp, updateDevice } from './support/phone';
 import { goOffline, waitForBadge } from './support/syncSteps';
+import { pushTask } from './support/taskSteps';
 import { addMember, type Tenant } from './support/tenant';
 
 function addWorker(tenant: Tenant, displayName: string) {

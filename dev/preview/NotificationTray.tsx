@@ -1,4 +1,10 @@
-import { type CSSProperties, type ReactElement, useEffect, useState, useSyncExternalStore } from 'react';
+import {
+  type CSSProperties,
+  type ReactElement,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import type { PushAlert } from '../../src/adapters/types';
 import { fireDueReminders, tapAlert } from '../standIns/pushService';
 import type { SimulatedDevice } from '../standIns/simulatedDevice';
@@ -59,11 +65,14 @@ export function AlertBanner({ device }: DeviceProps): ReactElement | null {
 
 /** The control panel's list of what the phone's notification shade would hold. */
 export function NotificationTray({ device }: DeviceProps): ReactElement {
-  const { alerts, reminders, shiftStatus } = useSyncExternalStore(device.subscribe, device.getState);
+  const { alerts, reminders, onShiftNotice } = useSyncExternalStore(
+    device.subscribe,
+    device.getState,
+  );
   return (
     <>
       <h2>Notification tray</h2>
-      {shiftStatus && <em>{shiftStatus.title}</em>}
+      {onShiftNotice && <em>{onShiftNotice.title}</em>}
       {alerts.map(alert => (
         <AlertButton key={alert.id} device={device} alert={alert} />
       ))}

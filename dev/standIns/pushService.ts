@@ -23,7 +23,9 @@ export function tapAlert(device: SimulatedDevice, alert: PushAlert): void {
 /** Moves the reminders whose time has come, by the simulated clock, to the tray. */
 export function fireDueReminders(device: SimulatedDevice): void {
   const { reminders, clockOffsetMs } = device.getState();
-  const dueReminders = reminders.filter(({ timestampMs }) => timestampMs <= Date.now() + clockOffsetMs);
+  const dueReminders = reminders.filter(
+    ({ timestampMs }) => timestampMs <= Date.now() + clockOffsetMs,
+  );
   if (dueReminders.length > 0) {
     device.update({ reminders: reminders.filter(reminder => !dueReminders.includes(reminder)) });
     dueReminders.forEach(reminder => postAlert(device, reminder));
@@ -58,11 +60,11 @@ export function createPushService(device: SimulatedDevice): PushService {
       fireDueReminders(device);
       device.update({ reminders });
     },
-    async setShiftStatus(shiftStatus) {
-      if (shiftStatus?.startedAtMs !== device.getState().shiftStatus?.startedAtMs) {
-        device.update({ shiftStatus });
+    async setOnShiftNotice(onShiftNotice) {
+      if (onShiftNotice?.startedAtMs !== device.getState().onShiftNotice?.startedAtMs) {
+        device.update({ onShiftNotice });
       }
     },
-    clear: async () => device.update({ alerts: [], reminders: [], shiftStatus: null }),
+    clear: async () => device.update({ alerts: [], reminders: [], onShiftNotice: null }),
   };
 }

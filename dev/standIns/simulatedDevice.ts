@@ -6,7 +6,7 @@ import type {
   PushAlert,
   Reminder,
   Scan,
-  ShiftStatus,
+  OnShiftNotice,
   Unsubscribe,
 } from '../../src/adapters/types';
 
@@ -37,7 +37,7 @@ export interface DeviceState {
   /** The notification tray, oldest first. */
   alerts: PushAlert[];
   reminders: Reminder[];
-  shiftStatus: ShiftStatus | null;
+  onShiftNotice: OnShiftNotice | null;
   /** A tap on an alert that the app has not received yet. */
   tappedTarget: NotificationTarget | null;
   /** A tapped link that the app has not received yet. */
@@ -87,7 +87,7 @@ const DEFAULT_STATE: DeviceState = {
   pushRegistration: 'working',
   alerts: [],
   reminders: [],
-  shiftStatus: null,
+  onShiftNotice: null,
   tappedTarget: null,
   openedLink: null,
   showsBanners: true,

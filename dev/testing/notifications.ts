@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fetchNotifications } from '../../src/services/notifications/inbox';
+import { pullInbox } from '../../src/services/notifications/inbox';
 import type { WriteContext } from '../../src/services/writeContext';
 import type { Schemas } from '../../src/types/api';
 import { ORG_ID, SITE_ID } from './workspace';
@@ -30,5 +30,5 @@ export function createNotification(overrides: Partial<NotificationItem> = {}): N
 /** Stores `notifications` as a fetch would. */
 export function seedNotifications({ database }: WriteContext, notifications: NotificationItem[]) {
   const request = async <Body>() => ({ notifications, mutedKinds: [] }) as Body;
-  return fetchNotifications({ database, request });
+  return pullInbox({ database, request });
 }

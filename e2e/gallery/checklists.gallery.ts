@@ -65,7 +65,7 @@ test('older history while offline', async ({ tenant, openPhone }) => {
   await getButton(page, /Delivery check/).waitFor();
   await updateDevice(page, { isOnline: false });
   await getButton(page, /Delivery check/).click();
-  await getText(page, 'This needs a connection').waitFor();
+  await getText(page, 'This record is not on this phone yet').waitFor();
   await captureScreen(page, 'record-offline');
 
   await updateDevice(page, { isOnline: true });

@@ -2,14 +2,10 @@ import { createEntry, pushEntries } from '../../dev/api/account';
 import { createItem, createTemplate } from '../../dev/api/templates';
 import { clockIn, openClockIn, openClockOut, submitClockOut } from '../support/clockSteps';
 import { expect, test } from '../support/fixtures';
-import {
-  addHandoverTask,
-  fillIncident,
-  logHandoverIncident,
-  pushTask,
-} from '../support/handoverSteps';
+import { addHandoverTask, fillIncident, logHandoverIncident } from '../support/handoverSteps';
 import { getButton, getField, getText, openTab, updateDevice } from '../support/phone';
 import { captureScreen } from '../support/screenshots';
+import { pushTask } from '../support/taskSteps';
 import { addMember } from '../support/tenant';
 
 const DAY_MS = 24 * 3_600_000;

@@ -1,25 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { createEntry, pushEntries } from '../../dev/api/account';
-import type { Schemas } from '../../src/types/api';
 import { getButton, getField, getText } from './phone';
-import type { Tenant } from './tenant';
-
-/** Creates an open task through the API, and resolves to its id. */
-export async function pushTask(tenant: Tenant, overrides: Partial<Schemas['TaskCreate']> = {}) {
-  const entry = createEntry('tasks', {
-    action: 'create',
-    title: 'Restock till rolls',
-    description: '',
-    source: 'manual',
-    priority: 'medium',
-    assigneeId: null,
-    dueAt: null,
-    createdAt: new Date().toISOString(),
-    ...overrides,
-  });
-  await pushEntries(tenant.admin, tenant, [entry]);
-  return entry.docId;
-}
 
 /** Starts on an empty incident form, and leaves it open. */
 export async function fillIncident(page: Page, description: string, photoCount = 0) {

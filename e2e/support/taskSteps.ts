@@ -86,7 +86,7 @@ export function createTaskEntry(overrides: Partial<Schemas['TaskCreate']>) {
 }
 
 /** Creates an open task through the API, as the admin, and resolves to its id. */
-export async function pushTask(tenant: Tenant, overrides: Partial<Schemas['TaskCreate']>) {
+export async function pushTask(tenant: Tenant, overrides: Partial<Schemas['TaskCreate']> = {}) {
   const entry = createTaskEntry(overrides);
   await pushEntries(tenant.admin, tenant, [entry]);
   return entry.docId;

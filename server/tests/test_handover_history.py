@@ -36,6 +36,31 @@ def test_handover_record_holds_its_incidents_and_acknowledgements(tenant, old_id
     assert set(documents) == {"handovers", "incidents", "acknowledgements"}
 
 
+def test_handover_record_holds_the_failed_checks_of_its_period(tenant, old_ids):
+    old_factory, recent_factory = RowFactory(tenant.worker, 40), RowFactory(tenant.worker, 5)
+    run = old_factory.create_run()
+    response = old_factory.create_response(run)
+    expected_id = str(response.id)
+    recent_run = recent_factory.create_run()
+    store_rows(
+        tenant.worker, [run, response, recent_run, recent_factory.create_response(recent_run)]
+    )
+
+    documents = tenant.worker.get(f"/handovers/{old_ids['handovers']}").json()["documents"]
+
+    assert [row["id"] for row in documents["responses"]] == [expected_id]
+
+
+def test_handover_record_holds_an_earlier_unresolved_incident(tenant, old_ids):
+    earlier, later = (RowFactory(tenant.worker, age).create_incident() for age in (50, 5))
+    expected_ids = {old_ids["incidents"], str(earlier.id)}
+    store_rows(tenant.worker, [earlier, later])
+
+    documents = tenant.worker.get(f"/handovers/{old_ids['handovers']}").json()["documents"]
+
+    assert {row["id"] for row in documents["incidents"]} == expected_ids
+
+
 def test_incident_record_holds_its_photos(tenant, old_ids):
     documents = tenant.worker.get(f"/incidents/{old_ids['incidents']}").json()["documents"]
 

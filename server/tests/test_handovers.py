@@ -1,4 +1,4 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 import pytest
@@ -7,9 +7,11 @@ from shiftproof.domain.ids import derive_acknowledgement_id
 from tests.support.entries import (
     create_handover_entry,
     create_incident_entry,
+    create_move,
     create_task_edit,
     push_task,
 )
+from tests.support.notifications import list_kinds
 from tests.support.sync import apply_entries, create_entry, pull_documents, push_entries
 from tests.support.time_entries import create_work_session
 
@@ -90,6 +92,34 @@ def test_carried_task_is_taken_once(tenant, clock_out):
     ]
 
     assert outcomes == [["applied"], ["task_already_assigned"]]
+
+
+def test_handover_dated_in_the_future_does_not_outrank_a_later_reassignment(tenant, clock_out):
+    task_id = push_task(tenant.supervisor)
+    created_at = datetime.now(UTC) + timedelta(days=365)
+    entry = create_handover_entry(clock_out, carriedTaskIds=[task_id], createdAt=created_at)
+    apply_entries(tenant.worker, [entry])
+    apply_entries(tenant.supervisor, [create_claim(tenant.supervisor, task_id)])
+
+    outcomes = push_entries(tenant.colleague, [create_claim(tenant.colleague, task_id)])
+
+    assert outcomes == ["task_already_assigned"]
+
+
+def test_worker_cannot_take_a_finished_task(tenant):
+    task_id = push_task(tenant.supervisor)
+    apply_entries(tenant.supervisor, [create_move(task_id, "open", "cancelled")])
+
+    assert push_entries(tenant.worker, [create_claim(tenant.worker, task_id)]) == ["superseded"]
+
+
+def test_late_reassignment_of_a_finished_task_notifies_nobody(tenant):
+    task_id = push_task(tenant.supervisor)
+    apply_entries(tenant.supervisor, [create_move(task_id, "open", "cancelled")])
+
+    apply_entries(tenant.admin, [create_claim(tenant.worker, task_id)])
+
+    assert list_kinds(tenant.worker) == []
 
 
 def test_acknowledgements_from_two_devices_list_the_user_once(tenant, handover_id):

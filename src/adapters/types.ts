@@ -194,7 +194,7 @@ export interface Reminder extends PushAlert {
   timestampMs: number;
 }
 
-export interface ShiftStatus {
+export interface OnShiftNotice {
   title: string;
   body: string;
   startedAtMs: number;
@@ -211,7 +211,7 @@ export interface PushService {
   /** Cancels every pending reminder and schedules these. They fire with the app closed. */
   replaceReminders(reminders: Reminder[]): Promise<void>;
   /** Runs Android's foreground service until the status is null. Repeating a call is harmless. */
-  setShiftStatus(status: ShiftStatus | null): Promise<void>;
+  setOnShiftNotice(status: OnShiftNotice | null): Promise<void>;
   /** The service can start with no screen mounted. `ended` resolves when it stops. */
   onShiftServiceStart(listener: (ended: Promise<void>) => void): Unsubscribe;
   /** Removes every alert and reminder, and stops the service. */

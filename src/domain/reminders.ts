@@ -1,4 +1,5 @@
-import type { Reminder, ShiftStatus } from '../adapters/types';
+import type { Reminder, OnShiftNotice } from '../adapters/types';
+import { MAX_REMINDER_COUNT } from '../config/limits';
 import { joinDetails } from '../utils/text';
 import { deriveDailyRunId } from './ids';
 import { createSiteTimeFormat, DESTINATIONS, type NotificationKind } from './notifications';
@@ -36,8 +37,6 @@ interface Deadline {
 }
 
 export const REMINDER_LEAD_MINUTES = 30;
-/** Android refuses more pending triggers than this. */
-export const MAX_REMINDER_COUNT = 50;
 
 function getReminderTimeMs({ dueAt }: Deadline): number {
   return dueAt.getTime() - REMINDER_LEAD_MINUTES * 60_000;
@@ -113,7 +112,7 @@ export function planReminders(agendas: SiteAgenda[], options: ReminderOptions): 
 }
 
 /** Returns null off shift, and after a missed clock-out, so that the service does not run on. */
-export function findShiftStatus(agendas: SiteAgenda[], now: Date): ShiftStatus | null {
+export function findOnShiftNotice(agendas: SiteAgenda[], now: Date): OnShiftNotice | null {
   for (const { site, workSession } of agendas) {
     if (workSession && !isClockOutMissed(workSession.clockIn, now)) {
       return {

@@ -1,6 +1,7 @@
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useContext, useEffect, useEffectEvent } from 'react';
 import type { NotificationTarget } from '../adapters/types';
+import { ConfirmSheet } from '../components/ui/ConfirmSheet';
 import { canAccessSite, isManager } from '../domain/permissions';
 import { useAdapters } from '../hooks/app/useAdapters';
 import { useAppDispatch, useAppSelector } from '../hooks/app/useStore';
@@ -36,7 +37,13 @@ function openTarget(navigation: Navigation, { destination, docId }: Notification
   }
 }
 
-function SignedInRouter(): null {
+/** The list covers every site, so it needs no switch. */
+function needsSiteSwitch(target: NotificationTarget, activeSiteId: string | undefined): boolean {
+  const isAboutOneSite = target.destination !== 'notifications' || !activeSiteId;
+  return isAboutOneSite && target.siteId !== activeSiteId;
+}
+
+function SignedInRouter(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { push } = useAdapters();
@@ -45,6 +52,8 @@ function SignedInRouter(): null {
   const directories = useOrgDirectories();
   const activeSiteId = useContext(WorkspaceContext)?.site.id;
   const target = useAppSelector(state => state.notificationTap.target);
+  const hasUnsavedForm = useAppSelector(state => state.unsavedForms.count > 0);
+  const mustConfirm = hasUnsavedForm && target !== null && needsSiteSwitch(target, activeSiteId);
 
   useNotificationPrompt(activeSiteId !== undefined);
   useEffect(() => push.onOpen(tapped => dispatch(notificationTapped(tapped))), [push, dispatch]);
@@ -71,9 +80,10 @@ function SignedInRouter(): null {
       showError('This is no longer available to you.');
       return;
     }
-    // The list covers every site, so it needs no switch.
-    const needsSwitch = target.destination !== 'notifications' || !activeSiteId;
-    if (needsSwitch && target.siteId !== activeSiteId) {
+    if (mustConfirm) {
+      return;
+    }
+    if (needsSiteSwitch(target, activeSiteId)) {
       // This remounts the router, which then finds the target still waiting.
       dispatch(siteSelected({ orgId: target.orgId, siteId: target.siteId }));
       return;
@@ -90,12 +100,28 @@ function SignedInRouter(): null {
     return () => {
       isCancelled = true;
     };
-  }, [target, isReady, activeSiteId, services, navigation, dispatch, showError]);
+  }, [target, isReady, mustConfirm, activeSiteId, services, navigation, dispatch, showError]);
 
-  return null;
+  function confirmSwitch(): void {
+    if (target) {
+      dispatch(siteSelected({ orgId: target.orgId, siteId: target.siteId }));
+    }
+  }
+
+  return (
+    <ConfirmSheet
+      visible={mustConfirm}
+      title="Switch site and leave this form?"
+      message="This notification is for another site. What you entered here has not been saved."
+      confirmLabel="Switch site"
+      cancelLabel="Keep editing"
+      onConfirm={confirmSwitch}
+      onClose={() => dispatch(notificationTapHandled())}
+    />
+  );
 }
 
-/** Opens the record of a tapped notification, at its site. It draws nothing. */
+/** Opens the record of a tapped notification, at its site. */
 export function NotificationRouter(): ReactElement | null {
   return useContext(UserServicesContext) ? <SignedInRouter /> : null;
 }

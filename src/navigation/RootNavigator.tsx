@@ -16,7 +16,7 @@ import { clockRoutes } from './routes/clockRoutes';
 import { exportRoutes } from './routes/exportRoutes';
 import { handoverRoutes } from './routes/handoverRoutes';
 import { manageRoutes, siteEditorRoutes } from './routes/manageRoutes';
-import { notificationRoutes } from './routes/notificationRoutes';
+import { inboxRoutes } from './routes/inboxRoutes';
 import { overviewRoutes } from './routes/overviewRoutes';
 import { peopleRoutes, profileRoutes } from './routes/peopleRoutes';
 import { runRoutes } from './routes/runRoutes';
@@ -66,7 +66,7 @@ export function RootNavigator(): ReactElement {
       {profileRoutes}
       {siteEditorRoutes}
       {syncRoutes}
-      {notificationRoutes}
+      {inboxRoutes}
     </Stack.Navigator>
   );
 }

@@ -6,7 +6,7 @@ import { listOpenTasks } from '../database/queries/tasks';
 import type { TimeEntry } from '../database/schema/attendance';
 import { acknowledgements, type Handover, handovers } from '../database/schema/handovers';
 import { deriveAcknowledgementId } from '../domain/ids';
-import { deleteHandoverDraft, readHandoverDraft } from './handoverDrafts';
+import { deleteHandoverDraft, type HandoverDraft, readHandoverDraft } from './handoverDrafts';
 import { insertIncident } from './incidents';
 import { enqueueChange } from './sync/enqueue';
 import { insertTask } from './tasks';
@@ -20,6 +20,20 @@ interface NewHandover {
   label: string;
 }
 
+/** Call it inside a write. */
+export async function insertDraftRecords(
+  transaction: Connection,
+  context: WriteContext,
+  { newTasks, newIncidents }: HandoverDraft,
+): Promise<void> {
+  for (const task of newTasks) {
+    await insertTask(transaction, context, task);
+  }
+  for (const incident of newIncidents) {
+    await insertIncident(transaction, context, incident);
+  }
+}
+
 /** Turns the work session's draft into records. Call it in the write that stores the clock-out. */
 export async function insertHandover(
   transaction: Connection,
@@ -31,12 +45,7 @@ export async function insertHandover(
   const openTasks = await listOpenTasks(transaction, siteId);
   const carriedTasks = openTasks.filter(task => draft.carriedTaskIds.includes(task.id));
   const reportedIncidents = await listWorkSessionIncidents(transaction, clockIn);
-  for (const task of draft.newTasks) {
-    await insertTask(transaction, context, task);
-  }
-  for (const incident of draft.newIncidents) {
-    await insertIncident(transaction, context, incident);
-  }
+  await insertDraftRecords(transaction, context, draft);
 
   const id = uuidV4();
   const fields = {

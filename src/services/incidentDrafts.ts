@@ -1,6 +1,6 @@
 import type { Connection } from '../database/client';
 import { deleteLocalValue, findLocalValue, saveLocalValue } from '../database/queries/localValues';
-import { changeHandoverDraft } from './handoverDrafts';
+import { changeHandoverDraft, readHandoverDraft, upsertDraftItem } from './handoverDrafts';
 import { insertIncident, type NewIncident } from './incidents';
 import { MAX_INTERRUPTION_MS } from './openRun';
 import type { WriteContext } from './writeContext';
@@ -10,6 +10,8 @@ export interface IncidentTarget {
   siteId: string;
   /** Adds the incident to the handover of this work session, instead of reporting it at once. */
   clockInId?: string;
+  /** Edits this incident of that handover. */
+  incidentId?: string;
 }
 
 interface OpenIncidentForm {
@@ -20,8 +22,18 @@ interface OpenIncidentForm {
 
 const OPEN_FORM_KEY = 'openIncidentForm';
 
-function getDraftKey({ siteId, clockInId }: IncidentTarget): string {
-  return `incidentDraft:${clockInId ?? siteId}`;
+/** A new incident's key omits the work session, so that its draft outlives the clock-out. */
+function getDraftKey({ siteId, incidentId }: IncidentTarget): string {
+  return `incidentDraft:${incidentId ?? siteId}`;
+}
+
+/** Finds the incident that the form edits, as the handover's draft holds it. */
+export async function findEditedIncident(
+  connection: Connection,
+  { clockInId, incidentId }: IncidentTarget,
+): Promise<NewIncident | null> {
+  const draft = clockInId ? await readHandoverDraft(connection, clockInId) : null;
+  return draft?.newIncidents.find(({ id }) => id === incidentId) ?? null;
 }
 
 export function findIncidentDraft(
@@ -60,9 +72,10 @@ export function submitIncidentDraft(
   incident: NewIncident,
 ): Promise<void> {
   return context.database.write(async transaction => {
-    if (target.clockInId) {
-      await changeHandoverDraft(transaction, target.clockInId, draft => ({
-        newIncidents: [...draft.newIncidents.filter(({ id }) => id !== incident.id), incident],
+    const { clockInId, siteId } = target;
+    if (clockInId) {
+      await changeHandoverDraft(transaction, context, { clockInId, siteId }, draft => ({
+        newIncidents: upsertDraftItem(draft.newIncidents, incident),
       }));
     } else {
       await insertIncident(transaction, context, incident);

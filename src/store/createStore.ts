@@ -13,6 +13,7 @@ import { inviteLinkSlice } from './slices/inviteLink';
 import { notificationTapSlice } from './slices/notificationTap';
 import { preferencesSlice } from './slices/preferences';
 import { toastSlice } from './slices/toast';
+import { unsavedFormsSlice } from './slices/unsavedForms';
 import { workspaceSlice } from './slices/workspace';
 
 const rootReducer = combineSlices(
@@ -21,6 +22,7 @@ const rootReducer = combineSlices(
   preferencesSlice,
   toastSlice,
   notificationTapSlice,
+  unsavedFormsSlice,
   inviteLinkSlice,
   serverApi,
 );

@@ -89,9 +89,9 @@ export type RouteParams = {
   // Handover and incidents
   HandoverDetail: { handoverId: string };
   WaitingHandovers: { handoverIds: string[] };
-  HandoverTask: { siteId: string; clockInId: string };
+  HandoverTask: { siteId: string; clockInId: string; taskId?: string };
   IncidentDetail: { incidentId: string };
-  IncidentForm: { siteId: string; clockInId?: string } | undefined;
+  IncidentForm: { siteId: string; clockInId?: string; incidentId?: string } | undefined;
 
   // Checklists
   ChecklistRun: { runId: string };

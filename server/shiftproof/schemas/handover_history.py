@@ -13,7 +13,8 @@ class HistoryPageResponse(ApiModel):
 
 class HandoverRecordResponse(ApiModel):
     documents: DocumentSet = Field(
-        description="The handover with its acknowledgements, carried tasks and incidents."
+        description="The handover with its acknowledgements, carried tasks and incidents, the "
+        "earlier unresolved incidents, and the runs of its period with their responses."
     )
 
 

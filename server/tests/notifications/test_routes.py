@@ -76,6 +76,14 @@ def test_push_token_moves_to_the_latest_user_of_a_phone(session, tenant):
     assert session.get(User, tenant.colleague.user_id).push_token == token
 
 
+def test_sign_out_clears_the_push_token(session, tenant):
+    register_token(tenant.worker, uuid4().hex)
+
+    tenant.worker.post("/auth/logout")
+
+    assert session.get(User, tenant.worker.user_id).push_token is None
+
+
 @pytest.mark.parametrize("token", ["", "a\x00b", "a" * 513])
 def test_malformed_push_token_is_refused(tenant, token):
     assert register_token(tenant.worker, token).status_code == 422

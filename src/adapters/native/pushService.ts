@@ -13,15 +13,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Mutex } from 'async-mutex';
 import { AppState, Platform } from 'react-native';
 import { v4 as uuidV4 } from 'uuid';
+import { MAX_REMINDER_COUNT } from '../../config/limits';
 import { lightColors } from '../../styles/colors';
 import { createEmitter } from '../../utils/emitter';
-import type { NotificationTarget, PushAlert, PushService, Reminder, ShiftStatus } from '../types';
+import type { NotificationTarget, PushAlert, PushService, Reminder, OnShiftNotice } from '../types';
 
 const TOKEN_KEY = 'push.installationToken';
 const OPENED_IDS_KEY = 'push.openedIds';
 const MAX_OPENED_ID_COUNT = 50;
 // A trigger in the past throws, and the clock moves while reminders are being scheduled.
 const MIN_TRIGGER_DELAY_MS = 1000;
+const MAX_ALARM_DELAY_MS = 30 * 60_000;
 
 const UPDATES_CHANNEL = { id: 'updates', name: 'Updates', importance: AndroidImportance.HIGH };
 const REMINDERS_CHANNEL = {
@@ -70,10 +72,24 @@ async function showAlert(alert: PushAlert): Promise<boolean> {
   return true;
 }
 
+/** An inexact alarm fires late, so triggers that have just fallen due stay. Returns their count. */
+async function cancelReminders(): Promise<number> {
+  const triggers = await notifee.getTriggerNotifications();
+  const ids = triggers.flatMap(({ notification, trigger }) => {
+    const delayMs = 'timestamp' in trigger ? Date.now() - trigger.timestamp : Infinity;
+    const isAboutToFire = delayMs >= -MIN_TRIGGER_DELAY_MS && delayMs <= MAX_ALARM_DELAY_MS;
+    return notification.id && !isAboutToFire ? [notification.id] : [];
+  });
+  if (ids.length > 0) {
+    await notifee.cancelTriggerNotifications(ids);
+  }
+  return triggers.length - ids.length;
+}
+
 async function replaceReminders(reminders: Reminder[]): Promise<void> {
   await notifee.createChannel(REMINDERS_CHANNEL);
-  await notifee.cancelTriggerNotifications();
-  for (const reminder of reminders) {
+  const keptCount = await cancelReminders();
+  for (const reminder of reminders.slice(0, MAX_REMINDER_COUNT - keptCount)) {
     if (reminder.timestampMs > Date.now() + MIN_TRIGGER_DELAY_MS) {
       await notifee.createTriggerNotification(createNotification(reminder, REMINDERS_CHANNEL), {
         type: TriggerType.TIMESTAMP,
@@ -137,9 +153,9 @@ function listenForTaps(): PushService['onOpen'] {
   };
 }
 
-function createShiftService(): Pick<PushService, 'setShiftStatus' | 'onShiftServiceStart'> {
+function createShiftService(): Pick<PushService, 'setOnShiftNotice' | 'onShiftServiceStart'> {
   const started = createEmitter<Promise<void>>();
-  let shownStatus: ShiftStatus | null = null;
+  let shownStatus: OnShiftNotice | null = null;
   let endService: (() => void) | null = null;
 
   notifee.registerForegroundService(() => {
@@ -151,7 +167,7 @@ function createShiftService(): Pick<PushService, 'setShiftStatus' | 'onShiftServ
     return ended;
   });
 
-  async function startService(status: ShiftStatus): Promise<void> {
+  async function startService(status: OnShiftNotice): Promise<void> {
     await notifee.createChannel(SHIFT_CHANNEL);
     await notifee.displayNotification({
       id: SHIFT_CHANNEL.id,
@@ -178,7 +194,7 @@ function createShiftService(): Pick<PushService, 'setShiftStatus' | 'onShiftServ
     shownStatus = null;
   }
 
-  async function setShiftStatus(status: ShiftStatus | null): Promise<void> {
+  async function setOnShiftNotice(status: OnShiftNotice | null): Promise<void> {
     // Android 12 refuses to start a foreground service from the background.
     const canStart = Platform.OS === 'android' && AppState.currentState === 'active';
     if (status && canStart && status.startedAtMs !== shownStatus?.startedAtMs) {
@@ -188,7 +204,7 @@ function createShiftService(): Pick<PushService, 'setShiftStatus' | 'onShiftServ
     }
   }
 
-  return { setShiftStatus, onShiftServiceStart: started.subscribe };
+  return { setOnShiftNotice, onShiftServiceStart: started.subscribe };
 }
 
 /** Call it while the bundle loads: notifee can run its handlers with no screen mounted. */
@@ -204,10 +220,10 @@ export function createPushService(): PushService {
     onShiftServiceStart: shiftService.onShiftServiceStart,
     showAlert: alert => mutex.runExclusive(() => showAlert(alert)),
     replaceReminders: reminders => mutex.runExclusive(() => replaceReminders(reminders)),
-    setShiftStatus: status => mutex.runExclusive(() => shiftService.setShiftStatus(status)),
+    setOnShiftNotice: status => mutex.runExclusive(() => shiftService.setOnShiftNotice(status)),
     clear: () =>
       mutex.runExclusive(async () => {
-        await shiftService.setShiftStatus(null);
+        await shiftService.setOnShiftNotice(null);
         await notifee.cancelAllNotifications();
       }),
   };

@@ -7,6 +7,7 @@ import { getElapsedMs } from '../../domain/workSession';
 import { useNow } from '../../hooks/app/useNow';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import type { HandoverForm } from '../../hooks/clock/useHandoverForm';
+import { UnfinishedChecklistsBanner } from '../handover/UnfinishedChecklistsBanner';
 import { Banner } from '../ui/Banner';
 import { DateTimeField } from '../ui/DateTimeField';
 import { Section } from '../ui/Section';
@@ -75,6 +76,7 @@ export function MissedClockOutForm({
           error={isSubmitted || statedTime ? error : undefined}
         />
       </Section>
+      <UnfinishedChecklistsBanner />
       <HandoverFields form={handover} />
     </ClockOutLayout>
   );

@@ -14,7 +14,7 @@ import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
-import { RemoveDraftButton } from './RemoveDraftButton';
+import { DraftActions } from './DraftActions';
 
 interface DraftIncidentsProps {
   form: HandoverForm;
@@ -35,15 +35,21 @@ export function DraftIncidents({
     return Promise.all(incident.photos.map(({ localPath }) => files.remove(localPath)));
   });
 
+  function openForm(incidentId?: string): void {
+    navigation.navigate('IncidentForm', {
+      siteId: clockIn.siteId,
+      clockInId: clockIn.id,
+      incidentId,
+    });
+  }
+
   const logButton = (
     <Button
       label="Log an incident"
       variant="secondary"
       icon={Plus}
       compact
-      onPress={() =>
-        navigation.navigate('IncidentForm', { siteId: clockIn.siteId, clockInId: clockIn.id })
-      }
+      onPress={() => openForm()}
     />
   );
   if (reportedIncidents.length + draft.newIncidents.length === 0) {
@@ -67,9 +73,10 @@ export function DraftIncidents({
               'sent when you clock out',
             )}
             trailing={
-              <RemoveDraftButton
+              <DraftActions
                 noun="incident"
                 title={getIncidentTitle(incident)}
+                onEdit={() => openForm(incident.id)}
                 onRemove={() => removeIncident.run(incident)}
               />
             }

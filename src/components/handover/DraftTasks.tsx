@@ -17,7 +17,7 @@ import { ExpandableGroup } from '../ui/ExpandableGroup';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
-import { RemoveDraftButton } from './RemoveDraftButton';
+import { DraftActions } from './DraftActions';
 
 interface DraftTasksProps {
   form: HandoverForm;
@@ -45,6 +45,10 @@ export function DraftTasks({
 
   function toggleTask(taskId: string): void {
     changeDraft(({ carriedTaskIds }) => ({ carriedTaskIds: toggleValue(carriedTaskIds, taskId) }));
+  }
+
+  function openForm(taskId?: string): void {
+    navigation.navigate('HandoverTask', { siteId: clockIn.siteId, clockInId: clockIn.id, taskId });
   }
 
   function removeNewTask(taskId: string): void {
@@ -80,7 +84,12 @@ export function DraftTasks({
                 dueAt && `Due ${timeFormat.formatDayAndTime(dueAt)}`,
               )}
               trailing={
-                <RemoveDraftButton noun="task" title={title} onRemove={() => removeNewTask(id)} />
+                <DraftActions
+                  noun="task"
+                  title={title}
+                  onEdit={() => openForm(id)}
+                  onRemove={() => removeNewTask(id)}
+                />
               }
             />
           ))}
@@ -91,9 +100,7 @@ export function DraftTasks({
         variant="secondary"
         icon={Plus}
         compact
-        onPress={() =>
-          navigation.navigate('HandoverTask', { siteId: clockIn.siteId, clockInId: clockIn.id })
-        }
+        onPress={() => openForm()}
       />
     </Section>
   );

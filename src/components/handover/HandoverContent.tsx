@@ -66,6 +66,12 @@ export function HandoverContent({ record, isNew, isOnDevice }: HandoverContentPr
   const { formatDayAndTime } = useTimeFormat();
   return (
     <>
+      {!isOnDevice && (
+        <Banner
+          icon={Archive}
+          message="This handover is not stored on this phone, so it is read-only."
+        />
+      )}
       <Card>
         <AuthorLine
           name={getName(handover.fromUserId)}
@@ -78,14 +84,7 @@ export function HandoverContent({ record, isNew, isOnDevice }: HandoverContentPr
       </Card>
       <TaskSection title="Open tasks" tasks={tasks.filter(isTaskOpen)} />
       <IncidentSection title="Incidents" incidents={record.incidents} />
-      {isOnDevice ? (
-        <PeriodRecords handover={handover} />
-      ) : (
-        <Banner
-          icon={Archive}
-          message="This handover is not stored on this phone. Its failed and missed checks are in Checklists, under History."
-        />
-      )}
+      <PeriodRecords handover={handover} serverChecks={record.serverChecks} />
       <IncidentSection title="Still unresolved" incidents={record.otherIncidents} />
       <TaskSection title="Tasks closed since" tasks={tasks.filter(task => !isTaskOpen(task))} />
       {acknowledgements.length > 0 && (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { X } from 'react-native-feather';
-import { listFailedChecks } from '../../database/queries/handovers';
+import { listFailedChecks, type PeriodChecks } from '../../database/queries/handovers';
 import type { Handover } from '../../database/schema/handovers';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
@@ -14,14 +14,17 @@ import { Section } from '../ui/Section';
 
 interface PeriodRecordsProps {
   handover: Handover;
+  /** Replaces the device's own records. */
+  serverChecks: PeriodChecks | undefined;
 }
 
 /** What the checklist records show for the handover's period, whatever its note says. */
-export function PeriodRecords({ handover }: PeriodRecordsProps): ReactElement {
+export function PeriodRecords({ handover, serverChecks }: PeriodRecordsProps): ReactElement {
   const navigation = useNavigation();
   const { formatTime } = useTimeFormat();
-  const failedChecks = useLiveQuery(listFailedChecks, handover) ?? [];
-  const missedRows = useMissedChecklists(handover);
+  const localChecks = useLiveQuery(listFailedChecks, handover);
+  const failedChecks = serverChecks?.failedChecks ?? localChecks ?? [];
+  const missedRows = useMissedChecklists(handover, serverChecks?.overviews);
 
   function openRecord({ runId }: { runId: string }): void {
     navigation.navigate('RunRecord', { runId });

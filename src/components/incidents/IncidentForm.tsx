@@ -24,6 +24,7 @@ interface IncidentFormProps {
   header: ReactElement;
   target: IncidentTarget;
   storedDraft: NewIncident | null;
+  editedIncident: NewIncident | null;
 }
 
 const SEVERITY_HINTS: Record<IncidentSeverity, string> = {
@@ -32,12 +33,18 @@ const SEVERITY_HINTS: Record<IncidentSeverity, string> = {
   high: 'Injury, danger or loss. Alerts your supervisors',
 };
 
-export function IncidentForm({ header, target, storedDraft }: IncidentFormProps): ReactElement {
-  const { control, photos, submit, ...form } = useIncidentForm(target, storedDraft);
+export function IncidentForm({
+  header,
+  target,
+  storedDraft,
+  editedIncident,
+}: IncidentFormProps): ReactElement {
+  const { control, photos, submit, ...form } = useIncidentForm(target, storedDraft, editedIncident);
   const { field: severity } = useController({ control, name: 'severity' });
+  const newLabel = target.clockInId ? 'Add to handover' : 'Send report';
   const footer = (
     <Button
-      label={target.clockInId ? 'Add to handover' : 'Send report'}
+      label={editedIncident ? 'Save changes' : newLabel}
       loading={submit.isRunning}
       onPress={submit.run}
     />

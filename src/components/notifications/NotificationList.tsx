@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { StoredNotification } from '../../database/schema/notifications';
 import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
 import { spacing } from '../../styles/metrics';
-import { NotificationCard } from './NotificationCard';
+import { InboxRow } from './InboxRow';
 
 interface NotificationListProps {
   rows: StoredNotification[];
@@ -18,7 +18,7 @@ export function NotificationList({ rows, header, onOpen }: NotificationListProps
       data={rows}
       renderItem={({ item }) => (
         <View style={styles.item}>
-          <NotificationCard notification={item} onPress={() => onOpen(item)} />
+          <InboxRow notification={item} onPress={() => onOpen(item)} />
         </View>
       )}
       keyExtractor={row => row.id}

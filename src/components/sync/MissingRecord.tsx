@@ -1,23 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
-import { CloudOff, Lock, Search } from 'react-native-feather';
+import { CloudOff } from 'react-native-feather';
 import { useSyncNow } from '../../hooks/sync/useSyncNow';
 import { describeError } from '../../utils/errorMessages';
 import { getErrorCode } from '../../utils/errors';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
+import { UnavailableState } from '../ui/UnavailableState';
 
 interface MissingRecordProps {
   /** What the user calls the record, in lower case. */
   noun: string;
   /** The request that reads the record from the server. */
-  query: { error?: unknown; isFetching: boolean; refetch: () => unknown };
+  query: { error?: unknown; isFetching?: boolean; refetch: () => unknown };
 }
 
 /** Stands in for a record that is not on the device, and starts a pull that may bring it. */
 export function MissingRecord({ noun, query }: MissingRecordProps): ReactElement {
-  const navigation = useNavigation();
   const syncNow = useSyncNow();
   const errorCode = getErrorCode(query.error);
 
@@ -27,17 +26,9 @@ export function MissingRecord({ noun, query }: MissingRecordProps): ReactElement
     return <Skeleton />;
   }
   if (errorCode === 'forbidden' || errorCode === 'not_found') {
-    const isForbidden = errorCode === 'forbidden';
-    return (
-      <EmptyState
-        icon={isForbidden ? Lock : Search}
-        tone="neutral"
-        title={isForbidden ? `You cannot open this ${noun}` : `This ${noun} was not found`}
-        message={describeError(query.error)}
-      >
-        <Button label="Go back" variant="secondary" compact onPress={navigation.goBack} />
-      </EmptyState>
-    );
+    const title =
+      errorCode === 'forbidden' ? `You cannot open this ${noun}` : `This ${noun} was not found`;
+    return <UnavailableState reason={errorCode} title={title} />;
   }
   return (
     <EmptyState

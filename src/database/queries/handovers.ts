@@ -8,9 +8,10 @@ import {
   type Handover,
   handovers,
 } from '../schema/handovers';
-import { responses, runs } from '../schema/runs';
+import { type ItemResponse, responses, runs } from '../schema/runs';
 import { type Task, tasks } from '../schema/tasks';
-import { templateVersions } from '../schema/templates';
+import { type TemplateVersion, templateVersions } from '../schema/templates';
+import type { RunOverview } from './checklists';
 import { type IncidentOverview, listIncidentsById, listUnresolvedIncidents } from './incidents';
 import { joinAnswers, type RunAnswer } from './runs';
 
@@ -31,6 +32,13 @@ export interface HandoverRecord {
   incidents: IncidentOverview[];
   /** Reported before the handover, still unresolved, and not named by it. */
   otherIncidents: IncidentOverview[];
+  /** Set only in a record from the server, because the device may lack the runs of its period. */
+  serverChecks?: PeriodChecks;
+}
+
+export interface PeriodChecks {
+  failedChecks: FailedCheck[];
+  overviews: RunOverview[];
 }
 
 export interface FailedCheck extends RunAnswer {
@@ -138,6 +146,14 @@ export async function listFailedChecks(
     .select()
     .from(templateVersions)
     .where(inArray(templateVersions.id, [...versionIds]));
+  return createFailedChecks(failures, versions);
+}
+
+/** Returns the first failure of each item. `failures` must be oldest first. */
+export function createFailedChecks(
+  failures: ItemResponse[],
+  versions: TemplateVersion[],
+): FailedCheck[] {
   const namesByVersionId = new Map(versions.map(({ id, name }) => [id, name]));
   const answers = joinAnswers(failures, versions, []);
   const answersByItem = groupBy(answers, ({ runId, itemId }) => `${runId}:${itemId}`);

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, gte, lt } from 'drizzle-orm';
 import type { Connection } from '../client';
 import { localValues } from '../schema/localValues';
 
@@ -9,6 +9,18 @@ export async function findLocalValue<Value>(
 ): Promise<Value | null> {
   const row = await connection.select().from(localValues).where(eq(localValues.key, key)).get();
   return row ? (row.value as Value) : null;
+}
+
+/** Lists the values whose key starts with `keyPrefix`. A range uses the index, unlike LIKE. */
+export async function listLocalValues<Value>(
+  connection: Connection,
+  keyPrefix: string,
+): Promise<Value[]> {
+  const rows = await connection
+    .select()
+    .from(localValues)
+    .where(and(gte(localValues.key, keyPrefix), lt(localValues.key, `${keyPrefix}\uffff`)));
+  return rows.map(row => row.value as Value);
 }
 
 export async function saveLocalValue(

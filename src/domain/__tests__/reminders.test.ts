@@ -1,5 +1,5 @@
 import { deriveDailyRunId } from '../ids';
-import { findShiftStatus, planReminders } from '../reminders';
+import { findOnShiftNotice, planReminders } from '../reminders';
 
 const NOW = new Date('2027-01-11T08:00:00Z');
 const SITE = {
@@ -76,5 +76,5 @@ it('omits a completed checklist', () => {
 it('ends the shift status after 16 hours', () => {
   const agendas = [createAgenda({ workSession: WORK_SESSION })];
 
-  expect(findShiftStatus(agendas, new Date('2027-01-11T22:01:00Z'))).toBeNull();
+  expect(findOnShiftNotice(agendas, new Date('2027-01-11T22:01:00Z'))).toBeNull();
 });

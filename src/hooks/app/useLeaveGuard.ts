@@ -1,5 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { unsavedFormAdded, unsavedFormRemoved } from '../../store/slices/unsavedForms';
+import { useAppDispatch } from './useStore';
 
 export interface LeaveGuard {
   isConfirming: boolean;
@@ -12,8 +14,17 @@ export interface LeaveGuard {
 /** Asks before the screen closes with unsaved changes. Render `DiscardChangesSheet` with it. */
 export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isLeaveAllowedRef = useRef(false);
+
+  useEffect(() => {
+    if (!hasChanges) {
+      return;
+    }
+    dispatch(unsavedFormAdded());
+    return () => void dispatch(unsavedFormRemoved());
+  }, [hasChanges, dispatch]);
 
   usePreventRemove(hasChanges, ({ data }) => {
     if (isLeaveAllowedRef.current) {

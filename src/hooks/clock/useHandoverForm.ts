@@ -42,11 +42,11 @@ export function useHandoverForm(workSession: OpenWorkSession, draft: HandoverDra
 
   const changeDraft = useCallback(
     (change: HandoverDraftChange) => {
-      updateHandoverDraft(context, clockIn.id, change).catch(error =>
-        showError(describeError(error)),
+      updateHandoverDraft(context, { clockInId: clockIn.id, siteId: site.id }, change).catch(
+        error => showError(describeError(error)),
       );
     },
-    [context, clockIn.id, showError],
+    [context, clockIn.id, site.id, showError],
   );
 
   useEffect(

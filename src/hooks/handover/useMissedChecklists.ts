@@ -1,6 +1,10 @@
 import { useMemo } from 'react';
 import { HISTORY_WINDOW_MS } from '../../config/sync';
-import { listRunOverviews } from '../../database/queries/checklists';
+import {
+  listChecklists,
+  listRunOverviews,
+  type RunOverview,
+} from '../../database/queries/checklists';
 import type { Handover } from '../../database/schema/handovers';
 import { addDaysToDate, getSiteDate } from '../../domain/siteTime';
 import { useLiveQuery } from '../app/useLiveQuery';
@@ -11,18 +15,25 @@ import { useWorkspace } from '../sites/useWorkspace';
 
 /**
  * Returns the daily checklists that are still not done and that fell due during the handover's
- * period or earlier on its last day.
+ * period or earlier on its last day. `serverOverviews` replaces the device's runs.
  */
-export function useMissedChecklists({ periodStart, createdAt }: Handover): ChecklistRow[] {
+export function useMissedChecklists(
+  { periodStart, createdAt }: Handover,
+  serverOverviews: RunOverview[] | undefined,
+): ChecklistRow[] {
   const { site } = useWorkspace();
   const now = useNow();
-  const checklists = useChecklists();
+  const syncedChecklists = useChecklists();
+  const orgChecklists = useLiveQuery(listChecklists, site.orgId);
+  const checklists = serverOverviews ? orgChecklists : syncedChecklists;
   // The device holds no runs before its history window, so those days cannot be judged.
-  const startMs = Math.max(Date.parse(periodStart), now.getTime() - HISTORY_WINDOW_MS);
+  const earliestMs = serverOverviews ? 0 : now.getTime() - HISTORY_WINDOW_MS;
+  const startMs = Math.max(Date.parse(periodStart), earliestMs);
   const endMs = Math.min(Date.parse(createdAt), now.getTime());
   const fromDate = getSiteDate(new Date(startMs), site.timezone, site.dayStart);
   const toDate = getSiteDate(new Date(endMs), site.timezone, site.dayStart);
-  const overviews = useLiveQuery(listRunOverviews, site.id, fromDate, toDate);
+  const localOverviews = useLiveQuery(listRunOverviews, site.id, fromDate, toDate);
+  const overviews = serverOverviews ?? localOverviews;
 
   return useMemo(() => {
     if (!checklists || !overviews) {

@@ -30,10 +30,22 @@ export interface IncidentFormState {
   leaveGuard: LeaveGuard;
 }
 
+function hasChanges(draft: NewIncident, editedIncident: NewIncident | null): boolean {
+  if (!editedIncident) {
+    return draft.description.trim() !== '' || draft.photos.length > 0;
+  }
+  return (
+    draft.description.trim() !== editedIncident.description ||
+    draft.severity !== editedIncident.severity ||
+    draft.photos.map(({ id }) => id).join() !== editedIncident.photos.map(({ id }) => id).join()
+  );
+}
+
 /** Stores the draft on each change, because the camera can end the app's process. */
 export function useIncidentForm(
   target: IncidentTarget,
   storedDraft: NewIncident | null,
+  editedIncident: NewIncident | null,
 ): IncidentFormState {
   const navigation = useNavigation();
   const context = useWriteContext(useWorkspace().org.id);
@@ -51,8 +63,15 @@ export function useIncidentForm(
   });
   const [severity, description] = useWatch({ control, name: ['severity', 'description'] });
   const draft: NewIncident = { id, siteId: target.siteId, severity, description, photos };
-  const leaveGuard = useLeaveGuard(description.trim() !== '' || photos.length > 0);
+  const leaveGuard = useLeaveGuard(hasChanges(draft, editedIncident));
+  // The handover's draft refers to these files until the edit is saved.
+  const savedPhotos = editedIncident?.photos ?? [];
   const isClosedRef = useRef(false);
+
+  async function removeFiles(candidates: CapturedMedia[], kept: CapturedMedia[]): Promise<void> {
+    const removed = candidates.filter(photo => !kept.some(other => other.id === photo.id));
+    await Promise.all(removed.map(({ localPath }) => files.remove(localPath)));
+  }
 
   const saveDraft = useEffectEvent(() => {
     if (!isClosedRef.current) {
@@ -69,16 +88,16 @@ export function useIncidentForm(
     if (!isClosedRef.current) {
       isClosedRef.current = true;
       await discardIncidentDraft(context, target);
-      await Promise.all(photos.map(({ localPath }) => files.remove(localPath)));
+      await removeFiles(photos, savedPhotos);
     }
   });
   // Not on unmount: Android also unmounts the app when it destroys the activity behind the camera.
-  const discardIfEmpty = useEffectEvent(() => {
-    if (description.trim() === '' && photos.length === 0) {
+  const discardIfUnchanged = useEffectEvent(() => {
+    if (!hasChanges(draft, editedIncident)) {
       void discard.run();
     }
   });
-  useEffect(() => navigation.addListener('beforeRemove', () => discardIfEmpty()), [navigation]);
+  useEffect(() => navigation.addListener('beforeRemove', () => discardIfUnchanged()), [navigation]);
 
   const submit = useAction(() =>
     handleSubmit(async values => {
@@ -90,6 +109,7 @@ export function useIncidentForm(
       showSuccess(target.clockInId ? 'Incident added to your handover' : 'Incident reported');
       leaveGuard.allowLeave();
       navigation.goBack();
+      await removeFiles(savedPhotos, photos);
     })(),
   );
 
@@ -99,7 +119,7 @@ export function useIncidentForm(
     addPhoto: photo => setPhotos(current => [...current, photo]),
     removePhoto: photo => {
       setPhotos(current => current.filter(other => other.id !== photo.id));
-      return files.remove(photo.localPath);
+      return removeFiles([photo], savedPhotos);
     },
     submit,
     leaveGuard: {

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { TaskFormFields } from '../../components/tasks/TaskFormFields';
@@ -6,36 +7,50 @@ import { Button } from '../../components/ui/Button';
 import { DiscardChangesSheet } from '../../components/ui/DiscardChangesSheet';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { EMPTY_TASK_FORM, taskFormSchema, type TaskFormValues } from '../../domain/taskForm';
+import {
+  EMPTY_TASK_FORM,
+  getTaskFormValues,
+  taskFormSchema,
+  type TaskFormValues,
+} from '../../domain/taskForm';
 import { useAction } from '../../hooks/app/useAction';
 import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
+import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useNewId } from '../../hooks/app/useNewId';
 import { useWriteContext } from '../../hooks/app/useWriteContext';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
-import { updateHandoverDraft } from '../../services/handoverDrafts';
+import {
+  type DraftAddress,
+  readHandoverDraft,
+  updateHandoverDraft,
+  upsertDraftItem,
+} from '../../services/handoverDrafts';
 import type { NewTask } from '../../services/tasks';
 import type { ScreenProps } from '../../types/navigation';
 
-/** Adds an unassigned task to the handover's draft. The clock-out creates it. */
-export function HandoverTaskScreen({
-  navigation,
-  route,
-}: ScreenProps<'HandoverTask'>): ReactElement {
-  const { siteId, clockInId } = route.params;
+interface HandoverTaskFormProps extends DraftAddress {
+  /** The draft's task to edit. Without one, the form adds a task. */
+  editedTask: NewTask | undefined;
+}
+
+const HEADER = <ScreenHeader title="Task for next shift" leading="close" />;
+
+function HandoverTaskForm({ siteId, clockInId, editedTask }: HandoverTaskFormProps): ReactElement {
+  const navigation = useNavigation();
   const workspace = useWorkspace();
   const site = workspace.sites.find(({ id }) => id === siteId) ?? workspace.site;
   const context = useWriteContext(workspace.org.id);
-  const taskId = useNewId();
+  const newId = useNewId();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(taskFormSchema),
-    defaultValues: EMPTY_TASK_FORM,
+    defaultValues: editedTask ? getTaskFormValues(editedTask) : EMPTY_TASK_FORM,
   });
   const guard = useLeaveGuard(formState.isDirty);
 
-  const add = useAction(async (values: TaskFormValues) => {
-    const task: NewTask = { ...values, id: taskId, siteId, source: 'handover' };
-    await updateHandoverDraft(context, clockInId, ({ newTasks }) => ({
-      newTasks: [...newTasks.filter(({ id }) => id !== taskId), task],
+  const save = useAction(async (values: TaskFormValues) => {
+    const task: NewTask = { ...values, id: editedTask?.id ?? newId, siteId, source: 'handover' };
+    await updateHandoverDraft(context, { clockInId, siteId }, ({ newTasks }) => ({
+      newTasks: upsertDraftItem(newTasks, task),
     }));
     guard.allowLeave();
     if (navigation.isFocused()) {
@@ -45,12 +60,12 @@ export function HandoverTaskScreen({
 
   return (
     <Screen
-      header={<ScreenHeader title="Task for next shift" leading="close" />}
+      header={HEADER}
       footer={
         <Button
-          label="Add to handover"
-          loading={add.isRunning}
-          onPress={handleSubmit(values => add.run(values))}
+          label={editedTask ? 'Save changes' : 'Add to handover'}
+          loading={save.isRunning}
+          onPress={handleSubmit(values => save.run(values))}
         />
       }
     >
@@ -58,4 +73,15 @@ export function HandoverTaskScreen({
       <DiscardChangesSheet guard={guard} />
     </Screen>
   );
+}
+
+/** Adds an unassigned task to the handover's draft, or edits one. The clock-out creates it. */
+export function HandoverTaskScreen({ route }: ScreenProps<'HandoverTask'>): ReactElement {
+  const { siteId, clockInId, taskId } = route.params;
+  const draft = useLiveQuery(readHandoverDraft, clockInId);
+  if (!draft) {
+    return <Screen header={HEADER} />;
+  }
+  const editedTask = draft.newTasks.find(({ id }) => id === taskId);
+  return <HandoverTaskForm siteId={siteId} clockInId={clockInId} editedTask={editedTask} />;
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { TabHeader } from '../../components/app/TabHeader';
 import { TodayChecklists } from '../../components/checklists/TodayChecklists';
+import { UnsentHandovers } from '../../components/handover/UnsentHandovers';
 import { WaitingHandoverRow } from '../../components/handover/WaitingHandoverRow';
 import { MyTasks } from '../../components/home/MyTasks';
 import { NextShifts } from '../../components/home/NextShifts';
@@ -21,6 +22,7 @@ export function HomeScreen(): ReactElement {
         <>
           {workSession ? <OnShiftCard workSession={workSession} /> : <OffShiftCard />}
           {workSession && <WaitingHandoverRow site={workSession.site} />}
+          <UnsentHandovers openClockInId={workSession?.clockIn.id ?? null} />
           <SetupGuide />
           <TodayChecklists />
           <MyTasks />

@@ -5,21 +5,20 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
-import { findIncidentDraft } from '../../services/incidentDrafts';
+import { findEditedIncident, findIncidentDraft } from '../../services/incidentDrafts';
 import type { ScreenProps } from '../../types/navigation';
 
 export function IncidentFormScreen({ route }: ScreenProps<'IncidentForm'>): ReactElement {
   const { org, site } = useWorkspace();
   const target = route.params ?? { siteId: site.id };
   const storedDraft = useLiveQuery(findIncidentDraft, target);
+  const editedIncident = useLiveQuery(findEditedIncident, target);
+  const newTitle = target.clockInId ? 'Log an incident' : 'Report incident';
   const header = (
-    <ScreenHeader
-      title={target.clockInId ? 'Log an incident' : 'Report incident'}
-      leading="close"
-    />
+    <ScreenHeader title={editedIncident ? 'Edit incident' : newTitle} leading="close" />
   );
   const placeholder = <Screen header={header} />;
-  if (storedDraft === undefined) {
+  if (storedDraft === undefined || editedIncident === undefined) {
     return placeholder;
   }
   return (
@@ -27,7 +26,12 @@ export function IncidentFormScreen({ route }: ScreenProps<'IncidentForm'>): Reac
       record={{ orgId: org.id, siteId: target.siteId }}
       fallback={placeholder}
     >
-      <IncidentForm header={header} target={target} storedDraft={storedDraft} />
+      <IncidentForm
+        header={header}
+        target={target}
+        storedDraft={storedDraft ?? editedIncident}
+        editedIncident={editedIncident}
+      />
     </RecordWorkspaceProvider>
   );
 }

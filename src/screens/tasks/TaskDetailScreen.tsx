@@ -1,30 +1,17 @@
 import type { ReactElement } from 'react';
 import { RecordWorkspaceProvider } from '../../components/app/RecordWorkspaceProvider';
+import { MissingRecord } from '../../components/sync/MissingRecord';
 import { TaskDetail } from '../../components/tasks/TaskDetail';
-import { TaskUnavailable } from '../../components/tasks/TaskUnavailable';
-import { ErrorState } from '../../components/ui/ErrorState';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { Skeleton } from '../../components/ui/Skeleton';
 import { useTaskRecord } from '../../hooks/tasks/useTaskRecord';
 import type { ScreenProps } from '../../types/navigation';
-import { getErrorCode } from '../../utils/errors';
 
 export function TaskDetailScreen({ route }: ScreenProps<'TaskDetail'>): ReactElement {
-  const { record, isOnDevice, error, retry } = useTaskRecord(route.params.taskId);
-  const header = <ScreenHeader title="Task" />;
-  const errorCode = getErrorCode(error);
-
-  if (errorCode === 'forbidden' || errorCode === 'not_found') {
-    return (
-      <Screen header={header}>
-        <TaskUnavailable reason={errorCode} />
-      </Screen>
-    );
-  }
+  const { record, isOnDevice, isMissing, error, retry } = useTaskRecord(route.params.taskId);
   const placeholder = (
-    <Screen header={header}>
-      {error ? <ErrorState error={error} onRetry={retry} /> : <Skeleton rowCount={4} />}
+    <Screen header={<ScreenHeader title="Task" />}>
+      {isMissing && <MissingRecord noun="task" query={{ error, refetch: retry }} />}
     </Screen>
   );
   if (!record) {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { RecordWorkspaceProvider } from '../../components/app/RecordWorkspaceProvider';
 import { TaskForm } from '../../components/tasks/TaskForm';
-import { TaskUnavailable } from '../../components/tasks/TaskUnavailable';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { UnavailableState } from '../../components/ui/UnavailableState';
 import { findTask } from '../../database/queries/tasks';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import type { ScreenProps } from '../../types/navigation';
@@ -16,7 +16,7 @@ export function TaskFormScreen({ route }: ScreenProps<'TaskForm'>): ReactElement
   }
   const placeholder = (
     <Screen header={<ScreenHeader title="Edit task" leading="close" />}>
-      {task === null && <TaskUnavailable reason="not_found" />}
+      {task === null && <UnavailableState reason="not_found" title="This task was not found" />}
     </Screen>
   );
   if (!task) {

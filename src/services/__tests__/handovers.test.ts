@@ -16,9 +16,11 @@ import { type HandoverDraft, readHandoverDraft, updateHandoverDraft } from '../h
 import { acknowledgeHandover } from '../handovers';
 import { selectSendableEntries } from '../sync/dependencies';
 import { clockOut } from '../timeEntries';
+import { discardUnsentHandover, listUnsentHandovers, sendUnsentHandover } from '../unsentHandovers';
 import type { WriteContext } from '../writeContext';
 
 const CLOCK_IN = createClockIn({ deviceTime: '2020-01-11T06:00:00.000Z' });
+const ADDRESS = { clockInId: CLOCK_IN.id, siteId: SITE_ID };
 const NEW_TASK = {
   ...EMPTY_TASK_FORM,
   id: randomUUID(),
@@ -35,7 +37,7 @@ beforeEach(async () => {
 });
 
 async function clockOutWithDraft(draft: Partial<HandoverDraft>) {
-  await updateHandoverDraft(context, CLOCK_IN.id, () => draft);
+  await updateHandoverDraft(context, ADDRESS, () => draft);
   await clockOut(context, {
     id: randomUUID(),
     workSession: { clockIn: CLOCK_IN, site: TEST_SITE, shift: null },
@@ -108,6 +110,49 @@ describe('a clock-out with a draft', () => {
     await clockOutWithDraft({ newTasks: [NEW_TASK] });
 
     expect((await readDraft()).newTasks).toEqual([]);
+  });
+});
+
+describe('the draft of a work session that was closed elsewhere', () => {
+  const incident = createNewIncident(1);
+
+  function listUnsent(openClockInId: string | null = null) {
+    return context.database.read(connection =>
+      listUnsentHandovers(connection, context.orgId, openClockInId),
+    );
+  }
+
+  beforeEach(() =>
+    updateHandoverDraft(context, ADDRESS, () => ({
+      note: 'Bread is late',
+      newTasks: [NEW_TASK],
+      newIncidents: [incident],
+    })),
+  );
+
+  it('is not listed while its work session is open', async () => {
+    expect(await listUnsent(CLOCK_IN.id)).toEqual([]);
+  });
+
+  it('sends its task, incident, photo and note once for a double tap', async () => {
+    const [draft] = await listUnsent();
+
+    await Promise.all([1, 2].map(() => sendUnsentHandover(context, draft!)));
+
+    expect(await listOutboxEntries(context)).toMatchObject([
+      { docId: NEW_TASK.id },
+      { docId: incident.id },
+      { collection: 'media' },
+      { collection: 'tasks', payload: { description: 'Bread is late' } },
+    ]);
+  });
+
+  it('loses its photo files when it is discarded', async () => {
+    const remove = jest.fn();
+
+    await discardUnsentHandover(context, { remove }, CLOCK_IN.id);
+
+    expect(remove.mock.calls).toEqual([[incident.photos[0]!.localPath]]);
   });
 });
 

@@ -1,6 +1,7 @@
 import { createNewIncident, listOutboxEntries, seedIncident } from '../../../dev/testing/handovers';
 import { createWriteContext, SITE_ID } from '../../../dev/testing/workspace';
 import {
+  findIncidentDraft,
   findInterruptedIncidentTarget,
   saveIncidentDraft,
   submitIncidentDraft,
@@ -27,6 +28,17 @@ describe('submitIncidentDraft', () => {
 
     await expect(result).rejects.toMatchObject({ code: 'media_limit_reached' });
   });
+});
+
+it('offers an incident that was never added to its handover in the next form', async () => {
+  const context = await createWriteContext();
+  const incident = createNewIncident();
+
+  await saveIncidentDraft(context, { ...TARGET, clockInId: 'clock-in' }, incident);
+
+  expect(await context.database.read(connection => findIncidentDraft(connection, TARGET))).toEqual(
+    incident,
+  );
 });
 
 describe('findInterruptedIncidentTarget', () => {

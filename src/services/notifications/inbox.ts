@@ -16,7 +16,7 @@ import { requestValidated, type SyncContext } from '../sync/context';
 export type InboxContext = Pick<SyncContext, 'database' | 'request'>;
 
 /** Replaces the stored list with the server's, keeping what this device has seen and read. */
-export async function fetchNotifications(context: InboxContext): Promise<void> {
+export async function pullInbox(context: InboxContext): Promise<void> {
   const list = await requestValidated<Schemas['NotificationList']>(
     context,
     { url: '/notifications' },
@@ -85,7 +85,10 @@ export function switchNotificationKinds(
 export async function listUnsentChanges(connection: Connection): Promise<[string, boolean][]> {
   const receipts = await listUnsentReceipts(connection);
   const changes = await readUnsentPreferences(connection);
-  return [...receipts.map((row): [string, boolean] => [row.id, row.isRead]), ...Object.entries(changes)];
+  return [
+    ...receipts.map((row): [string, boolean] => [row.id, row.isRead]),
+    ...Object.entries(changes),
+  ];
 }
 
 export async function sendReceipts({ database, request }: InboxContext): Promise<void> {
@@ -100,7 +103,10 @@ export async function sendReceipts({ database, request }: InboxContext): Promise
   await request({ method: 'POST', url: '/notifications/receipts', data });
   await database.write(async transaction => {
     // One that was read during the request still has that receipt to send.
-    const isStillUnread = and(inArray(notifications.id, data.seenIds), eq(notifications.isRead, false));
+    const isStillUnread = and(
+      inArray(notifications.id, data.seenIds),
+      eq(notifications.isRead, false),
+    );
     await transaction
       .update(notifications)
       .set({ hasUnsentReceipt: false })

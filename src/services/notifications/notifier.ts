@@ -9,7 +9,7 @@ import { captureErrorCode } from '../sync/loops';
 import { createScheduler, type Scheduler } from '../sync/scheduler';
 import { type AlertAdapters, alertNewNotifications } from './alerts';
 import {
-  fetchNotifications,
+  pullInbox,
   listUnsentChanges,
   type InboxContext,
   sendPreferences,
@@ -46,7 +46,7 @@ export function createNotifier(options: NotifierOptions): Notifier {
   async function receiveNotifications(context: InboxContext, signal: AbortSignal): Promise<void> {
     if (isFetchNeeded) {
       isFetchNeeded = false;
-      await fetchNotifications(context).catch((error: unknown) => {
+      await pullInbox(context).catch((error: unknown) => {
         isFetchNeeded = true;
         throw error;
       });

@@ -2,7 +2,7 @@ import type { Connection, Database } from '../../database/client';
 import { listMutedKinds } from '../../database/queries/notifications';
 import { listSiteAgendas, touchAgendaTables } from '../../database/queries/reminders';
 import type { NotificationKind } from '../../domain/notifications';
-import { findShiftStatus, planReminders, type SiteAgenda } from '../../domain/reminders';
+import { findOnShiftNotice, planReminders, type SiteAgenda } from '../../domain/reminders';
 import { captureErrorCode } from '../sync/loops';
 import { createScheduler, type Scheduler } from '../sync/scheduler';
 import type { AlertAdapters } from './alerts';
@@ -48,7 +48,7 @@ export function startReminderLoop(
     const now = timeProvider.now();
     await updateReminders(input, now);
     if (!signal.aborted) {
-      await push.setShiftStatus(findShiftStatus(input.agendas, now));
+      await push.setOnShiftNotice(findOnShiftNotice(input.agendas, now));
     }
   }
 

@@ -1,4 +1,9 @@
-import type { HandoverRecord } from '../../database/queries/handovers';
+import { createRunOverviews } from '../../database/queries/checklists';
+import {
+  createFailedChecks,
+  type HandoverRecord,
+  type PeriodChecks,
+} from '../../database/queries/handovers';
 import type { IncidentRecord } from '../../database/queries/incidents';
 import { compareTasks } from '../../domain/tasks';
 import type { Schemas } from '../../types/api';
@@ -12,6 +17,20 @@ interface HistoryRequest {
   siteId: string;
 }
 
+function createPeriodChecks(
+  { periodStart, createdAt }: Schemas['HandoverDocument'],
+  { runs = [], responses = [], templateVersions = [] }: Schemas['DocumentSet'],
+): PeriodChecks {
+  const failures = responses
+    .filter(({ result }) => result === 'fail')
+    .filter(({ answeredAt }) => periodStart <= answeredAt && answeredAt <= createdAt)
+    .sort((a, b) => a.answeredAt.localeCompare(b.answeredAt));
+  return {
+    failedChecks: createFailedChecks(failures, templateVersions),
+    overviews: createRunOverviews({ runs, results: responses, templateVersions }),
+  };
+}
+
 function createHandoverRecord({
   documents,
 }: Schemas['HandoverRecordResponse']): HandoverRecord | null {
@@ -20,12 +39,17 @@ function createHandoverRecord({
   if (!handover) {
     return null;
   }
+  const overviews = incidents.map(incident => ({
+    ...incident,
+    photoCount: incident.mediaIds.length,
+  }));
   return {
     handover,
     acknowledgements: acknowledgements.sort((a, b) => a.createdAt.localeCompare(b.createdAt)),
     tasks: tasks.sort(compareTasks),
-    incidents: incidents.map(incident => ({ ...incident, photoCount: incident.mediaIds.length })),
-    otherIncidents: [],
+    incidents: overviews.filter(({ id }) => handover.incidentIds.includes(id)),
+    otherIncidents: overviews.filter(({ id }) => !handover.incidentIds.includes(id)),
+    serverChecks: createPeriodChecks(handover, documents),
   };
 }
 

@@ -1,9 +1,11 @@
 """Applies outbox entries of handovers, which are never edited."""
 
 from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID
 
 from shiftproof.domain.enums import EntryOutcome, NotificationKind
+from shiftproof.domain.work_sessions import MAX_CLOCK_SKEW, MAX_WORK_SESSION_DURATION
 from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
 from shiftproof.models.attendance import TimeEntry
 from shiftproof.models.base import SiteRow
@@ -45,22 +47,29 @@ def apply_entry(context: PushContext, entry: HandoverEntry) -> EntryOutcome:
     clock_in = get_clock_in(context, payload.from_time_entry_id)
     if context.rows.find(Handover, entry.doc_id):
         return EntryOutcome.SUPERSEDED
+    written_at = context.correct_time(entry, payload.created_at)
+    # A handover dated in the future would stay the latest, and outrank every later reassignment.
+    is_in_future = payload.created_at > context.server_time + MAX_CLOCK_SKEW
+    created_at = written_at if is_in_future else payload.created_at
+    duration = max(payload.created_at - clock_in.device_time, timedelta())
+    period_start = clock_in.device_time
+    if period_start > created_at:
+        period_start = created_at - min(duration, MAX_WORK_SESSION_DURATION)
     handover = Handover(
         id=entry.doc_id,
         org_id=clock_in.org_id,
         site_id=clock_in.site_id,
         from_user_id=clock_in.user_id,
         from_time_entry_id=payload.from_time_entry_id,
-        period_start=clock_in.device_time,
+        period_start=period_start,
         note=payload.note,
         carried_task_ids=list_existing_ids(context, Task, payload.carried_task_ids),
         incident_ids=list_existing_ids(context, Incident, payload.incident_ids),
-        created_at=payload.created_at,
+        created_at=created_at,
         acknowledged_by=[],
     )
     context.save(handover)
     context.writer.publish("handover.created", entry.doc_id)
-    written_at = context.correct_time(entry, payload.created_at)
     context.notify(
         NotificationKind.HANDOVER_WAITING, handover, [Audience.INCOMING_SHIFT], written_at
     )

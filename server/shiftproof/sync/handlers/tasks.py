@@ -12,7 +12,7 @@ from shiftproof.domain.enums import (
     TaskStatus,
 )
 from shiftproof.domain.ids import is_derived_id
-from shiftproof.domain.task_status import is_task_carried
+from shiftproof.domain.task_status import FINAL_STATUSES, is_task_carried
 from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
 from shiftproof.models.handovers import Handover
 from shiftproof.models.tasks import Task
@@ -111,6 +111,7 @@ def record_edit(context: PushContext, entry: TaskEntry, task: Task, edit: Edit) 
             {"assignee_id": before.pop("assignee_id")},
             {"assignee_id": after.pop("assignee_id")},
         )
+    if is_reassigned and task.status not in FINAL_STATUSES:
         context.notify(NotificationKind.TASK_ASSIGNED, task, [task.assignee_id], edit.updated_at)
     if after:
         context.record_audit_event(entry, task, AuditAction.EDITED, before, after)
@@ -122,6 +123,8 @@ def edit_task(context: PushContext, entry: TaskEntry, payload: TaskEdit) -> Entr
     task = context.rows.get(Task, entry.doc_id)
     if not context.caller.is_manager:
         authorize_worker_edit(context, task, payload)
+        if task.status in FINAL_STATUSES:
+            return EntryOutcome.SUPERSEDED
     context.check_assignee(payload.changes.get("assignee_id"))
     edit = plan_edit(task, payload.changes, context.correct_time(entry, payload.updated_at))
     if edit.after:

@@ -16,6 +16,7 @@ jest.mock('@notifee/react-native', () => ({
     displayNotification: jest.fn(),
     getInitialNotification: jest.fn(),
     getNotificationSettings: jest.fn(),
+    getTriggerNotifications: jest.fn(),
     isChannelBlocked: jest.fn(),
     onBackgroundEvent: jest.fn(),
     onForegroundEvent: jest.fn(),
@@ -40,6 +41,7 @@ beforeEach(async () => {
   Platform.OS = 'android';
   AppState.currentState = 'active';
   notifee.getInitialNotification.mockResolvedValue(null);
+  notifee.getTriggerNotifications.mockResolvedValue([]);
   notifee.getNotificationSettings.mockResolvedValue({
     authorizationStatus: AuthorizationStatus.AUTHORIZED,
   });
@@ -113,11 +115,22 @@ it('skips a reminder whose time has passed', async () => {
   ]);
 });
 
+it('keeps a reminder whose alarm is due and has not fired', async () => {
+  notifee.getTriggerNotifications.mockResolvedValue([
+    { notification: { id: 'due' }, trigger: { timestamp: Date.now() - 60_000 } },
+    { notification: { id: 'future' }, trigger: { timestamp: Date.now() + 60_000 } },
+  ]);
+
+  await createPushService().replaceReminders([]);
+
+  expect(notifee.cancelTriggerNotifications.mock.calls).toEqual([[['future']]]);
+});
+
 it('starts the service once for a repeated status', async () => {
   const push = createPushService();
 
-  await push.setShiftStatus(STATUS);
-  await push.setShiftStatus({ ...STATUS });
+  await push.setOnShiftNotice(STATUS);
+  await push.setOnShiftNotice({ ...STATUS });
 
   expect(notifee.displayNotification.mock.calls).toMatchObject([
     [{ android: { asForegroundService: true } }],
@@ -127,7 +140,7 @@ it('starts the service once for a repeated status', async () => {
 it('does not start the service from the background', async () => {
   AppState.currentState = 'background';
 
-  await createPushService().setShiftStatus(STATUS);
+  await createPushService().setOnShiftNotice(STATUS);
 
   expect(notifee.displayNotification).not.toHaveBeenCalled();
 });

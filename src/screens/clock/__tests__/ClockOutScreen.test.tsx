@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createPosition, type DeviceChanges } from '../../../../dev/standIns/simulatedDevice';
 import { getClockOffsetMs, listTimeEntries, seedClockIn } from '../../../../dev/testing/attendance';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { seedTemplate } from '../../../../dev/testing/templates';
 import { readHandoverDraft } from '../../../services/handoverDrafts';
 import { ClockOutScreen } from '../ClockOutScreen';
 
@@ -85,6 +86,14 @@ describe('after 16 hours', () => {
       deviceTime: '2027-01-11T14:30:00.000Z',
       flags: ['missed_clock_out'],
     });
+  });
+
+  it('names the unfinished checklists', async () => {
+    const { context } = await renderClockOut({}, '2027-01-12T06:00:00Z');
+
+    await seedTemplate(context, { name: 'Opening checks', createdAt: '2027-01-01T00:00:00.000Z' });
+
+    expect(await screen.findByText(/Opening checks/)).toBeVisible();
   });
 
   it('refuses a time before the clock-in', async () => {

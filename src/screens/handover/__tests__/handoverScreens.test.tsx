@@ -12,16 +12,22 @@ import {
   seedIncident,
 } from '../../../../dev/testing/handovers';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { startScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { seedStoredAnswer, seedStoredRun } from '../../../../dev/testing/storedRuns';
 import { createItem, seedTemplate } from '../../../../dev/testing/templates';
-import { SITE_ID, USER_ID } from '../../../../dev/testing/workspace';
-import type { Handover } from '../../../database/schema/handovers';
+import { createWriteContext, SITE_ID, USER_ID } from '../../../../dev/testing/workspace';
+import { type Handover, incidents } from '../../../database/schema/handovers';
+import { responses, runs } from '../../../database/schema/runs';
+import { templateVersions } from '../../../database/schema/templates';
+import { EMPTY_TASK_FORM } from '../../../domain/taskForm';
+import { readHandoverDraft, updateHandoverDraft } from '../../../services/handoverDrafts';
 import { findIncidentDraft, saveIncidentDraft } from '../../../services/incidentDrafts';
 import type { WriteContext } from '../../../services/writeContext';
 import { HomeScreen } from '../../home/HomeScreen';
 import { IncidentDetailScreen } from '../../incidents/IncidentDetailScreen';
 import { IncidentFormScreen } from '../../incidents/IncidentFormScreen';
 import { HandoverDetailScreen } from '../HandoverDetailScreen';
+import { HandoverTaskScreen } from '../HandoverTaskScreen';
 import { WaitingHandoversScreen } from '../WaitingHandoversScreen';
 
 async function pressButton(name: string) {
@@ -109,6 +115,129 @@ it('explains a handover that is not on an offline phone', async () => {
   });
 
   expect(await screen.findByText('This handover is not on this phone yet')).toBeVisible();
+});
+
+describe('a handover that is read from the server', () => {
+  let server;
+  beforeEach(async () => {
+    server = await startScriptedServer();
+  });
+  afterEach(() => server.stop());
+
+  async function createServerDocuments() {
+    const context = await createWriteContext();
+    const item = createItem({ label: 'Exit is clear' });
+    const run = await seedStoredRun(
+      context,
+      await seedTemplate(context, { items: [item] }),
+      '2027-01-11',
+    );
+    await seedStoredAnswer(context, run, item, { result: 'fail' });
+    await seedIncident(context);
+    const period = {
+      periodStart: '2027-01-11T06:00:00.000Z',
+      createdAt: '2027-01-11T14:00:00.000Z',
+    };
+    const handover = await seedHandover(context, period);
+    return context.database.read(async connection => ({
+      handovers: [handover],
+      runs: await connection.select().from(runs),
+      responses: await connection.select().from(responses),
+      templateVersions: await connection.select().from(templateVersions),
+      incidents: (await connection.select().from(incidents)).map(row => ({ ...row, mediaIds: [] })),
+    }));
+  }
+
+  it.each([
+    ['failed check', 'Exit is clear'],
+    ['missed checklist', 'Midday clean'],
+    ['unresolved incident', 'Leak under the sink'],
+  ])('lists a %s', async (_, expectedText) => {
+    server.respond('/handovers/old', { body: { documents: await createServerDocuments() } });
+
+    await renderScreen(HandoverDetailScreen, {
+      params: { handoverId: 'old' },
+      serverUrl: server.url,
+      device: { clockOffsetMs: getClockOffsetMs('2027-04-01T09:00:00Z') },
+      seed: context =>
+        seedTemplate(context, {
+          name: 'Midday clean',
+          dueTime: '13:00',
+          createdAt: '2027-01-01T00:00:00.000Z',
+        }),
+    });
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  });
+});
+
+describe('a handover draft', () => {
+  const ADDRESS = { clockInId: 'clock-in', siteId: SITE_ID };
+  const task = {
+    ...EMPTY_TASK_FORM,
+    id: 'task',
+    siteId: SITE_ID,
+    title: 'Call',
+    source: 'handover' as const,
+  };
+  const incident = createNewIncident(1);
+
+  function seed(context: WriteContext) {
+    return updateHandoverDraft(context, ADDRESS, () => ({
+      newTasks: [task],
+      newIncidents: [incident],
+    }));
+  }
+
+  it('is offered on Home when its work session is no longer open', async () => {
+    await renderScreen(HomeScreen, { seed });
+
+    expect(await screen.findByText('Your handover was not sent')).toBeVisible();
+  });
+
+  it('takes an edit of its task', async () => {
+    const { database } = await renderScreen(HandoverTaskScreen, {
+      seed,
+      params: { ...ADDRESS, taskId: task.id },
+    });
+
+    fireEvent.changeText(await screen.findByDisplayValue('Call'), 'Call the engineer');
+    await pressButton('Save changes');
+
+    await screen.findByText('Route: Tabs');
+    const draft = await database.read(connection => readHandoverDraft(connection, 'clock-in'));
+    expect(draft.newTasks).toEqual([{ ...task, title: 'Call the engineer' }]);
+  });
+
+  async function renderIncidentEdit() {
+    const result = await renderScreen(IncidentFormScreen, {
+      seed,
+      params: { ...ADDRESS, incidentId: incident.id },
+    });
+    fireEvent.changeText(await screen.findByDisplayValue(incident.description), 'Glass, swept up');
+    return result;
+  }
+
+  it('takes an edit of its incident', async () => {
+    const { database } = await renderIncidentEdit();
+
+    await pressButton('Save changes');
+
+    await screen.findByText('Route: Tabs');
+    const draft = await database.read(connection => readHandoverDraft(connection, 'clock-in'));
+    expect(draft.newIncidents).toEqual([{ ...incident, description: 'Glass, swept up' }]);
+  });
+
+  it('keeps the photo files of an incident whose edit is discarded', async () => {
+    const { adapters } = await renderIncidentEdit();
+    const remove = jest.spyOn(adapters.files, 'remove');
+
+    await pressButton('Close');
+    await pressButton('Discard changes');
+
+    await screen.findByText('Route: Tabs');
+    expect(remove).not.toHaveBeenCalled();
+  });
 });
 
 describe('waiting handovers', () => {

@@ -2,8 +2,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { OTHER_SITE, seedOtherSite } from '../../../../dev/testing/attendance';
 import { createNotification, seedNotifications } from '../../../../dev/testing/notifications';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { SITE_ID } from '../../../../dev/testing/workspace';
 import { listMutedKinds, listNotifications } from '../../../database/queries/notifications';
 import { createTarget } from '../../../domain/notifications';
+import { useLeaveGuard } from '../../../hooks/app/useLeaveGuard';
 import { NotificationRouter } from '../../../navigation/NotificationRouter';
 import { NotificationSettingsScreen } from '../NotificationSettingsScreen';
 import { NotificationsScreen } from '../NotificationsScreen';
@@ -87,6 +89,39 @@ describe('a tap', () => {
     );
 
     expect(await screen.findByText('This is no longer available to you.')).toBeOnTheScreen();
+  });
+});
+
+describe('a tap for another site while a form is unsaved', () => {
+  function UnsavedForm() {
+    useLeaveGuard(true);
+    return <NotificationRouter />;
+  }
+
+  async function renderAndTap() {
+    const result = await renderScreen(UnsavedForm, { seed: seedOtherSite, routes: ['TaskDetail'] });
+    const tappedTarget = createTarget(createNotification({ siteId: OTHER_SITE.id }));
+    act(() => result.device.update({ tappedTarget }));
+    return result;
+  }
+
+  it('stays at the site on Keep editing', async () => {
+    const { store } = await renderAndTap();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Keep editing' }));
+
+    expect(store.getState()).toMatchObject({
+      workspace: { siteId: SITE_ID },
+      notificationTap: { target: null },
+    });
+  });
+
+  it('opens the record on Switch site', async () => {
+    await renderAndTap();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Switch site' }));
+
+    expect(await screen.findByText('Route: TaskDetail')).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { OTHER_SITE, seedOtherSite } from '../../../../dev/testing/attendance';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { startScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { createStoredTask, seedStoredTask } from '../../../../dev/testing/storedTasks';
@@ -176,6 +177,23 @@ describe('TaskDetailScreen', () => {
 
       expect(await screen.findByText(/so it is read-only/)).toBeOnTheScreen();
       expect(screen.queryByLabelText('Write a comment')).toBeNull();
+    });
+
+    it('prefers the server’s copy for a site that the device does not sync', async () => {
+      const task = { id: TASK_ID, siteId: OTHER_SITE.id };
+      const documents = { tasks: [createStoredTask({ ...task, title: 'Current title' })] };
+      server.respond(`/tasks/${TASK_ID}/record`, { body: { documents } });
+
+      await renderScreen(TaskDetailScreen, {
+        params: { taskId: TASK_ID },
+        serverUrl: server.url,
+        seed: async context => {
+          await seedOtherSite(context);
+          await seedStoredTask(context, { ...task, title: 'Stale title' });
+        },
+      });
+
+      expect(await screen.findByText('Current title')).toBeOnTheScreen();
     });
 
     it('shows the task when a pull stores it', async () => {

@@ -204,6 +204,6 @@ describe('reminders', () => {
     await seedClockIn(context);
     await notifier.flush();
 
-    expect(device.getState().shiftStatus.title).toBe('On shift at Canal Street');
+    expect(device.getState().onShiftNotice.title).toBe('On shift at Canal Street');
   });
 });

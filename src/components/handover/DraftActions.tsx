@@ -1,19 +1,22 @@
 import { type ReactElement, useState } from 'react';
-import { Trash2 } from 'react-native-feather';
+import { StyleSheet, View } from 'react-native';
+import { Edit2, Trash2 } from 'react-native-feather';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconButton } from '../ui/IconButton';
 
-interface RemoveDraftButtonProps {
+interface DraftActionsProps {
   noun: 'task' | 'incident';
   title: string;
+  onEdit: () => void;
   onRemove: () => void;
 }
 
-/** Takes a new task or incident out of the handover's draft, after a confirmation. */
-export function RemoveDraftButton({ noun, title, onRemove }: RemoveDraftButtonProps): ReactElement {
+/** Edits a new task or incident of the handover's draft, or removes it after a confirmation. */
+export function DraftActions({ noun, title, onEdit, onRemove }: DraftActionsProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
+    <View style={styles.actions}>
+      <IconButton icon={Edit2} color="textMuted" label={`Edit ${title}`} onPress={onEdit} />
       <IconButton
         icon={Trash2}
         color="textMuted"
@@ -31,6 +34,10 @@ export function RemoveDraftButton({ noun, title, onRemove }: RemoveDraftButtonPr
         }}
         onClose={() => setIsConfirming(false)}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
+});

@@ -2,7 +2,7 @@ import { NotificationSettingsScreen } from '../../screens/notifications/Notifica
 import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen';
 import { Stack } from '../Stack';
 
-export const notificationRoutes = (
+export const inboxRoutes = (
   <>
     <Stack.Screen name="Notifications" component={NotificationsScreen} />
     <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />

@@ -24,7 +24,7 @@ import { IconTile } from '../ui/IconTile';
 import { Column, Row } from '../ui/Layout';
 import { Typography } from '../ui/Typography';
 
-interface NotificationCardProps {
+interface InboxRowProps {
   notification: StoredNotification;
   onPress: () => void;
 }
@@ -47,7 +47,7 @@ const TILES: Record<NotificationKind, { icon: IconSource; tone: Tone }> = {
   entry_to_review: { icon: Flag, tone: 'warning' },
 };
 
-export function NotificationCard({ notification, onPress }: NotificationCardProps): ReactElement {
+export function InboxRow({ notification, onPress }: InboxRowProps): ReactElement {
   const styles = useStyles();
   const { kind, isRead, siteName, createdAt, timezone } = notification;
   const format = useTimeFormat(timezone);

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Lock, Search } from 'react-native-feather';
+import { describeErrorCode } from '../../utils/errorMessages';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+interface UnavailableStateProps {
+  reason: 'forbidden' | 'not_found';
+  title: string;
+  /** Replaces the wording of `reason`. */
+  message?: string;
+}
+
+/** Stands in for content that no retry can bring, and offers the way back. */
+export function UnavailableState({
+  reason,
+  title,
+  message = describeErrorCode(reason),
+}: UnavailableStateProps): ReactElement {
+  const navigation = useNavigation();
+  const icon = reason === 'forbidden' ? Lock : Search;
+  return (
+    <EmptyState icon={icon} tone="neutral" title={title} message={message}>
+      <Button label="Go back" variant="secondary" compact onPress={navigation.goBack} />
+    </EmptyState>
+  );
+}
