@@ -24,7 +24,12 @@ const TEST_FILES = ['**/__tests__/**', 'dev/testing/**', 'e2e/**'];
 
 module.exports = defineConfig([
   globalIgnores(['android', 'ios', 'server', '**/build', '**/.expo', '**/*.generated.*']),
-  expoConfig,
+  // Expo's TypeScript rules do not match .mts files.
+  expoConfig.map(config =>
+    config.files?.includes('**/*.ts')
+      ? { ...config, files: [...config.files, '**/*.mts'] }
+      : config,
+  ),
   {
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
@@ -35,11 +40,11 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,mts,tsx}'],
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,mts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { type Account, requestAs } from '../../dev/api/account';
+import { type Account, createEntry, pushEntries, requestAs } from '../../dev/api/account';
+import type { Schemas } from '../../src/types/api';
 import { getButton, openTab } from './phone';
 import type { Tenant } from './tenant';
 
@@ -14,4 +15,18 @@ export function removeMember({ admin, orgId }: Tenant, { userId }: Account) {
 
 export async function confirmSheet(page: Page, name: string) {
   await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+}
+
+/** The new `name` shows when a phone has received the change. */
+export function archiveSite({ admin, orgId, siteId }: Tenant, name: string) {
+  const changes = { archived: true, name };
+  const updatedAt = new Date().toISOString();
+  const entry = createEntry('sites', { action: 'edit', changes, updatedAt }, siteId);
+  return pushEntries(admin, { orgId }, [entry]);
+}
+
+export async function listHandoverNotes({ admin, orgId, siteId }: Tenant) {
+  const request = { url: '/sync/pull', params: { orgId, siteId } };
+  const { documents } = await requestAs<Schemas['PullResponse']>(admin, request);
+  return documents.handovers?.map(handover => handover.note);
 }

@@ -6,13 +6,17 @@ Devices then resend the recent work that the backup missed, and pull afresh.
 from sqlalchemy import func, update
 
 from shiftproof.database import create_session_factory
+from shiftproof.jobs.deletions import postpone_redaction
 from shiftproof.models.streams import Stream
 from shiftproof.settings import DatabaseSettings
 
 
 def rotate_epochs(database_url: str) -> int:
     """Give every stream a new epoch, and return the number of streams."""
-    with create_session_factory(database_url).begin() as session:
+    session_factory = create_session_factory(database_url)
+    with session_factory() as session:
+        postpone_redaction(session)
+    with session_factory.begin() as session:
         statement = update(Stream).values(epoch=func.gen_random_uuid())
         return session.connection().execute(statement).rowcount
 

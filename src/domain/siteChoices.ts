@@ -28,6 +28,16 @@ export function listAvailableSites<Site extends ChoosableSite>(directory: {
   return directory.sites.filter(site => !site.archived && canAccessSite(directory.member, site.id));
 }
 
+/** Returns the sites that `member` can make active: also an archived one, while on shift there. */
+export function listSelectableSites<Site extends ChoosableSite>(directory: {
+  member: Access;
+  sites: Site[];
+  archivedShiftSiteId: string | null;
+}): Site[] {
+  const shiftSites = directory.sites.filter(site => site.id === directory.archivedShiftSiteId);
+  return [...listAvailableSites(directory), ...shiftSites];
+}
+
 /** Keeps the order of `regions`. `searchText` matches a site's name or its region's. */
 export function groupSitesByRegion<Site extends ChoosableSite>(
   sites: Site[],

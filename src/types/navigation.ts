@@ -18,8 +18,8 @@ export type RouteParams = {
   SignIn: undefined;
   Register: undefined;
   ChangeServer: undefined;
-  ForgotPassword: { email: string; inviteCode?: string };
-  ResetPassword: { email: string; inviteCode?: string };
+  RequestResetCode: { email: string; inviteCode?: string };
+  EnterResetCode: { email: string; inviteCode?: string };
   AcceptInvite: { email: string; code: string } | undefined;
   InviteAccount: Schemas['InviteLookupRequest'] & Schemas['InviteLookupResponse'];
   CreateOrganisation: undefined;
@@ -27,7 +27,7 @@ export type RouteParams = {
   Profile: undefined;
   NewInvite: undefined;
   Invites: undefined;
-  ChangePassword: undefined;
+  EditPassword: undefined;
 
   // People and profile
   People: undefined;

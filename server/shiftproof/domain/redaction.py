@@ -7,6 +7,7 @@ from uuid import UUID
 from pydantic.alias_generators import to_snake
 
 FORMER_MEMBER_NAME = "Former member"
+MIN_NAME_LETTER_COUNT = 4
 # The columns and JSON keys that hold typed text, with the length that their schemas allow.
 FREE_TEXT_LIMITS = {
     "name": 100,
@@ -26,11 +27,27 @@ FREE_TEXT_LIMITS = {
 }
 
 
+def normalize_name(name: str) -> str:
+    return " ".join(name.casefold().split())
+
+
+def is_distinctive_name(name: str, other_names: Iterable[str]) -> bool:
+    """Return whether a mention of `name` in typed text can only mean its owner.
+
+    A single word cannot: Will, Mark and May are also ordinary words.
+    """
+    letter_count = sum(character.isalpha() for character in name)
+    if len(name.split()) < 2 or letter_count < MIN_NAME_LETTER_COUNT:
+        return False
+    return normalize_name(name) not in map(normalize_name, other_names)
+
+
 def create_term_pattern(term: str) -> str:
-    """A name of one word keeps its case, because Will, Mark and May are also ordinary words."""
-    words = term.split()
-    pattern = r"\s+".join(map(re.escape, words))
-    return f"(?i:{pattern})" if len(words) > 1 or "@" in term else pattern
+    """Match `term`, but not inside a longer email address or a hyphenated name."""
+    pattern = r"\s+".join(map(re.escape, term.split()))
+    if "@" in term:
+        return rf"(?<!\w[.+-]){pattern}(?![.-]\w)"
+    return rf"(?<!\w-){pattern}(?!-\w)"
 
 
 class Redactor:
@@ -41,7 +58,7 @@ class Redactor:
         # Longest first, so that an address is matched before a name inside it.
         self.terms = sorted(set(terms), key=len, reverse=True)
         alternatives = "|".join(map(create_term_pattern, self.terms))
-        self.pattern = re.compile(rf"(?<!\w)(?:{alternatives})(?!\w)")
+        self.pattern = re.compile(rf"(?<!\w)(?:{alternatives})(?!\w)", re.IGNORECASE)
 
     def list_search_words(self) -> list[str]:
         """Return words of which the text form of any affected row contains at least one."""
@@ -51,7 +68,7 @@ class Redactor:
         return [str(self.user_id), *cased_words]
 
     def redact_text(self, text: str) -> str:
-        return self.pattern.sub(FORMER_MEMBER_NAME, text)
+        return self.pattern.sub(FORMER_MEMBER_NAME, text) if self.terms else text
 
     def redact_value(self, field_name: str, value: object) -> object:
         """Return a column's or a JSON key's value without the user, at any depth."""

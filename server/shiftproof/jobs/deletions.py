@@ -7,7 +7,7 @@ interrupted run resumes with the organisations that still have one.
 from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -19,30 +19,57 @@ from shiftproof.jobs.unassignments import unassign_work
 from shiftproof.models.accounts import User
 from shiftproof.models.departures import PendingDeletion
 from shiftproof.models.organisation import Membership, Site
-from shiftproof.services.admins import list_dependent_orgs, lock_admins
-from shiftproof.services.deletion import accounts, files
+from shiftproof.services.admins import find_successor, list_dependent_orgs, lock_admins
+from shiftproof.services.deletion import accounts, files, names
 from shiftproof.services.deletion.records import redact_stream
 from shiftproof.services.inspection_packs import delete_org_exports
-from shiftproof.services.members import end_membership, find_membership
-from shiftproof.services.profile import DELETION_DELAY, list_org_ids
+from shiftproof.services.members import change_access, end_membership, find_membership
+from shiftproof.services.profile import DELETION_DELAY, MAX_DELETION_DELAY, list_org_ids
 from shiftproof.settings import JobSettings
 from shiftproof.streams import StreamWriter, write_stream
 
 # Other workers leave a started deletion alone for this long.
 LEASE_DURATION = timedelta(minutes=10)
+# The time that devices get to resend their work after a restore.
+RESEND_DELAY = timedelta(days=2)
+
+
+def is_overdue(user: User, now: datetime) -> bool:
+    requested_at = user.deletion_requested_at
+    return requested_at is not None and requested_at <= now - MAX_DELETION_DELAY
 
 
 def close_due_accounts(session: Session) -> None:
-    """A user who has since become the last admin of other members waits until they are not."""
+    """The last admin of other members has until `MAX_DELETION_DELAY` to choose another."""
+    now = datetime.now(UTC)
     due_users = select(User).where(
-        User.deleted_at.is_(None), User.deletion_requested_at <= datetime.now(UTC) - DELETION_DELAY
+        User.deleted_at.is_(None), User.deletion_requested_at <= now - DELETION_DELAY
     )
     for user_id in session.scalars(due_users.with_only_columns(User.id)).all():
         user = session.scalar(due_users.filter_by(id=user_id).with_for_update(key_share=True))
         lock_admins(session, list_org_ids(session, user_id))
-        if user and not list_dependent_orgs(session, user_id):
+        if user and (is_overdue(user, now) or not list_dependent_orgs(session, user_id)):
             accounts.close_account(session, user)
         session.commit()
+
+
+def postpone_redaction(session: Session) -> None:
+    """Close the accounts that a restore has reopened, and redact them after devices have resent.
+
+    The resent work of colleagues can hold a deleted user's name, and needs their membership.
+    """
+    close_due_accounts(session)
+    session.execute(
+        update(PendingDeletion).values(next_attempt_at=datetime.now(UTC) + RESEND_DELAY)
+    )
+    session.commit()
+
+
+def ensure_admin(writer: StreamWriter) -> None:
+    lock_admins(writer.session, [writer.org_id])
+    successor = find_successor(writer.session, writer.org_id)
+    if successor and successor.role is not Role.ADMIN:
+        change_access(writer, successor, {"role": Role.ADMIN, "site_ids": []}, actor_id=None)
 
 
 def create_former_member(writer: StreamWriter) -> None:
@@ -85,12 +112,15 @@ def delete_member(
         membership = find_membership(session, org_id, pending.user_id)
         if membership is None:
             return
+        if membership.active and membership.role is Role.ADMIN:
+            ensure_admin(writer)
         create_former_member(writer)
         if membership.active:
             end_membership(writer, membership, actor_id=None)
     session.commit()
 
-    terms = filter(None, [pending.display_name, pending.email, membership.display_name])
+    redacted_names = names.list_redacted_names(session, membership, pending.display_name)
+    terms = filter(None, [pending.email, *redacted_names])
     redactor = Redactor(pending.user_id, derive_former_member_id(org_id), terms)
     for site_id in session.scalars(select(Site.id).filter_by(org_id=org_id)).all():
         with write_stream(session, org_id, site_id) as writer:
@@ -99,6 +129,7 @@ def delete_member(
 
     files.remove_author_files(settings, org_id, pending.user_id)
     with write_stream(session, org_id, None) as writer:
+        names.delete_rename_events(session, membership)
         redact_stream(writer, redactor, pending.former_member_key)
         accounts.move_references(session, org_id, redactor)
         accounts.redact_pending_mail(session, redactor)

@@ -57,6 +57,7 @@ def sign_in(
     with limiter.limit_failures("password", request.email):
         user = auth_sessions.authenticate_user(session, settings, request)
     invites.check_invite_code(limiter, request.email, request.invite_code)
+    auth_sessions.lock_verified_password(session, user)
     return invites.join_and_sign_in(session, settings, user, request.invite_code)
 
 

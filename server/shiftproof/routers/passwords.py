@@ -16,7 +16,7 @@ from shiftproof.schemas.accounts import (
     ResetCodeRequest,
     SignInResponse,
 )
-from shiftproof.services import invites, password_changes
+from shiftproof.services import auth_sessions, invites, password_changes
 from shiftproof.services.users import describe_user
 
 router = APIRouter(prefix="/auth/password", tags=["auth"])
@@ -60,6 +60,7 @@ def change_password(
 ) -> Me:
     with limiter.limit_failures("password", user.email):
         password_changes.require_current_password(settings, user, request.current_password)
+    auth_sessions.lock_verified_password(session, user)
     password_changes.replace_password(
         session, settings, user, request.new_password, claims.auth_session_id
     )

@@ -53,3 +53,20 @@ def list_dependent_orgs(session: Session, user_id: UUID) -> Sequence[Org]:
         .where(has_other_member, ~create_other_admin_condition(user_id))
         .order_by(Org.name)
     ).all()
+
+
+def find_successor(session: Session, org_id: UUID) -> Membership | None:
+    """Return the open account with the highest role. Of equals, one that stays, then the oldest."""
+    return session.scalar(
+        select(Membership)
+        .join(User)
+        .where(Membership.org_id == org_id, Membership.active, User.deleted_at.is_(None))
+        .order_by(
+            Membership.role != Role.ADMIN,
+            Membership.role != Role.SUPERVISOR,
+            User.deletion_requested_at.is_not(None),
+            User.created_at,
+        )
+        .limit(1)
+        .execution_options(populate_existing=True)
+    )

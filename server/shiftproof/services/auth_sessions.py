@@ -45,6 +45,17 @@ def authenticate_user(session: Session, settings: Settings, request: LoginReques
     return user
 
 
+def lock_verified_password(session: Session, user: User) -> None:
+    """Lock `user` until commit, and refuse if the password changed after `user` was loaded.
+
+    bcrypt is slow and runs without a lock, so a reset can commit while it checks the old password.
+    """
+    verified_hash = user.password_hash
+    session.refresh(user, with_for_update={"key_share": True})
+    if user.password_hash != verified_hash:
+        raise ApiError(401, ErrorCode.INVALID_CREDENTIALS, "password changed during the request")
+
+
 def refresh_auth_session(session: Session, settings: Settings, refresh_token: str) -> TokenPair:
     """Return the next generation of tokens.
 

@@ -50,8 +50,8 @@ def save_changes(
 def can_send_invite(membership: Membership, invite: Invite) -> bool:
     if not membership.active or membership.role is Role.WORKER:
         return False
-    is_own_worker = invite.role is Role.WORKER and set(invite.site_ids) <= set(membership.site_ids)
-    return membership.role is Role.ADMIN or is_own_worker
+    has_own_sites = bool(invite.site_ids) and set(invite.site_ids) <= set(membership.site_ids)
+    return membership.role is Role.ADMIN or (invite.role is Role.WORKER and has_own_sites)
 
 
 def revoke_unauthorized_invites(session: Session, membership: Membership) -> None:

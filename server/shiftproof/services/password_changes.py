@@ -13,6 +13,7 @@ from shiftproof.services.auth_sessions import end_other_auth_sessions
 from shiftproof.services.mail import queue_mail
 from shiftproof.services.one_time_codes import generate_code, hash_code
 from shiftproof.services.passwords import hash_password, verify_password
+from shiftproof.services.users import claim_account
 from shiftproof.settings import Settings
 
 RESET_LIFETIME_MINUTES = 30
@@ -87,7 +88,7 @@ def reset_password(
         raise ApiError(410, ErrorCode.RESET_CODE_USED, f"reset {reset.id} is already used")
     if reset.expires_at <= datetime.now(UTC):
         raise ApiError(410, ErrorCode.RESET_CODE_EXPIRED, f"reset {reset.id} has expired")
-    user.email_verified = True
+    claim_account(session, user)
     replace_password(session, settings, user, password, kept_auth_session_id=None)
     return user
 

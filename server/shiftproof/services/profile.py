@@ -11,10 +11,12 @@ from shiftproof.models.accounts import User
 from shiftproof.models.organisation import Membership
 from shiftproof.schemas.members import BlockingOrg, DeletionStatus
 from shiftproof.services.admins import list_dependent_orgs, lock_admins
-from shiftproof.services.members import find_membership
+from shiftproof.services.members import find_membership, save_changes
 from shiftproof.streams import write_stream
 
 DELETION_DELAY = timedelta(days=14)
+# A last admin's deletion waits no longer than this, so that it finishes within 30 days.
+MAX_DELETION_DELAY = timedelta(days=27)
 
 
 def list_org_ids(session: Session, user_id: UUID) -> list[UUID]:
@@ -39,8 +41,8 @@ def rename_user(session: Session, user: User, display_name: str) -> None:
             session.refresh(user)
             membership = find_membership(session, org_id, user.id)
             if membership and membership.display_name != user.display_name:
-                membership.display_name = user.display_name
-                writer.save(membership)
+                # The deletion job reads the earlier name from the audit event.
+                save_changes(writer, membership, {"display_name": user.display_name}, user.id)
         session.commit()
 
 

@@ -15,7 +15,7 @@ from shiftproof.schemas.accounts import OidcCallback, OidcStartRequest, OidcToke
 from shiftproof.services.auth_sessions import end_other_auth_sessions
 from shiftproof.services.oidc_provider import Identity, create_authorization, fetch_identity
 from shiftproof.services.one_time_codes import hash_secret
-from shiftproof.services.users import create_user, require_open_registration
+from shiftproof.services.users import claim_account, create_user, require_open_registration
 from shiftproof.settings import Settings
 
 ATTEMPT_LIFETIME = timedelta(minutes=15)
@@ -106,6 +106,6 @@ def link_user(session: Session, settings: Settings, identity: Identity, has_invi
         # Anyone could have registered this address before its owner did.
         user.password_hash = None
         end_other_auth_sessions(session, user.id, kept_auth_session_id=None)
-    user.email_verified = True
+    claim_account(session, user)
     session.flush()
     return user

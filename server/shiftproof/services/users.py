@@ -1,6 +1,6 @@
 """Creating and describing users."""
 
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
@@ -10,9 +10,19 @@ from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.models.accounts import User
 from shiftproof.models.organisation import Membership, Org, Team
 from shiftproof.schemas.accounts import Me, OwnMembership
+from shiftproof.services.mail import queue_mail
 from shiftproof.services.tenancy import create_caller
 from shiftproof.services.work_sessions import find_open_clock_in, list_open_clock_ins
 from shiftproof.settings import Settings
+
+CANCELLATION_MAIL_LIFETIME = timedelta(days=7)
+CANCELLATION_SUBJECT = "Your Shiftproof account will not be deleted"
+CANCELLATION_BODY = """\
+Someone asked to delete your Shiftproof account before this email address was confirmed, so we
+have cancelled that request.
+
+If it was you, open Profile in the app and tap "Delete my data" again.
+"""
 
 
 def require_open_registration(settings: Settings) -> None:
@@ -33,6 +43,23 @@ def create_user(session: Session, email: str, display_name: str, password_hash: 
     except IntegrityError as error:
         raise ApiError(409, ErrorCode.EMAIL_TAKEN, "email already has an account") from error
     return user
+
+
+def claim_account(session: Session, user: User) -> None:
+    """Record that the owner of the email address has proved it without the account's password.
+
+    Anyone could have registered an unverified address, and requested the account's deletion.
+    """
+    if not user.email_verified and user.deletion_requested_at and user.email:
+        user.deletion_requested_at = None
+        queue_mail(
+            session,
+            recipient=user.email,
+            subject=CANCELLATION_SUBJECT,
+            body=CANCELLATION_BODY,
+            expires_at=datetime.now(UTC) + CANCELLATION_MAIL_LIFETIME,
+        )
+    user.email_verified = True
 
 
 def describe_user(session: Session, user: User) -> Me:

@@ -7,6 +7,7 @@ import time_machine
 from sqlalchemy import select
 
 from shiftproof.models.accounts import User
+from shiftproof.services import auth_sessions, password_changes
 from tests.support.accounts import (
     PASSWORD,
     create_auth_headers,
@@ -137,3 +138,42 @@ def test_change_spends_a_reset_code(client, email, tokens, code):
     change_password(client, tokens)
 
     assert get_refusal(reset_password(client, email, code)) == (410, "reset_code_used")
+
+
+def reset_during_password_check(monkeypatch, module, client, email, code):
+    def verify_password(*_arguments):
+        assert reset_password(client, email, code, password="the owner's password").is_success
+        return True
+
+    monkeypatch.setattr(module, "verify_password", verify_password)
+
+
+def test_sign_in_that_overlaps_a_reset_is_refused(client, email, code, monkeypatch):
+    reset_during_password_check(monkeypatch, auth_sessions, client, email, code)
+
+    assert sign_in(client, email).status_code == 401
+
+
+def test_change_that_overlaps_a_reset_is_refused(client, email, tokens, code, monkeypatch):
+    reset_during_password_check(monkeypatch, password_changes, client, email, code)
+
+    assert change_password(client, tokens).status_code == 401
+
+
+def test_reset_cancels_the_deletion_of_an_unverified_account(client, email, tokens, code):
+    client.post("/me/deletion", headers=create_auth_headers(tokens))
+
+    me = reset_password(client, email, code).json()["me"]
+
+    assert me["deletionRequestedAt"] is None
+    assert "cancelled that request" in list_pending_mail(client, email)[-1].body
+
+
+def test_reset_keeps_the_deletion_of_a_verified_account(client, tenant, email, tokens, code):
+    invite = {"code": create_invite_code(tenant.admin, email)}
+    client.post("/invites/accept", json=invite, headers=create_auth_headers(tokens))
+    client.post("/me/deletion", headers=create_auth_headers(tokens))
+
+    me = reset_password(client, email, code).json()["me"]
+
+    assert me["deletionRequestedAt"] is not None

@@ -109,6 +109,14 @@ def test_linking_ends_the_auth_sessions_of_an_unverified_account(client, create_
     assert client.get("/me", headers=create_auth_headers(tokens)).status_code == 401
 
 
+def test_linking_cancels_the_deletion_of_an_unverified_account(client, create_code, tokens):
+    client.post("/me/deletion", headers=create_auth_headers(tokens))
+
+    me = exchange_code(client, create_code()).json()["me"]
+
+    assert me["deletionRequestedAt"] is None
+
+
 def test_linking_keeps_the_password_of_a_verified_account(client, tenant, create_code, email):
     register_user(client, email=email, inviteCode=create_invite_code(tenant.admin, email))
 

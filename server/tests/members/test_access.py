@@ -14,6 +14,7 @@ from tests.support.accounts import (
     create_invite_code,
     get_refusal,
     register_user,
+    send_invite,
 )
 from tests.support.entries import (
     create_completion_moves,
@@ -212,3 +213,12 @@ def test_member_who_regains_the_site_keeps_their_task(client, tenant):
     run_job(client, unassign_departed_members)
 
     assert pull_documents(tenant.admin, "tasks")[0]["assigneeId"] == str(tenant.worker.user_id)
+
+
+def test_demoted_admin_loses_an_invite_that_names_no_site(client, tenant):
+    admin = create_member(client, tenant.org_id, [tenant.site_id], Role.ADMIN)
+    assert send_invite(admin, siteIds=[]).is_success
+
+    update_member(tenant.admin, admin, "supervisor")
+
+    assert tenant.admin.get("/invites").json() == []

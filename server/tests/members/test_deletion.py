@@ -8,7 +8,6 @@ from sqlalchemy import Text, cast, select, update
 from shiftproof.domain.enums import Role
 from shiftproof.domain.ids import derive_former_member_id
 from shiftproof.jobs import deletions
-from shiftproof.models.accounts import User
 from shiftproof.models.base import Base
 from shiftproof.models.departures import PendingDeletion
 from shiftproof.models.organisation import Site
@@ -33,7 +32,7 @@ from tests.support.sync import (
     pull_page,
 )
 from tests.support.templates import create_item, create_template
-from tests.support.tenants import SITE_LAT, MemberClient, create_member
+from tests.support.tenants import SITE_LAT, MemberClient, Tenant, create_member, create_tenant
 from tests.support.time_entries import (
     create_clock_in,
     create_clock_out,
@@ -58,6 +57,14 @@ class Leaver:
     email: str
     signature_id: str
     photo_id: str
+
+
+@dataclass
+class Deletion:
+    tenant: Tenant
+    leaver: Leaver
+    # The page that a colleague's device pulls after the deletion.
+    colleague_page: dict
 
 
 def attach_file(member, parent_collection, parent_id, kind, content):
@@ -88,13 +95,12 @@ def push_work_session(member):
     apply_entries(member, [clock_in, clock_out])
 
 
-@pytest.fixture
-def leaver(client, tenant, session):
+def create_leaver(client, tenant):
     """A supervisor of both sites, with records of every kind and mentions by colleagues."""
     name = f"Zoë O'Q{uuid4().hex[:8]}"
     site_ids = [tenant.site_id, tenant.other_site_id]
     member = create_member(client, tenant.org_id, site_ids, Role.SUPERVISOR, name)
-    email = session.scalar(select(User.email).filter_by(id=member.user_id))
+    email = member.get("/me").json()["email"]
     push_work_session(member)
     flagged_clock_in = push_flagged_clock_in(member, hour=30)
     apply_entries(tenant.admin, [create_correction(flagged_clock_in, 30, 34, reason=REASON)])
@@ -109,6 +115,21 @@ def leaver(client, tenant, session):
     apply_entries(tenant.admin, [create_team_entry([member.user_id]), supervisor_edit])
     assert send_invite(member).is_success
     return Leaver(member, name, email, push_signed_run(tenant, member, name), photo_id)
+
+
+@pytest.fixture
+def leaver(client, tenant):
+    return create_leaver(client, tenant)
+
+
+@pytest.fixture(scope="module")
+def deletion(client):
+    """One finished deletion, shared by the tests that only read its result."""
+    tenant = create_tenant(client)
+    leaver = create_leaver(client, tenant)
+    cursor = pull_page(tenant.colleague)["cursor"]
+    delete_account(leaver.member)
+    return Deletion(tenant, leaver, pull_page(tenant.colleague, cursor))
 
 
 def find_tables_containing(session, search_text, org_id):
@@ -139,10 +160,10 @@ def test_no_table_holds_personal_data(tenant, session, leaver):
     assert tables == {text: [] for text in texts}
 
 
-def test_user_id_remains_only_on_the_empty_user_row(tenant, session, leaver):
-    delete_account(leaver.member)
+def test_user_id_remains_only_on_the_empty_user_row(session, deletion):
+    user_id = str(deletion.leaver.member.user_id)
 
-    assert find_tables_containing(session, str(leaver.member.user_id), tenant.org_id) == ["users"]
+    assert find_tables_containing(session, user_id, deletion.tenant.org_id) == ["users"]
 
 
 def test_media_store_keeps_the_photo_and_no_signature(tenant, settings, leaver):
@@ -153,27 +174,19 @@ def test_media_store_keeps_the_photo_and_no_signature(tenant, settings, leaver):
     assert list_stored_files(settings, tenant.org_id) == [PHOTO]
 
 
-def test_photo_is_still_served(tenant, leaver):
-    delete_account(leaver.member)
-
-    assert tenant.admin.get(f"/media/{leaver.photo_id}").content == PHOTO
+def test_photo_is_still_served(deletion):
+    assert deletion.tenant.admin.get(f"/media/{deletion.leaver.photo_id}").content == PHOTO
 
 
-def test_colleagues_receive_the_signatures_deletion(tenant, leaver):
-    cursor = pull_page(tenant.colleague)["cursor"]
+def test_colleagues_receive_the_signatures_deletion(deletion):
+    deleted_ids = [row["id"] for row in deletion.colleague_page["deletions"]]
 
-    delete_account(leaver.member)
-
-    deleted_ids = [row["id"] for row in pull_page(tenant.colleague, cursor)["deletions"]]
-    assert deleted_ids == [leaver.signature_id]
+    assert deleted_ids == [deletion.leaver.signature_id]
 
 
-def test_colleagues_receive_their_text_without_the_name(tenant, leaver):
-    cursor = pull_page(tenant.colleague)["cursor"]
+def test_colleagues_receive_their_text_without_the_name(deletion):
+    [comment] = deletion.colleague_page["documents"]["comments"]
 
-    delete_account(leaver.member)
-
-    [comment] = pull_page(tenant.colleague, cursor)["documents"]["comments"]
     assert comment["body"] == "Ask Former member (Former member)"
 
 
@@ -223,10 +236,8 @@ def test_colleagues_time_entries_are_unchanged(tenant):
     assert pull_documents(tenant.colleague, "timeEntries") == time_entries
 
 
-def test_site_keeps_its_centre(tenant, session, leaver):
-    delete_account(leaver.member)
-
-    assert session.get(Site, tenant.site_id).lat == SITE_LAT
+def test_site_keeps_its_centre(session, deletion):
+    assert session.get(Site, deletion.tenant.site_id).lat == SITE_LAT
 
 
 def test_organisation_that_removed_the_user_is_covered(tenant, session, leaver):

@@ -62,8 +62,11 @@ def test_every_position_of_a_person_is_cleared():
     ("name", "text", "expected"),
     [
         ("Maya Osei", "ask maya\nosei's lead", "ask Former member's lead"),
-        ("Will", "Will will call William", "Former member will call William"),
-        ("A. (B)", "A. (B) and AX B", "Former member and AX B"),
+        ("Maya Osei", "Maya Osei-Lund", "Maya Osei-Lund"),
+        ("Ana B. (Li)", "Ana B. (Li) and Ana BX Li", "Former member and Ana BX Li"),
+        ("li@example.com", "Write to LI@example.com.", "Write to Former member."),
+        ("li@example.com", "ana.li@example.com", "ana.li@example.com"),
+        ("li@example.com", "li@example.com.au", "li@example.com.au"),
     ],
 )
 def test_only_whole_names_are_replaced(name, text, expected):

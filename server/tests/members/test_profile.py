@@ -4,13 +4,16 @@ from uuid import uuid4
 
 from shiftproof.domain.enums import Role
 from shiftproof.jobs.deletions import delete_due_accounts
+from shiftproof.services.profile import MAX_DELETION_DELAY
 from tests.support.accounts import get_refusal
-from tests.support.members import delete_account, expire_deletion_delay, pull_member, run_job
+from tests.support.members import (
+    delete_account,
+    expire_deletion_delay,
+    pull_member,
+    rename_user,
+    run_job,
+)
 from tests.support.tenants import create_member, create_org
-
-
-def rename_user(member, display_name):
-    return member.request("PATCH", "/me", json={"displayName": display_name})
 
 
 def test_new_name_reaches_every_organisation(tenant):
@@ -73,3 +76,25 @@ def test_deletion_waits_while_the_user_has_become_the_last_admin(tenant):
     delete_account(tenant.admin)
 
     assert tenant.admin.get("/me").status_code == 200
+
+
+def test_last_admin_is_deleted_within_30_days(tenant):
+    delete_account(tenant.admin, MAX_DELETION_DELAY)
+
+    assert get_refusal(tenant.admin.get("/me")) == (401, "account_deleted")
+
+
+def test_supervisor_succeeds_a_deleted_last_admin(tenant):
+    delete_account(tenant.admin, MAX_DELETION_DELAY)
+
+    members = [tenant.supervisor, tenant.worker]
+    roles = [member.get("/me").json()["memberships"][0]["role"] for member in members]
+    assert roles == ["admin", "worker"]
+
+
+def test_nobody_is_promoted_while_another_admin_remains(client, tenant):
+    create_member(client, tenant.org_id, [tenant.site_id], Role.ADMIN)
+
+    delete_account(tenant.admin)
+
+    assert tenant.supervisor.get("/me").json()["memberships"][0]["role"] == "supervisor"

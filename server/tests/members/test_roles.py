@@ -6,7 +6,7 @@ import pytest
 
 from shiftproof.domain.enums import Role
 from tests.members.attempts import Attempt
-from tests.support.tenants import create_member
+from tests.support.tenants import create_member, create_tenant
 
 NO, OWN_SITES, ALL_SITES = "no", "own sites", "all sites"
 ROLES = ("worker", "supervisor", "admin")
@@ -82,6 +82,25 @@ OWN_SITE_ACTIONS = {
     Attempt.correct_own_time,
 }
 
+# These read all of a site's records, record the actor's own time, or change the site's state.
+# The other actions leave nothing that another cell can observe, so they share an organisation.
+ISOLATED_ACTIONS = {
+    Attempt.clock_in_and_out,
+    Attempt.hand_over,
+    Attempt.read_own_time,
+    Attempt.read_colleagues_time,
+    Attempt.read_own_shift,
+    Attempt.read_colleagues_shift,
+    Attempt.approve_own_time,
+    Attempt.correct_own_time,
+    Attempt.archive_site,
+}
+
+
+@pytest.fixture(scope="module")
+def shared_tenant(client):
+    return create_tenant(client)
+
 
 def list_cells():
     """An admin has no site of their own, so one site is enough for that column."""
@@ -96,7 +115,8 @@ def list_cells():
 
 
 @pytest.mark.parametrize(("action", "role", "site_field", "expected"), list(list_cells()))
-def test_roles_table(client, tenant, action, role, site_field, expected):
+def test_roles_table(client, shared_tenant, action, role, site_field, expected):
+    tenant = create_tenant(client) if action in ISOLATED_ACTIONS else shared_tenant
     site_id = getattr(tenant, site_field)
     attempt = Attempt(
         actor=replace(getattr(tenant, role), site_id=site_id),

@@ -22,6 +22,8 @@ def create_temporary_database():
     )
     with engine.connect() as connection:
         connection.execute(text(f"CREATE DATABASE {database_name}"))
+        # A commit does not wait for the disk, because the database is dropped after use.
+        connection.execute(text(f"ALTER DATABASE {database_name} SET synchronous_commit = off"))
     try:
         config = Config(Path(__file__).parents[2] / "alembic.ini")
         config.attributes["database_url"] = test_url

@@ -16,6 +16,10 @@ def update_member(manager, member, role="worker", site_ids=None):
     return manager.request("PUT", f"/members/{member.user_id}", json=to_jsonable_python(body))
 
 
+def rename_user(member, display_name):
+    return member.request("PATCH", "/me", json={"displayName": display_name})
+
+
 def remove_member(manager, member):
     return manager.request("DELETE", f"/members/{member.user_id}")
 
@@ -30,14 +34,14 @@ def run_job(client, job):
         job(session, client.app.state.settings)
 
 
-def expire_deletion_delay(member):
-    requested_at = datetime.now(UTC) - DELETION_DELAY
+def expire_deletion_delay(member, delay=DELETION_DELAY):
+    requested_at = datetime.now(UTC) - delay
     with member.client.app.state.session_factory.begin() as session:
         session.execute(
             update(User).filter_by(id=member.user_id).values(deletion_requested_at=requested_at)
         )
 
 
-def delete_account(member):
-    expire_deletion_delay(member)
+def delete_account(member, delay=DELETION_DELAY):
+    expire_deletion_delay(member, delay)
     run_job(member.client, delete_due_accounts)

@@ -4,7 +4,7 @@ import {
   listOrgDirectories,
   type OrgDirectory,
 } from '../../database/queries/organisation';
-import { canAccessSite } from '../../domain/permissions';
+import { listSelectableSites } from '../../domain/siteChoices';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useAppSelector } from '../../hooks/app/useStore';
 import { useUserServices } from '../../hooks/app/useUserServices';
@@ -23,8 +23,8 @@ function findWorkspace(
   directory: OrgDirectory | undefined,
   siteId: string | null,
 ): Workspace | null {
-  const site = directory?.sites.find(({ id, archived }) => id === siteId && !archived);
-  if (!directory || !site || !canAccessSite(directory.member, site.id)) {
+  const site = directory && listSelectableSites(directory).find(({ id }) => id === siteId);
+  if (!directory || !site) {
     return null;
   }
   return { ...directory, site };

@@ -1,4 +1,4 @@
-import { Hash, Lock, Mail, User } from 'react-native-feather';
+import { Lock, User } from 'react-native-feather';
 import { MIN_PASSWORD_LENGTH } from '../../config/limits';
 import type { TextFieldProps } from '../ui/TextField';
 
@@ -7,17 +7,6 @@ export const NAME_FIELD = {
   icon: User,
   autoComplete: 'name',
   autoCapitalize: 'words',
-  enterKeyHint: 'next',
-  submitBehavior: 'submit',
-} satisfies TextFieldProps;
-
-export const EMAIL_FIELD = {
-  label: 'Email',
-  icon: Mail,
-  inputMode: 'email',
-  autoComplete: 'email',
-  autoCapitalize: 'none',
-  autoCorrect: false,
   enterKeyHint: 'next',
   submitBehavior: 'submit',
 } satisfies TextFieldProps;
@@ -36,16 +25,6 @@ export const NEW_PASSWORD_FIELD = {
   ...PASSWORD_FIELD,
   autoComplete: 'new-password',
   hint: `At least ${MIN_PASSWORD_LENGTH} characters`,
-} satisfies TextFieldProps;
-
-export const INVITE_CODE_FIELD = {
-  label: 'Invite code',
-  icon: Hash,
-  placeholder: 'ABCDE-23456',
-  autoComplete: 'one-time-code',
-  autoCapitalize: 'characters',
-  autoCorrect: false,
-  enterKeyHint: 'go',
 } satisfies TextFieldProps;
 
 export const INVITE_CODE_ERROR_FIELDS = {

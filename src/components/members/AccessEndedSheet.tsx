@@ -17,7 +17,8 @@ export function AccessEndedSheet(): ReactElement | null {
     <Sheet visible title={`You are no longer in ${membership.orgName}`} onClose={dismiss}>
       <Typography variant="input" color="textMuted">
         Its sites, checklists and tasks have been removed from this phone. Any work that had not
-        synced is in the Sync queue. If this is a mistake, ask an admin there for a new invite.
+        synced is listed in Profile, under Sync queue. If this is a mistake, ask an admin there for
+        a new invite.
       </Typography>
       <Button label="OK" onPress={dismiss} />
     </Sheet>

@@ -56,7 +56,7 @@ export function ArchiveSiteButton({ directory, site }: ArchiveSiteButtonProps): 
       <ConfirmSheet
         visible={isConfirming}
         title={`Archive ${site.name}?`}
-        message="Nobody can open it to clock in or run checklists. Its records are kept, and you can restore it at any time."
+        message="Anyone on shift there can still clock out, and then nobody can open it. Its records are kept, and you can restore it at any time."
         confirmLabel="Archive"
         loading={change.isRunning}
         onConfirm={() => change.run(true)}

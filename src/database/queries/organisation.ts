@@ -12,6 +12,7 @@ import {
   type Team,
   teams,
 } from '../schema/organisation';
+import { findOpenWorkSession, type UserInOrg } from './attendance';
 
 /** An organisation that the user belongs to, with all of its regions and sites. */
 export interface OrgDirectory {
@@ -19,6 +20,20 @@ export interface OrgDirectory {
   member: Member;
   regions: Region[];
   sites: Site[];
+  /** An archived site stays open to a user who is on shift there, so that they can clock out. */
+  archivedShiftSiteId: string | null;
+}
+
+async function findArchivedShiftSiteId(
+  connection: Connection,
+  user: UserInOrg,
+  orgSites: Site[],
+): Promise<string | null> {
+  if (!orgSites.some(site => site.archived)) {
+    return null;
+  }
+  const workSession = await findOpenWorkSession(connection, user, null);
+  return workSession?.site.archived ? workSession.site.id : null;
 }
 
 export async function listOrgDirectories(
@@ -39,12 +54,18 @@ export async function listOrgDirectories(
     .select()
     .from(sites)
     .orderBy(sql`${sites.name} collate nocase`);
-  return memberships.map(({ org, member }) => ({
-    org,
-    member,
-    regions: allRegions.filter(region => region.orgId === org.id),
-    sites: allSites.filter(site => site.orgId === org.id),
-  }));
+  const directories: OrgDirectory[] = [];
+  for (const { org, member } of memberships) {
+    const orgSites = allSites.filter(site => site.orgId === org.id);
+    directories.push({
+      org,
+      member,
+      regions: allRegions.filter(region => region.orgId === org.id),
+      sites: orgSites,
+      archivedShiftSiteId: await findArchivedShiftSiteId(connection, member, orgSites),
+    });
+  }
+  return directories;
 }
 
 /** Includes removed members, whose names still appear on their records. */

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent } from 'react';
 import { listLoadedStreamIds } from '../../database/queries/streams';
 import type { Region, Site } from '../../database/schema/organisation';
-import { listAvailableSites } from '../../domain/siteChoices';
+import { listSelectableSites } from '../../domain/siteChoices';
 import { siteSelected } from '../../store/slices/workspace';
 import type { Role } from '../../types/api';
 import { useLiveQuery } from '../app/useLiveQuery';
@@ -44,7 +44,7 @@ function useOrgChoices(): OrgChoice[] | undefined {
       role: directory.member.role,
       isLoaded: true,
       regions: directory.regions,
-      sites: listAvailableSites(directory),
+      sites: listSelectableSites(directory),
     };
   });
 }

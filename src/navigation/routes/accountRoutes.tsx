@@ -1,13 +1,13 @@
-import { ChangePasswordScreen } from '../../screens/auth/ChangePasswordScreen';
 import { ChangeServerScreen } from '../../screens/auth/ChangeServerScreen';
 import { ConnectServerScreen } from '../../screens/auth/ConnectServerScreen';
 import { CreateOrganisationScreen } from '../../screens/auth/CreateOrganisationScreen';
+import { EditPasswordScreen } from '../../screens/auth/EditPasswordScreen';
+import { EnterResetCodeScreen } from '../../screens/auth/EnterResetCodeScreen';
 import { FindInviteScreen } from '../../screens/auth/FindInviteScreen';
-import { ForgotPasswordScreen } from '../../screens/auth/ForgotPasswordScreen';
 import { InviteAccountScreen } from '../../screens/auth/InviteAccountScreen';
 import { JoinOrganisationScreen } from '../../screens/auth/JoinOrganisationScreen';
 import { RegisterScreen } from '../../screens/auth/RegisterScreen';
-import { ResetPasswordScreen } from '../../screens/auth/ResetPasswordScreen';
+import { RequestResetCodeScreen } from '../../screens/auth/RequestResetCodeScreen';
 import { SignInScreen } from '../../screens/auth/SignInScreen';
 import { InvitesScreen } from '../../screens/members/InvitesScreen';
 import { NewInviteScreen } from '../../screens/members/NewInviteScreen';
@@ -29,8 +29,8 @@ export const signedOutRoutes = (
   <>
     <Stack.Screen name="SignIn" component={SignInScreen} />
     <Stack.Screen name="Register" component={RegisterScreen} />
-    <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
-    <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+    <Stack.Screen name="RequestResetCode" component={RequestResetCodeScreen} />
+    <Stack.Screen name="EnterResetCode" component={EnterResetCodeScreen} />
     <Stack.Screen name="ChangeServer" component={ChangeServerScreen} />
     <Stack.Screen name="AcceptInvite" component={FindInviteScreen} getId={getInviteId} />
     <Stack.Screen name="InviteAccount" component={InviteAccountScreen} />
@@ -44,7 +44,7 @@ export const accountRoutes = (
     <Stack.Screen name="Profile" component={ProfileScreen} />
     <Stack.Screen name="CreateOrganisation" component={CreateOrganisationScreen} />
     <Stack.Screen name="AcceptInvite" component={JoinOrganisationScreen} getId={getInviteId} />
-    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+    <Stack.Screen name="EditPassword" component={EditPasswordScreen} />
   </>
 );
 

@@ -2,12 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { AccountFormScreen } from '../../components/auth/AccountFormScreen';
-import {
-  EMAIL_FIELD,
-  INVITE_CODE_ERROR_FIELDS,
-  INVITE_CODE_FIELD,
-} from '../../components/auth/fieldPresets';
-import { FormTextField } from '../../components/ui/FormTextField';
+import { CodeField } from '../../components/auth/CodeField';
+import { EmailField } from '../../components/auth/EmailField';
+import { INVITE_CODE_ERROR_FIELDS } from '../../components/auth/fieldPresets';
 import { inviteLookupSchema } from '../../domain/accountForms';
 import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
 import { useOnlineSubmit } from '../../hooks/app/useOnlineSubmit';
@@ -44,18 +41,8 @@ export function FindInviteScreen({ navigation, route }: ScreenProps<'AcceptInvit
       submission={submission}
       guard={guard}
     >
-      <FormTextField
-        {...EMAIL_FIELD}
-        control={form.control}
-        name="email"
-        onSubmitEditing={() => form.setFocus('code')}
-      />
-      <FormTextField
-        {...INVITE_CODE_FIELD}
-        control={form.control}
-        name="code"
-        onSubmitEditing={submission.submit}
-      />
+      <EmailField control={form.control} onSubmitEditing={() => form.setFocus('code')} />
+      <CodeField control={form.control} label="Invite code" onSubmitEditing={submission.submit} />
     </AccountFormScreen>
   );
 }

@@ -78,7 +78,7 @@ export function InviteAccountScreen({
       />
       {hasAccount && (
         <ForgotPasswordButton
-          onPress={() => navigation.navigate('ForgotPassword', { email, inviteCode })}
+          onPress={() => navigation.navigate('RequestResetCode', { email, inviteCode })}
         />
       )}
       <SingleSignOnButton inviteCode={inviteCode} />

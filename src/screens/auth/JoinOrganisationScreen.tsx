@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useContext } from 'react';
 import { useForm } from 'react-hook-form';
 import { AccountFormScreen } from '../../components/auth/AccountFormScreen';
-import { INVITE_CODE_ERROR_FIELDS, INVITE_CODE_FIELD } from '../../components/auth/fieldPresets';
-import { FormTextField } from '../../components/ui/FormTextField';
+import { CodeField } from '../../components/auth/CodeField';
+import { INVITE_CODE_ERROR_FIELDS } from '../../components/auth/fieldPresets';
 import { inviteAcceptanceSchema } from '../../domain/accountForms';
 import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
 import { useOnlineSubmit } from '../../hooks/app/useOnlineSubmit';
@@ -58,12 +58,7 @@ export function JoinOrganisationScreen({
       submission={submission}
       guard={guard}
     >
-      <FormTextField
-        {...INVITE_CODE_FIELD}
-        control={form.control}
-        name="code"
-        onSubmitEditing={submission.submit}
-      />
+      <CodeField control={form.control} label="Invite code" onSubmitEditing={submission.submit} />
     </AccountFormScreen>
   );
 }

@@ -2,7 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { AccountFormScreen } from '../../components/auth/AccountFormScreen';
-import { EMAIL_FIELD, NAME_FIELD, NEW_PASSWORD_FIELD } from '../../components/auth/fieldPresets';
+import { EmailField } from '../../components/auth/EmailField';
+import { NAME_FIELD, NEW_PASSWORD_FIELD } from '../../components/auth/fieldPresets';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { registrationSchema } from '../../domain/accountForms';
 import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
@@ -35,12 +36,7 @@ export function RegisterScreen(): ReactElement {
         name="displayName"
         onSubmitEditing={() => form.setFocus('email')}
       />
-      <FormTextField
-        {...EMAIL_FIELD}
-        control={form.control}
-        name="email"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
+      <EmailField control={form.control} onSubmitEditing={() => form.setFocus('password')} />
       <FormTextField
         {...NEW_PASSWORD_FIELD}
         control={form.control}

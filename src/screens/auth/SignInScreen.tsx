@@ -5,9 +5,10 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { AlertCircle, LogOut } from 'react-native-feather';
 import { BrandHeader } from '../../components/auth/BrandHeader';
+import { EmailField } from '../../components/auth/EmailField';
 import { ForgotPasswordButton } from '../../components/auth/ForgotPasswordButton';
 import { SingleSignOnButton } from '../../components/auth/SingleSignOnButton';
-import { EMAIL_FIELD, PASSWORD_FIELD } from '../../components/auth/fieldPresets';
+import { PASSWORD_FIELD } from '../../components/auth/fieldPresets';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { FormTextField } from '../../components/ui/FormTextField';
@@ -46,12 +47,7 @@ export function SignInScreen(): ReactElement {
         {signOutCause ? (
           <Banner tone="warning" icon={LogOut} message={describeErrorCode(signOutCause)} />
         ) : null}
-        <FormTextField
-          {...EMAIL_FIELD}
-          control={form.control}
-          name="email"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
+        <EmailField control={form.control} onSubmitEditing={() => form.setFocus('password')} />
         <FormTextField
           {...PASSWORD_FIELD}
           control={form.control}
@@ -59,7 +55,9 @@ export function SignInScreen(): ReactElement {
           onSubmitEditing={submit}
         />
         <ForgotPasswordButton
-          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+          onPress={() =>
+            navigation.navigate('RequestResetCode', { email: form.getValues('email') })
+          }
         />
         {errorMessage ? <Banner tone="danger" icon={AlertCircle} message={errorMessage} /> : null}
         <Column>

@@ -53,7 +53,11 @@ export function DataDeletionScreen(): ReactElement {
           tone="warning"
           icon={AlertTriangle}
           title={`You are the last admin of ${blockingOrgs.map(org => org.name).join(' and ')}.`}
-          message="Before your data can be deleted, open Manage, then People, and make someone else an admin."
+          message={
+            deletionTime
+              ? 'Open Manage, then People, and make someone else an admin. If you don’t, your deletion waits up to 13 more days, and then a colleague becomes the admin.'
+              : 'Before your data can be deleted, open Manage, then People, and make someone else an admin.'
+          }
         />
       )}
       {deletionTime ? (

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useContext } from 'react';
-import { Bell, Lock, Server, Trash2, User } from 'react-native-feather';
+import { Bell, Lock, RefreshCw, Server, Trash2, User } from 'react-native-feather';
 import { PersonCard } from '../../components/members/PersonCard';
 import { AppearanceSection } from '../../components/profile/AppearanceSection';
 import { OrganisationsSection } from '../../components/profile/OrganisationsSection';
@@ -41,14 +41,20 @@ export function ProfileScreen(): ReactElement | null {
           />
           <ListRow
             icon={Lock}
-            title="Change password"
-            onPress={() => navigation.navigate('ChangePassword')}
+            title={me.hasPassword ? 'Change password' : 'Set a password'}
+            onPress={() => navigation.navigate('EditPassword')}
           />
           <ListRow
             icon={Bell}
             title="Notifications"
             subtitle="Choose your alerts and reminders"
             onPress={() => navigation.navigate('NotificationSettings')}
+          />
+          <ListRow
+            icon={RefreshCw}
+            title="Sync queue"
+            subtitle="Work that has not been sent yet"
+            onPress={() => navigation.navigate('SyncQueue')}
           />
           <ListRow
             icon={Server}

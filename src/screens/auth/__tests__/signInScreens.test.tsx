@@ -4,8 +4,8 @@ import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { type ScriptedServer, startScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { USER_ID } from '../../../../dev/testing/workspace';
 import { meReceived, signedOut } from '../../../store/slices/account';
-import { ChangePasswordScreen } from '../ChangePasswordScreen';
-import { ResetPasswordScreen } from '../ResetPasswordScreen';
+import { EditPasswordScreen } from '../EditPasswordScreen';
+import { EnterResetCodeScreen } from '../EnterResetCodeScreen';
 import { SignInScreen } from '../SignInScreen';
 
 let server: ScriptedServer;
@@ -119,7 +119,7 @@ it.each([
 ] as const)('explains %s', async (errorCode, status, expectedMessage) => {
   server.refuse('/auth/password/reset', status, errorCode);
   const params = { email: 'maya@example.com' };
-  await renderScreen(ResetPasswordScreen, { role: null, serverUrl: server.url, params });
+  await renderScreen(EnterResetCodeScreen, { role: null, serverUrl: server.url, params });
 
   fillFields({ 'Reset code': 'ABCDE-23456', 'New password': 'correct horse' });
   await pressButton('Save and sign in');
@@ -129,7 +129,7 @@ it.each([
 
 it('reports a wrong current password', async () => {
   server.refuse('/auth/password/change', 403, 'wrong_password');
-  await renderScreen(ChangePasswordScreen, { serverUrl: server.url });
+  await renderScreen(EditPasswordScreen, { serverUrl: server.url });
 
   fillFields({ 'Current password': 'wrong horse', 'New password': 'correct horse' });
   await pressButton('Save password');
@@ -138,7 +138,7 @@ it('reports a wrong current password', async () => {
 });
 
 it('refuses an overlong new password', async () => {
-  await renderScreen(ChangePasswordScreen, { serverUrl: server.url });
+  await renderScreen(EditPasswordScreen, { serverUrl: server.url });
 
   fillFields({ 'Current password': 'correct horse', 'New password': 'é'.repeat(37) });
   await pressButton('Save password');
@@ -147,7 +147,7 @@ it('refuses an overlong new password', async () => {
 });
 
 it('lets a user with no password set one', async () => {
-  const { store } = await renderScreen(ChangePasswordScreen, { serverUrl: server.url });
+  const { store } = await renderScreen(EditPasswordScreen, { serverUrl: server.url });
   const me = store.getState().account.me!;
   server.respond('/auth/password/change', { body: me });
   act(() => void store.dispatch(meReceived({ ...me, hasPassword: false })));

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 import { pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
@@ -12,6 +12,7 @@ import { saveRegion } from '../../../services/regions';
 import { getStorageName } from '../../../services/userServices';
 import type { WriteContext } from '../../../services/writeContext';
 import { profileApi } from '../../../store/api/profileApi';
+import { meReceived } from '../../../store/slices/account';
 import { DataDeletionScreen } from '../DataDeletionScreen';
 import { ProfileScreen } from '../ProfileScreen';
 
@@ -34,7 +35,7 @@ function renderProfile() {
     role: 'admin',
     serverUrl: server.url,
     seed: seedUnsentChanges,
-    routes: ['SitePicker'],
+    routes: ['SitePicker', 'SyncQueue'],
   });
 }
 
@@ -65,6 +66,24 @@ it('opens the site picker from an organisation', async () => {
   await pressButton(/^Harbour Foods/);
 
   expect(await screen.findByText('Route: SitePicker')).toBeOnTheScreen();
+});
+
+it('opens the Sync queue', async () => {
+  await renderProfile();
+
+  await pressButton(/^Sync queue/);
+
+  expect(await screen.findByText('Route: SyncQueue')).toBeOnTheScreen();
+});
+
+it('offers to set a password to a user who has none', async () => {
+  const { store } = await renderProfile();
+
+  await act(async () => {
+    store.dispatch(meReceived({ ...store.getState().account.me!, hasPassword: false }));
+  });
+
+  expect(await screen.findByRole('button', { name: 'Set a password' })).toBeOnTheScreen();
 });
 
 it("applies the chosen appearance to the system's views", async () => {

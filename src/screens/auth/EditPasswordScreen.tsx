@@ -26,7 +26,7 @@ const FIRST_PASSWORD_WORDING = {
     'You can then sign in with it, or with single sign-on. You are signed out on other phones.',
 };
 
-export function ChangePasswordScreen(): ReactElement {
+export function EditPasswordScreen(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const hasPassword = useAppSelector(state => state.account.me?.hasPassword);

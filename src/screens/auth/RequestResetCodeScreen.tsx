@@ -2,8 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { AccountFormScreen } from '../../components/auth/AccountFormScreen';
-import { EMAIL_FIELD } from '../../components/auth/fieldPresets';
-import { FormTextField } from '../../components/ui/FormTextField';
+import { EmailField } from '../../components/auth/EmailField';
 import { TextButton } from '../../components/ui/TextButton';
 import { resetCodeRequestSchema } from '../../domain/accountForms';
 import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
@@ -12,10 +11,10 @@ import { useRequestResetCodeMutation } from '../../store/api/passwordApi';
 import type { Schemas } from '../../types/api';
 import type { ScreenProps } from '../../types/navigation';
 
-export function ForgotPasswordScreen({
+export function RequestResetCodeScreen({
   navigation,
   route,
-}: ScreenProps<'ForgotPassword'>): ReactElement {
+}: ScreenProps<'RequestResetCode'>): ReactElement {
   const [requestResetCode] = useRequestResetCodeMutation();
   const form = useForm({
     resolver: zodResolver(resetCodeRequestSchema),
@@ -26,7 +25,7 @@ export function ForgotPasswordScreen({
   function openCodeEntry({ email }: Schemas['ResetCodeRequest']): void {
     // An invite works only for the address that it came with.
     const inviteCode = email === route.params.email ? route.params.inviteCode : undefined;
-    navigation.navigate('ResetPassword', { email, inviteCode });
+    navigation.navigate('EnterResetCode', { email, inviteCode });
   }
 
   const submission = useOnlineSubmit(form, async request => {
@@ -43,13 +42,7 @@ export function ForgotPasswordScreen({
       submission={submission}
       guard={guard}
     >
-      <FormTextField
-        {...EMAIL_FIELD}
-        control={form.control}
-        name="email"
-        enterKeyHint="go"
-        onSubmitEditing={submission.submit}
-      />
+      <EmailField control={form.control} enterKeyHint="go" onSubmitEditing={submission.submit} />
       <TextButton label="I already have a code" onPress={form.handleSubmit(openCodeEntry)} />
     </AccountFormScreen>
   );

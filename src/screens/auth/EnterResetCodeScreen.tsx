@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { RefreshCw } from 'react-native-feather';
 import { AccountFormScreen } from '../../components/auth/AccountFormScreen';
-import { INVITE_CODE_FIELD, NEW_PASSWORD_FIELD } from '../../components/auth/fieldPresets';
+import { CodeField } from '../../components/auth/CodeField';
+import { NEW_PASSWORD_FIELD } from '../../components/auth/fieldPresets';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { TextButton } from '../../components/ui/TextButton';
 import { RESET_CODE_LIFETIME_MINUTES } from '../../config/limits';
@@ -16,7 +17,7 @@ import { useAuthSession } from '../../hooks/auth/useAuthSession';
 import { useRequestResetCodeMutation } from '../../store/api/passwordApi';
 import type { ScreenProps } from '../../types/navigation';
 
-export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): ReactElement {
+export function EnterResetCodeScreen({ route }: ScreenProps<'EnterResetCode'>): ReactElement {
   const { email, inviteCode } = route.params;
   const { signIn } = useAuthSession();
   const { showSuccess } = useToast();
@@ -48,10 +49,8 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
       submission={submission}
       guard={guard}
     >
-      <FormTextField
-        {...INVITE_CODE_FIELD}
+      <CodeField
         control={form.control}
-        name="code"
         label="Reset code"
         enterKeyHint="next"
         submitBehavior="submit"
