@@ -34,7 +34,7 @@ def start_single_sign_on(
     return OidcStartResponse(authorization_url=url)
 
 
-@router.get("/callback", status_code=303)
+@router.get("/callback", status_code=303, response_class=RedirectResponse)
 def receive_provider_callback(
     session: SessionDependency,
     settings: SettingsDependency,

@@ -3,9 +3,10 @@
 import csv
 import re
 from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
 from io import BytesIO, StringIO
 from math import isfinite
-from zipfile import ZipFile, is_zipfile
+from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, is_zipfile
 
 from openpyxl import load_workbook
 from openpyxl.cell import Cell as WorksheetCell
@@ -20,6 +21,9 @@ MAX_ROW_COUNT = 1000
 MAX_COLUMN_COUNT = 50
 # Excel's last row. Formatted blank rows can reach it.
 MAX_ROW_NUMBER = 1_048_576
+# These cover all sheets. A few bytes can stand for thousands of blank cells, or repeat a long text.
+MAX_CELL_COUNT = 2_000_000
+MAX_CHARACTER_COUNT = 10_000_000
 
 # In order of preference: labels and decimals hold commas, and seldom a tab or a semicolon.
 DELIMITERS = ("\t", ";", ",")
@@ -95,16 +99,54 @@ def convert_cell(cell: WorksheetCell | MergedCell) -> Cell:
     return float(value)
 
 
-def read_xlsx(content: bytes) -> list[Sheet]:
-    with ZipFile(BytesIO(content)) as archive:
+@dataclass
+class RowConverter:
+    """Converts the rows of one workbook, and refuses it once their total size passes a limit."""
+
+    cell_count: int = 0
+    character_count: int = 0
+
+    def convert_row(self, row: Sequence[WorksheetCell | MergedCell]) -> list[Cell]:
+        cells = [convert_cell(cell) for cell in row]
+        self.cell_count += max(len(cells), 1)
+        self.character_count += sum(len(cell) for cell in cells if isinstance(cell, str))
+        if self.cell_count > MAX_CELL_COUNT:
+            raise create_size_error(f"a workbook must span at most {MAX_CELL_COUNT} cells")
+        if self.character_count > MAX_CHARACTER_COUNT:
+            raise create_size_error(
+                f"a workbook must have at most {MAX_CHARACTER_COUNT} characters"
+            )
+        return cells
+
+
+def decompress_archive(content: bytes) -> BytesIO:
+    """Return the archive without compression.
+
+    openpyxl reads members whole, and `zipfile` then inflates them past their declared size.
+    """
+    output = BytesIO()
+    with ZipFile(BytesIO(content)) as archive, ZipFile(output, "w", ZIP_STORED) as stored_archive:
         if sum(member.file_size for member in archive.infolist()) > MAX_UNZIPPED_BYTES:
             raise create_size_error(f"file must unzip to at most {MAX_UNZIPPED_BYTES} bytes")
+        for member in archive.infolist():
+            # `zipfile` bounds the output of no other method.
+            if member.compress_type not in (ZIP_STORED, ZIP_DEFLATED):
+                raise ValueError(f"compress_type must be deflate, got {member.compress_type}")
+            with archive.open(member) as member_file:
+                stored_archive.writestr(member.filename, member_file.read(member.file_size))
+    return output
+
+
+def read_xlsx(content: bytes) -> list[Sheet]:
+    # openpyxl refuses XML entities because defusedxml is installed.
+    workbook = load_workbook(decompress_archive(content), read_only=True, data_only=True)
+    converter = RowConverter()
     sheets = []
-    for worksheet in load_workbook(BytesIO(content), read_only=True, data_only=True).worksheets:
+    for worksheet in workbook.worksheets:
         if worksheet.sheet_state == "visible":
             # Some programs write a wrong size, which would cut the sheet short.
             worksheet.reset_dimensions()
-            rows = collect_rows(list(map(convert_cell, row)) for row in worksheet.iter_rows())
+            rows = collect_rows(map(converter.convert_row, worksheet.iter_rows()))
             sheets.append(Sheet(name=worksheet.title, rows=rows, malformed_row_number=None))
     return sheets
 

@@ -62,14 +62,22 @@ def create_stream_filter(model: type[SyncedRow]) -> ColumnElement[bool]:
     return model.org_id == ORG_ID
 
 
+def create_own_audit_filter(model: type[Shift] | type[TimeEntry]) -> ColumnElement[bool]:
+    """Devices choose ids, so a row of another collection may have the same `doc_id`."""
+    return and_(
+        AuditEvent.doc_collection == model.collection,
+        exists().where(model.id == AuditEvent.doc_id, model.user_id == READER_ID),
+    )
+
+
 def create_worker_filter(model: type[SyncedRow]) -> ColumnElement[bool]:
     if issubclass(model, Shift | TimeEntry | TimeReview):
         return model.user_id == READER_ID
     if model is AuditEvent:
         return or_(
             AuditEvent.doc_collection.in_(SHARED_AUDIT_COLLECTIONS),
-            exists().where(Shift.id == AuditEvent.doc_id, Shift.user_id == READER_ID),
-            exists().where(TimeEntry.id == AuditEvent.doc_id, TimeEntry.user_id == READER_ID),
+            create_own_audit_filter(Shift),
+            create_own_audit_filter(TimeEntry),
         )
     return true()
 

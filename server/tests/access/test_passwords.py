@@ -1,4 +1,3 @@
-import re
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
@@ -15,6 +14,7 @@ from tests.support.accounts import (
     create_invite_code,
     get_refusal,
     list_pending_mail,
+    read_reset_code,
     register_user,
     sign_in,
 )
@@ -43,7 +43,7 @@ def is_signed_in(client, tokens):
 @pytest.fixture
 def code(client, email, tokens):
     request_code(client, email)
-    return re.search(r"Your reset code: (\S+)", list_pending_mail(client, email)[0].body)[1]
+    return read_reset_code(client, email)
 
 
 @pytest.mark.usefixtures("tokens")

@@ -63,3 +63,8 @@ def create_invite_code(inviter, email, **overrides):
 def read_invite_code(client, email):
     body = list_pending_mail(client, email)[-1].body
     return re.search(r"^Your invite code: (\S+)$", body, re.MULTILINE)[1]
+
+
+def read_reset_code(client, email):
+    body = list_pending_mail(client, email)[-1].body
+    return re.search(r"^Your reset code: (\S+)$", body, re.MULTILINE)[1]

@@ -19,20 +19,23 @@ SITE_LNG = -0.12
 
 @dataclass
 class MemberClient:
-    """An HTTP client that is signed in as one member. `site_id` is its active site."""
+    """An HTTP client that is signed in as one member. `site_id` is its active site.
+
+    With no `access_token`, its requests are anonymous.
+    """
 
     client: TestClient
     user_id: UUID
     org_id: UUID
     site_id: UUID
-    access_token: str
+    access_token: str | None
 
     def request(self, method, path, params=None, **options):
         return self.client.request(
             method,
             path,
             params={"orgId": str(self.org_id), **(params or {})},
-            headers={"Authorization": f"Bearer {self.access_token}"},
+            headers={"Authorization": f"Bearer {self.access_token}"} if self.access_token else {},
             **options,
         )
 

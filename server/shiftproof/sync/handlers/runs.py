@@ -12,7 +12,7 @@ from shiftproof.domain.enums import (
     Schedule,
 )
 from shiftproof.domain.geofence import evaluate_geofence
-from shiftproof.domain.ids import derive_daily_run_id
+from shiftproof.domain.ids import derive_daily_run_id, is_derived_id
 from shiftproof.domain.run_results import GradedAnswer, list_completion_problems
 from shiftproof.domain.site_time import get_site_date
 from shiftproof.errors import ApiError, ErrorCode
@@ -98,8 +98,12 @@ def create_run(context: PushContext, run_id: UUID, start: RunStart) -> Run:
     if abs((start.for_date - start_date).days) > MAX_DATE_DIFFERENCE_DAYS:
         message = f"forDate {start.for_date} is not the date of startedAt, {start_date}"
         raise ApiError(422, ErrorCode.INVALID_ENTRY, message)
-    is_daily_id = run_id == derive_daily_run_id(version.template_id, site.id, start.for_date)
-    if is_daily_id != (start.schedule is Schedule.DAILY):
+    if start.schedule is Schedule.DAILY:
+        is_valid_id = run_id == derive_daily_run_id(version.template_id, site.id, start.for_date)
+    else:
+        # Any derived id may be that of a daily run that another site has not started yet.
+        is_valid_id = not is_derived_id(run_id)
+    if not is_valid_id:
         message = "docId must be derived from template, site and date only if schedule is daily"
         raise ApiError(422, ErrorCode.INVALID_ENTRY, message)
     run = Run(
