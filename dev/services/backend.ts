@@ -25,6 +25,7 @@ function createServerEnvironment(options: BackendOptions): Record<string, string
     MEDIA_DIRECTORY: options.mediaDirectory,
     CORS_ORIGINS: JSON.stringify([options.previewUrl]),
     BCRYPT_ROUNDS: '4',
+    LOG_LEVEL: 'warning',
     JOB_POLL_INTERVAL_SECONDS: '0.5',
     MAIL_FROM: 'Shiftproof <shiftproof@example.com>',
     SMTP_HOST: LOOPBACK_ADDRESS,
@@ -50,7 +51,7 @@ export function listBackendProcesses(options: BackendOptions): ProcessDefinition
       cwd: 'server',
       env,
     },
-    { name: 'worker', command: `${CELERY_COMMAND} worker --concurrency 2`, cwd: 'server', env },
+    { name: 'worker', command: `${CELERY_COMMAND} worker`, cwd: 'server', env },
     { name: 'beat', command: `${CELERY_COMMAND} beat`, cwd: 'server', env },
     { name: 'oidc', command: 'npx tsx dev/services/oidcProvider.mts', env },
     {

@@ -9,6 +9,7 @@ class ErrorCode(StrEnum):
     PAYLOAD_TOO_LARGE = auto()
     FORBIDDEN = auto()
     NOT_FOUND = auto()
+    SERVICE_UNAVAILABLE = auto()
 
     # Accounts
     INVALID_CREDENTIALS = auto()

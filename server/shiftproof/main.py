@@ -1,10 +1,13 @@
 """The API. Start it with `uvicorn --factory shiftproof.main:create_app`."""
 
+import asyncio
+
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
-from shiftproof.database import create_session_factory
+from shiftproof.database import MAX_CONNECTION_COUNT, create_session_factory
+from shiftproof.logs import configure_logging, redirect_uvicorn_logs
 from shiftproof.routers import (
     auth,
     exports,
@@ -30,6 +33,7 @@ from shiftproof.routers import (
 )
 from shiftproof.routers.body_limit import BodyLimitMiddleware
 from shiftproof.routers.error_handlers import register_error_handlers
+from shiftproof.routers.request_log import RequestLogMiddleware
 from shiftproof.schemas.base import ErrorResponse
 from shiftproof.settings import Settings
 
@@ -75,10 +79,15 @@ def create_api() -> FastAPI:
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
-    settings = settings or Settings()
+    """Without `settings`, read the environment and take over the process's logging."""
+    if settings is None:
+        settings = Settings()
+        configure_logging(settings.log_level)
+        redirect_uvicorn_logs()
     app = create_api()
     app.state.settings = settings
     app.state.session_factory = create_session_factory(settings.database_url)
+    app.state.connection_semaphore = asyncio.Semaphore(MAX_CONNECTION_COUNT)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(
@@ -87,4 +96,5 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         allow_methods=["*"],
         allow_headers=["*"],
     )
+    app.add_middleware(RequestLogMiddleware)
     return app

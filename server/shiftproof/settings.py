@@ -4,12 +4,15 @@ from pathlib import Path
 from typing import Literal, Self
 
 from pydantic import Field, SecretStr, field_validator, model_validator
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 from sqlalchemy import make_url
 
 
 class DatabaseSettings(BaseSettings):
     """The settings that migrations need."""
+
+    # A validation error is printed at start-up, and its input holds secrets.
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
 
     database_url: str
 
@@ -25,6 +28,8 @@ class Settings(DatabaseSettings):
     media_directory: Path
     # When false, an account needs an invite and nobody can create an organisation.
     registration_open: bool = True
+    # There is no debug level, at which libraries log headers and message bodies.
+    log_level: Literal["info", "warning", "error"] = "info"
     cors_origins: list[str] = []
     bcrypt_rounds: int = Field(default=12, ge=4, le=20)
     # The address at which phones reach this server. Without it, an invite mail has no link.

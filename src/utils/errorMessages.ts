@@ -10,6 +10,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   payload_too_large: 'This is too large to send.',
   forbidden: 'You do not have access to this. Ask your admin if you need it.',
   not_found: 'This is no longer available.',
+  service_unavailable: 'The server is not available right now. Try again in a few minutes.',
 
   // Accounts
   invalid_credentials: 'That email and password do not match. Check them and try again.',

@@ -3,17 +3,18 @@
 import logging
 import os
 from datetime import UTC, datetime, timedelta
-from threading import Lock
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from shiftproof.database import is_outage
 from shiftproof.domain.enums import PackStatus
 from shiftproof.exports.rendering import RenderedPdf, render_pack
 from shiftproof.jobs.pending_rows import claim_rows
 from shiftproof.models.exports import InspectionPack
 from shiftproof.models.organisation import Membership
 from shiftproof.services.inspection_packs import PACK_LIFETIME, get_pack_path
+from shiftproof.services.media_files import sync_parents
 from shiftproof.services.tenancy import Caller, create_caller
 from shiftproof.settings import JobSettings
 
@@ -21,8 +22,6 @@ LEASE_DURATION = timedelta(minutes=2)
 MAX_ATTEMPT_COUNT = 3
 
 logger = logging.getLogger(__name__)
-# One pack at a time per process bounds memory, and leaves the other threads to the other jobs.
-build_lock = Lock()
 
 
 class LeaseLostError(Exception):
@@ -57,6 +56,7 @@ def store_pack(settings: JobSettings, pack: InspectionPack, pdf: RenderedPdf) ->
         file.write(pdf.content)
         file.flush()
         os.fsync(file.fileno())
+    sync_parents(settings, path)
     pack.status = PackStatus.READY
     pack.progress_percent = 100
     pack.page_count = pdf.page_count
@@ -98,7 +98,10 @@ def attempt_pack(session: Session, settings: JobSettings, pack: InspectionPack) 
         build_pack(session, settings, pack)
     except LeaseLostError as error:
         logger.warning("%s", error)
-    except Exception:
+    except Exception as error:
+        if is_outage(error):
+            # The pack is built again when its lease expires.
+            raise
         logger.exception("pack %s failed", pack_id)
         session.rollback()
         if session.get(InspectionPack, pack_id, with_for_update=True):
@@ -106,18 +109,13 @@ def attempt_pack(session: Session, settings: JobSettings, pack: InspectionPack) 
 
 
 def build_queued_packs(session: Session, settings: JobSettings) -> None:
-    if not build_lock.acquire(blocking=False):
-        return
-    try:
-        due_packs = (
-            select(InspectionPack)
-            .where(InspectionPack.next_attempt_at <= datetime.now(UTC))
-            .order_by(InspectionPack.next_attempt_at)
-        )
-        for pack in claim_rows(session, due_packs):
-            attempt_pack(session, settings, pack)
-    finally:
-        build_lock.release()
+    due_packs = (
+        select(InspectionPack)
+        .where(InspectionPack.next_attempt_at <= datetime.now(UTC))
+        .order_by(InspectionPack.next_attempt_at)
+    )
+    for pack in claim_rows(session, due_packs):
+        attempt_pack(session, settings, pack)
 
 
 def purge_expired_packs(session: Session, settings: JobSettings) -> None:

@@ -5,7 +5,8 @@ job here polls for it. Every job is safe to run twice and on several workers at 
 """
 
 from collections.abc import Callable
-from dataclasses import dataclass
+from dataclasses import dataclass, field
+from threading import Lock
 
 from sqlalchemy.orm import Session
 
@@ -30,6 +31,8 @@ from shiftproof.settings import JobSettings
 class Job:
     run: Callable[[Session, JobSettings], None]
     interval_seconds: float
+    # Held while this process runs the job.
+    lock: Lock = field(default_factory=Lock)
 
 
 def list_jobs(settings: JobSettings) -> list[Job]:

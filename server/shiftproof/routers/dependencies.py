@@ -1,14 +1,19 @@
 """The dependencies that routes share."""
 
-from collections.abc import Iterator
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Query
+from fastapi.concurrency import contextmanager_in_threadpool
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import exc
 from sqlalchemy.orm import Session
 
+from shiftproof.database import POOL_TIMEOUT_SECONDS
 from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.models.accounts import User
 from shiftproof.services.rate_limits import RateLimiter
@@ -22,9 +27,31 @@ async def get_settings(connection: HTTPConnection) -> Settings:
     return settings
 
 
-def open_session(connection: HTTPConnection) -> Iterator[Session]:
+@asynccontextmanager
+async def reserve_database_connection(connection: HTTPConnection) -> AsyncIterator[None]:
+    """Wait for the pool on the event loop.
+
+    A request keeps its database connection between its calls to the thread pool. If threads waited
+    for connections, a burst would occupy every thread and deadlock the requests that hold one.
+    """
+    semaphore: asyncio.Semaphore = connection.app.state.connection_semaphore
+    try:
+        async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+            await semaphore.acquire()
+    except TimeoutError as error:
+        raise exc.TimeoutError(f"no database connection in {POOL_TIMEOUT_SECONDS} s") from error
+    try:
+        yield
+    finally:
+        semaphore.release()
+
+
+async def open_session(connection: HTTPConnection) -> AsyncIterator[Session]:
     """Yield a session that rolls back unless the route or its service commits."""
-    with connection.app.state.session_factory() as session:
+    async with (
+        reserve_database_connection(connection),
+        contextmanager_in_threadpool(connection.app.state.session_factory()) as session,
+    ):
         yield session
 
 

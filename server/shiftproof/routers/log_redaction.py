@@ -1,15 +1,15 @@
-"""Keeps the secrets in the URLs of the socket and the OIDC callback out of Uvicorn's logs."""
+"""Keeps query strings, which hold the socket's token and OIDC codes, out of Uvicorn's logs."""
 
 import logging
 import re
 
-TOKEN_PATTERN = re.compile(r"([?&](?:token|code|state|session_state)=)[^&\s]+")
+QUERY_PATTERN = re.compile(r"\?\S+")
 
 
 def redact_token(record: logging.LogRecord) -> bool:
     if isinstance(record.args, tuple):
         record.args = tuple(
-            TOKEN_PATTERN.sub(r"\1[redacted]", value) if isinstance(value, str) else value
+            QUERY_PATTERN.sub("?[redacted]", value) if isinstance(value, str) else value
             for value in record.args
         )
     return True

@@ -10,8 +10,9 @@ from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from fastapi.websockets import WebSocketState
 
+from shiftproof.database import OPERATIONAL_ERRORS
 from shiftproof.errors import ApiError
-from shiftproof.routers.dependencies import SettingsDependency
+from shiftproof.routers.dependencies import SettingsDependency, reserve_database_connection
 from shiftproof.routers.log_redaction import install_token_redaction
 from shiftproof.schemas.sync import RealtimeEvent
 from shiftproof.services.tenancy import Caller, load_callers
@@ -37,9 +38,13 @@ async def run_event_hub(app: FastAPI) -> AsyncIterator[dict[str, EventHub]]:
 router = APIRouter(lifespan=run_event_hub)
 
 
-def read_callers(socket: WebSocket, claims: TokenClaims) -> dict[UUID, Caller]:
-    with socket.app.state.session_factory() as session:
-        return load_callers(session, claims)
+async def read_callers(socket: WebSocket, claims: TokenClaims) -> dict[UUID, Caller]:
+    def query_callers() -> dict[UUID, Caller]:
+        with socket.app.state.session_factory() as session:
+            return load_callers(session, claims)
+
+    async with reserve_database_connection(socket):
+        return await run_in_threadpool(query_callers)
 
 
 async def watch_disconnect(socket: WebSocket, subscription: Subscription) -> None:
@@ -59,7 +64,7 @@ async def forward_events(
         if message is Signal.LISTENER_LOST:
             return status.WS_1013_TRY_AGAIN_LATER
         if message is Signal.ACCESS_CHANGED:
-            callers = await run_in_threadpool(read_callers, socket, claims)
+            callers = await read_callers(socket, claims)
             if subscription.callers.keys() - callers.keys():
                 return CLOSE_MEMBERSHIP_ENDED
             for org_id in callers.keys() - subscription.callers.keys():
@@ -80,7 +85,7 @@ async def serve_socket(socket: WebSocket, claims: TokenClaims) -> int:
         return status.WS_1013_TRY_AGAIN_LATER
     subscription = hub.subscribe(claims.user_id)
     try:
-        hub.set_callers(subscription, await run_in_threadpool(read_callers, socket, claims))
+        hub.set_callers(subscription, await read_callers(socket, claims))
         await socket.accept()
         watcher = asyncio.create_task(watch_disconnect(socket, subscription))
         try:
@@ -99,6 +104,8 @@ async def open_socket(socket: WebSocket, settings: SettingsDependency, token: st
             close_code = await serve_socket(socket, decode_token(settings, "access", token))
         except (ApiError, TimeoutError):
             close_code = CLOSE_INVALID_TOKEN
+        except OPERATIONAL_ERRORS:
+            close_code = status.WS_1013_TRY_AGAIN_LATER
         # A client sees a close code only on a socket that was accepted.
         if socket.application_state is WebSocketState.CONNECTING:
             await socket.accept()

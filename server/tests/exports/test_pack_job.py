@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 from unittest.mock import patch
 
 import time_machine
+from psycopg.errors import AdminShutdown
 from sqlalchemy import update
 
 from shiftproof.exports.rendering import RenderedPdf
@@ -111,6 +112,16 @@ def test_rendering_error_fails_the_pack(tenant):
         build_pack(tenant.admin)
 
     assert get_status(tenant.admin) == "failed"
+
+
+def test_pack_is_built_after_a_database_outage(client, tenant):
+    with patch(RENDER_PACK, side_effect=AdminShutdown):
+        build_pack(tenant.admin)
+
+    with travel_forward(minutes=3):
+        run_pack_job(client)
+
+    assert get_status(tenant.admin) == "ready"
 
 
 def test_failed_pack_is_built_after_a_retry(client, tenant):

@@ -12,6 +12,12 @@ from sqlalchemy import NullPool, create_engine, make_url, text
 from shiftproof.settings import DatabaseSettings
 
 
+def migrate_database(database_url):
+    config = Config(Path(__file__).parents[2] / "alembic.ini")
+    config.attributes["database_url"] = database_url
+    command.upgrade(config, "head")
+
+
 @contextmanager
 def create_temporary_database():
     server_url = make_url(DatabaseSettings(database_url=os.environ["DATABASE_URL"]).database_url)
@@ -25,9 +31,7 @@ def create_temporary_database():
         # A commit does not wait for the disk, because the database is dropped after use.
         connection.execute(text(f"ALTER DATABASE {database_name} SET synchronous_commit = off"))
     try:
-        config = Config(Path(__file__).parents[2] / "alembic.ini")
-        config.attributes["database_url"] = test_url
-        command.upgrade(config, "head")
+        migrate_database(test_url)
         yield test_url
     finally:
         with engine.connect() as connection:

@@ -8,10 +8,13 @@ from PIL import Image
 from pypdf import PdfReader
 
 from shiftproof.jobs.inspection_packs import build_queued_packs
+from shiftproof.jobs.runner import run_job
+from shiftproof.jobs.schedule import Job
 from tests.support.entries import create_media_entry
 from tests.support.sync import apply_entries
 
 NOON = datetime(2026, 3, 2, 12, tzinfo=UTC)
+PACK_JOB = Job(build_queued_packs, interval_seconds=5)
 
 
 def encode_photo():
@@ -57,8 +60,7 @@ def request_pack(member, **overrides):
 
 
 def run_pack_job(client):
-    with client.app.state.session_factory() as session:
-        build_queued_packs(session, client.app.state.settings)
+    run_job(PACK_JOB, client.app.state.session_factory, client.app.state.settings)
 
 
 def build_pack(member, **overrides):
