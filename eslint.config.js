@@ -54,6 +54,10 @@ module.exports = defineConfig([
     files: ['src/**'],
     ignores: TEST_FILES,
     rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Metro bundles all of it. Import from date-fns/<function>.' },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',

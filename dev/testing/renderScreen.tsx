@@ -1,14 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { Text } from 'react-native';
+import { setUpTests } from 'react-native-reanimated';
 import type { Adapters } from '../../src/adapters/types';
 import { AppProviders } from '../../src/components/app/AppProviders';
 import { NavigationRoot } from '../../src/navigation/NavigationRoot';
 import { Stack } from '../../src/navigation/Stack';
 import type { WriteContext } from '../../src/services/writeContext';
-import { serverApi } from '../../src/store/api/serverApi';
-import type { Store } from '../../src/store/createStore';
 import { getRuntime } from '../../src/store/runtime';
 import { serverChanged, signedIn } from '../../src/store/slices/account';
 import { siteSelected } from '../../src/store/slices/workspace';
@@ -17,6 +16,8 @@ import type { RouteParams } from '../../src/types/navigation';
 import { createSimulatedDevice, type DeviceChanges } from '../standIns/simulatedDevice';
 import { createTestAdapters } from './testAdapters';
 import { ORG_ID, seedWorkspace, SITE_ID, USER_ID } from './workspace';
+
+setUpTests();
 
 interface RenderOptions {
   params?: object;
@@ -31,14 +32,6 @@ interface RenderOptions {
   /** Routes that the screen may open. Each shows the text `Route: <name>`. */
   routes?: (keyof RouteParams)[];
 }
-
-const stores: Store[] = [];
-
-// Unmounting starts a timer of hours for each cached query, which would keep Jest from exiting.
-afterEach(() => {
-  cleanup();
-  stores.splice(0).forEach(store => store.dispatch(serverApi.util.resetApiState()));
-});
 
 function RoutePlaceholder({ route }: { route: { name: string } }) {
   return <Text>Route: {route.name}</Text>;
@@ -74,7 +67,6 @@ export async function renderScreen(Component: ComponentType<never>, options: Ren
   const device = createSimulatedDevice(options.device);
   const adapters = { ...createTestAdapters(device), ...options.adapters };
   const runtime = getRuntime(adapters);
-  stores.push(runtime.store);
   await waitFor(() => expect(runtime.persistor.getState().bootstrapped).toBe(true));
   runtime.store.dispatch(serverChanged(serverUrl));
 

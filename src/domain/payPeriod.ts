@@ -1,4 +1,7 @@
-import { addMonths, endOfMonth, formatISO, parseISO } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
 import { countPeriodDays } from './reportPeriod';
 import { getWeekStart } from './shiftPlan';
 import { addDaysToDate } from './siteTime';

@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { DELETION_DELAY_DAYS } from '../../config/limits';
 import { useAppSelector } from '../app/useStore';
 import { useTimeFormat } from '../app/useTimeFormat';
