@@ -27,7 +27,7 @@ from tests.support.site_records import (
 )
 from tests.support.sync import create_edit_entry, create_entry
 from tests.support.templates import create_item, create_template_entry, create_version_entry
-from tests.support.time_entries import create_clock_in
+from tests.support.time_entries import create_clock_in, create_location_fix
 from tests.support.time_reviews import create_approval
 from tests.test_sites import create_site_entry
 
@@ -109,6 +109,9 @@ SITE_CASES = {
     "timeReviews clockInId": lambda own, target: create_approval(target.push_clock_in()),
     "timeReviews clockOutId": create_clock_out_approval,
     "runs docId of a start": lambda own, target: target.push_run().create_start(),
+    "runs docId of a location": lambda own, target: create_entry(
+        "runs", {"action": "locate", "locationFix": create_location_fix()}, target.push_run().run_id
+    ),
     "runs docId of a completion": lambda own, target: target.push_run().create_completion(),
     "runs docId of an abandonment": lambda own, target: target.push_run().create_abandonment(),
     "responses runId": lambda own, target: create_answer(target.push_run()),
@@ -149,6 +152,9 @@ SITE_CASES = {
     ),
     "media docId of a deletion": lambda own, target: create_entry(
         "media", None, target.push_media()
+    ),
+    "media docId of a discarded upload": lambda own, target: create_entry(
+        "media", {"action": "discardUpload"}, target.push_media()
     ),
     "media parentId of a task": lambda own, target: create_media_entry("tasks", target.push_task()),
     "media parentId of an incident": lambda own, target: create_media_entry(
