@@ -1,9 +1,96 @@
-import { pushEntries } from '../dev/api/account';
-import { createCompletionEntry, createRunAddress, createStartEntry } from '../dev/api/runs';
+import { createEntry, pushEntries } from '../dev/api/account';
+import {
+  createAnswerEntry,
+  createCompletionEntry,
+  createRunAddress,
+  createStartEntry,
+} from '../dev/api/runs';
 import { createItem, createTemplate } from '../dev/api/templates';
 import { expect, test } from './support/fixtures';
 import { completeDeliveryCheck, createOldSite, getPastDate } from './support/historySteps';
 import { getButton, getText, openTab } from './support/phone';
+import { addMember, type Tenant } from './support/tenant';
+
+function getPastTime(minutesAgo: number) {
+  return new Date(Date.now() - minutesAgo * 60_000).toISOString();
+}
+
+function createShiftEntry(userId: string, minutesAgo: number) {
+  return createEntry('shifts', {
+    action: 'create',
+    userId,
+    scheduledStart: getPastTime(minutesAgo),
+    scheduledEnd: getPastTime(minutesAgo - 8 * 60),
+    cancelled: false,
+    updatedAt: getPastTime(0),
+  });
+}
+
+/** Stores a late arrival without a location, an absence, a failed check and an incident. */
+async function pushTroubledDay(site: Tenant) {
+  const lateWorker = await addMember(site, { displayName: 'Maya Osei', role: 'worker' });
+  const absentWorker = await addMember(site, { displayName: 'Jon Park', role: 'worker' });
+  const item = createItem({ label: 'Fire exit is clear', critical: true });
+  const template = await createTemplate(site.admin, site.orgId, {
+    name: 'Safety walk',
+    siteIds: [site.siteId],
+    schedule: 'adhoc',
+    items: [item],
+  });
+  const run = createRunAddress(template, site.siteId, getPastDate(0), 'adhoc');
+  const now = getPastTime(0);
+  await pushEntries(site.admin, site, [
+    createShiftEntry(lateWorker.userId, 30),
+    createShiftEntry(absentWorker.userId, 90),
+    createStartEntry(run, now),
+    createAnswerEntry(run, site.admin, item, { value: false, answeredAt: now }),
+    createCompletionEntry(run, now),
+    createEntry('incidents', {
+      action: 'create',
+      severity: 'low',
+      description: 'Spill in aisle 3',
+      createdAt: now,
+    }),
+  ]);
+  await pushEntries(lateWorker, site, [
+    createEntry('timeEntries', {
+      action: 'clockIn',
+      deviceTime: now,
+      locationFix: null,
+      reason: 'No signal',
+    }),
+  ]);
+}
+
+test('each figure opens its records, and each record its details', async ({
+  tenant,
+  openPhone,
+}) => {
+  await pushTroubledDay(await createOldSite(tenant));
+  const page = await openPhone({ account: tenant.admin, site: tenant });
+  await openTab(page, 'Manage');
+
+  await getButton(page, /^To review\D*3$/).click();
+  await expect(page.getByRole('tab', { name: /^(Time|Checks|Incidents)\s1$/ })).toHaveCount(3);
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'All sites').click();
+  const paths = [
+    { figure: /^On shift: 1/, row: /Maya Osei/, detail: /No signal/ },
+    { figure: /^Late: 1/, row: /Maya Osei/, detail: /No signal/ },
+    { figure: /^Absent: 1/, row: /Jon Park/, detail: 'Save shift' },
+    { figure: /^Corrective tasks/, row: /Fix: Fire exit is clear/, detail: /Safety walk/ },
+    { figure: /^Open incidents/, row: /Spill in aisle 3/, detail: /Resolve|resolved/ },
+  ];
+  for (const { figure, row, detail } of paths) {
+    await getButton(page, figure).click();
+    await getButton(page, row).click();
+    await expect(getText(page, detail).first()).toBeVisible();
+    await getButton(page, 'Back').click();
+    await getButton(page, row).waitFor();
+    await getButton(page, 'Back').click();
+  }
+});
 
 test("the overview follows another site's work and opens its record", async ({
   tenant,

@@ -27,6 +27,7 @@ function createServerEnvironment(options: BackendOptions): Record<string, string
     BCRYPT_ROUNDS: '4',
     LOG_LEVEL: 'warning',
     JOB_POLL_INTERVAL_SECONDS: '0.5',
+    MISSED_CLOCK_OUT_INTERVAL_SECONDS: '2',
     MAIL_FROM: 'Shiftproof <shiftproof@example.com>',
     SMTP_HOST: LOOPBACK_ADDRESS,
     SMTP_PORT: String(options.smtpPort),

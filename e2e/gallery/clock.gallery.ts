@@ -26,7 +26,7 @@ async function createDailyTemplates(tenant: Tenant) {
   }
 }
 
-function createShift(tenant: Tenant) {
+function pushShift(tenant: Tenant) {
   const startMs = Date.now() + 5 * MINUTE_MS;
   return pushEntries(tenant.admin, tenant, [
     createEntry('shifts', {
@@ -42,7 +42,7 @@ function createShift(tenant: Tenant) {
 
 test('a shift from clock-in to clock-out', async ({ tenant, openPhone }) => {
   await createDailyTemplates(tenant);
-  await createShift(tenant);
+  await pushShift(tenant);
   const page = await openPhone({ account: tenant.admin, site: tenant });
   await expect(getText(page, 'Closing checks')).toBeVisible();
   await captureScreen(page, 'home-off-shift');

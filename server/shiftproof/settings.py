@@ -66,6 +66,7 @@ class JobSettings(Settings):
     # None selects the PostgreSQL broker, in the database of `database_url`.
     celery_broker_url: str | None = None
     job_poll_interval_seconds: float = Field(default=5, gt=0)
+    missed_clock_out_interval_seconds: float = Field(default=60, gt=0)
     mail_from: str = Field(pattern="@")
     smtp_host: str
     smtp_port: int = 587

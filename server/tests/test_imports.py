@@ -1,3 +1,4 @@
+import re
 from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
 
@@ -76,6 +77,24 @@ def test_unclosed_quotation_mark_names_its_row(tenant):
 
 def test_xlsx_numbers_stay_numbers(tenant):
     assert read_cells(tenant, create_xlsx([["Fridge", 0, 1.125]])) == [["Fridge", 0, 1.125]]
+
+
+def test_xlsx_formula_without_a_stored_result_names_its_row(tenant):
+    sheet = read_sheet(tenant, create_xlsx([["Item", "Max"], [], ["Fridge", "=2+3"]]))
+
+    assert sheet["uncalculatedRowNumber"] == 3
+
+
+@pytest.mark.parametrize(
+    "stored_cell", ['<c r="B1"><f>A2</f><v>5</v></c>', '<c r="B1" t="str"><f>A2</f><v></v></c>']
+)
+def test_xlsx_formula_with_a_stored_result_is_accepted(tenant, stored_cell):
+    output = BytesIO()
+    with ZipFile(BytesIO(create_xlsx([["Fridge", "=A2"]]))) as source, ZipFile(output, "w") as copy:
+        for name in source.namelist():
+            copy.writestr(name, re.sub('<c r="B1".*?</c>', stored_cell, source.read(name).decode()))
+
+    assert read_sheet(tenant, output.getvalue())["uncalculatedRowNumber"] is None
 
 
 @pytest.mark.parametrize(

@@ -1,21 +1,12 @@
 import { z } from 'zod';
+import type { ReportPeriod } from './reportPeriod';
 import { addDaysToDate } from './siteTime';
 
 export const MAX_PACK_DAY_COUNT = 92;
 export const PACK_LIFETIME_HOURS = 48;
 
-export interface PackPeriod {
-  fromDate: string;
-  toDate: string;
-}
-
-export interface PackValues extends PackPeriod {
+export interface PackValues extends ReportPeriod {
   siteId: string;
-}
-
-/** Returns the `dayCount` days that end with `today`. */
-export function getRecentPeriod(today: string, dayCount: number): PackPeriod {
-  return { fromDate: addDaysToDate(today, 1 - dayCount), toDate: today };
 }
 
 /** `getToday` returns a site's current date. */

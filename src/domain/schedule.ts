@@ -52,9 +52,27 @@ function wasScheduledByDueTime(
   );
 }
 
+/** Withdrawing a checklist after its due time does not erase that day's occurrence. */
+function findPastSchedule(
+  template: ScheduledTemplate,
+  { id, timezone, dayStart }: ScheduledSite,
+  date: string,
+): SchedulePeriod | undefined {
+  const lastPeriod = findPeriodBefore(template, getDueInstant(date, null, timezone, dayStart));
+  if (lastPeriod && isScheduled(lastPeriod, id, date)) {
+    return lastPeriod;
+  }
+  return template.scheduleHistory.find(
+    period =>
+      isScheduled(period, id, date) &&
+      findPeriodBefore(template, getDueInstant(date, period.dueTime, timezone, dayStart)) ===
+        period,
+  );
+}
+
 /**
  * Returns null when `template` is not due at `site` on `date`. An earlier date follows the schedule
- * that was in force when that day ended; today and later dates follow the current fields.
+ * history; today and later dates follow the current fields.
  */
 export function findOccurrence(
   template: ScheduledTemplate,
@@ -65,9 +83,7 @@ export function findOccurrence(
 ): Occurrence | null {
   const { timezone, dayStart } = site;
   const hasDayEnded = date < getSiteDate(now, timezone, dayStart);
-  const fields = hasDayEnded
-    ? findPeriodBefore(template, getDueInstant(date, null, timezone, dayStart))
-    : template;
+  const fields = hasDayEnded ? findPastSchedule(template, site, date) : template;
   if (!fields || !isScheduled(fields, site.id, date)) {
     return null;
   }

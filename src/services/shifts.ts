@@ -34,7 +34,7 @@ async function insertShift(
 }
 
 /** A second call with the same id changes nothing. */
-export function createShift(
+export function planShift(
   context: WriteContext,
   address: Pick<Shift, 'id' | 'siteId'>,
   assignment: ShiftAssignment,

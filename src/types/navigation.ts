@@ -59,7 +59,7 @@ export type RouteParams = {
 
   // Shifts
   ShiftPlan: undefined;
-  ShiftEditor: { date: string; shiftId?: string };
+  ShiftEditor: { date: string; shiftId?: string; serverShift?: Schemas['ShiftDocument'] };
   MyShifts: undefined;
 
   // Exports

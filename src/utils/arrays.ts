@@ -24,3 +24,19 @@ export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number)
   }
   return chunks;
 }
+
+/**
+ * Replaces each null with the value before it, and leading ones with the first value. Returns an
+ * empty array when there is no value.
+ */
+export function fillGaps<Value>(values: readonly (Value | null)[]): Value[] {
+  const firstValue = values.find(value => value !== null);
+  if (firstValue === undefined) {
+    return [];
+  }
+  let lastValue: Value = firstValue;
+  return values.map(value => {
+    lastValue = value ?? lastValue;
+    return lastValue;
+  });
+}

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import datetime, timedelta
 from enum import StrEnum, auto
 
-from shiftproof.domain.work_sessions import MAX_WORK_SESSION_DURATION, WorkSession
+from shiftproof.domain.work_sessions import MAX_SHIFT_OFFSET, MAX_WORK_SESSION_DURATION, WorkSession
 from shiftproof.models.attendance import Shift
 
 LATE_AFTER = timedelta(minutes=5)
@@ -17,22 +17,29 @@ class Punctuality(StrEnum):
     ABSENT = auto()
 
 
-def get_latest_end(work_session: WorkSession) -> datetime:
-    """An open session stops counting as attendance when it becomes a missed clock-out."""
-    return work_session.end or work_session.start + MAX_WORK_SESSION_DURATION
-
-
 def is_on_shift(work_session: WorkSession, now: datetime) -> bool:
-    return work_session.end is None and now < get_latest_end(work_session)
+    return work_session.end is None and now < work_session.start + MAX_WORK_SESSION_DURATION
 
 
-def find_first_session(shift: Shift, work_sessions: Iterable[WorkSession]) -> WorkSession | None:
+def get_attendance_end(work_session: WorkSession, now: datetime) -> datetime:
+    """A missed clock-out is attendance only at a shift near its clock-in, not at the next one."""
+    if work_session.end:
+        return work_session.end
+    if is_on_shift(work_session, now):
+        return work_session.start + MAX_WORK_SESSION_DURATION
+    return work_session.start + MAX_SHIFT_OFFSET
+
+
+def find_first_session(
+    shift: Shift, work_sessions: Iterable[WorkSession], now: datetime
+) -> WorkSession | None:
     """Return the earliest of `work_sessions` that overlaps the scheduled hours of `shift`."""
     overlapping = [
         work_session
         for work_session in work_sessions
-        if work_session.start < shift.scheduled_end
-        and shift.scheduled_start < get_latest_end(work_session)
+        if not work_session.is_cancelled
+        and work_session.start < shift.scheduled_end
+        and shift.scheduled_start < get_attendance_end(work_session, now)
     ]
     return min(overlapping, key=lambda work_session: work_session.start, default=None)
 

@@ -87,6 +87,22 @@ def was_scheduled_by_due_time(
     )
 
 
+def find_past_schedule(
+    template: ScheduledTemplate, site: ScheduledSite, site_date: date
+) -> SchedulePeriod | None:
+    """Withdrawing a checklist after its due time does not erase that day's occurrence."""
+    day_end = get_due_instant(site_date, None, site.timezone, site.day_start)
+    last_period = find_period_before(template, day_end)
+    if last_period and is_scheduled(last_period, site.id, site_date):
+        return last_period
+    for period in template.schedule_history:
+        if is_scheduled(period, site.id, site_date):
+            due_at = get_due_instant(site_date, period.due_time, site.timezone, site.day_start)
+            if find_period_before(template, due_at) is period:
+                return period
+    return None
+
+
 def find_occurrence(
     template: ScheduledTemplate,
     site: ScheduledSite,
@@ -97,12 +113,10 @@ def find_occurrence(
 ) -> Occurrence | None:
     """Return None when `template` is not due at `site` on `site_date`.
 
-    An earlier date follows the schedule that was in force when that day ended; today and later
-    dates follow the current fields.
+    An earlier date follows the schedule history; today and later dates follow the current fields.
     """
     has_day_ended = site_date < get_site_date(now, site.timezone, site.day_start)
-    day_end = get_due_instant(site_date, None, site.timezone, site.day_start)
-    fields = find_period_before(template, day_end) if has_day_ended else template
+    fields = find_past_schedule(template, site, site_date) if has_day_ended else template
     if fields is None or not is_scheduled(fields, site.id, site_date):
         return None
 

@@ -41,6 +41,22 @@ class WorkSession:
             return self.correction.corrected_end
         return self.clock_out.device_time if self.clock_out else None
 
+    @property
+    def is_cancelled(self) -> bool:
+        """A correction cancels a mistaken clock-in by making the end equal to the start."""
+        return self.correction is not None and self.start == self.end
+
+    @property
+    def needs_review(self) -> bool:
+        """True for a flag that no reviewer saw, or a clock-out that arrived after a correction."""
+        flags = set(self.clock_in.flags)
+        if flags and not any(flags.issubset(review.clock_in_flags) for review in self.reviews):
+            return True
+        clock_out = self.clock_out
+        if clock_out is None or any(review.clock_out_id == clock_out.id for review in self.reviews):
+            return False
+        return bool(clock_out.flags or self.correction)
+
     def contains_instant(self, instant: datetime) -> bool:
         """An open session contains every later instant. A closed one excludes its end."""
         return self.start <= instant and (self.end is None or instant < self.end)

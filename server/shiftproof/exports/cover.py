@@ -62,6 +62,8 @@ def create_problem_figure(count: int, label: str, color: str = styles.WARNING) -
 def list_figures(records: SiteRecords, entries: Sequence[DayEntry]) -> list[Figure]:
     runs = records.runs
     states = [entry.occurrence.state for entry in entries if entry.occurrence]
+    # As in the completion report, a checklist counts once it is done or past its due time.
+    due_count = len(states) - states.count(OccurrenceState.DUE)
     statuses = [record.run.status for record in runs]
     scores = [record.score for record in runs]
     completed_scores = [record.score for record in runs if record.run.completed_at]
@@ -73,7 +75,7 @@ def list_figures(records: SiteRecords, entries: Sequence[DayEntry]) -> list[Figu
     fix_statuses = [fix.task.status for record in runs for fix in record.fixes]
     upload_states = [media.upload_state for record in runs for media in record.media]
     return [
-        Figure(f"{states.count(OccurrenceState.DONE):,} of {len(states):,}", "Due checklists done"),
+        Figure(f"{states.count(OccurrenceState.DONE):,} of {due_count:,}", "Due checklists done"),
         create_problem_figure(states.count(OccurrenceState.MISSED), "Missed", styles.DANGER),
         create_problem_figure(sum(entry.is_completed_late for entry in entries), "Completed late"),
         create_problem_figure(statuses.count(RunStatus.ABANDONED), "Abandoned", styles.DANGER),
@@ -116,7 +118,7 @@ def describe_origin(records: SiteRecords) -> tuple[str, Cell]:
     return (
         "Exported",
         [
-            Text(f"{read_at} by {records.get_name(records.reader_id)}"),
+            Text(f"{read_at} by {records.get_name(records.reader.user_id)}"),
             Text("It holds what had reached the server by then.", styles.CAPTION),
         ],
     )

@@ -35,7 +35,7 @@ Value = TypeVar("Value")
 class SiteRecords:
     org_name: str
     site: Site
-    reader_id: UUID
+    reader: Caller
     read_at: datetime
     names_by_user_id: dict[UUID, str]
     runs: list[RunRecord]
@@ -161,7 +161,7 @@ def load_site_records(
     return SiteRecords(
         org_name=session.get_one(Org, caller.org_id).name,
         site=session.get_one(Site, site_id),
-        reader_id=caller.user_id,
+        reader=caller,
         read_at=read_at,
         names_by_user_id={member.user_id: member.display_name for member in members},
         runs=create_run_records(documents),

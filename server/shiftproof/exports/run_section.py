@@ -18,10 +18,18 @@ from shiftproof.settings import Settings
 ITEM_TABLE = Table([60, 58, 16, 44], ["Check", "Answer", "Result", "Recorded by"])
 
 
+def describe_missing_location(records: SiteRecords, run: RunDocument) -> str:
+    if run.located_by in (None, records.reader.user_id):
+        return "Not recorded"
+    # A manager reads every stored location, so this one was cleared with its author's data.
+    if records.reader.is_manager:
+        return "Deleted with a former member's data"
+    return "Visible to supervisors only"
+
+
 def describe_location(records: SiteRecords, run: RunDocument) -> Cell:
     if run.lat is None or run.lng is None:
-        is_hidden = run.located_by not in (None, records.reader_id)
-        return [Text("Visible to supervisors only" if is_hidden else "Not recorded")]
+        return [Text(describe_missing_location(records, run))]
     zone = "Inside the site's zone" if run.inside_fence else "Outside the site's zone"
     position = f"{run.lat:.5f}, {run.lng:.5f}, accurate to {run.accuracy_m or 0:,.0f} m"
     return [

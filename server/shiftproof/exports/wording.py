@@ -5,12 +5,11 @@ from zoneinfo import ZoneInfo
 
 from shiftproof.domain.enums import ItemKind, ResponseResult, RunStatus, TaskStatus
 from shiftproof.domain.grading import AnswerValue
+from shiftproof.domain.work_sessions import MAX_CLOCK_SKEW
 from shiftproof.exports import styles
 from shiftproof.exports.document import Text
 from shiftproof.exports.run_record import is_late_sync
 from shiftproof.schemas.templates import TemplateItem
-
-CLOCK_TOLERANCE = timedelta(minutes=5)
 
 SUCCESS = styles.STRONG.with_color(styles.SUCCESS)
 WARNING = styles.STRONG.with_color(styles.WARNING)
@@ -106,7 +105,7 @@ def describe_sync(device_time: datetime, server_time: datetime) -> list[Text]:
     """Return a notice when the server's time does not bear out the device's."""
     if is_late_sync(device_time, server_time):
         return [Text(f"Synced {format_duration(server_time - device_time)} later", styles.NOTICE)]
-    if device_time - server_time > CLOCK_TOLERANCE:
+    if device_time - server_time > MAX_CLOCK_SKEW:
         lead = format_duration(device_time - server_time)
         return [Text(f"Phone clock {lead} ahead", styles.NOTICE)]
     return []

@@ -29,6 +29,7 @@ def create_missed_condition(now: datetime) -> ColumnElement[bool]:
 def flag_clock_in(writer: StreamWriter, clock_in: TimeEntry) -> None:
     clock_in.flags = [*clock_in.flags, TimeEntryFlag.MISSED_CLOCK_OUT]
     clock_in.flagged = True
+    clock_in.needs_review = True
     writer.save(clock_in)
     writer.notify(
         NotificationEvent(

@@ -45,7 +45,7 @@ def list_jobs(settings: JobSettings) -> list[Job]:
         Job(deliver_notifications, settings.job_poll_interval_seconds),
         Job(mail_unseen_assignments, 30),
         Job(report_overdue_checklists, 60),
-        Job(flag_missed_clock_outs, 60),
+        Job(flag_missed_clock_outs, settings.missed_clock_out_interval_seconds),
         Job(delete_due_accounts, 60),
         Job(unassign_departed_members, settings.job_poll_interval_seconds),
         Job(purge_notifications, 3600),

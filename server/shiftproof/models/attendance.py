@@ -44,7 +44,7 @@ class TimeEntry(SiteRow):
         Index(None, "user_id", "device_time"),
         Index(None, "site_id", "device_time"),
         Index(None, "server_time"),
-        Index("ix_time_entries_flagged", "site_id", postgresql_where="flagged"),
+        Index("ix_time_entries_needs_review", "site_id", postgresql_where="needs_review"),
     )
     collection = Collection.TIME_ENTRIES
 
@@ -61,6 +61,9 @@ class TimeEntry(SiteRow):
     inside_fence: Mapped[bool]
     reason: Mapped[str | None]
     flagged: Mapped[bool]
+    # `WorkSession.needs_review`, stored on the clock-in so that the queue reads no reviewed rows.
+    # It is not synced.
+    needs_review: Mapped[bool] = mapped_column(default=False, server_default="false")
     # Random, and set when the author's data is deleted. Former members share one `user_id`, and
     # overlapping work sessions are counted once only if they also share this key.
     former_member_key: Mapped[UUID | None]

@@ -1,5 +1,6 @@
 """Routes that read hours and the review queue. Reviews themselves are written by a push."""
 
+from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -73,4 +74,4 @@ def get_review_queue(
     session: SessionDependency, caller: CallerDependency, site_id: OptionalSiteId = None
 ) -> ReviewQueueResponse:
     """Return what waits for review at one of the caller's sites, or at all of them."""
-    return read_review_queue(session, caller, site_id)
+    return read_review_queue(session, caller, site_id, datetime.now(UTC))

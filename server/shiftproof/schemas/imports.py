@@ -16,6 +16,9 @@ class Sheet(ApiModel):
     malformed_row_number: int | None = Field(
         description="The CSV row at which a stray quotation mark ended the reading."
     )
+    uncalculated_row_number: int | None = Field(
+        description="The first XLSX row with a formula whose result the file does not store."
+    )
 
 
 class Workbook(ApiModel):

@@ -33,11 +33,11 @@ class SiteOverview(ApiModel):
     region_id: UUID | None
     figures: OverviewFigures
     next_due_time: str | None
-    review_count: int = Field(description="Work sessions that need a review.")
 
 
 class OverviewResponse(ApiModel):
     sites: list[SiteOverview]
+    review_count: int = Field(description="The sum of the counts of the review queue.")
 
 
 class SiteRecord(ApiModel):

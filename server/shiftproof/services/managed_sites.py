@@ -1,4 +1,4 @@
-"""The sites and templates that an overview or a report covers."""
+"""The sites and templates that an overview, a review queue or a report covers."""
 
 from collections.abc import Sequence
 from uuid import UUID
@@ -15,8 +15,8 @@ from shiftproof.services.tenancy import Caller
 
 def load_managed_sites(
     session: Session, caller: Caller, site_ids: Sequence[UUID] = ()
-) -> list[Site]:
-    """Return `site_ids`, or all of the caller's sites if it is empty, without archived ones."""
+) -> Sequence[Site]:
+    """Return `site_ids`, or all of the caller's sites if it is empty, archived ones included."""
     caller.require_manager()
     caller.require_sites(site_ids)
     statement = select(Site).where(Site.org_id == caller.org_id).order_by(Site.name, Site.id)
@@ -25,6 +25,10 @@ def load_managed_sites(
     sites = session.scalars(statement).all()
     if foreign_ids := set(site_ids) - {site.id for site in sites}:
         raise ForbiddenError(f"site_id {foreign_ids.pop()} is not in org_id {caller.org_id}")
+    return sites
+
+
+def omit_archived_sites(sites: Sequence[Site]) -> list[Site]:
     return [site for site in sites if not site.archived]
 
 

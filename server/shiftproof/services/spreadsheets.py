@@ -11,6 +11,7 @@ from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, is_zipfile
 from openpyxl import load_workbook
 from openpyxl.cell import Cell as WorksheetCell
 from openpyxl.cell import MergedCell
+from openpyxl.worksheet.worksheet import Worksheet
 
 from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.schemas.imports import Sheet, SheetRow
@@ -83,7 +84,12 @@ def read_csv(content: bytes) -> Sheet:
         (NO_DELIMITER, *DELIMITERS), key=lambda candidate: count_split_records(text, candidate)
     )
     records, malformed_row_number = parse_csv(text, delimiter)
-    return Sheet(name="", rows=collect_rows(records), malformed_row_number=malformed_row_number)
+    return Sheet(
+        name="",
+        rows=collect_rows(records),
+        malformed_row_number=malformed_row_number,
+        uncalculated_row_number=None,
+    )
 
 
 def convert_cell(cell: WorksheetCell | MergedCell) -> Cell:
@@ -137,17 +143,43 @@ def decompress_archive(content: bytes) -> BytesIO:
     return output
 
 
+def find_uncalculated_row_number(
+    value_sheet: Worksheet, formula_sheet: Worksheet, formula_converter: RowConverter
+) -> int | None:
+    rows = zip(value_sheet.iter_rows(), formula_sheet.iter_rows(), strict=True)
+    for number, (value_cells, formula_cells) in enumerate(rows, start=1):
+        # openpyxl expands a shared formula in every cell, so formulas have the size limits too.
+        formula_converter.convert_row(formula_cells)
+        for value_cell, formula_cell in zip(value_cells, formula_cells, strict=True):
+            # A stored result of "" also reads as None, and has the type "str".
+            has_result = value_cell.value is not None or value_cell.data_type == "str"
+            if formula_cell.data_type == "f" and not has_result:
+                return number
+    return None
+
+
 def read_xlsx(content: bytes) -> list[Sheet]:
+    archive = decompress_archive(content)
     # openpyxl refuses XML entities because defusedxml is installed.
-    workbook = load_workbook(decompress_archive(content), read_only=True, data_only=True)
-    converter = RowConverter()
+    # It reads either the formulas or their stored results.
+    values = load_workbook(archive, read_only=True, data_only=True)
+    formulas = load_workbook(BytesIO(archive.getvalue()), read_only=True)
+    value_converter, formula_converter = RowConverter(), RowConverter()
     sheets = []
-    for worksheet in workbook.worksheets:
-        if worksheet.sheet_state == "visible":
+    for value_sheet, formula_sheet in zip(values.worksheets, formulas.worksheets, strict=True):
+        if value_sheet.sheet_state == "visible":
             # Some programs write a wrong size, which would cut the sheet short.
-            worksheet.reset_dimensions()
-            rows = collect_rows(map(converter.convert_row, worksheet.iter_rows()))
-            sheets.append(Sheet(name=worksheet.title, rows=rows, malformed_row_number=None))
+            value_sheet.reset_dimensions()
+            formula_sheet.reset_dimensions()
+            sheet = Sheet(
+                name=value_sheet.title,
+                rows=collect_rows(map(value_converter.convert_row, value_sheet.iter_rows())),
+                malformed_row_number=None,
+                uncalculated_row_number=find_uncalculated_row_number(
+                    value_sheet, formula_sheet, formula_converter
+                ),
+            )
+            sheets.append(sheet)
     return sheets
 
 
@@ -163,7 +195,11 @@ def read_sheets(content: bytes) -> list[Sheet]:
     except Exception as error:
         message = f"file is not a readable XLSX workbook: {type(error).__name__}"
         raise ApiError(422, ErrorCode.IMPORT_UNREADABLE, message) from error
-    sheets = [sheet for sheet in sheets if sheet.rows or sheet.malformed_row_number]
+    sheets = [
+        sheet
+        for sheet in sheets
+        if sheet.rows or sheet.malformed_row_number or sheet.uncalculated_row_number
+    ]
     if not sheets:
         raise ApiError(422, ErrorCode.IMPORT_EMPTY, "file has no rows")
     return sheets

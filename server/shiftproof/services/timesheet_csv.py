@@ -40,7 +40,7 @@ def format_site_time(instant: datetime | None, time_zone: str) -> str:
 def describe_status(line: TimesheetLine) -> str:
     if line.work_session.end is None:
         return "Open, not counted"
-    if line.needs_review:
+    if line.work_session.needs_review:
         return "Needs review"
     if line.work_session.correction:
         return "Corrected"

@@ -19,9 +19,10 @@ from shiftproof.schemas.timesheets import (
     PersonTotal,
     TimesheetResponse,
     TimesheetSession,
+    WorkSessionRecord,
 )
 from shiftproof.services.tenancy import Caller
-from shiftproof.services.work_sessions import list_work_sessions, select_sessions_needing_review
+from shiftproof.services.work_sessions import list_work_sessions
 
 MAX_PERIOD_DAY_COUNT = 35
 
@@ -40,7 +41,6 @@ class TimesheetLine:
     site: Site
     site_date: date
     counted_time: CountedTime
-    needs_review: bool
 
 
 @dataclass(frozen=True)
@@ -95,7 +95,6 @@ def load_timesheet(
     user_ids = list({work_session.clock_in.user_id for work_session in work_sessions})
     other_sessions = list_work_sessions(session, other_site_ids, start, end, user_ids)
     counted_times = count_time([*work_sessions, *other_sessions])
-    unreviewed_ids = set(session.scalars(select_sessions_needing_review(list(sites))))
 
     lines: defaultdict[UUID, list[TimesheetLine]] = defaultdict(list)
     for work_session in work_sessions:
@@ -103,9 +102,8 @@ def load_timesheet(
         site = sites[clock_in.site_id]
         site_date = get_site_date(work_session.start, site.timezone)
         if from_date <= site_date <= to_date:
-            counted_time, needs_review = counted_times[clock_in.id], clock_in.id in unreviewed_ids
             lines[clock_in.user_id].append(
-                TimesheetLine(work_session, site, site_date, counted_time, needs_review)
+                TimesheetLine(work_session, site, site_date, counted_times[clock_in.id])
             )
     sorted_ids = sorted(lines, key=lambda line_user_id: display_names[line_user_id].casefold())
     return Timesheet({sorted_id: lines[sorted_id] for sorted_id in sorted_ids}, display_names)
@@ -115,21 +113,16 @@ def calculate_total(user_id: UUID, lines: Sequence[TimesheetLine]) -> PersonTota
     return PersonTotal(
         user_id=user_id,
         worked_minutes=sum(line.counted_time.worked_minutes for line in lines),
-        day_count=len({line.site_date for line in lines}),
+        day_count=len({line.site_date for line in lines if not line.work_session.is_cancelled}),
         open_count=sum(line.work_session.end is None for line in lines),
         corrected_count=sum(line.work_session.correction is not None for line in lines),
-        needs_review_count=sum(line.needs_review for line in lines),
+        needs_review_count=sum(line.work_session.needs_review for line in lines),
     )
 
 
 def describe_line(line: TimesheetLine) -> TimesheetSession:
     return TimesheetSession(
-        clock_in=line.work_session.clock_in,
-        clock_out=line.work_session.clock_out,
-        reviews=line.work_session.reviews,
-        start=line.work_session.start,
-        end=line.work_session.end,
-        needs_review=line.needs_review,
+        **dict(WorkSessionRecord.model_validate(line.work_session)),
         site_date=line.site_date,
         worked_minutes=line.counted_time.worked_minutes,
         overlap_minutes=line.counted_time.overlap_minutes,

@@ -12,7 +12,6 @@ from shiftproof.domain.enums import TimeEntryType
 from shiftproof.domain.work_sessions import WorkSession, get_session_order, pair_time_entries
 from shiftproof.models.attendance import TimeEntry, TimeReview
 from shiftproof.schemas.attendance import TimeEntryDocument
-from shiftproof.schemas.timesheets import WorkSessionRecord
 from shiftproof.services.tenancy import Caller
 
 SiteIds = Sequence[UUID] | Select[Any]
@@ -44,31 +43,6 @@ def create_unended_condition(since: datetime | ColumnElement[datetime]) -> Colum
         last_corrected_end.correlate(TimeEntry).scalar_subquery(),
     )
     return func.coalesce(last_end, since) >= since
-
-
-def select_sessions_needing_review(site_ids: SiteIds) -> CompoundSelect[Any]:
-    """Select `clock_in_id` and `site_id` of each work session that holds something unreviewed.
-
-    That is a flag that no reviewer saw, or a clock-out that arrived after a correction.
-    """
-    is_flagged = and_(TimeEntry.site_id.in_(site_ids), TimeEntry.flagged)
-    is_clock_in_reviewed = exists().where(
-        TimeReview.clock_in_id == TimeEntry.id, TimeReview.clock_in_flags.contains(TimeEntry.flags)
-    )
-    is_clock_out_reviewed = exists().where(TimeReview.clock_out_id == TimeEntry.id)
-    correction = aliased(TimeReview)
-    unreviewed_clock_outs = select(TimeEntry.clock_in_id, TimeEntry.site_id).where(
-        TimeEntry.type == TimeEntryType.OUT, ~is_clock_out_reviewed
-    )
-    return union(
-        select(TimeEntry.id.label("clock_in_id"), TimeEntry.site_id).where(
-            is_flagged, TimeEntry.type == TimeEntryType.IN, ~is_clock_in_reviewed
-        ),
-        unreviewed_clock_outs.where(is_flagged),
-        unreviewed_clock_outs.join(
-            correction, correction.clock_in_id == TimeEntry.clock_in_id
-        ).where(correction.site_id.in_(site_ids), correction.corrected_end.is_not(None)),
-    )
 
 
 def load_work_sessions(
@@ -126,17 +100,6 @@ def list_work_sessions(
         for work_session in load_work_sessions(session, candidate_ids)
         if work_session.start == start or work_session.overlaps_period(start, end)
     ]
-
-
-def describe_work_session(work_session: WorkSession, *, needs_review: bool) -> WorkSessionRecord:
-    return WorkSessionRecord(
-        clock_in=work_session.clock_in,
-        clock_out=work_session.clock_out,
-        reviews=work_session.reviews,
-        start=work_session.start,
-        end=work_session.end,
-        needs_review=needs_review,
-    )
 
 
 def lock_work_sessions(session: Session, caller: Caller) -> None:

@@ -1,6 +1,8 @@
 from dataclasses import replace
 from datetime import timedelta
 
+import time_machine
+
 from tests.support.exports import (
     NOON,
     attach_photo,
@@ -30,6 +32,11 @@ def test_cover_counts_done_and_missed_checklists(due_run):
     apply_entries(due_run.member, due_run.create_completed_run(3))
 
     assert "1 of 3 Due checklists done 2 Missed" in export_text(due_run.member)
+
+
+def test_cover_does_not_count_a_checklist_that_is_not_due_yet(due_run):
+    with time_machine.travel(NOON + timedelta(days=2), tick=False):
+        assert "0 of 2 Due checklists done" in export_text(due_run.member)
 
 
 def test_missed_day_is_listed(due_run):

@@ -1,13 +1,17 @@
 from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 from hashlib import sha256
+from io import BytesIO
 from uuid import UUID, uuid4
 
 import pytest
+from PIL import Image
 
 from shiftproof.domain.enums import Role
 from shiftproof.domain.ids import derive_corrective_task_id
+from shiftproof.exports import evidence
 from shiftproof.models.media import Media
+from shiftproof.models.runs import Run
 from shiftproof.services.media_files import get_media_path
 from tests.support.entries import create_completion_moves
 from tests.support.exports import attach_photo, encode_photo, read_pdf, read_text, request_run_pdf
@@ -172,3 +176,26 @@ def test_other_site_is_forbidden(client, tenant, run, response_id):
 
 def test_unknown_run_is_not_found(tenant):
     assert tenant.worker.get(f"/runs/{uuid4()}/pdf").status_code == 404
+
+
+def test_photos_share_the_budget_of_a_document(run, response_id, monkeypatch):
+    monkeypatch.setattr(evidence, "PHOTO_BUDGET_BYTES", 60_000)
+    for _ in range(2):
+        photo = BytesIO()
+        Image.effect_noise((800, 600), 60).save(photo, "JPEG")
+        attach_photo(run.member, "responses", response_id, photo.getvalue())
+
+    pages = read_pdf(request_run_pdf(run.member, run)).pages
+
+    images = [image for page in pages for image in page["/Resources"].get("/XObject", {}).values()]
+    assert [len(image.get_object().get_data()) <= 30_000 for image in images] == [True, True]
+
+
+def test_cleared_location_is_not_described_as_hidden_from_a_supervisor(tenant, run, session):
+    apply_entries(run.member, [run.create_start()])
+    session.get(Run, UUID(str(run.run_id))).located_by = run.member.user_id
+    session.commit()
+
+    text = read_text(request_run_pdf(tenant.supervisor, run))
+
+    assert "Location Deleted with a former member's data" in text

@@ -47,6 +47,32 @@ def test_completion_counts_missed_days_since_the_template_was_created(tenant):
     assert list_daily_values(tenant.supervisor, "completionPercent") == expected
 
 
+def create_dated_edit(collection, doc_id, days_ago, **changes):
+    payload = {"action": "edit", "changes": changes, "updatedAt": NOW - timedelta(days=days_ago)}
+    return create_entry(collection, payload, doc_id)
+
+
+def test_restored_site_missed_nothing_while_it_was_archived(tenant):
+    publish_template(tenant)
+    archiving = create_dated_edit("sites", tenant.site_id, 2, archived=True)
+    restoring = create_dated_edit("sites", tenant.site_id, 0, archived=False)
+    apply_entries(tenant.admin, [archiving, restoring])
+
+    assert list_daily_values(tenant.supervisor, "missedCount") == [0, 0, 0, 1, 0, 0, 0]
+
+
+def test_template_edit_does_not_make_an_archived_site_miss_checklists(tenant):
+    template = publish_template(tenant)
+    entries = [
+        create_dated_edit("sites", tenant.site_id, 3, archived=True),
+        create_dated_edit("templates", template.id, 2, dueTime="20:00"),
+        create_dated_edit("sites", tenant.site_id, 0, archived=False),
+    ]
+    apply_entries(tenant.admin, entries)
+
+    assert get_total(tenant.supervisor, "missedCount") == (0,)
+
+
 def test_overdue_checklist_lowers_todays_completion(tenant):
     publish_template(tenant, dueTime="09:00")
     complete_run(tenant.worker, publish_template(tenant), True)

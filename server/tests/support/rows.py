@@ -164,7 +164,7 @@ class RowFactory:
         )
 
     def create_clock_in(self, **overrides):
-        return self.create_row(
+        time_entry = self.create_row(
             TimeEntry,
             overrides,
             user_id=self.user_id,
@@ -175,6 +175,8 @@ class RowFactory:
             flagged=True,
             flags=["no_fix"],
         )
+        time_entry.needs_review = time_entry.type == "in" and time_entry.flagged
+        return time_entry
 
     def create_clock_out(self, clock_in):
         return self.create_clock_in(type="out", clock_in_id=clock_in.id)

@@ -7,6 +7,7 @@ from shiftproof.models.templates import TemplateVersion
 from shiftproof.services import review_queue
 from tests.support.rows import RowFactory, store_rows
 from tests.support.sync import apply_entries
+from tests.support.tenants import create_site
 from tests.support.time_entries import create_work_session
 from tests.support.time_reviews import get_review_queue, push_flagged_clock_in
 
@@ -87,3 +88,29 @@ def test_unresolved_incidents_are_listed_most_severe_first(tenant):
     listed_incidents = get_review_queue(tenant.supervisor)["incidents"]
 
     assert [incident["severity"] for incident in listed_incidents] == ["high", "low"]
+
+
+def store_one_of_each(member):
+    push_flagged_clock_in(member)
+    store_failed_check(member, age_days=1)
+    store_rows(member, [RowFactory(member).create_incident()])
+
+
+def test_overview_counts_every_list_of_the_queue(tenant):
+    store_one_of_each(tenant.worker)
+
+    assert tenant.supervisor.get("/overview").json()["reviewCount"] == 3
+
+
+def test_archived_site_keeps_only_its_time_in_the_queue(client, tenant):
+    site_id = create_site(client, tenant.org_id, archived=True)
+    store_one_of_each(replace(tenant.admin, site_id=site_id))
+
+    queue = get_review_queue(tenant.admin)
+
+    assert (queue["workSessionCount"], queue["failedCheckCount"], queue["incidentCount"]) == (
+        1,
+        0,
+        0,
+    )
+    assert tenant.admin.get("/overview").json()["reviewCount"] == 1

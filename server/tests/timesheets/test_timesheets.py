@@ -143,6 +143,13 @@ def test_correction_moves_a_session_to_its_corrected_date(tenant):
     assert list_minutes(tenant.supervisor, fromDate="2026-06-20", toDate="2026-06-20") == []
 
 
+def test_clock_in_that_a_correction_cancelled_is_not_a_day_worked(tenant):
+    clock_in = store_session(tenant.worker, end=None)
+    apply_entries(tenant.supervisor, [create_timed_correction(clock_in, "01T09:00", "01T09:00")])
+
+    assert list_totals(tenant.supervisor)[0]["dayCount"] == 0
+
+
 def test_worker_reads_own_hours_also_at_a_lost_site(tenant):
     store_session(replace(tenant.worker, site_id=tenant.other_site_id))
     store_session(tenant.colleague)

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { getRecentPeriod, MAX_PACK_DAY_COUNT, type PackPeriod } from '../../domain/packForm';
+import { MAX_PACK_DAY_COUNT } from '../../domain/packForm';
+import { createRecentPeriod, type ReportPeriod } from '../../domain/reportPeriod';
 import type { PackForm } from '../../hooks/exports/usePackForm';
 import { useManagedSites } from '../../hooks/sites/useManagedSites';
 import { Chip } from '../ui/Chip';
@@ -22,7 +23,7 @@ export function PackFields({ form, today }: PackFieldsProps): ReactElement {
   const { fromDate, toDate } = useWatch({ control: form.control });
 
   // Each date's validity depends on the other, so both are validated after any change.
-  function changePeriod(changes: Partial<PackPeriod>): void {
+  function changePeriod(changes: Partial<ReportPeriod>): void {
     const period = { ...form.getValues(), ...changes };
     form.setValue('fromDate', period.fromDate);
     form.setValue('toDate', period.toDate);
@@ -46,7 +47,7 @@ export function PackFields({ form, today }: PackFieldsProps): ReactElement {
       <Field label="Period">
         <Row wrap role="radiogroup" aria-label="Period">
           {PRESET_DAY_COUNTS.map(dayCount => {
-            const period = getRecentPeriod(today, dayCount);
+            const period = createRecentPeriod(today, dayCount);
             return (
               <Chip
                 key={dayCount}

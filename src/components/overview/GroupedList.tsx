@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type RefreshControlProps, StyleSheet } from 'react-native';
 import { spacing } from '../../styles/metrics';
 import { Column, Row } from '../ui/Layout';
+import { ListCell } from '../ui/ListCell';
 import { ListGroupItem } from '../ui/ListGroup';
 import { Typography } from '../ui/Typography';
 
@@ -39,6 +40,7 @@ export function GroupedList<Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       refreshControl={refreshControl}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={<Column gap="lg">{header}</Column>}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}

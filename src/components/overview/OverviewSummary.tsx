@@ -10,14 +10,14 @@ import { SiteProgressRow } from './SiteProgressRow';
 
 interface OverviewSummaryProps {
   sites: SiteOverview[];
+  reviewCount: number;
 }
 
 const MAX_SITE_COUNT = 3;
 
 /** The top of the Manage tab. */
-export function OverviewSummary({ sites }: OverviewSummaryProps): ReactElement {
+export function OverviewSummary({ sites, reviewCount }: OverviewSummaryProps): ReactElement {
   const navigation = useNavigation();
-  const reviewCount = sites.reduce((sum, site) => sum + site.reviewCount, 0);
   const allSitesLabel = sites.length > MAX_SITE_COUNT ? `All ${sites.length} sites` : 'All sites';
   return (
     <>

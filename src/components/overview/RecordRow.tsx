@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { findShift } from '../../database/queries/shifts';
 import { getIncidentTitle, SEVERITY_BADGES } from '../../domain/incidents';
 import type { OverviewRecord } from '../../domain/overview';
 import { getSiteDate } from '../../domain/siteTime';
 import { describeTaskTiming, isTaskOverdue, PRIORITY_BADGES } from '../../domain/tasks';
 import { formatDuration, type TimeFormat } from '../../domain/timeFormat';
-import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useNow } from '../../hooks/app/useNow';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useMembers } from '../../hooks/sites/useMembers';
@@ -49,16 +47,13 @@ function AttendanceRow({
   const site = useWorkspace().sites.find(({ id }) => id === record.siteId);
   const name = useMembers().getName(record.userId);
   const { shift, workSession } = record;
-  // The shift editor reads from the device, which holds only some of the user's sites.
-  const storedShift = useLiveQuery(findShift, record.id);
-  const canOpen = Boolean(workSession ?? storedShift);
 
   function openRecord(): void {
     if (workSession) {
       navigation.navigate('WorkSession', { workSession });
     } else if (shift && site) {
       const date = getSiteDate(new Date(shift.scheduledStart), site.timezone);
-      navigation.navigate('ShiftEditor', { shiftId: shift.id, date });
+      navigation.navigate('ShiftEditor', { shiftId: shift.id, date, serverShift: shift });
     }
   }
 
@@ -67,7 +62,7 @@ function AttendanceRow({
       title={name}
       subtitle={describeAttendance(record, timeFormat, useNow())}
       leading={<Avatar name={name} />}
-      onPress={canOpen ? openRecord : undefined}
+      onPress={openRecord}
     />
   );
 }

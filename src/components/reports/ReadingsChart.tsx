@@ -4,7 +4,7 @@ import { appendUnit, formatLimits } from '../../domain/answerFormat';
 import { type ChartScale, createTicks } from '../../domain/chartScale';
 import { useColors } from '../../styles/theme';
 import type { Schemas } from '../../types/api';
-import { groupBy } from '../../utils/arrays';
+import { fillGaps, groupBy } from '../../utils/arrays';
 import { formatCount, joinDetails } from '../../utils/text';
 import { ChartCard, type ChartText } from './ChartCard';
 import type { LegendEntry } from './ChartLegend';
@@ -144,8 +144,8 @@ export function ReadingsChart({ dates, days }: ReadingsChartProps): ReactElement
     const dayMarks = slots.flatMap(({ day }, index) => (day ? [{ scale, index, day }] : []));
     return (
       <>
-        {dayMarks.map(props => (
-          <LimitMarks key={props.index} {...props} />
+        {fillGaps(slots.map(({ day }) => day)).map((day, index) => (
+          <LimitMarks key={index} scale={scale} index={index} day={day} />
         ))}
         <LineMarks scale={scale} values={slots.map(({ day }) => day?.mean ?? null)} />
         {dayMarks.map(props => (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import type { CorrectionValues } from '../../domain/correctionForm';
-import { FieldRow } from '../timesheets/FieldRow';
+import { FieldRow } from '../ui/FieldRow';
 import { DateTimeField } from '../ui/DateTimeField';
 
 interface CorrectionTimeFieldsProps {

@@ -14,6 +14,7 @@ import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { DateTimeField } from '../ui/DateTimeField';
 import { DiscardChangesSheet } from '../ui/DiscardChangesSheet';
+import { FieldRow } from '../ui/FieldRow';
 import { PickerField } from '../ui/PickerField';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -76,24 +77,26 @@ export function ShiftForm({ shift, date }: ShiftFormProps): ReactElement {
         disabled={disabled}
         onChange={newDate => changeValues({ date: newDate })}
       />
-      <DateTimeField
-        label="Starts"
-        mode="time"
-        value={values.startTime}
-        initialValue={values.startTime}
-        disabled={disabled}
-        onChange={startTime => changeValues({ startTime })}
-      />
-      <DateTimeField
-        label="Ends"
-        mode="time"
-        value={values.endTime}
-        initialValue={values.endTime}
-        hint={`${formatDuration(form.durationMs)} at ${site.name}`}
-        error={form.endTimeError}
-        disabled={disabled}
-        onChange={endTime => changeValues({ endTime })}
-      />
+      <FieldRow>
+        <DateTimeField
+          label="Starts"
+          mode="time"
+          value={values.startTime}
+          initialValue={values.startTime}
+          disabled={disabled}
+          onChange={startTime => changeValues({ startTime })}
+        />
+        <DateTimeField
+          label="Ends"
+          mode="time"
+          value={values.endTime}
+          initialValue={values.endTime}
+          hint={`${formatDuration(form.durationMs)} at ${site.name}`}
+          error={form.endTimeError}
+          disabled={disabled}
+          onChange={endTime => changeValues({ endTime })}
+        />
+      </FieldRow>
       {isOvernight(values) && !form.endTimeError && (
         <Banner icon={Moon} message="This shift ends the next day." />
       )}

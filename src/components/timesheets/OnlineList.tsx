@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
-import type { OnlineQuery } from '../../store/api/onlineQuery';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useRefreshControl } from '../../hooks/app/useRefreshControl';
+import { getVisibleData, type OnlineQuery } from '../../store/api/onlineQuery';
 import { spacing } from '../../styles/metrics';
-import { useColors } from '../../styles/theme';
-import { getErrorCode, isTransportErrorCode } from '../../utils/errors';
 import { Column } from '../ui/Layout';
+import { ListCell } from '../ui/ListCell';
 import { ListGroupItem } from '../ui/ListGroup';
 import { OnlineContent } from '../ui/OnlineContent';
 
@@ -30,30 +30,17 @@ export function OnlineList<Data, Item>({
   getKey,
   renderRow,
 }: OnlineListProps<Data, Item>): ReactElement {
-  const colors = useColors();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const isRefused = query?.error !== undefined && !isTransportErrorCode(getErrorCode(query.error));
-
-  async function refresh(): Promise<void> {
-    setIsRefreshing(true);
-    await query?.refetch();
-    setIsRefreshing(false);
-  }
+  const refreshControl = useRefreshControl(() => query?.refetch());
+  const hasData = query !== null && getVisibleData(query) !== undefined;
 
   return (
     <FlashList
-      data={query && !isRefused ? items : []}
+      data={hasData ? items : []}
       keyExtractor={getKey}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={() => void refresh()}
-          tintColor={colors.primary}
-          colors={[colors.primary]}
-        />
-      }
+      refreshControl={refreshControl}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         <Column style={styles.header}>
           {filters}

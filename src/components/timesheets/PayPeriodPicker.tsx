@@ -10,7 +10,7 @@ import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Typography } from '../ui/Typography';
-import { FieldRow } from './FieldRow';
+import { FieldRow } from '../ui/FieldRow';
 
 interface PayPeriodPickerProps {
   selection: PayPeriodSelection;

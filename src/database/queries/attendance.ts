@@ -24,6 +24,7 @@ import {
   timeReviews,
 } from '../schema/attendance';
 import { members, type Site, sites } from '../schema/organisation';
+import { outbox } from '../schema/sync';
 import { findLocalValue } from './localValues';
 import { findShift } from './shifts';
 
@@ -171,11 +172,19 @@ export function listUpcomingShifts(
     .orderBy(asc(shifts.scheduledStart));
 }
 
+/** Omits a review that failed to sync, which stays on the device until it is discarded. */
 export function listTimeReviews(
   connection: Connection,
   clockInIds: string[],
 ): Promise<TimeReview[]> {
-  return connection.select().from(timeReviews).where(inArray(timeReviews.clockInId, clockInIds));
+  const failedEntries = connection
+    .select()
+    .from(outbox)
+    .where(and(eq(outbox.docId, timeReviews.id), eq(outbox.state, 'failed')));
+  return connection
+    .select()
+    .from(timeReviews)
+    .where(and(inArray(timeReviews.clockInId, clockInIds), notExists(failedEntries)));
 }
 
 /** Counts the reviews on this device that the server has confirmed. */

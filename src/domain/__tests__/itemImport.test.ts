@@ -7,7 +7,7 @@ function importSheet(sheet) {
 
 function importRows(...cellRows: (string | number)[][]) {
   const rows = cellRows.map((cells, index) => ({ number: index + 1, cells }));
-  return importSheet({ name: '', rows, malformedRowNumber: null });
+  return importSheet({ name: '', rows, malformedRowNumber: null, uncalculatedRowNumber: null });
 }
 
 const FRIDGE = { label: 'Dairy fridge', kind: 'number', min: 0, max: 5.5, critical: true };
@@ -106,4 +106,12 @@ it.each([
 
 it('takes a field from its earlier column when another is given it', () => {
   expect(assignColumn(['label', null], 1, 'label')).toEqual([null, 'label']);
+});
+
+it('names the row of a formula that has no stored result', () => {
+  const sheet = { ...parsePastedText('Dairy fridge\nFreezer'), uncalculatedRowNumber: 2 };
+
+  expect(importSheet(sheet).problems).toEqual([
+    { rowNumber: 2, message: expect.stringContaining('formula has no saved result') },
+  ]);
 });

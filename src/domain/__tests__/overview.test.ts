@@ -18,7 +18,6 @@ function createSite(name: string, figures: Partial<Figures>, regionId: string | 
     regionId,
     figures: calculateFigures(figure => figures[figure] ?? 0),
     nextDueTime: '13:00',
-    reviewCount: 0,
   };
 }
 

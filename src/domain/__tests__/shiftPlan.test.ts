@@ -9,7 +9,7 @@ import {
 const LONDON = 'Europe/London';
 const HOUR_MS = 3_600_000;
 
-function createShift(date: string, startTime: string, endTime: string, overrides = {}) {
+function createPlannedShift(date: string, startTime: string, endTime: string, overrides = {}) {
   const hours = convertToShiftHours({ date, startTime, endTime }, LONDON);
   return { id: `${date} ${startTime}`, userId: 'maya', cancelled: false, ...hours, ...overrides };
 }
@@ -23,20 +23,23 @@ it.each([
   ['2027-10-30', 9],
   ['2027-03-27', 7],
 ])('measures a night from 22:00 on %s as %d elapsed hours', (date, hourCount) => {
-  expect(getShiftDurationMs(createShift(date, '22:00', '06:00'))).toBe(hourCount * HOUR_MS);
+  expect(getShiftDurationMs(createPlannedShift(date, '22:00', '06:00'))).toBe(hourCount * HOUR_MS);
 });
 
 describe('findOverlap', () => {
-  const night = createShift('2027-01-08', '22:00', '06:00');
+  const night = createPlannedShift('2027-01-08', '22:00', '06:00');
 
   it('finds an overnight shift that runs into the next morning', () => {
-    expect(findOverlap(createShift('2027-01-09', '05:00', '13:00'), [night])).toBe(night);
+    expect(findOverlap(createPlannedShift('2027-01-09', '05:00', '13:00'), [night])).toBe(night);
   });
 
   it.each([
-    ['starts as the other ends', createShift('2027-01-09', '06:00', '14:00')],
-    ['belongs to someone else', createShift('2027-01-09', '05:00', '13:00', { userId: 'jon' })],
-    ['is cancelled', createShift('2027-01-09', '05:00', '13:00', { cancelled: true })],
+    ['starts as the other ends', createPlannedShift('2027-01-09', '06:00', '14:00')],
+    [
+      'belongs to someone else',
+      createPlannedShift('2027-01-09', '05:00', '13:00', { userId: 'jon' }),
+    ],
+    ['is cancelled', createPlannedShift('2027-01-09', '05:00', '13:00', { cancelled: true })],
     ['is the same record', night],
   ])('ignores a shift that %s', (_, other) => {
     expect(findOverlap(night, [other])).toBeUndefined();
@@ -44,7 +47,7 @@ describe('findOverlap', () => {
 });
 
 describe('planWeekCopy', () => {
-  const shift = createShift('2027-03-24', '06:00', '14:00');
+  const shift = createPlannedShift('2027-03-24', '06:00', '14:00');
 
   it('keeps wall-clock times across a daylight saving change', () => {
     expect(planWeekCopy([shift], [], ['maya'], LONDON)).toEqual([
@@ -57,7 +60,7 @@ describe('planWeekCopy', () => {
   });
 
   it('skips a shift that the week already has', () => {
-    const existingShift = createShift('2027-03-31', '06:00', '14:00');
+    const existingShift = createPlannedShift('2027-03-31', '06:00', '14:00');
 
     expect(planWeekCopy([shift], [existingShift], ['maya'], LONDON)).toEqual([]);
   });

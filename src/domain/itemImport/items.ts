@@ -43,7 +43,12 @@ export function parsePastedText(text: string): Sheet {
     number: index + 1,
     cells: line.split('\t').map(cell => cell.trim().replace(LIST_MARKER_PATTERN, '')),
   }));
-  return { name: '', rows: rows.filter(row => row.cells.some(Boolean)), malformedRowNumber: null };
+  return {
+    name: '',
+    rows: rows.filter(row => row.cells.some(Boolean)),
+    malformedRowNumber: null,
+    uncalculatedRowNumber: null,
+  };
 }
 
 function readRow(
@@ -128,6 +133,11 @@ export function convertSheet(sheet: Sheet, options: ImportOptions): ImportedItem
   if (sheet.malformedRowNumber !== null) {
     const message = 'A quotation mark is out of place, so the file cannot be read from here on.';
     problems.push({ rowNumber: sheet.malformedRowNumber, message });
+  }
+  if (sheet.uncalculatedRowNumber !== null) {
+    const message =
+      'A formula has no saved result. Open the file in a spreadsheet program and save it again.';
+    problems.push({ rowNumber: sheet.uncalculatedRowNumber, message });
   }
   return { items, problems };
 }

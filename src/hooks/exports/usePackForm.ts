@@ -2,7 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { v4 as uuidV4 } from 'uuid';
-import { createPackSchema, getRecentPeriod, type PackValues } from '../../domain/packForm';
+import { createPackSchema, type PackValues } from '../../domain/packForm';
+import { createRecentPeriod } from '../../domain/reportPeriod';
 import { getSiteDate } from '../../domain/siteTime';
 import { exportsApi } from '../../store/api/exportsApi';
 import { useNow } from '../app/useNow';
@@ -34,7 +35,7 @@ export function usePackForm(onCreated: () => void): PackForm {
     resolver: zodResolver(createPackSchema(getToday)),
     defaultValues: {
       siteId: activeSite.id,
-      ...getRecentPeriod(getToday(activeSite.id), DEFAULT_DAY_COUNT),
+      ...createRecentPeriod(getToday(activeSite.id), DEFAULT_DAY_COUNT),
     },
   });
   const siteId = useWatch({ control: form.control, name: 'siteId' });

@@ -8,7 +8,7 @@ import {
   getShiftDurationMs,
   type WallClockHours,
 } from '../../domain/shiftPlan';
-import { createShift, editShift, setShiftCancelled } from '../../services/shifts';
+import { editShift, planShift, setShiftCancelled } from '../../services/shifts';
 import { getChangedFields, hasFields } from '../../utils/changedFields';
 import { type Action, useAction } from '../app/useAction';
 import { type LeaveGuard, useLeaveGuard } from '../app/useLeaveGuard';
@@ -70,7 +70,7 @@ export function useShiftForm(storedShift: Shift | undefined, date: string): Shif
     }
     await (shift
       ? editShift(context, shift, assignment)
-      : createShift(context, { id, siteId: site.id }, assignment));
+      : planShift(context, { id, siteId: site.id }, assignment));
     finish('Shift saved');
   });
 

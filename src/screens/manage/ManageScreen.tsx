@@ -14,7 +14,7 @@ export function ManageScreen(): ReactElement {
   return (
     <Screen header={<TabHeader />} refreshControl={useRefreshControl(overview.refetch)}>
       <OnlineContent query={overview} compact>
-        {({ sites }) => <OverviewSummary sites={sites} />}
+        {({ sites, reviewCount }) => <OverviewSummary sites={sites} reviewCount={reviewCount} />}
       </OnlineContent>
       <OperationsSection />
       <SetupSection />

@@ -20,11 +20,7 @@ from shiftproof.domain.work_sessions import MAX_CLOCK_SKEW, MAX_WORK_SESSION_DUR
 from shiftproof.models.attendance import Shift
 from shiftproof.models.organisation import Site
 from shiftproof.schemas.overview import AttendanceFigure, AttendanceRecord
-from shiftproof.services.work_sessions import (
-    describe_work_session,
-    list_work_sessions,
-    select_sessions_needing_review,
-)
+from shiftproof.services.work_sessions import list_work_sessions
 
 # Bounds the index scan: a site's day, plus a shift of up to a day that runs into it.
 SHIFT_LOOKBACK = timedelta(hours=49)
@@ -86,7 +82,8 @@ def list_attendance(session: Session, sites: Sequence[Site], now: datetime) -> l
     for shift in shifts:
         if shift.user_id is None:
             continue
-        arrival = find_first_session(shift, sessions_by_site_and_user[shift.site_id, shift.user_id])
+        own_sessions = sessions_by_site_and_user[shift.site_id, shift.user_id]
+        arrival = find_first_session(shift, own_sessions, now)
         punctuality = get_punctuality(shift, arrival.start if arrival else None, now)
         if punctuality is not Punctuality.ON_TIME:
             figure: AttendanceFigure = "late" if punctuality is Punctuality.LATE else "absent"
@@ -99,8 +96,6 @@ def list_attendance(session: Session, sites: Sequence[Site], now: datetime) -> l
 def list_attendance_records(
     session: Session, sites: Sequence[Site], now: datetime
 ) -> list[AttendanceRecord]:
-    pending = select_sessions_needing_review([site.id for site in sites])
-    pending_ids = set(session.scalars(pending))
     return [
         AttendanceRecord(
             type="attendance",
@@ -109,10 +104,7 @@ def list_attendance_records(
             site_id=entry.site_id,
             user_id=entry.user_id,
             shift=entry.shift,
-            work_session=entry.work_session
-            and describe_work_session(
-                entry.work_session, needs_review=entry.work_session.clock_in.id in pending_ids
-            ),
+            work_session=entry.work_session,
         )
         for entry in list_attendance(session, sites, now)
     ]

@@ -15,6 +15,8 @@ from shiftproof.schemas.overview import CorrectiveTaskRecord, OpenIncidentRecord
 # Listed, because the index on status serves IN but not NOT IN.
 OPEN_TASK_STATUSES = [status for status in TaskStatus if status not in FINAL_STATUSES]
 SEVERITY_RANKS = {IncidentSeverity.HIGH: 0, IncidentSeverity.MEDIUM: 1, IncidentSeverity.LOW: 2}
+# Most severe first, and then newest first.
+INCIDENT_ORDER = (case(SEVERITY_RANKS, value=Incident.severity), Incident.created_at.desc())
 
 
 def create_task_condition(site_ids: Sequence[UUID]) -> ColumnElement[bool]:
@@ -60,7 +62,6 @@ def list_task_records(
 def list_incident_records(
     session: Session, site_ids: Sequence[UUID], limit: int
 ) -> list[OpenIncidentRecord]:
-    """Return the first `limit` incidents, most severe first and then newest first."""
     rows = session.execute(
         select(
             literal("incident").label("type"),
@@ -68,7 +69,7 @@ def list_incident_records(
             *Incident.__table__.columns,
         )
         .where(create_incident_condition(site_ids))
-        .order_by(case(SEVERITY_RANKS, value=Incident.severity), Incident.created_at.desc())
+        .order_by(*INCIDENT_ORDER)
         .limit(limit)
     )
     return [OpenIncidentRecord.model_validate(row) for row in rows]

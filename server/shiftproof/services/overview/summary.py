@@ -1,12 +1,10 @@
 """Builds the overview's figures, and the lists behind them from the same records."""
 
 from collections import Counter
-from collections.abc import Sequence
 from datetime import datetime
 from typing import get_args
 from uuid import UUID
 
-from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from shiftproof.schemas.overview import (
@@ -19,7 +17,7 @@ from shiftproof.schemas.overview import (
     OverviewResponse,
     SiteOverview,
 )
-from shiftproof.services.managed_sites import load_managed_sites
+from shiftproof.services.managed_sites import load_managed_sites, omit_archived_sites
 from shiftproof.services.overview.attendance import list_attendance, list_attendance_records
 from shiftproof.services.overview.checklists import list_checklist_records
 from shiftproof.services.overview.open_issues import (
@@ -28,20 +26,15 @@ from shiftproof.services.overview.open_issues import (
     list_incident_records,
     list_task_records,
 )
+from shiftproof.services.review_queue import count_queue_items
 from shiftproof.services.tenancy import Caller
-from shiftproof.services.work_sessions import select_sessions_needing_review
 
 MAX_RECORD_COUNT = 1000
 
 
-def count_pending_reviews(session: Session, site_ids: Sequence[UUID]) -> dict[UUID, int]:
-    pending = select_sessions_needing_review(site_ids).subquery()
-    rows = session.execute(select(pending.c.site_id, func.count()).group_by(pending.c.site_id))
-    return dict(rows.all())
-
-
 def read_overview(session: Session, caller: Caller, now: datetime) -> OverviewResponse:
-    sites = load_managed_sites(session, caller)
+    managed_sites = load_managed_sites(session, caller)
+    sites = omit_archived_sites(managed_sites)
     site_ids = [site.id for site in sites]
     checklists = list_checklist_records(session, caller.org_id, sites, now)
     counts: Counter[tuple[UUID, Figure]] = Counter()
@@ -51,7 +44,6 @@ def read_overview(session: Session, caller: Caller, now: datetime) -> OverviewRe
         counts[site_id, "correctiveTasks"] = task_count
     for site_id, incident_count in count_incidents(session, site_ids).items():
         counts[site_id, "incidents"] = incident_count
-    review_counts = count_pending_reviews(session, site_ids)
     next_due_times: dict[UUID, str | None] = {}
     for checklist in checklists:
         if checklist.figure == "due":
@@ -67,10 +59,10 @@ def read_overview(session: Session, caller: Caller, now: datetime) -> OverviewRe
                     {figure: counts[site.id, figure] for figure in get_args(Figure)}
                 ),
                 next_due_time=next_due_times.get(site.id),
-                review_count=review_counts.get(site.id, 0),
             )
             for site in sites
-        ]
+        ],
+        review_count=count_queue_items(session, managed_sites, now),
     )
 
 
@@ -78,7 +70,7 @@ def read_overview_records(
     session: Session, caller: Caller, site_id: UUID | None, figure: Figure | None, now: datetime
 ) -> OverviewRecordsResponse:
     """None for `site_id` covers all of the caller's sites, and for `figure` every figure."""
-    sites = load_managed_sites(session, caller, [site_id] if site_id else [])
+    sites = omit_archived_sites(load_managed_sites(session, caller, [site_id] if site_id else []))
     site_ids = [site.id for site in sites]
     figures = {figure} if figure else set(get_args(Figure))
     records: list[OverviewRecord] = []

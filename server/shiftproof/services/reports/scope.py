@@ -11,7 +11,11 @@ from shiftproof.models.organisation import Site
 from shiftproof.models.runs import Run
 from shiftproof.models.templates import TemplateVersion
 from shiftproof.schemas.reports import ReportRequest
-from shiftproof.services.managed_sites import load_managed_sites, require_template
+from shiftproof.services.managed_sites import (
+    load_managed_sites,
+    omit_archived_sites,
+    require_template,
+)
 from shiftproof.services.tenancy import Caller
 
 
@@ -22,7 +26,7 @@ class ReportScope:
 
 
 def load_report_scope(session: Session, caller: Caller, request: ReportRequest) -> ReportScope:
-    sites = load_managed_sites(session, caller, request.site_ids)
+    sites = omit_archived_sites(load_managed_sites(session, caller, request.site_ids))
     run_condition = and_(
         Run.site_id.in_([site.id for site in sites]),
         Run.for_date.between(request.from_date, request.to_date),

@@ -17,6 +17,7 @@ from shiftproof.services.tenancy import create_caller
 from shiftproof.sync.audited_writes import save_creation, save_edit
 from shiftproof.sync.context import Handler, PushContext
 from shiftproof.sync.edits import plan_edit
+from shiftproof.sync.schedule_history import record_archive_change
 
 
 @cache
@@ -94,7 +95,11 @@ def edit_site(context: PushContext, entry: SiteEntry) -> EntryOutcome:
     if "archived" in changes:
         context.caller.require_admin()
     updated_at = context.correct_time(entry, entry.payload.updated_at)
-    return save_edit(context, entry, site, plan_edit(site, changes, updated_at))
+    was_archived = site.archived
+    outcome = save_edit(context, entry, site, plan_edit(site, changes, updated_at))
+    if site.archived != was_archived:
+        record_archive_change(context, site, updated_at)
+    return outcome
 
 
 def apply_entry(context: PushContext, entry: SiteEntry) -> EntryOutcome:

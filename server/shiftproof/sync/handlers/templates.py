@@ -1,7 +1,6 @@
 """Applies outbox entries of templates."""
 
 from collections.abc import Sequence
-from datetime import datetime
 from uuid import UUID
 
 from shiftproof.domain.enums import EntryOutcome, Schedule
@@ -10,7 +9,6 @@ from shiftproof.models.organisation import Site
 from shiftproof.models.templates import Template
 from shiftproof.schemas.templates import (
     ScheduleFields,
-    SchedulePeriod,
     TemplateCreate,
     TemplateEdit,
     TemplateEntry,
@@ -19,6 +17,7 @@ from shiftproof.services.tenancy import Caller
 from shiftproof.sync.audited_writes import save_creation, save_edit
 from shiftproof.sync.context import Handler, PushContext
 from shiftproof.sync.edits import plan_edit
+from shiftproof.sync.schedule_history import append_schedule_period
 
 
 def require_template_access(caller: Caller, site_ids: Sequence[UUID]) -> None:
@@ -39,15 +38,6 @@ def check_schedule(context: PushContext, schedule: ScheduleFields) -> None:
         )
 
 
-def append_schedule_period(template: Template, schedule: ScheduleFields, start: datetime) -> None:
-    history = template.schedule_history
-    if history:
-        # An edit that arrives late must not put the periods out of order.
-        start = max(start, SchedulePeriod.model_validate(history[-1]).effective_from)
-    period = SchedulePeriod(effective_from=start, **dict(schedule))
-    template.schedule_history = [*history, period.model_dump(mode="json")]
-
-
 def create_template(
     context: PushContext, entry: TemplateEntry, payload: TemplateCreate
 ) -> EntryOutcome:
@@ -66,7 +56,7 @@ def create_template(
         updated_at=created_at,
         **fields,
     )
-    append_schedule_period(template, schedule, created_at)
+    append_schedule_period(context, template, schedule, created_at)
     return save_creation(context, entry, template, fields)
 
 
@@ -80,7 +70,7 @@ def edit_template(
     new_schedule = ScheduleFields.model_validate(dict(old_schedule) | edit.after)
     if new_schedule != old_schedule:
         check_schedule(context, new_schedule)
-        append_schedule_period(template, new_schedule, edit.updated_at)
+        append_schedule_period(context, template, new_schedule, edit.updated_at)
     return save_edit(context, entry, template, edit)
 
 

@@ -46,6 +46,7 @@ def preload_rows(context: PushContext, entries: Sequence[TimeEntryEntry]) -> Non
     device_times = [payload.device_time for payload in payloads]
     clock_in_ids = [payload.clock_in_id for payload in payloads if isinstance(payload, ClockOut)]
     context.rows.load(TimeEntry, clock_in_ids)
+    context.rows.load_by(TimeReview, TimeReview.clock_in_id, clock_in_ids)
     loaded_times = [time_entry.device_time for time_entry in list_own_time_entries(context)]
     for work_session in list_own_sessions_since(
         session, context.caller, since=min(device_times + loaded_times)
@@ -155,6 +156,7 @@ def complete_clock_in(context: PushContext, time_entry: TimeEntry, payload: Cloc
             )
     record_location(context, time_entry, payload.location_fix)
     time_entry.shift_id = find_shift_id(context, payload.device_time)
+    time_entry.needs_review = WorkSession(time_entry, None).needs_review
 
 
 def get_open_clock_in(context: PushContext, clock_in_id: UUID) -> TimeEntry:
@@ -192,6 +194,9 @@ def complete_clock_out(context: PushContext, time_entry: TimeEntry, payload: Clo
         for other in list_work_sessions(context)
     ):
         time_entry.flags.append(TimeEntryFlag.OVERLAP)
+    reviews = context.rows.list_by(TimeReview, TimeReview.clock_in_id, clock_in.id)
+    [work_session] = pair_time_entries([clock_in, time_entry], reviews)
+    clock_in.needs_review = work_session.needs_review
 
 
 def apply_entry(context: PushContext, entry: TimeEntryEntry) -> EntryOutcome:

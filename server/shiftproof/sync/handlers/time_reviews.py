@@ -90,6 +90,7 @@ def apply_entry(context: PushContext, entry: TimeReviewEntry) -> EntryOutcome:
         check_approval(work_session, review.clock_in_flags)
         context.record_audit_event(entry, clock_in, AuditAction.APPROVED, before, before)
     context.save(review)
+    clock_in.needs_review = get_work_session(context, payload).needs_review
     return EntryOutcome.APPLIED
 
 

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Rect } from 'react-native-svg';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { ReadingsChart } from '../ReadingsChart';
 import { CompletionChart } from '../TrendCharts';
 
 function createFigures(doneCount: number, missedCount: number, completionPercent: number) {
@@ -57,4 +59,17 @@ it('lists the values as text', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Show Completion as a list' }));
 
   expect(screen.getByText('1 done · 1 missed')).toBeOnTheScreen();
+});
+
+it('draws the limits of the readings chart across dates without readings', async () => {
+  const reading = { readingCount: 1, failCount: 0, lowest: 3, mean: 3, highest: 3 };
+  const days = [{ date: '2026-06-14', ...reading, limits: { min: 0, max: 5, unit: null } }];
+  const dates = ['2026-06-13', '2026-06-14', '2026-06-15'];
+  await renderScreen(() => <ReadingsChart dates={dates} days={days} />, { role: 'supervisor' });
+
+  fireEvent(await screen.findByRole('slider'), 'layout', {
+    nativeEvent: { layout: { width: 320 } },
+  });
+
+  expect(screen.UNSAFE_getAllByType(Rect)).toHaveLength(dates.length);
 });

@@ -5,9 +5,9 @@ import { COLLEAGUE_ID, ORG_ID, TEST_SITE, USER_ID } from '../../../../dev/testin
 import { teams } from '../../../database/schema/organisation';
 import { outbox } from '../../../database/schema/sync';
 import { copyLastWeek } from '../../../services/shifts';
-import { MyShiftsScreen } from '../MyShiftsScreen';
 import { ShiftEditorScreen } from '../ShiftEditorScreen';
 import { ShiftPlanScreen } from '../ShiftPlanScreen';
+import { UpcomingShiftsScreen } from '../UpcomingShiftsScreen';
 
 const device = { clockOffsetMs: getClockOffsetMs('2027-02-01T08:00:00Z') };
 
@@ -91,7 +91,7 @@ it('keeps the plan from a worker', async () => {
 });
 
 it("lists a worker's next shift", async () => {
-  await renderScreen(MyShiftsScreen, { device, seed: seedTuesdayShift });
+  await renderScreen(UpcomingShiftsScreen, { device, seed: seedTuesdayShift });
 
   expect(await screen.findByText('10:00 – 18:00 · 8 h')).toBeOnTheScreen();
 });

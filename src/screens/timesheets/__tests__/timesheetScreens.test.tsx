@@ -47,6 +47,20 @@ describe('with a server', () => {
     expect(await screen.findByText('No flagged time')).toBeVisible();
   });
 
+  it('lists an entry again when the server has rejected its review', async () => {
+    const review = { id: 'review', workSession, personName: 'Jon', correction: null };
+    const { database } = await renderScreen(ReviewQueueScreen, {
+      role: 'supervisor',
+      serverUrl: server.url,
+      seed: context => saveTimeReview(context, review),
+    });
+    await screen.findByText('No flagged time');
+
+    await database.write(transaction => transaction.update(outbox).set({ state: 'failed' }));
+
+    expect(await screen.findByText('Outside the zone, 500 m away')).toBeVisible();
+  });
+
   it('says that an open session is not counted', async () => {
     const counts = { dayCount: 2, openCount: 1, correctedCount: 0, needsReviewCount: 0 };
     server.respond('/timesheets', {

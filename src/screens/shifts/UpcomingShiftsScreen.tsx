@@ -14,7 +14,7 @@ import { useIsStreamLoaded } from '../../hooks/sync/useIsStreamLoaded';
 import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
 import { spacing } from '../../styles/metrics';
 
-export function MyShiftsScreen(): ReactElement {
+export function UpcomingShiftsScreen(): ReactElement {
   const isLoaded = useIsStreamLoaded(useWorkspace().site.id);
   const refreshControl = useSyncRefreshControl();
   const shifts = useUpcomingShifts();

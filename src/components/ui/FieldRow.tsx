@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Row } from '../ui/Layout';
+import { Row } from './Layout';
 
 interface FieldRowProps {
   children: ReactNode;
