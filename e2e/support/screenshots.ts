@@ -1,21 +1,47 @@
-import type { Page } from '@playwright/test';
+import { rm, writeFile } from 'node:fs/promises';
+import { expect, type Page } from '@playwright/test';
 import { PHONE_VIEWPORT } from './phone';
+import { findAxeViolations, findControlDefects, findHorizontalOverflow } from './screenAudit';
+import { scaleText } from './textScale';
 
 const OUTPUT_DIRECTORY = 'screenshots/output';
-const LAYOUT_DELAY_MS = 350;
+const LAYOUT_DELAY_MS = 300;
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+const LARGE_TEXT_SCALE = 2;
 
-const VARIANTS = [
-  { suffix: 'small', colorScheme: 'light', viewport: { width: 320, height: 568 } },
-  { suffix: 'dark', colorScheme: 'dark', viewport: PHONE_VIEWPORT },
-  { suffix: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT },
-] as const;
-
-/** Saves the current screen in light, in dark and on a small phone. */
+/**
+ * Saves the current screen on a small phone, in dark, with 200% text and in light, and audits each.
+ * Findings go to `<name>.findings.txt` and fail softly, so that one run lists them all.
+ */
 export async function captureScreen(page: Page, name: string) {
-  for (const { suffix, colorScheme, viewport } of VARIANTS) {
-    await page.setViewportSize(viewport);
-    await page.emulateMedia({ colorScheme });
+  const findings: string[] = [];
+
+  async function captureVariant(variant: string, audit: (page: Page) => Promise<string[]>) {
     await page.waitForTimeout(LAYOUT_DELAY_MS);
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${suffix}.png` });
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${variant}.png` });
+    findings.push(...(await audit(page)).map(finding => `${variant}: ${finding}`));
   }
+
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await captureVariant('small', async () => [
+    ...(await findControlDefects(page)),
+    ...(await findHorizontalOverflow(page)),
+  ]);
+
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await captureVariant('dark', () => findAxeViolations(page, 'color-contrast'));
+
+  await page.emulateMedia({ colorScheme: 'light' });
+  const restoreText = await scaleText(page, LARGE_TEXT_SCALE);
+  await captureVariant('large', findHorizontalOverflow);
+
+  await restoreText();
+  await captureVariant('light', findAxeViolations);
+
+  const findingsPath = `${OUTPUT_DIRECTORY}/${name}.findings.txt`;
+  await (findings.length > 0
+    ? writeFile(findingsPath, `${findings.join('\n')}\n`)
+    : rm(findingsPath, { force: true }));
+  expect.soft(findings, `Accessibility and layout findings on ${name}`).toEqual([]);
 }

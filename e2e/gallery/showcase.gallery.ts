@@ -1,0 +1,37 @@
+import { SAMPLE_PASSWORD } from '../../dev/sampleData/logins';
+import { clockIn } from '../support/clockSteps';
+import { test } from '../support/fixtures';
+import { waitUntilSynced } from '../support/notificationSteps';
+import { getButton, getText, openTab } from '../support/phone';
+import { chooseAnswer, openChecklist, takePhoto, typeAnswer } from '../support/runSteps';
+import { ensureSampleData } from '../support/sampleData';
+import { captureScreen } from '../support/screenshots';
+import { openTask } from '../support/taskSteps';
+
+const JON_LOGIN = { email: 'jon@example.com', password: SAMPLE_PASSWORD };
+
+// docs/images/screens.png shows these screens and `overview-manage`.
+test("a worker's shift on the sample data", async ({ openPhone }) => {
+  await ensureSampleData();
+  const page = await openPhone();
+  await page.evaluate(login => window.preview.signIn(login), JON_LOGIN);
+  await waitUntilSynced(page);
+  await getText(page, /^(On|Off) shift$/).waitFor();
+  if (await getButton(page, 'Clock in').isVisible()) {
+    await clockIn(page);
+  }
+  await captureScreen(page, 'home-with-tasks');
+
+  await openTask(page, 'Replace light in stock room');
+  await captureScreen(page, 'tasks-detail-blocked');
+  await getButton(page, 'Back').click();
+
+  await openTab(page, 'Checklists');
+  await openTab(page, 'Ad hoc');
+  await openChecklist(page, 'Opening checks');
+  await chooseAnswer(page, 'Hand wash stations are stocked', 'Pass');
+  await typeAnswer(page, 'Dairy fridge temperature', '9.5');
+  await takePhoto(page, 'Dairy fridge temperature');
+  await page.mouse.wheel(0, -1000);
+  await captureScreen(page, 'run-sample-reading');
+});
