@@ -73,7 +73,7 @@ export function ChecklistListRow({ row, onPress }: ChecklistListRowProps): React
       subtitle={useSubtitle(row)}
       icon={icon}
       tone={tone}
-      trailing={badge}
+      accessory={badge}
       onPress={onPress && (() => onPress(row))}
     />
   );

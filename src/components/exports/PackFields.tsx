@@ -52,6 +52,7 @@ export function PackFields({ form, today }: PackFieldsProps): ReactElement {
               <Chip
                 key={dayCount}
                 role="radio"
+                fill
                 label={`${dayCount} days`}
                 selected={period.fromDate === fromDate && period.toDate === toDate}
                 onPress={() => changePeriod(period)}

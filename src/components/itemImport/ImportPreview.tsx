@@ -68,7 +68,7 @@ export function ImportPreview({
             label:
               problems.length > 0
                 ? formatCount(problems.length, 'problem')
-                : `Items (${items.length})`,
+                : `Items ${items.length}`,
           },
         ]}
         value={tab}

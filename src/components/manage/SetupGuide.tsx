@@ -54,7 +54,7 @@ export function SetupGuide(): ReactElement | null {
               title={step.title}
               icon={Check}
               tone="success"
-              trailing={<Badge label="Done" tone="success" />}
+              accessory={<Badge label="Done" tone="success" />}
             />
           ) : (
             <ListRow key={step.title} {...step} onPress={open} />

@@ -101,7 +101,7 @@ function CorrectiveTaskRow({
       title={record.title}
       subtitle={describeTaskTiming({ ...record, completedAt: null }, now, timeFormat)}
       subtitleColor={isTaskOverdue(record, now) ? 'danger' : 'textMuted'}
-      trailing={<Badge {...PRIORITY_BADGES[record.priority]} />}
+      accessory={<Badge {...PRIORITY_BADGES[record.priority]} />}
       onPress={() => navigation.navigate('TaskDetail', { taskId: record.id })}
     />
   );
@@ -116,7 +116,7 @@ function OpenIncidentRow({
     <ListRow
       title={getIncidentTitle(record)}
       subtitle={`Reported ${timeFormat.formatDayAndTime(record.createdAt)}`}
-      trailing={<Badge {...SEVERITY_BADGES[record.severity]} />}
+      accessory={<Badge {...SEVERITY_BADGES[record.severity]} />}
       onPress={() => navigation.navigate('IncidentDetail', { incidentId: record.id })}
     />
   );

@@ -32,7 +32,7 @@ export function OrganisationsSection({ memberships }: OrganisationsSectionProps)
               icon={Briefcase}
               title={isCurrent ? workspace.org.name : orgName}
               subtitle={joinDetails(ROLE_LABELS[role], isCurrent && workspace.site.name)}
-              trailing={isCurrent ? <Badge label="Current" tone="success" /> : undefined}
+              accessory={isCurrent ? <Badge label="Current" tone="success" /> : undefined}
               onPress={() => navigation.navigate('SitePicker', { orgId })}
             />
           );

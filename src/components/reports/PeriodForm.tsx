@@ -29,6 +29,7 @@ export function PeriodForm({ initialPeriod, today, onSubmit }: PeriodFormProps):
           <Chip
             key={dayCount}
             role="radio"
+            fill
             label={`${dayCount} days`}
             selected={period.toDate === today && countPeriodDays(period) === dayCount}
             onPress={() => onSubmit(createRecentPeriod(today, dayCount))}

@@ -27,7 +27,7 @@ function FailedReadingRow({ reading }: { reading: Schemas['FailedReading'] }): R
     <ListRow
       title={capitalize(formatDayAndTime(reading.answeredAt))}
       subtitle={joinDetails(site?.name, `limits ${formatLimits(reading.limits)}`)}
-      trailing={<Badge label={appendUnit(String(reading.value), reading.limits)} tone="danger" />}
+      accessory={<Badge label={appendUnit(String(reading.value), reading.limits)} tone="danger" />}
       onPress={() => navigation.navigate('RunRecord', { runId: reading.runId })}
     />
   );

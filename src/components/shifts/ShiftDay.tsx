@@ -73,7 +73,7 @@ export function ShiftDay({ day, isToday }: ShiftDayProps): ReactElement {
             title={shift.userId ? getName(shift.userId) : UNASSIGNED_LABEL}
             titleColor={shift.cancelled ? 'textMuted' : 'text'}
             subtitle={describeShiftHours(shift, site.timezone, timeFormat)}
-            trailing={renderBadge(shift)}
+            accessory={renderBadge(shift)}
             onPress={() =>
               navigation.navigate('ShiftEditor', { date: day.date, shiftId: shift.id })
             }

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { AlertTriangle, Check, Moon, RotateCcw, Slash, User } from 'react-native-feather';
+import { AlertTriangle, Moon, RotateCcw, Slash, User } from 'react-native-feather';
 import type { Shift } from '../../database/schema/attendance';
 import { formatShiftDayAndHours } from '../../domain/clockText';
 import { isOvernight } from '../../domain/shiftPlan';
@@ -56,7 +56,7 @@ export function ShiftForm({ shift, date }: ShiftFormProps): ReactElement {
       onPress={() => setCancelled.run(false)}
     />
   ) : (
-    <Button label="Save shift" icon={Check} loading={form.save.isRunning} onPress={form.save.run} />
+    <Button label="Save shift" loading={form.save.isRunning} onPress={form.save.run} />
   );
 
   return (

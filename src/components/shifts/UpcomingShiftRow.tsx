@@ -18,7 +18,7 @@ export function UpcomingShiftRow({ shift, site }: UpcomingShift): ReactElement {
       title={joinDetails(capitalize(timeFormat.formatDay(date)), site.name)}
       titleColor={shift.cancelled ? 'textMuted' : 'text'}
       subtitle={describeShiftHours(shift, site.timezone, timeFormat)}
-      trailing={shift.cancelled && <Badge label="Cancelled" tone="danger" />}
+      accessory={shift.cancelled && <Badge label="Cancelled" tone="danger" />}
     />
   );
 }

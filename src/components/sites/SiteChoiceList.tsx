@@ -91,7 +91,7 @@ export function SiteChoiceList({
             <ListRow
               icon={MapPin}
               title={item.site.name}
-              trailing={
+              accessory={
                 item.site.id === activeSiteId ? (
                   <Badge label="Current" tone="success" icon={Check} />
                 ) : undefined

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { CloudOff } from 'react-native-feather';
+import { CloudOff, RefreshCw } from 'react-native-feather';
 import { useSyncNow } from '../../hooks/sync/useSyncNow';
 import { describeError } from '../../utils/errorMessages';
 import { getErrorCode } from '../../utils/errors';
@@ -37,7 +37,7 @@ export function MissingRecord({ noun, query }: MissingRecordProps): ReactElement
       title={`This ${noun} is not on this phone yet`}
       message={describeError(query.error)}
     >
-      <Button label="Retry" variant="secondary" compact onPress={query.refetch} />
+      <Button label="Retry" variant="secondary" icon={RefreshCw} compact onPress={query.refetch} />
     </EmptyState>
   );
 }

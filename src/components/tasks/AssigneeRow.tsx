@@ -39,7 +39,7 @@ export function AssigneeRow({ task, canAssign }: AssigneeRowProps): ReactElement
         icon={task.assigneeId ? undefined : User}
         tone="neutral"
         leading={task.assigneeId ? <Avatar name={name} /> : undefined}
-        trailing={
+        accessory={
           canAssign && (
             <TextButton
               label={task.assigneeId ? 'Reassign' : 'Assign'}

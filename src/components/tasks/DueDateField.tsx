@@ -33,6 +33,7 @@ export function DueDateField({ timeZone, value, onChange }: DueDateFieldProps): 
             <Chip
               key={choice.label}
               role="radio"
+              fill
               label={choice.label}
               selected={choice.dueAt === value}
               onPress={() => onChange(choice.dueAt)}

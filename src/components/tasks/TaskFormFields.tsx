@@ -29,7 +29,12 @@ export function TaskFormFields({
   return (
     <>
       <FormTextField control={control} name="title" label="Title" placeholder="What needs doing?" />
-      <FormTextField control={control} name="description" label="Description (optional)" multiline />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description (optional)"
+        multiline
+      />
       {showsAssignee && (
         <AssigneeField site={site} value={assigneeId.value} onChange={assigneeId.onChange} />
       )}
@@ -39,6 +44,7 @@ export function TaskFormFields({
             <Chip
               key={value}
               role="radio"
+              fill
               label={PRIORITY_BADGES[value].label}
               selected={value === priority.value}
               onPress={() => priority.onChange(value)}

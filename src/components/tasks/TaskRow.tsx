@@ -30,7 +30,7 @@ export function TaskRow({ task }: TaskRowProps): ReactElement {
         describeTaskTiming(task, now, timeFormat),
       )}
       subtitleColor={isTaskOverdue(task, now) ? 'danger' : 'textMuted'}
-      trailing={<Badge {...PRIORITY_BADGES[task.priority]} />}
+      accessory={<Badge {...PRIORITY_BADGES[task.priority]} />}
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
     />
   );

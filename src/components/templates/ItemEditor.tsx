@@ -88,6 +88,7 @@ export function ItemEditor({
             <Chip
               key={option}
               role="radio"
+              fill
               {...ITEM_KIND_DISPLAY[option]}
               selected={option === kind}
               onPress={() => setValue('kind', option, { shouldDirty: true })}

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Check, Download, Plus } from 'react-native-feather';
+import { Download, Plus } from 'react-native-feather';
 import { v4 as uuidV4 } from 'uuid';
 import { MAX_TEMPLATE_ITEM_COUNT } from '../../config/limits';
 import type { Template } from '../../database/schema/templates';
@@ -75,7 +75,7 @@ export function TemplateEditor({
       );
     }
     if (tab === 'details') {
-      return <Button label="Save template" icon={Check} {...saveProps} />;
+      return <Button label="Save template" {...saveProps} />;
     }
     return (
       <Row align="stretch">
@@ -105,7 +105,7 @@ export function TemplateEditor({
         label="Template"
         options={[
           { value: 'details', label: 'Details' },
-          { value: 'items', label: items.length > 0 ? `Items (${items.length})` : 'Items' },
+          { value: 'items', label: items.length > 0 ? `Items ${items.length}` : 'Items' },
         ]}
         value={tab}
         onChange={editor.setTab}

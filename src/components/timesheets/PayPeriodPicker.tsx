@@ -50,6 +50,7 @@ export function PayPeriodPicker({ selection }: PayPeriodPickerProps): ReactEleme
         <Row gap="none">
           <IconButton
             icon={ChevronLeft}
+            color="primary"
             label={`Previous ${kind}`}
             onPress={() => setPeriod(stepPeriod(period, kind, -1))}
           />
@@ -62,6 +63,7 @@ export function PayPeriodPicker({ selection }: PayPeriodPickerProps): ReactEleme
           </Column>
           <IconButton
             icon={ChevronRight}
+            color="primary"
             label={`Next ${kind}`}
             disabled={!hasNext}
             onPress={() => setPeriod(stepPeriod(period, kind, 1))}

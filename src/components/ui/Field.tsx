@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AlertCircle } from 'react-native-feather';
 import { useAnnouncement } from '../../hooks/app/useAnnouncement';
 import { radius, sizes, spacing } from '../../styles/metrics';
@@ -30,8 +30,10 @@ export function Field({
       {!hideLabel && <Typography variant="label">{label}</Typography>}
       {children}
       {error ? (
-        <Row gap="xs" role="alert">
-          <Icon source={AlertCircle} size={14} color="danger" />
+        <Row gap="xs" align="flex-start" role="alert">
+          <View style={styles.errorIcon}>
+            <Icon source={AlertCircle} size={14} color="danger" />
+          </View>
           <Typography variant="detail" color="danger" style={styles.error}>
             {error}
           </Typography>
@@ -47,6 +49,7 @@ export function Field({
 }
 
 const styles = StyleSheet.create({
+  errorIcon: { paddingTop: 2 },
   error: { flex: 1 },
 });
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { ChevronRight } from 'react-native-feather';
+import { useIsNarrowLayout } from '../../hooks/app/useIsNarrowLayout';
 import type { ColorName, Tone } from '../../styles/colors';
 import { sizes, spacing } from '../../styles/metrics';
 import { Icon, type IconSource } from './Icon';
@@ -19,6 +20,8 @@ interface ListRowProps extends AccessibilityProps {
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. Pass null for neither. */
   trailing?: ReactNode;
+  /** A badge or text button. It replaces the chevron, and moves under the text in a narrow layout. */
+  accessory?: ReactNode;
   onPress?: () => void;
   disabled?: boolean;
 }
@@ -32,11 +35,13 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  accessory,
   onPress,
   disabled,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
-  const chevron = onPress && <Icon source={ChevronRight} color="textMuted" />;
+  const isNarrow = useIsNarrowLayout();
+  const chevron = onPress && !accessory && <Icon source={ChevronRight} color="textMuted" />;
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
@@ -49,7 +54,9 @@ export function ListRow({
             {subtitle}
           </Typography>
         ) : null}
+        {isNarrow && accessory ? <View style={styles.stacked}>{accessory}</View> : null}
       </View>
+      {!isNarrow && accessory}
       {trailing === undefined ? chevron : trailing}
     </>
   );
@@ -78,4 +85,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 2 },
+  stacked: { alignItems: 'flex-start', marginTop: 2 },
 });

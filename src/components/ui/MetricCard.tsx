@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsNarrowLayout } from '../../hooks/app/useIsNarrowLayout';
 import { type Tone, TONE_COLORS } from '../../styles/colors';
 import { spacing } from '../../styles/metrics';
 import { useColors } from '../../styles/theme';
@@ -17,8 +18,6 @@ interface MetricCardProps {
   onPress?: () => void;
 }
 
-const MIN_WIDTH_FOR_LARGE_VALUE = 360;
-
 /** One figure with a coloured edge. Put two in a `Row` with `align="stretch"`. */
 export function MetricCard({
   label,
@@ -28,7 +27,7 @@ export function MetricCard({
   onPress,
 }: MetricCardProps): ReactElement {
   const borderLeftColor = useColors()[TONE_COLORS[tone].foreground];
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_VALUE;
+  const isNarrow = useIsNarrowLayout();
   return (
     <Card
       accessible

@@ -59,7 +59,7 @@ export function InviteAccountScreen({
           icon={Briefcase}
           title={orgName}
           subtitle={email}
-          trailing={<Badge label={ROLE_LABELS[role]} tone="primary" />}
+          accessory={<Badge label={ROLE_LABELS[role]} tone="primary" />}
         />
       </ListGroup>
       {!hasAccount && (

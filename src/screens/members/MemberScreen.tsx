@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AlertCircle, Check, Lock } from 'react-native-feather';
+import { AlertCircle, Lock } from 'react-native-feather';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { ConnectionNotice } from '../../components/members/ConnectionNotice';
 import { MemberAccessFields } from '../../components/members/MemberAccessFields';
@@ -28,7 +28,7 @@ function MemberForm({ member }: { member: Member }): ReactElement {
   const footer = hasChanges && (
     <>
       {errorMessage ? <Banner tone="danger" icon={AlertCircle} message={errorMessage} /> : null}
-      <Button label="Save changes" icon={Check} loading={isSubmitting} onPress={submit} />
+      <Button label="Save changes" loading={isSubmitting} onPress={submit} />
     </>
   );
   return (

@@ -57,7 +57,7 @@ export function NotificationsScreen(): ReactElement {
         label="Show"
         options={[
           { value: 'all', label: 'All' },
-          { value: 'unread', label: hasUnread ? `Unread (${unreadRows.length})` : 'Unread' },
+          { value: 'unread', label: hasUnread ? `Unread ${unreadRows.length}` : 'Unread' },
         ]}
         value={filter}
         onChange={setFilter}

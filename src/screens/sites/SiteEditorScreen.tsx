@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { Archive, Check } from 'react-native-feather';
+import { Archive } from 'react-native-feather';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { ArchiveSiteButton } from '../../components/sites/ArchiveSiteButton';
 import { RegionField } from '../../components/sites/RegionField';
@@ -37,7 +37,7 @@ function SiteForm({ title, directory, site }: SiteFormProps): ReactElement {
   return (
     <Screen
       header={<ScreenHeader title={title} />}
-      footer={<Button label="Save site" icon={Check} loading={save.isRunning} onPress={save.run} />}
+      footer={<Button label="Save site" loading={save.isRunning} onPress={save.run} />}
     >
       {site?.archived && (
         <>

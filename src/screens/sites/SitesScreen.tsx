@@ -53,7 +53,7 @@ export function SitesScreen({ navigation }: ScreenProps<'Sites'>): ReactElement 
             tone={site.archived ? 'neutral' : 'primary'}
             title={site.name}
             subtitle={describeSite(site)}
-            trailing={site.archived ? <Badge label="Archived" /> : undefined}
+            accessory={site.archived ? <Badge label="Archived" /> : undefined}
             onPress={() => openEditor(site.id)}
           />
         )}

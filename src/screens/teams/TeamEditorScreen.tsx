@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Controller } from 'react-hook-form';
-import { Check, Trash2 } from 'react-native-feather';
+import { Trash2 } from 'react-native-feather';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { describeMember } from '../../components/members/memberText';
 import { Button } from '../../components/ui/Button';
@@ -48,7 +48,7 @@ function TeamForm({ title, team, allTeams }: TeamFormProps): ReactElement {
   return (
     <Screen
       header={<ScreenHeader title={title} trailing={deleteButton} />}
-      footer={<Button label="Save team" icon={Check} loading={save.isRunning} onPress={save.run} />}
+      footer={<Button label="Save team" loading={save.isRunning} onPress={save.run} />}
     >
       <FormTextField
         control={control}

@@ -41,7 +41,7 @@ export function TemplatesScreen({ navigation }: ScreenProps<'Templates'>): React
           formatCount(itemCount, 'item'),
           formatCount(template.siteIds.length, 'site'),
         )}
-        trailing={template.active ? undefined : <Badge label="Inactive" />}
+        accessory={template.active ? undefined : <Badge label="Inactive" />}
         onPress={() => openEditor(template.id)}
       />
     );

@@ -49,7 +49,7 @@ describe('the list', () => {
 
   it('empties the Unread filter on Mark all read', async () => {
     await renderList([createNotification(), createNotification()]);
-    fireEvent.press(await screen.findByRole('tab', { name: 'Unread (2)' }));
+    fireEvent.press(await screen.findByRole('tab', { name: 'Unread 2' }));
 
     fireEvent.press(screen.getByRole('button', { name: 'Mark all read' }));
 

@@ -47,7 +47,7 @@ it('returns to the details when a save finds them invalid', async () => {
   await renderStoredTemplate();
   fireEvent.press(await screen.findByRole('tab', { name: 'Details' }));
   fireEvent.changeText(screen.getByLabelText('Checklist name'), '');
-  fireEvent.press(screen.getByRole('tab', { name: 'Items (1)' }));
+  fireEvent.press(screen.getByRole('tab', { name: 'Items 1' }));
 
   await pressButton('Save template');
 
@@ -90,7 +90,7 @@ describe('unsaved changes', () => {
     });
 
     expect(await screen.findByDisplayValue('Closing checks')).toBeOnTheScreen();
-    expect(screen.getByRole('tab', { name: 'Items (1)' })).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: 'Items 1' })).toBeOnTheScreen();
   });
 
   it('are deleted by a save', async () => {
