@@ -45,7 +45,7 @@ export async function waitForMail(
   throw new Error(`no mail reached ${recipient} within ${DELIVERY_TIMEOUT_MS} ms`);
 }
 
-export function parseInviteCode(mail: Mail): string {
+export function parseInviteCode(mail: Pick<Mail, 'subject' | 'text'>): string {
   const code = INVITE_CODE_PATTERN.exec(mail.text)?.[1];
   if (!code) {
     throw new Error(`mail "${mail.subject}" contains no invite code`);

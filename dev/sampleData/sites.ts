@@ -46,7 +46,7 @@ export async function createRegion({ admin, orgId }: SampleOrg, name: string): P
 }
 
 export async function createSampleSite(
-  { admin, orgId }: SampleOrg,
+  { admin, orgId }: Pick<SampleOrg, 'admin' | 'orgId'>,
   options: SiteOptions,
   now: string,
 ): Promise<CreatedSite> {

@@ -1,14 +1,8 @@
 import initSqlJs from 'sql.js';
-import type {
-  Adapters,
-  Camera,
-  FileStore,
-  SqlDriver,
-  StoredTokens,
-  TokenStore,
-} from '../../src/adapters/types';
+import type { Adapters, Camera, SqlDriver } from '../../src/adapters/types';
 import { AppError } from '../../src/utils/errors';
 import { createDeviceAdapters } from '../standIns/deviceAdapters';
+import { createMemoryFileStore, createMemoryTokenStore } from '../standIns/memoryStores';
 import { createSimulatedDevice, type SimulatedDevice } from '../standIns/simulatedDevice';
 import { createSqlJsDriver } from '../standIns/sqlJsDriver';
 import { createMemoryShareSheet } from './memoryShareSheet';
@@ -16,34 +10,6 @@ import { createMemoryShareSheet } from './memoryShareSheet';
 export async function createMemorySqlDriver() {
   const { Database } = await initSqlJs();
   return createSqlJsDriver(new Database());
-}
-
-export function createMemoryTokenStore(initialTokens: StoredTokens | null = null): TokenStore {
-  let storedTokens = initialTokens;
-  return {
-    load: async () => storedTokens,
-    save: async tokens => {
-      storedTokens = tokens;
-    },
-    clear: async () => {
-      storedTokens = null;
-    },
-  };
-}
-
-function createMemoryFileStore(): FileStore {
-  const contents = new Map<string, string>();
-  return {
-    moveIn: async (temporaryUri, path) => void contents.set(path, temporaryUri),
-    writeBase64: async (path, base64) => void contents.set(path, base64),
-    getUri: async path => (contents.has(path) ? `file:///documents/${path}` : null),
-    appendToForm: async (formData, fieldName, path) =>
-      formData.append(fieldName, contents.get(path) ?? ''),
-    remove: async path => {
-      const paths = [...contents.keys()].filter(other => `${other}/`.startsWith(`${path}/`));
-      paths.forEach(other => contents.delete(other));
-    },
-  };
 }
 
 function createMemoryCamera(device: SimulatedDevice): Camera {

@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
-import { createMemoryTokenStore, createTestAdapters } from '../../dev/testing/testAdapters';
+import { createMemoryTokenStore } from '../../dev/standIns/memoryStores';
+import { createTestAdapters } from '../../dev/testing/testAdapters';
 import { USER_ID } from '../../dev/testing/workspace';
 import { App } from '../App';
 

@@ -12,14 +12,18 @@ from sqlalchemy import NullPool, create_engine, make_url, text
 from shiftproof.settings import DatabaseSettings
 
 
-def migrate_database(database_url):
+def create_alembic_config(database_url):
     config = Config(Path(__file__).parents[2] / "alembic.ini")
     config.attributes["database_url"] = database_url
-    command.upgrade(config, "head")
+    return config
+
+
+def migrate_database(database_url, revision="head"):
+    command.upgrade(create_alembic_config(database_url), revision)
 
 
 @contextmanager
-def create_temporary_database():
+def create_temporary_database(revision="head"):
     server_url = make_url(DatabaseSettings(database_url=os.environ["DATABASE_URL"]).database_url)
     database_name = f"shiftproof_test_{uuid4().hex}"
     test_url = server_url.set(database=database_name).render_as_string(hide_password=False)
@@ -31,7 +35,7 @@ def create_temporary_database():
         # A commit does not wait for the disk, because the database is dropped after use.
         connection.execute(text(f"ALTER DATABASE {database_name} SET synchronous_commit = off"))
     try:
-        migrate_database(test_url)
+        migrate_database(test_url, revision)
         yield test_url
     finally:
         with engine.connect() as connection:

@@ -49,6 +49,7 @@ export async function attachMedia(
   });
 }
 
+/** The file and its upload stay until the server applies the removal, which it may refuse. */
 export async function removeMedia(
   transaction: Connection,
   context: WriteContext,
@@ -56,7 +57,6 @@ export async function removeMedia(
   label: string,
 ): Promise<void> {
   await transaction.delete(media).where(eq(media.id, id));
-  await transaction.delete(mediaUploads).where(eq(mediaUploads.mediaId, id));
   await enqueueChange(transaction, context, {
     collection: 'media',
     docId: id,

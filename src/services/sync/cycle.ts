@@ -11,6 +11,7 @@ import {
   writeAndRemoveFiles,
 } from './context';
 import { selectSendableEntries } from './dependencies';
+import { requeueResentEntries } from './epoch';
 import { recordAttempt, requeueAfterOutage } from './outboxState';
 import { pruneHistory } from './prune';
 import { pullStream } from './pull';
@@ -111,7 +112,11 @@ export function createSyncCycle(context: SyncContext, options: CycleOptions): Sy
     if (isFull) {
       await refreshSubscriptions(countsAsAttempt);
     }
+    await database.write(requeueResentEntries);
+    // A pull reveals a restore, after which the resent entries must precede the unsent ones.
+    const orgStreams = isFull ? streams.filter(stream => !stream.siteId) : [];
     await runIndependentSteps([
+      ...orgStreams.map(stream => () => pullIfStale(stream)),
       () => pushEntries(countsAsAttempt),
       ...streams.map(stream => () => pullIfStale(stream)),
     ]);

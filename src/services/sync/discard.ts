@@ -23,7 +23,11 @@ interface DiscardPlan {
   removedDocuments: DocumentKey[];
 }
 
-async function isMissingOnServer(connection: Connection, key: DocumentKey): Promise<boolean> {
+async function isMissingOnServer(
+  connection: Connection,
+  key: DocumentKey,
+  entry: EntrySummary,
+): Promise<boolean> {
   const held = await connection
     .select()
     .from(heldDocuments)
@@ -38,7 +42,8 @@ async function isMissingOnServer(connection: Connection, key: DocumentKey): Prom
     .from(table)
     .where(eq(table.id, key.id))
     .get();
-  return row?.syncVersion === 0;
+  // The user may have removed the row before its creation was sent.
+  return row ? row.syncVersion === 0 : entry.action === 'create';
 }
 
 /** Later entries survive unless their document, or one that they depend on, is removed. */
@@ -62,7 +67,7 @@ async function planDiscard(connection: Connection, entryIds: Set<string>): Promi
       ...derivedTasks.filter(task => task.sourceRunId === docId),
     ];
     for (const key of candidates) {
-      if (!keptDocIds.has(key.id) && (await isMissingOnServer(connection, key))) {
+      if (!keptDocIds.has(key.id) && (await isMissingOnServer(connection, key, entry))) {
         removedDocuments.set(key.id, key);
       }
     }

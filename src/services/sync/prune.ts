@@ -15,7 +15,7 @@ import type { Collection } from '../../types/api';
 import type { SyncTransaction } from './context';
 import { deleteRows } from './documents';
 import { LAST_SERVER_CONTACT_KEY } from './enqueue';
-import { deleteExpiredSentEntries } from './streamRows';
+import { deleteExpiredSentEntries } from './epoch';
 import { listStoredStreams } from './subscriptions';
 
 const LAST_PRUNE_KEY = 'lastPrunedAt';

@@ -15,7 +15,8 @@ import {
 import { listDerivedTasks } from './derivedRows';
 import { deleteRows, storeDeletions, storeDocuments } from './documents';
 import { LAST_SERVER_CONTACT_KEY } from './enqueue';
-import { deleteStream, deleteStreamRows, startNewEpoch } from './streamRows';
+import { startNewEpoch } from './epoch';
+import { deleteStream, deleteStreamRows } from './streamRows';
 
 type Page = Schemas['PullResponse'];
 

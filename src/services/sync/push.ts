@@ -10,6 +10,7 @@ import { requestValidated, type SyncContext, writeAndRemoveFiles } from './conte
 import { selectSendableEntries } from './dependencies';
 import { failEntries, recordAttempt } from './outboxState';
 import { storePushResults } from './pushResults';
+import { registerStream } from './subscriptions';
 
 /** Consecutive sendable entries of one stream. */
 interface Batch {
@@ -121,9 +122,10 @@ export function createOutboxDrain(context: SyncContext, listener: PushListener):
       const { stream, entries } = batch;
       try {
         const response = await sendBatch(context, batch);
-        const supersededEntries = await writeAndRemoveFiles(context, transaction =>
-          storePushResults(transaction, entries, response),
-        );
+        const supersededEntries = await writeAndRemoveFiles(context, async transaction => {
+          await registerStream(transaction.connection, stream);
+          return storePushResults(transaction, entries, response);
+        });
         listener.onPushed(stream, supersededEntries);
       } catch (error) {
         const isRequestError = error instanceof RefusalError || error instanceof TransportError;

@@ -69,6 +69,14 @@ export async function listUnsentSites(connection: Connection): Promise<StreamAdd
   return entries.filter(isSiteCreation).map(({ orgId, docId }) => ({ orgId, siteId: docId }));
 }
 
+/** Call it when a push returns rows, because only a stream that has a cursor is ever deleted. */
+export async function registerStream(connection: Connection, stream: StreamAddress): Promise<void> {
+  await connection
+    .insert(streamCursors)
+    .values({ streamId: getStreamId(stream), orgId: stream.orgId, cursor: '', isLoaded: false })
+    .onConflictDoNothing();
+}
+
 /** A site created on this device has nothing to download, so its screens need not wait. */
 export async function markSitesLoaded(
   connection: Connection,

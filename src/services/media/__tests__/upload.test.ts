@@ -11,6 +11,8 @@ import {
   startServer,
   type SyncedPhone,
 } from '../../../../dev/testing/syncedPhone';
+import type { Media } from '../../../database/schema/media';
+import { removeMedia } from '../records';
 
 let taskId: string;
 let server: StandInServer;
@@ -122,6 +124,46 @@ it('removes the file when the server deletes its row', async () => {
   await phone.sync();
 
   expect(await phone.files.getUri(photo.localPath)).toBeNull();
+});
+
+describe('a photo that is removed before its upload', () => {
+  async function addAndRemovePhoto() {
+    const photo = await phone.addPhoto(taskId);
+    const [row] = await phone.listRows('media');
+    await phone.database.write(transaction =>
+      removeMedia(transaction, phone.context, row as Media, 'Photo'),
+    );
+    return photo;
+  }
+
+  it('is not uploaded', async () => {
+    await addAndRemovePhoto();
+
+    await phone.sync();
+
+    expect(server.requests.filter(request => request.path === '/media')).toEqual([]);
+  });
+
+  it('is uploaded once a refused removal is discarded', async () => {
+    const photo = await addAndRemovePhoto();
+    server.api.findRejection = entry => (entry.op === 'delete' ? 'evidence_locked' : null);
+    await phone.sync();
+
+    await phone.discardFailedGroup();
+    await phone.sync();
+
+    expect(server.api.store.find(photo.id)).toMatchObject({ uploadState: 'uploaded' });
+  });
+
+  it('leaves nothing to upload once its refused creation is discarded', async () => {
+    await addAndRemovePhoto();
+    server.api.findRejection = () => 'missing_reference';
+    await phone.sync();
+
+    await phone.discardFailedGroup();
+
+    expect((await phone.readQueue()).groups).toEqual([]);
+  });
 });
 
 it('keeps an unsent file when its site is lost', async () => {

@@ -278,3 +278,15 @@ describe('selectStreams', () => {
     expect(streams.map(stream => stream.siteId)).toEqual([null, 'site-11', ...siteIds.slice(0, 9)]);
   });
 });
+
+it('deletes the pushed rows of a site that is lost before its first pull', async () => {
+  await phone.addTask();
+  server.injectFault('/sync/pull', () => createCaptivePortalPage(503));
+  await phone.sync();
+  server.clearFaults();
+  setMembership(server, []);
+
+  await phone.sync();
+
+  expect(await phone.listRows('tasks')).toEqual([]);
+});

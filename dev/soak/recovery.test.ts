@@ -1,0 +1,198 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, before, describe, it } from 'node:test';
+import { SYNCED_TABLES } from '../../src/database/syncedTables';
+import { addComment } from '../../src/services/comments';
+import type { CapturedMedia } from '../../src/services/media/capture';
+import { requeueGroup } from '../../src/services/sync/queue';
+import { addTaskPhoto, changeTaskStatus, createTask, editTask } from '../../src/services/tasks';
+import type { Collection, Role } from '../../src/types/api';
+import { requestAs } from '../api/account';
+import { createDevice, type Device, photoContent } from './device';
+import { checkAgreement, syncUntilSettled } from './invariants';
+import { startTestServer, type TestServer } from './server';
+import { pullEverything, type ServerDocuments } from './serverState';
+import { planShift } from './shiftSteps';
+import { buildTask } from './taskSteps';
+import { addMember, createTenant, setMemberAccess, type Tenant } from './tenant';
+
+let server: TestServer;
+
+async function addDevice(tenant: Tenant, name: string, role: Role): Promise<Device> {
+  const account = await addMember(tenant, name, { role, siteIds: [tenant.siteIds[0]] });
+  const device = await createDevice(tenant, account);
+  await device.sync();
+  return device;
+}
+
+async function addTask(device: Device, title: string): Promise<string> {
+  const task = buildTask(device.activeSiteId, title, null);
+  await createTask(device.context, task);
+  return task.id;
+}
+
+async function addPhoto(device: Device, taskId: string): Promise<CapturedMedia> {
+  const photo = await device.capturePhoto();
+  await addTaskPhoto(device.context, taskId, photo);
+  return photo;
+}
+
+function countRows(device: Device, collection: Collection): Promise<number> {
+  return device.context.database.read(connection => connection.$count(SYNCED_TABLES[collection]));
+}
+
+describe('against the real server', () => {
+  before(async () => {
+    server = await startTestServer();
+  });
+  after(() => server.close());
+
+  describe('after a restore from an earlier backup', () => {
+    let tenant: Tenant;
+    let author: Device;
+    let colleague: Device;
+    let earlyTaskId: string;
+    let lateTaskId: string;
+    let photo: CapturedMedia;
+    let documents: ServerDocuments;
+
+    before(async () => {
+      tenant = await createTenant(server);
+      author = await addDevice(tenant, 'author', 'supervisor');
+      colleague = await addDevice(tenant, 'colleague', 'worker');
+      earlyTaskId = await addTask(author, 'In the backup');
+      await author.sync();
+      await server.createBackup();
+
+      lateTaskId = await addTask(author, 'Missed by the backup');
+      photo = await addPhoto(author, lateTaskId);
+      await editTask(author.context, earlyTaskId, { title: 'Renamed before the restore' });
+      await changeTaskStatus(author.context, earlyTaskId, { status: 'in_progress' });
+      await syncUntilSettled(tenant, [author, colleague]);
+      await addComment(colleague.context, lateTaskId, { id: randomUUID(), body: 'On order' });
+      await colleague.sync();
+      await editTask(author.context, earlyTaskId, { title: 'Renamed during the restore' });
+      await changeTaskStatus(author.context, earlyTaskId, { status: 'done', locationFix: null });
+      await server.restoreBackup();
+
+      await syncUntilSettled(tenant, [colleague, author]);
+      documents = await pullEverything(tenant, tenant.admin);
+    });
+
+    it('stores each task once', () => {
+      assert.deepEqual(
+        documents.tasks.map(({ id }) => id).sort(),
+        [earlyTaskId, lateTaskId].sort(),
+      );
+    });
+
+    it('serves a photo that the backup missed', async () => {
+      const content = await requestAs(tenant.admin, {
+        url: `/media/${photo.id}`,
+        params: { orgId: tenant.orgId },
+        responseType: 'arraybuffer',
+      });
+
+      assert.deepEqual(content, await photoContent);
+    });
+
+    it('stores a comment that was resent before its task', () => {
+      assert.deepEqual(
+        documents.comments.map(({ body }) => body),
+        ['On order'],
+      );
+    });
+
+    it('keeps an unsent edit over an earlier one that is resent', () => {
+      const task = documents.tasks.find(({ id }) => id === earlyTaskId);
+
+      assert.equal(task?.title, 'Renamed during the restore');
+    });
+
+    it('applies an unsent completion of a task whose start the backup missed', () => {
+      assert.equal(documents.tasks.find(({ id }) => id === earlyTaskId)?.status, 'done');
+    });
+
+    it('leaves every device in agreement with the server', async () => {
+      await checkAgreement(tenant, author);
+      await checkAgreement(tenant, colleague);
+    });
+  });
+
+  describe('after a change of role', () => {
+    async function setUp(role: Role): Promise<[Tenant, Device]> {
+      const tenant = await createTenant(server);
+      const planner = await addDevice(tenant, 'planner', 'supervisor');
+      await planShift(planner, planner.account.userId);
+      await planner.sync();
+      return [tenant, await addDevice(tenant, 'member', role)];
+    }
+
+    it("gives a promoted worker a colleague's earlier shift", async () => {
+      const [tenant, device] = await setUp('worker');
+
+      await setMemberAccess(tenant, device.account, {
+        role: 'supervisor',
+        siteIds: tenant.siteIds,
+      });
+      await device.sync({ isFull: false });
+
+      assert.equal(await countRows(device, 'shifts'), 1);
+    });
+
+    it("removes a colleague's shift from a demoted supervisor", async () => {
+      const [tenant, device] = await setUp('supervisor');
+
+      await setMemberAccess(tenant, device.account, { role: 'worker', siteIds: tenant.siteIds });
+      await device.sync({ isFull: false });
+
+      assert.equal(await countRows(device, 'shifts'), 0);
+    });
+  });
+
+  describe('after the loss of a site', () => {
+    let tenant: Tenant;
+    let device: Device;
+    let sentPhoto: CapturedMedia;
+
+    before(async () => {
+      tenant = await createTenant(server);
+      device = await addDevice(tenant, 'worker', 'worker');
+      sentPhoto = await addPhoto(device, await addTask(device, 'Sent'));
+      await device.sync();
+      await addTask(device, 'Unsent');
+      const siteIds = [tenant.siteIds[1]];
+      await setMemberAccess(tenant, device.account, { role: 'worker', siteIds });
+      await device.sync();
+    });
+
+    it("deletes the site's rows", async () => {
+      assert.equal(await countRows(device, 'media'), 0);
+    });
+
+    it("deletes the site's files", async () => {
+      assert.equal(await device.context.files.getUri(sentPhoto.localPath), null);
+    });
+
+    it('lists the unsent work as failed', async () => {
+      const groups = await device.listFailedGroups();
+
+      assert.deepEqual(
+        groups.map(({ label, failureCode }) => ({ label, failureCode })),
+        [{ label: 'Task: Unsent', failureCode: 'forbidden' }],
+      );
+    });
+
+    it('sends that work on Retry once the site is given back', async () => {
+      await setMemberAccess(tenant, device.account, { role: 'worker', siteIds: tenant.siteIds });
+
+      for (const group of await device.listFailedGroups()) {
+        await requeueGroup(device.context.database, group);
+      }
+      await device.sync();
+
+      const { tasks } = await pullEverything(tenant, tenant.admin);
+      assert.deepEqual(tasks.map(({ title }) => title).sort(), ['Sent', 'Unsent']);
+    });
+  });
+});
