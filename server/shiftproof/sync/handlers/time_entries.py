@@ -112,6 +112,7 @@ def create_time_entry(context: PushContext, entry: TimeEntryEntry) -> TimeEntry:
         device_time=entry.payload.device_time,
         server_time=context.server_time,
         inside_fence=False,
+        needs_review=False,
         reason=entry.payload.reason,
         flags=[TimeEntryFlag.CLOCK_SKEW] if has_clock_skew(context, entry) else [],
     )
