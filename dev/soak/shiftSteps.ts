@@ -35,7 +35,7 @@ async function toggleClock({
   }
   const siteId = workSession.site.id;
   const openTasks = await context.database.read(connection => listOpenTasks(connection, siteId));
-  await updateHandoverDraft(context, workSession.clockIn.id, () => ({
+  await updateHandoverDraft(context, { clockInId: workSession.clockIn.id, siteId }, () => ({
     carriedTaskIds: openTasks.map(task => task.id),
     newTasks: [buildTask(siteId, text, null)],
   }));
