@@ -168,6 +168,7 @@ OIDC_START = {"codeChallenge": "c" * 43, "returnUrl": "shiftproof://sso"}
 PUBLIC_CASES = [
     (Case("GET /health"), 204),
     (Case("HEAD /health"), 204),
+    (Case("GET /ready"), 204),
     (Case("GET /openapi.json"), 200),
     (Case("GET /join"), 200),
     (Case("GET /auth/options"), 200),
