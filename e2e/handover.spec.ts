@@ -94,3 +94,24 @@ test('an incident form reopens after the app is ended, and a manager resolves it
     .poll(() => pullDocuments(tenant.admin, tenant, 'incidents'))
     .toMatchObject([{ resolved: true, resolutionNote: 'Seal replaced' }]);
 });
+
+test('an incident in the draft is still sent after a clock-out on another phone', async ({
+  tenant,
+  openPhone,
+}) => {
+  const jon = await addWorker(tenant, 'Jon Park');
+  const page = await openPhone({ account: jon, site: tenant });
+  await clockIn(page);
+  await openClockOut(page);
+  await getField(page, 'Note for next shift').fill('Bread delivery is late');
+  await logHandoverIncident(page, 'Broken glass at the door');
+  await getButton(page, 'Back').click();
+  const otherPage = await openPhone({ account: jon, site: tenant });
+  await clockOut(otherPage);
+
+  await getButton(page, 'Send now').click();
+
+  await openTab(otherPage, 'Handover');
+  await openTab(otherPage, 'Incidents');
+  await expect(getText(otherPage, 'Broken glass at the door')).toBeVisible();
+});

@@ -50,7 +50,7 @@ function UnsentHandoverCard({ draft }: { draft: StoredHandoverDraft }): ReactEle
         <Typography key={task.id}>Task: {task.title}</Typography>
       ))}
       {draft.note.trim() !== '' && (
-        <Typography numberOfLines={4}>Note, sent as a task: {draft.note.trim()}</Typography>
+        <Typography numberOfLines={4}>Note (becomes a task): {draft.note.trim()}</Typography>
       )}
       <Button label="Send now" compact loading={send.isRunning} onPress={send.run} />
       <TextButton label="Discard" color="textMuted" onPress={() => setIsConfirming(true)} />
