@@ -20,7 +20,7 @@ const layerZones = LAYERS.slice(1).map((group, index) => ({
   message: 'Imports run down the layers listed in eslint.config.js.',
 }));
 
-const TEST_FILES = ['**/__tests__/**', 'dev/testing/**', 'e2e/**'];
+const TEST_FILES = ['**/__tests__/**', 'dev/testing/**', 'e2e/**', '**/*.benchmark.ts'];
 
 module.exports = defineConfig([
   globalIgnores(['android', 'ios', 'server', '**/build', '**/.expo', '**/*.generated.*']),

@@ -1,6 +1,7 @@
 """The API. Start it with `uvicorn --factory shiftproof.main:create_app`."""
 
 import asyncio
+import gc
 
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -97,4 +98,6 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         allow_headers=["*"],
     )
     app.add_middleware(RequestLogMiddleware)
+    # Otherwise each full collection traverses every module, model and schema during a request.
+    gc.freeze()
     return app

@@ -7,12 +7,25 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from enum import Enum, auto
+from functools import cache
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, CompoundSelect, and_, any_, exists, or_, select, union
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    DateTime,
+    Select,
+    and_,
+    any_,
+    bindparam,
+    exists,
+    or_,
+    select,
+    union,
+)
 from sqlalchemy.orm import Session, aliased
 
+from shiftproof.bulk_inserts import insert_records
 from shiftproof.domain.enums import NotificationKind, Role, TimeEntryType
 from shiftproof.domain.work_sessions import MAX_SHIFT_OFFSET, MAX_WORK_SESSION_DURATION
 from shiftproof.models.attendance import Shift, TimeEntry, TimeReview
@@ -76,7 +89,10 @@ def create_site_access_condition() -> ColumnElement[bool]:
     )
 
 
-def load_site_members(session: Session, site_id: UUID, now: datetime) -> SiteMembers:
+@cache
+def select_site_members() -> Select[UUID, Role, bool, bool]:
+    site_id = bindparam("site_id", type_=Site.id.type)
+    now = bindparam("now", type_=DateTime(timezone=True))
     clock_out = aliased(TimeEntry)
     incoming_ids: CompoundSelect[UUID | None] = union(
         select(TimeEntry.user_id).where(
@@ -98,7 +114,7 @@ def load_site_members(session: Session, site_id: UUID, now: datetime) -> SiteMem
     is_supervisor = or_(
         Membership.role == Role.SUPERVISOR, Membership.user_id == Site.supervisor_id
     )
-    rows = session.execute(
+    return (
         select(
             Membership.user_id,
             Membership.role,
@@ -108,7 +124,11 @@ def load_site_members(session: Session, site_id: UUID, now: datetime) -> SiteMem
         .select_from(Membership)
         .join(Site, create_site_access_condition())
         .where(Site.id == site_id)
-    ).all()
+    )
+
+
+def load_site_members(session: Session, site_id: UUID, now: datetime) -> SiteMembers:
+    rows = session.execute(select_site_members(), {"site_id": site_id, "now": now}).all()
     return SiteMembers(
         all_ids={row.user_id for row in rows},
         supervisor_ids={row.user_id for row in rows if row.is_supervisor},
@@ -172,7 +192,4 @@ def store_notifications(
         {"org_id": org_id, "site_id": site_id, "user_id": user_id, **describe_group(group, now)}
         for (user_id, _, _), group in groups.items()
     ]
-    if rows:
-        # Without render_nulls, rows whose None columns differ go in separate statements.
-        statement = insert(Notification).on_conflict_do_nothing()
-        session.execute(statement.execution_options(render_nulls=True), rows)
+    insert_records(session, Notification, rows, "ON CONFLICT DO NOTHING")

@@ -9,10 +9,11 @@ from contextlib import contextmanager
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Text, func, literal, select
+from sqlalchemy import Text, bindparam, func, inspect, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Session
 
+from shiftproof.bulk_inserts import insert_rows
 from shiftproof.errors import ForbiddenError
 from shiftproof.models.base import SyncedRow
 from shiftproof.models.organisation import Membership
@@ -24,14 +25,28 @@ EVENT_CHANNEL = "shiftproof_events"
 ACCESS_CHANNEL = "shiftproof_access"
 USER_EVENT_CHANNEL = "shiftproof_user_events"
 
+LOCK_STREAM = (
+    select(Stream)
+    .where(Stream.id == bindparam("stream_id"), Stream.org_id == bindparam("org_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+NOTIFY_LISTENERS = select(
+    func.pg_notify(
+        bindparam("channel", type_=Text), func.unnest(bindparam("payloads", type_=ARRAY(Text)))
+    )
+)
+
 
 class StreamWriter:
-    def __init__(self, session: Session, stream: Stream) -> None:
+    def __init__(self, session: Session, stream: Stream, inserts_in_bulk: bool) -> None:
         self.session = session
         self.org_id = stream.org_id
         self.site_id = None if stream.id == stream.org_id else stream.id
         self.stream_id = stream.id
         self.version = stream.version
+        self.inserts_in_bulk = inserts_in_bulk
+        self.new_rows: set[SyncedRow] = set()
         self.events: list[RealtimeEvent] = []
         self.notification_events: list[NotificationEvent] = []
         self.changed_member_ids: set[UUID] = set()
@@ -40,7 +55,10 @@ class StreamWriter:
         """Insert `row`, or record that it changed. Call this after every change to a row."""
         self.version += 1
         row.sync_version = self.version
-        self.session.add(row)
+        if self.inserts_in_bulk and inspect(row).transient:
+            self.new_rows.add(row)
+        else:
+            self.session.add(row)
         if isinstance(row, Membership):
             self.changed_member_ids.add(row.user_id)
 
@@ -55,7 +73,9 @@ class StreamWriter:
                 doc_id=row.id,
             )
         )
-        if row in self.session.new:
+        if row in self.new_rows:
+            self.new_rows.remove(row)
+        elif row in self.session.new:
             self.session.expunge(row)
         else:
             self.session.delete(row)
@@ -78,8 +98,7 @@ class StreamWriter:
 def notify_listeners(session: Session, channel: str, payloads: list[str]) -> None:
     """Queue `payloads` in one statement. PostgreSQL delivers them on commit."""
     if payloads:
-        payload_column = func.unnest(literal(payloads, ARRAY(Text)))
-        session.execute(select(func.pg_notify(channel, payload_column)))
+        session.execute(NOTIFY_LISTENERS, {"channel": channel, "payloads": payloads})
 
 
 def notify_access_change(session: Session, user_ids: Iterable[UUID]) -> None:
@@ -88,25 +107,24 @@ def notify_access_change(session: Session, user_ids: Iterable[UUID]) -> None:
 
 
 @contextmanager
-def write_stream(session: Session, org_id: UUID, site_id: UUID | None) -> Iterator[StreamWriter]:
+def write_stream(
+    session: Session, org_id: UUID, site_id: UUID | None, *, inserts_in_bulk: bool = False
+) -> Iterator[StreamWriter]:
     """Lock the stream of `site_id`, or of `org_id` when `site_id` is None, and flush on exit.
 
     The caller commits. Read the rows to change after entering, and lock one stream per transaction.
+    With `inserts_in_bulk`, new rows never enter the session and are inserted only on exit.
     """
-    stream = session.scalar(
-        select(Stream)
-        .where(Stream.id == (site_id or org_id), Stream.org_id == org_id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    stream = session.scalar(LOCK_STREAM, {"stream_id": site_id or org_id, "org_id": org_id})
     if stream is None:
         raise ForbiddenError(f"site_id {site_id} is not a site of org_id {org_id}")
-    writer = StreamWriter(session, stream)
+    writer = StreamWriter(session, stream, inserts_in_bulk)
     yield writer
     if writer.version != stream.version:
         stream.version = writer.version
         writer.publish("sync.changed")
     session.flush()
+    insert_rows(session, sorted(writer.new_rows, key=lambda row: row.sync_version))
     store_notifications(session, org_id, writer.stream_id, writer.notification_events)
     notify_access_change(session, writer.changed_member_ids)
     notify_listeners(session, EVENT_CHANNEL, [event.model_dump_json() for event in writer.events])

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_PARAGRAPH_LENGTH } from '../config/limits';
 
-const RECENT_HANDOVER_MS = 24 * 60 * 60_000;
+export const RECENT_HANDOVER_MS = 24 * 60 * 60_000;
 
 export const handoverFormSchema = z.object({
   note: z

@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from datetime import UTC, datetime
+from functools import cache
 from uuid import UUID, uuid4
 
 from pydantic.alias_generators import to_camel
@@ -13,12 +14,14 @@ from shiftproof.models.base import JsonObject, SyncedRow
 from shiftproof.schemas.base import format_instant
 from shiftproof.streams import StreamWriter
 
+get_field_alias = cache(to_camel)
+
 
 def serialize_fields(fields: Mapping[str, object] | None) -> JsonObject | None:
     if fields is None:
         return None
     return {
-        to_camel(name): (
+        get_field_alias(name): (
             format_instant(value) if isinstance(value, datetime) else to_jsonable_python(value)
         )
         for name, value in fields.items()

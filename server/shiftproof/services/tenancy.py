@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import and_, select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.orm import Session
 
 from shiftproof.domain.enums import Role
@@ -12,6 +12,19 @@ from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
 from shiftproof.models.accounts import AuthSession, User
 from shiftproof.models.organisation import Membership
 from shiftproof.services.tokens import TokenClaims
+
+SELECT_MEMBERSHIP = (
+    select(AuthSession.id, Membership)
+    .outerjoin(
+        Membership,
+        and_(
+            Membership.user_id == AuthSession.user_id,
+            Membership.org_id == bindparam("org_id"),
+            Membership.active,
+        ),
+    )
+    .where(AuthSession.id == bindparam("auth_session_id"), AuthSession.revoked_at.is_(None))
+)
 
 
 @dataclass(frozen=True)
@@ -82,18 +95,8 @@ def load_user(session: Session, claims: TokenClaims) -> User:
 
 def load_caller(session: Session, claims: TokenClaims, org_id: UUID) -> Caller:
     """Check the auth session and read the membership, in one statement."""
-    row = session.execute(
-        select(AuthSession.id, Membership)
-        .outerjoin(
-            Membership,
-            and_(
-                Membership.user_id == AuthSession.user_id,
-                Membership.org_id == org_id,
-                Membership.active,
-            ),
-        )
-        .where(AuthSession.id == claims.auth_session_id, AuthSession.revoked_at.is_(None))
-    ).one_or_none()
+    parameters = {"auth_session_id": claims.auth_session_id, "org_id": org_id}
+    row = session.execute(SELECT_MEMBERSHIP, parameters).one_or_none()
     if row is None:
         raise create_revoked_error(session, claims)
     if row.Membership is None:

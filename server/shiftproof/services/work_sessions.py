@@ -2,10 +2,23 @@
 
 from collections.abc import Sequence
 from datetime import datetime
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, Select, and_, exists, func, select, union
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    DateTime,
+    Row,
+    Select,
+    and_,
+    bindparam,
+    exists,
+    func,
+    select,
+    union,
+)
 from sqlalchemy.orm import Session, aliased
 
 from shiftproof.domain.enums import TimeEntryType
@@ -15,6 +28,7 @@ from shiftproof.schemas.attendance import TimeEntryDocument
 from shiftproof.services.tenancy import Caller
 
 SiteIds = Sequence[UUID] | Select[Any]
+ClockInIds = Sequence[UUID] | Select[Any] | CompoundSelect[Any]
 
 
 def create_open_condition() -> ColumnElement[bool]:
@@ -45,20 +59,25 @@ def create_unended_condition(since: datetime | ColumnElement[datetime]) -> Colum
     return func.coalesce(last_end, since) >= since
 
 
-def load_work_sessions(
-    session: Session, clock_in_ids: Sequence[UUID] | Select[Any] | CompoundSelect[Any]
-) -> list[WorkSession]:
-    """Return the work sessions of `clock_in_ids` with their reviews, earliest first."""
+def select_session_rows(clock_in_ids: ClockInIds) -> Select[TimeEntry, TimeEntry, TimeReview]:
     clock_out = aliased(TimeEntry)
-    rows = session.execute(
+    return (
         select(TimeEntry, clock_out, TimeReview)
         .outerjoin(clock_out, clock_out.clock_in_id == TimeEntry.id)
         .outerjoin(TimeReview, TimeReview.clock_in_id == TimeEntry.id)
         .where(TimeEntry.id.in_(clock_in_ids))
-    ).all()
+    )
+
+
+def pair_session_rows(rows: Sequence[Row[TimeEntry, TimeEntry, TimeReview]]) -> list[WorkSession]:
     time_entries = {entry for row in rows for entry in row[:2] if entry}
     reviews = {review for _, _, review in rows if review}
     return sorted(pair_time_entries(list(time_entries), reviews), key=get_session_order)
+
+
+def load_work_sessions(session: Session, clock_in_ids: ClockInIds) -> list[WorkSession]:
+    """Return the work sessions of `clock_in_ids` with their reviews, earliest first."""
+    return pair_session_rows(session.execute(select_session_rows(clock_in_ids)).all())
 
 
 def list_work_sessions(
@@ -108,15 +127,22 @@ def lock_work_sessions(session: Session, caller: Caller) -> None:
     session.execute(select(func.pg_advisory_xact_lock(lock_key)))
 
 
+@cache
+def select_own_session_rows() -> Select[TimeEntry, TimeEntry, TimeReview]:
+    """Built once, because its aliases take longer to construct than the query takes to run."""
+    clock_in_ids = select(TimeEntry.id).where(
+        TimeEntry.org_id == bindparam("org_id"),
+        TimeEntry.user_id == bindparam("user_id"),
+        TimeEntry.type == TimeEntryType.IN,
+        create_unended_condition(bindparam("since", type_=DateTime(timezone=True))),
+    )
+    return select_session_rows(clock_in_ids.correlate(None))
+
+
 def list_own_sessions_since(session: Session, caller: Caller, since: datetime) -> list[WorkSession]:
     """Return the caller's work sessions that are open or end at or after `since`."""
-    clock_in_ids = select(TimeEntry.id).where(
-        TimeEntry.org_id == caller.org_id,
-        TimeEntry.user_id == caller.user_id,
-        TimeEntry.type == TimeEntryType.IN,
-        create_unended_condition(since),
-    )
-    return load_work_sessions(session, clock_in_ids.correlate(None))
+    parameters = {"org_id": caller.org_id, "user_id": caller.user_id, "since": since}
+    return pair_session_rows(session.execute(select_own_session_rows(), parameters).all())
 
 
 def list_open_clock_ins(session: Session, user_id: UUID) -> Sequence[TimeEntry]:

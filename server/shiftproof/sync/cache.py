@@ -1,11 +1,21 @@
 """The rows that one push reads and writes, loaded in bulk."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
+from functools import cache, lru_cache
 from typing import Any, TypeVar, cast
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, any_, literal, select
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Select,
+    Uuid,
+    any_,
+    bindparam,
+    select,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
@@ -15,9 +25,29 @@ from shiftproof.models.base import SiteRow, SyncedRow
 RowT = TypeVar("RowT", bound=SyncedRow)
 
 
-def match_ids(column: InstrumentedAttribute[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
-    """Bind `ids` as one array. Unlike IN, the SQL is then the same for any number of ids."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
+def match_ids(
+    column: InstrumentedAttribute[Any], parameter_name: str = "ids"
+) -> ColumnElement[bool]:
+    """Bind the ids as one array. Unlike IN, the SQL is then the same for any number of ids."""
+    return column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))
+
+
+@cache
+def select_rows(model: type[SyncedRow]) -> Select[SyncedRow]:
+    return select(model).where(match_ids(model.id))
+
+
+@cache
+def select_org_rows(model: type[SyncedRow], column_name: str) -> Select[SyncedRow]:
+    column = getattr(model, column_name)
+    return select(model).where(model.org_id == bindparam("org_id"), match_ids(column))
+
+
+@lru_cache(maxsize=128)
+def select_stored_ids(models: frozenset[type[SyncedRow]]) -> CompoundSelect[UUID]:
+    return union_all(
+        *(select(model.id).where(match_ids(model.id, model.__name__)) for model in models)
+    )
 
 
 class RowCache:
@@ -43,8 +73,18 @@ class RowCache:
         if not missing_ids:
             return
         rows.update(dict.fromkeys(missing_ids))
-        for row in self.session.scalars(select(model).where(match_ids(model.id, missing_ids))):
+        for row in self.session.scalars(select_rows(model), {"ids": list(missing_ids)}):
             rows[row.id] = row
+
+    def load_documents(self, doc_ids: Mapping[type[SyncedRow], list[UUID]]) -> None:
+        """Load like `load`, but skip the query of each model whose documents are all new."""
+        if not doc_ids:
+            return
+        parameters = {model.__name__: row_ids for model, row_ids in doc_ids.items()}
+        stored_ids = set(self.session.scalars(select_stored_ids(frozenset(doc_ids)), parameters))
+        for model, row_ids in doc_ids.items():
+            self.load(model, stored_ids.intersection(row_ids))
+            self.rows[model] = dict.fromkeys(row_ids) | self.rows[model]
 
     def load_by(
         self,
@@ -58,8 +98,8 @@ class RowCache:
         if not missing_values:
             return
         rows = self.rows[model]
-        query = select(model).where(model.org_id == self.org_id, match_ids(column, missing_values))
-        for stored_row in self.session.scalars(query):
+        parameters = {"org_id": self.org_id, "ids": list(missing_values)}
+        for stored_row in self.session.scalars(select_org_rows(model, column.key), parameters):
             rows.setdefault(stored_row.id, stored_row)
         groups.update({value: [] for value in missing_values})
         for row in rows.values():

@@ -8,11 +8,11 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy import ColumnElement, Text, Uuid, func, insert, inspect, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import bindparam, inspect, select
 from sqlalchemy.orm import Session
 from sqlalchemy.orm.attributes import flag_modified
 
+from shiftproof.bulk_inserts import insert_records
 from shiftproof.domain.enums import EntryOutcome
 from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.models.base import SyncedRow
@@ -37,6 +37,9 @@ from shiftproof.validation import describe_validation_errors
 Handlers = dict[str, Handler[Any]]
 
 ENTRY_ADAPTER: TypeAdapter[PushEntry] = TypeAdapter(PushEntry)
+SELECT_OUTCOMES = select(AppliedEntry.entry_id, AppliedEntry.outcome).where(
+    AppliedEntry.stream_id == bindparam("stream_id"), match_ids(AppliedEntry.entry_id)
+)
 
 
 def create_rejection(entry_id: object, error: ApiError) -> EntryResult:
@@ -66,38 +69,34 @@ def parse_entry(raw_entry: object, handlers: Handlers) -> PushEntry | EntryResul
 
 def load_outcomes(context: PushContext, entries: list[PushEntry]) -> dict[UUID, EntryOutcome]:
     """Return the recorded outcome of each of `entries` that an earlier push processed."""
-    rows = context.writer.session.execute(
-        select(AppliedEntry.entry_id, AppliedEntry.outcome).where(
-            AppliedEntry.stream_id == context.writer.stream_id,
-            match_ids(AppliedEntry.entry_id, [entry.id for entry in entries]),
-        )
-    )
+    parameters = {"stream_id": context.writer.stream_id, "ids": [entry.id for entry in entries]}
+    rows = context.writer.session.execute(SELECT_OUTCOMES, parameters)
     return {row.entry_id: row.outcome for row in rows}
 
 
 def store_outcomes(context: PushContext, outcomes: dict[UUID, EntryOutcome]) -> None:
-    if not outcomes:
-        return
-    columns: dict[str, ColumnElement[Any]] = {
-        "stream_id": literal(context.writer.stream_id),
-        "org_id": literal(context.caller.org_id),
-        "applied_at": literal(context.server_time),
-        "entry_id": func.unnest(literal(list(outcomes), ARRAY(Uuid))),
-        "outcome": func.unnest(
-            literal([outcome.value for outcome in outcomes.values()], ARRAY(Text))
-        ),
+    shared_values = {
+        "stream_id": context.writer.stream_id,
+        "org_id": context.caller.org_id,
+        "applied_at": context.server_time,
     }
-    context.writer.session.execute(
-        insert(AppliedEntry).from_select(list(columns), select(*columns.values()))
-    )
+    records = [
+        {"entry_id": entry_id, "outcome": outcome, **shared_values}
+        for entry_id, outcome in outcomes.items()
+    ]
+    insert_records(context.writer.session, AppliedEntry, records)
 
 
 def preload_rows(context: PushContext, entries: list[PushEntry], handlers: Handlers) -> None:
     entries_by_collection: defaultdict[str, list[PushEntry]] = defaultdict(list)
     for entry in entries:
         entries_by_collection[entry.collection].append(entry)
-    for collection, group in entries_by_collection.items():
-        context.rows.load(handlers[collection].model, [entry.doc_id for entry in group])
+    context.rows.load_documents(
+        {
+            handlers[collection].model: [entry.doc_id for entry in group]
+            for collection, group in entries_by_collection.items()
+        }
+    )
     for collection, group in entries_by_collection.items():
         if preload := handlers[collection].preload:
             preload(context, group)
@@ -170,7 +169,7 @@ def push_entries(session: Session, caller: Caller, request: PushRequest) -> byte
     handlers: Handlers = {handler.model.collection: handler for handler in stream_handlers}
     parsed_entries = [parse_entry(raw_entry, handlers) for raw_entry in request.entries]
 
-    with write_stream(session, caller.org_id, request.site_id) as writer:
+    with write_stream(session, caller.org_id, request.site_id, inserts_in_bulk=True) as writer:
         context = PushContext(
             caller=caller,
             writer=writer,

@@ -1,4 +1,4 @@
-import { and, between, desc, eq, getTableColumns, inArray, ne } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, gte, inArray, max, ne, sql } from 'drizzle-orm';
 import { compareTasks } from '../../domain/tasks';
 import { groupBy } from '../../utils/arrays';
 import type { Connection } from '../client';
@@ -71,12 +71,18 @@ export async function listHandoverOverviews(
   }));
 }
 
-/** Lists the latest handovers of everyone but `userId`, newest first. */
+/** Lists the handovers of everyone but `userId` from the date `since`, or else the latest one. */
 export async function listColleagueHandovers(
   connection: Connection,
   siteId: string,
   userId: string,
+  since: string,
 ): Promise<ColleagueHandover[]> {
+  const isFromColleague = and(eq(handovers.siteId, siteId), ne(handovers.fromUserId, userId));
+  const latestTime = connection
+    .select({ createdAt: max(handovers.createdAt) })
+    .from(handovers)
+    .where(isFromColleague);
   const rows = await connection
     .select({ ...getTableColumns(handovers), readerId: acknowledgements.userId })
     .from(handovers)
@@ -84,7 +90,7 @@ export async function listColleagueHandovers(
       acknowledgements,
       and(eq(acknowledgements.handoverId, handovers.id), eq(acknowledgements.userId, userId)),
     )
-    .where(and(eq(handovers.siteId, siteId), ne(handovers.fromUserId, userId)))
+    .where(and(isFromColleague, gte(handovers.createdAt, sql`min(${since}, ${latestTime})`)))
     .orderBy(desc(handovers.createdAt))
     .limit(MAX_COLLEAGUE_HANDOVER_COUNT);
   return rows.map(({ readerId, ...handover }) => ({

@@ -1,9 +1,12 @@
-import { inArray } from 'drizzle-orm';
+import { inArray, type SQLWrapper } from 'drizzle-orm';
 import type { Connection } from '../client';
 import { type Media, media } from '../schema/media';
 
 /** Returns the photos and signatures of the given responses, tasks or incidents, oldest first. */
-export function listMedia(connection: Connection, parentIds: string[]): Promise<Media[]> {
+export function listMedia(
+  connection: Connection,
+  parentIds: string[] | SQLWrapper,
+): Promise<Media[]> {
   return connection
     .select()
     .from(media)

@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { TemplateItem } from '../../types/api';
 import { groupBy } from '../../utils/arrays';
 import type { Connection } from '../client';
@@ -18,6 +18,22 @@ export interface RunDetail {
   /** The version that the run names. */
   version: TemplateVersion;
   answers: RunAnswer[];
+}
+
+const RESPONSE_JSON_ARGUMENTS = Object.entries(getTableColumns(responses))
+  .map(([key, { name, dataType }]) => `'${key}', ${dataType === 'json' ? 'json' : ''}("${name}")`)
+  .join(', ');
+
+/** Every answer reruns this. One JSON value is far cheaper to read than hundreds of mapped rows. */
+async function listResponses(connection: Connection, runId: string): Promise<ItemResponse[]> {
+  const row = await connection
+    .select({
+      json: sql<string>`json_group_array(json_object(${sql.raw(RESPONSE_JSON_ARGUMENTS)}))`,
+    })
+    .from(responses)
+    .where(eq(responses.runId, runId))
+    .get();
+  return JSON.parse(row?.json ?? '[]') as ItemResponse[];
 }
 
 /** Leaves out a response whose template version has not been pulled yet. */
@@ -44,7 +60,7 @@ export async function findRunDetail(
   if (!run) {
     return null;
   }
-  const runResponses = await connection.select().from(responses).where(eq(responses.runId, runId));
+  const runResponses = await listResponses(connection, runId);
   const versionIds = new Set([run, ...runResponses].map(row => row.templateVersionId));
   const versions = await connection
     .select()
@@ -56,7 +72,7 @@ export async function findRunDetail(
   }
   const responseMedia = await listMedia(
     connection,
-    runResponses.map(({ id }) => id),
+    connection.select({ id: responses.id }).from(responses).where(eq(responses.runId, runId)),
   );
   return { run, version, answers: joinAnswers(runResponses, versions, responseMedia) };
 }

@@ -1,14 +1,20 @@
-import { and, count, desc, eq, inArray } from 'drizzle-orm';
-import { compareTasks, matchesTaskFilter, OPEN_TASK_STATUSES, type TaskFilter } from '../../domain/tasks';
+import { and, count, desc, eq, inArray, or, type SQL } from 'drizzle-orm';
+import {
+  compareTasks,
+  matchesTaskFilter,
+  OPEN_TASK_STATUSES,
+  type TaskFilter,
+} from '../../domain/tasks';
 import type { Connection } from '../client';
 import { comments, type Task, tasks } from '../schema/tasks';
 
+function matchOpenTasks(siteId: string): SQL | undefined {
+  return and(eq(tasks.siteId, siteId), inArray(tasks.status, OPEN_TASK_STATUSES));
+}
+
 /** Sorted by priority, then by due date. */
 export async function listOpenTasks(connection: Connection, siteId: string): Promise<Task[]> {
-  const rows = await connection
-    .select()
-    .from(tasks)
-    .where(and(eq(tasks.siteId, siteId), inArray(tasks.status, OPEN_TASK_STATUSES)));
+  const rows = await connection.select().from(tasks).where(matchOpenTasks(siteId));
   return rows.sort(compareTasks);
 }
 
@@ -28,16 +34,18 @@ export async function listFinishedTasks(
   filter: TaskFilter,
   limit: number,
 ): Promise<Task[]> {
+  const matchStatus = (status: Task['status']): SQL | undefined =>
+    and(
+      eq(tasks.siteId, siteId),
+      eq(tasks.status, status),
+      filter.assigneeIds ? inArray(tasks.assigneeId, filter.assigneeIds) : undefined,
+    );
+  // SQLite merges the two index ranges and stops at the limit. With IN, it sorts every row.
   const query = connection
     .select()
     .from(tasks)
-    .where(
-      and(
-        eq(tasks.siteId, siteId),
-        inArray(tasks.status, ['done', 'cancelled']),
-        filter.assigneeIds ? inArray(tasks.assigneeId, filter.assigneeIds) : undefined,
-      ),
-    )
+    .where(matchStatus('done'))
+    .unionAll(connection.select().from(tasks).where(matchStatus('cancelled')))
     .orderBy(desc(tasks.statusUpdatedAt), tasks.id);
   if (filter.searchText.trim() === '') {
     return query.limit(limit);
@@ -46,16 +54,23 @@ export async function listFinishedTasks(
   return (await query).filter(task => matchesTaskFilter(task, filter)).slice(0, limit);
 }
 
-/** Maps the id of each task of the site to its number of comments, if it has any. */
+/** Maps the site's open tasks and `finishedTaskIds` to their number of comments, if they have any. */
 export async function countTaskComments(
   connection: Connection,
   siteId: string,
+  finishedTaskIds: string[],
 ): Promise<Record<string, number>> {
+  const openTaskIds = connection.select({ id: tasks.id }).from(tasks).where(matchOpenTasks(siteId));
   const rows = await connection
     .select({ taskId: comments.taskId, commentCount: count() })
-    .from(tasks)
-    .innerJoin(comments, eq(comments.taskId, tasks.id))
-    .where(eq(tasks.siteId, siteId))
+    .from(comments)
+    .where(
+      or(
+        inArray(comments.taskId, openTaskIds),
+        // With an empty list, SQLite would scan the table.
+        finishedTaskIds.length > 0 ? inArray(comments.taskId, finishedTaskIds) : undefined,
+      ),
+    )
     .groupBy(comments.taskId);
   return Object.fromEntries(rows.map(row => [row.taskId, row.commentCount]));
 }

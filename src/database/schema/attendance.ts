@@ -15,6 +15,7 @@ export const shifts = sqliteTable(
   table => [
     index('shifts_site_start').on(table.siteId, table.scheduledStart),
     index('shifts_user_start').on(table.userId, table.scheduledStart),
+    index('shifts_user_site_end').on(table.userId, table.siteId, table.scheduledEnd),
   ],
 );
 
@@ -40,6 +41,7 @@ export const timeEntries = sqliteTable(
   table => [
     index('time_entries_user_time').on(table.userId, table.deviceTime),
     index('time_entries_site_time').on(table.siteId, table.deviceTime),
+    index('time_entries_shift').on(table.shiftId, table.userId),
     index('time_entries_clock_in').on(table.clockInId),
   ],
 );

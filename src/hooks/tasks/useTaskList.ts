@@ -68,7 +68,6 @@ export function useTaskList(segment: TaskSegment): TaskListState {
   });
   const isLoaded = useIsStreamLoaded(site.id);
   const openTasks = useLiveQuery(listOpenTasks, site.id);
-  const commentCounts = useLiveQuery(countTaskComments, site.id);
   const teams = useLiveQuery(listTeams, org.id) ?? [];
   const team = teams.find(({ id }) => id === view.teamId);
 
@@ -81,6 +80,8 @@ export function useTaskList(segment: TaskSegment): TaskListState {
     site.id,
     showsFinished ? segmentFilter : null,
   );
+  const finishedTaskIds = (finishedTasks ?? []).map(({ id }) => id);
+  const commentCounts = useLiveQuery(countTaskComments, site.id, finishedTaskIds);
 
   const siteTasks = (openTasks ?? []).filter(task => matchesTaskFilter(task, siteFilter));
   const segments = {

@@ -1,0 +1,13 @@
+import { SCREEN_QUERIES } from '../../../dev/testing/deviceHistory';
+import { listTableScans } from '../../../dev/testing/queryPlans';
+import { tasks } from '../schema/tasks';
+
+it.each(Object.entries(SCREEN_QUERIES))('reads %s without a table scan', async (_, query) => {
+  expect(await listTableScans(query)).toEqual([]);
+});
+
+it('reports the scan of a query without a condition', async () => {
+  const scans = await listTableScans(connection => connection.select().from(tasks));
+
+  expect(scans).toEqual(['SCAN tasks']);
+});
