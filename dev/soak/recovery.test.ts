@@ -12,7 +12,7 @@ import { createDevice, type Device, photoContent } from './device';
 import { checkAgreement, syncUntilSettled } from './invariants';
 import { startTestServer, type TestServer } from './server';
 import { pullEverything, type ServerDocuments } from './serverState';
-import { planShift } from './shiftSteps';
+import { planShiftNow } from './shiftSteps';
 import { buildTask } from './taskSteps';
 import { addMember, createTenant, setMemberAccess, type Tenant } from './tenant';
 
@@ -123,7 +123,7 @@ describe('against the real server', () => {
     async function setUp(role: Role): Promise<[Tenant, Device]> {
       const tenant = await createTenant(server);
       const planner = await addDevice(tenant, 'planner', 'supervisor');
-      await planShift(planner, planner.account.userId);
+      await planShiftNow(planner, planner.account.userId);
       await planner.sync();
       return [tenant, await addDevice(tenant, 'member', role)];
     }

@@ -8,7 +8,7 @@ import { members } from '../../src/database/schema/organisation';
 import { updateHandoverDraft } from '../../src/services/handoverDrafts';
 import { acknowledgeHandover } from '../../src/services/handovers';
 import { insertIncident, resolveIncident } from '../../src/services/incidents';
-import { createShift, editShift } from '../../src/services/shifts';
+import { editShift, planShift } from '../../src/services/shifts';
 import { requireManager } from '../../src/services/tasks';
 import { clockIn, clockOut } from '../../src/services/timeEntries';
 import { createPosition } from '../standIns/simulatedDevice';
@@ -51,11 +51,11 @@ async function selectPlannedUserId(step: WorkContext): Promise<string> {
   return member.userId;
 }
 
-export function planShift({ context, activeSiteId }: Device, userId: string): Promise<void> {
+export function planShiftNow({ context, activeSiteId }: Device, userId: string): Promise<void> {
   const start = context.timeProvider.now();
   const scheduledEnd = new Date(start.getTime() + SHIFT_LENGTH_MS).toISOString();
   const assignment = { userId, scheduledStart: start.toISOString(), scheduledEnd };
-  return createShift(context, { id: randomUUID(), siteId: activeSiteId }, assignment);
+  return planShift(context, { id: randomUUID(), siteId: activeSiteId }, assignment);
 }
 
 export const SHIFT_STEPS = {
@@ -98,7 +98,7 @@ export const SHIFT_STEPS = {
   },
   planShift: {
     weight: 2,
-    run: async step => planShift(step.device, await selectPlannedUserId(step)),
+    run: async step => planShiftNow(step.device, await selectPlannedUserId(step)),
   },
   reassignShift: {
     weight: 2,
