@@ -4,6 +4,11 @@ export function isSiteCreation(entry: EntrySummary): boolean {
   return entry.collection === 'sites' && entry.action === 'create';
 }
 
+/** A task's photos and comments need the task to exist, and do not need its edits or moves. */
+function blocksChildren(cause: EntrySummary): boolean {
+  return cause.collection !== 'tasks' || cause.action === 'create';
+}
+
 /**
  * Maps the id of each entry that cannot be sent to the failed entry that is the cause. A failed
  * entry holds back later entries of its document and of that document's descendants. The creation
@@ -16,7 +21,10 @@ export function findBlockingEntries(entries: EntrySummary[]): Map<string, EntryS
   for (const entry of entries) {
     const inheritedCause =
       causesBySiteId.get(entry.siteId) ??
-      [entry.docId, ...entry.parentIds].map(id => causesByDocId.get(id)).find(Boolean);
+      causesByDocId.get(entry.docId) ??
+      entry.parentIds
+        .map(id => causesByDocId.get(id))
+        .find(cause => cause && blocksChildren(cause));
     const cause = inheritedCause ?? (entry.state === 'failed' ? entry : undefined);
     if (cause) {
       causesByEntryId.set(entry.id, cause);
