@@ -21,7 +21,8 @@ CELL_PADDING = 2
 # A taller row is split over pages, instead of leaving a gap at the end of one.
 MAX_UNBROKEN_HEIGHT = 70
 # fpdf2 replaces this in any text. `FontSet` removes private-use characters from users' text.
-PAGE_COUNT_ALIAS = "\ue000\ue000\ue000"
+# Its length reserves the digits of the largest pack.
+PAGE_COUNT_ALIAS = "\ue000" * 4
 
 
 @dataclass(frozen=True)
