@@ -16,7 +16,7 @@ from tests.support.tenants import create_tenant
 
 @pytest.fixture(scope="session")
 def database_url():
-    with create_temporary_database() as url:
+    with create_temporary_database(synchronous_commit="off") as url:
         yield url
 
 

@@ -23,7 +23,8 @@ def migrate_database(database_url, revision="head"):
 
 
 @contextmanager
-def create_temporary_database(revision="head"):
+def create_temporary_database(revision="head", *, synchronous_commit="on"):
+    """With `synchronous_commit` "off", a commit does not wait for the disk."""
     server_url = make_url(DatabaseSettings(database_url=os.environ["DATABASE_URL"]).database_url)
     database_name = f"shiftproof_test_{uuid4().hex}"
     test_url = server_url.set(database=database_name).render_as_string(hide_password=False)
@@ -32,8 +33,9 @@ def create_temporary_database(revision="head"):
     )
     with engine.connect() as connection:
         connection.execute(text(f"CREATE DATABASE {database_name}"))
-        # A commit does not wait for the disk, because the database is dropped after use.
-        connection.execute(text(f"ALTER DATABASE {database_name} SET synchronous_commit = off"))
+        connection.execute(
+            text(f"ALTER DATABASE {database_name} SET synchronous_commit = {synchronous_commit}")
+        )
     try:
         migrate_database(test_url, revision)
         yield test_url
