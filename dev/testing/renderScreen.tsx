@@ -12,7 +12,7 @@ import { getRuntime } from '../../src/store/runtime';
 import { serverChanged, signedIn } from '../../src/store/slices/account';
 import { siteSelected } from '../../src/store/slices/workspace';
 import type { Role, Schemas } from '../../src/types/api';
-import type { RouteParams } from '../../src/types/navigation';
+import type { AppParamList } from '../../src/types/navigation';
 import { createSimulatedDevice, type DeviceChanges } from '../standIns/simulatedDevice';
 import { createTestAdapters } from './testAdapters';
 import { ORG_ID, seedWorkspace, SITE_ID, USER_ID } from './workspace';
@@ -30,7 +30,7 @@ interface RenderOptions {
   /** Stores rows before the first render. */
   seed?: (context: WriteContext) => Promise<unknown>;
   /** Routes that the screen may open. Each shows the text `Route: <name>`. */
-  routes?: (keyof RouteParams)[];
+  routes?: (keyof AppParamList)[];
 }
 
 function RoutePlaceholder({ route }: { route: { name: string } }) {

@@ -45,7 +45,7 @@ export function countScheduled({ done, due, overdue }: Figures): number {
   return done + due + overdue;
 }
 
-export function calculateSeverity(figures: Figures): number {
+function calculateSeverity(figures: Figures): number {
   return SEVERITY_WEIGHTS.reduce((sum, [figure, weight]) => sum + figures[figure] * weight, 0);
 }
 

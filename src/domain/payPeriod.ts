@@ -14,7 +14,7 @@ export interface PayPeriod {
 
 export type PayPeriodKind = 'week' | 'month' | 'custom';
 
-export const MAX_PAY_PERIOD_DAY_COUNT = 35;
+const MAX_PAY_PERIOD_DAY_COUNT = 35;
 
 function formatIsoDate(date: Date): string {
   return formatISO(date, { representation: 'date' });

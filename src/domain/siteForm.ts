@@ -6,7 +6,7 @@ import { parseDecimal } from './decimal';
 import { MIDNIGHT } from './siteTime';
 import { getDefaultTimeZone, isSupportedTimeZone } from './timeZones';
 
-export type SiteDetails = Omit<Schemas['SiteCreate'], 'action' | 'archived' | 'updatedAt'>;
+export type SiteSettings = Omit<Schemas['SiteCreate'], 'action' | 'archived' | 'updatedAt'>;
 
 const DEFAULT_RADIUS_M = 100;
 const RADIUS_MESSAGE = 'Choose a radius between 25 m and 1,000 m';
@@ -38,12 +38,12 @@ export const siteFormSchema = z
     supervisorId: z.string().nullable(),
     dayStart: z.string(),
   })
-  .transform(({ centre, ...fields }): SiteDetails => ({ ...fields, ...centre }));
+  .transform(({ centre, ...fields }): SiteSettings => ({ ...fields, ...centre }));
 
 export type SiteFormValues = z.input<typeof siteFormSchema>;
 
 export function createSiteFormValues(
-  site: SiteDetails | undefined,
+  site: SiteSettings | undefined,
   phoneTimeZone: string,
 ): SiteFormValues {
   return {

@@ -11,7 +11,7 @@ type TimeEntryFlag = Schemas['TimeEntryFlag'];
 
 const MINUTE_MS = 60_000;
 
-export const FLAG_LABELS: Record<TimeEntryFlag, string> = {
+const FLAG_LABELS: Record<TimeEntryFlag, string> = {
   outside_zone: 'Outside the zone',
   no_fix: 'No location',
   mock_location: 'Mock location',
@@ -34,7 +34,7 @@ export function isCorrected({ reviews }: WorkSessionRecord): boolean {
   return reviews.some(review => review.correctedEnd !== null);
 }
 
-export function hasClockOutAfterCorrection(workSession: WorkSessionRecord): boolean {
+function hasClockOutAfterCorrection(workSession: WorkSessionRecord): boolean {
   const { clockOut, reviews } = workSession;
   const isSeen = reviews.some(review => review.clockOutId === clockOut?.id);
   return clockOut !== null && !isSeen && isCorrected(workSession);
@@ -75,6 +75,7 @@ export function formatSessionTimes(
   if (end === null) {
     return `From ${formatTime(start)}`;
   }
-  const isSameDate = getSiteDate(new Date(start), timeZone) === getSiteDate(new Date(end), timeZone);
+  const isSameDate =
+    getSiteDate(new Date(start), timeZone) === getSiteDate(new Date(end), timeZone);
   return `${formatTime(start)} – ${isSameDate ? formatTime(end) : formatDayAndTime(end)}`;
 }

@@ -25,7 +25,7 @@ function formatOffset(offsetMinutes: number): string {
   return `UTC${offsetMinutes < 0 ? '−' : '+'}${hours}${minutes ? `:${minutes}` : ''}`;
 }
 
-export function getTimeZoneCity(name: string): string {
+function getTimeZoneCity(name: string): string {
   return name.slice(name.lastIndexOf('/') + 1).replace(/_/g, ' ');
 }
 

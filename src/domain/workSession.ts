@@ -4,7 +4,7 @@ import { type Coordinates, evaluateGeofence } from './geofence';
 const HOUR_MS = 3_600_000;
 
 /** A longer work session counts as a missed clock-out. */
-export const MAX_WORK_SESSION_DURATION_MS = 16 * HOUR_MS;
+const MAX_WORK_SESSION_DURATION_MS = 16 * HOUR_MS;
 
 /** A clock-in further than this outside a shift's scheduled hours does not belong to it. */
 export const MAX_SHIFT_OFFSET_MS = 4 * HOUR_MS;

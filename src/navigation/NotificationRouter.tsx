@@ -12,9 +12,9 @@ import { useOrgDirectories, WorkspaceContext } from '../hooks/sites/useWorkspace
 import { prepareTarget } from '../services/notifications/prepareTarget';
 import { notificationTapHandled, notificationTapped } from '../store/slices/notificationTap';
 import { siteSelected } from '../store/slices/workspace';
-import type { RouteParams } from '../types/navigation';
+import type { AppParamList } from '../types/navigation';
 
-type Navigation = Pick<NavigationProp<RouteParams>, 'navigate'>;
+type Navigation = Pick<NavigationProp<AppParamList>, 'navigate'>;
 
 function openTarget(navigation: Navigation, { destination, docId }: NotificationTarget): void {
   switch (destination) {

@@ -1,4 +1,4 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import type { RouteParams } from '../types/navigation';
+import type { AppParamList } from '../types/navigation';
 
-export const Stack = createStackNavigator<RouteParams>();
+export const Stack = createStackNavigator<AppParamList>();

@@ -1,6 +1,6 @@
 import type { PickedFile } from '../adapters/types';
 import { MAX_IMPORT_FILE_BYTES } from '../config/limits';
-import type { Sheet } from '../domain/itemImport/items';
+import type { Worksheet } from '../domain/itemImport/items';
 import type { Schemas } from '../types/api';
 import { AppError } from '../utils/errors';
 import type { ApiClient } from './api/client';
@@ -10,7 +10,7 @@ export async function readSheets(
   apiClient: ApiClient,
   orgId: string,
   file: PickedFile,
-): Promise<Sheet[]> {
+): Promise<Worksheet[]> {
   if (file.sizeBytes !== null && file.sizeBytes > MAX_IMPORT_FILE_BYTES) {
     throw new AppError(
       'import_too_large',

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { type Site, sites } from '../database/schema/organisation';
 import { formatCoordinates } from '../domain/coordinates';
-import type { SiteDetails } from '../domain/siteForm';
+import type { SiteSettings } from '../domain/siteForm';
 import type { Schemas } from '../types/api';
 import { getChangedFields, hasFields } from '../utils/changedFields';
 import { enqueueChange } from './sync/enqueue';
@@ -11,7 +11,7 @@ import type { WriteContext } from './writeContext';
 export function createSite(
   context: WriteContext,
   siteId: string,
-  details: SiteDetails,
+  details: SiteSettings,
 ): Promise<void> {
   const now = context.timeProvider.now().toISOString();
   const fields = { ...details, archived: false, updatedAt: now };
@@ -34,7 +34,7 @@ export function createSite(
 }
 
 /** The two coordinates travel together, so that concurrent edits never mix two centres. */
-function getSiteChanges(before: SiteDetails, after: SiteDetails): Partial<SiteDetails> {
+function getSiteChanges(before: SiteSettings, after: SiteSettings): Partial<SiteSettings> {
   const { lat, lng, ...otherFields } = after;
   const changes = getChangedFields(before, otherFields);
   const hasCentreMoved = formatCoordinates(before) !== formatCoordinates(after);
@@ -67,8 +67,8 @@ function saveSiteChanges(
 export async function editSite(
   context: WriteContext,
   siteId: string,
-  before: SiteDetails,
-  after: SiteDetails,
+  before: SiteSettings,
+  after: SiteSettings,
 ): Promise<void> {
   const changes = getSiteChanges(before, after);
   if (hasFields(changes)) {

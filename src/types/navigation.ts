@@ -10,7 +10,7 @@ export type TabParams = {
   Manage: undefined;
 };
 
-export type RouteParams = {
+export type AppParamList = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 
   // Accounts
@@ -99,11 +99,11 @@ export type RouteParams = {
   RunRecord: { runId: string };
 };
 
-export type ScreenProps<Name extends keyof RouteParams> = StackScreenProps<RouteParams, Name>;
+export type ScreenProps<Name extends keyof AppParamList> = StackScreenProps<AppParamList, Name>;
 
 declare global {
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
-    interface RootParamList extends RouteParams {}
+    interface RootParamList extends AppParamList {}
   }
 }

@@ -27,13 +27,13 @@ const CODE_TYPES: CodeType[] = [
 ];
 
 /** iOS reports UPC-E as `upce`, which is not one of the library's own type names. */
-function normaliseFormat(codeType: string): string {
+function normalizeFormat(codeType: string): string {
   return codeType === 'upce' ? 'upc-e' : codeType;
 }
 
 function convertToScans(codes: Code[]): Scan[] {
   return codes.flatMap(({ value, type }) =>
-    value ? { value, format: normaliseFormat(type) } : [],
+    value ? { value, format: normalizeFormat(type) } : [],
   );
 }
 

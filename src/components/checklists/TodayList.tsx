@@ -4,7 +4,7 @@ import { Check, Clock } from 'react-native-feather';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useSiteDate } from '../../hooks/checklists/useSiteDate';
 import {
-  type TodayChecklists,
+  type TodayChecklistSummary,
   useTodayChecklists,
 } from '../../hooks/checklists/useTodayChecklists';
 import { useUnfinishedRuns } from '../../hooks/checklists/useUnfinishedRuns';
@@ -20,7 +20,7 @@ import { ChecklistGroup } from './ChecklistGroup';
 import { NoChecklistsState } from './NoChecklistsState';
 import { listStyles } from './listStyles';
 
-function DayProgressCard({ rows, doneCount, totalCount }: TodayChecklists): ReactElement {
+function DayProgressCard({ rows, doneCount, totalCount }: TodayChecklistSummary): ReactElement {
   const { formatDate } = useTimeFormat();
   const today = useSiteDate();
   const overdueCount = rows.filter(row => row.state === 'overdue').length;

@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { AlertCircle, Plus } from 'react-native-feather';
 import { MAX_TEMPLATE_ITEM_COUNT } from '../../config/limits';
 import { detectLayout } from '../../domain/itemImport/columns';
-import { convertSheet, type ImportOptions, type Sheet } from '../../domain/itemImport/items';
+import { convertSheet, type ImportOptions, type Worksheet } from '../../domain/itemImport/items';
 import type { ItemDetails } from '../../domain/templateItemForm';
 import { formatCount } from '../../utils/text';
 import { TemplateItemList } from '../templates/TemplateItemList';
@@ -16,7 +16,7 @@ import { ColumnFields } from './ColumnFields';
 import { ImportProblems } from './ImportProblems';
 
 interface ImportPreviewProps {
-  sheet: Sheet;
+  sheet: Worksheet;
   /** Chooses another sheet of the workbook. */
   sheetField: ReactNode;
   existingItemCount: number;

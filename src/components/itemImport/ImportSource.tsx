@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { AlertCircle, FileText } from 'react-native-feather';
 import { MAX_TEMPLATE_ITEM_COUNT } from '../../config/limits';
-import { parsePastedText, type Sheet } from '../../domain/itemImport/items';
+import { parsePastedText, type Worksheet } from '../../domain/itemImport/items';
 import { useAction } from '../../hooks/app/useAction';
 import { useAdapters } from '../../hooks/app/useAdapters';
 import { useUserServices } from '../../hooks/app/useUserServices';
@@ -19,7 +19,7 @@ import { TextField } from '../ui/TextField';
 interface ImportSourceProps {
   pastedText: string;
   onChangeText: (text: string) => void;
-  onRead: (sheets: Sheet[]) => void;
+  onRead: (sheets: Worksheet[]) => void;
   onClose: () => void;
 }
 

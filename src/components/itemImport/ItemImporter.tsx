@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import type { Sheet } from '../../domain/itemImport/items';
+import type { Worksheet } from '../../domain/itemImport/items';
 import type { ItemDetails } from '../../domain/templateItemForm';
 import { useBackButton } from '../../hooks/app/useBackButton';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -20,7 +21,7 @@ export function ItemImporter({
   onClose,
 }: ItemImporterProps): ReactElement {
   const [pastedText, setPastedText] = useState('');
-  const [sheets, setSheets] = useState<Sheet[]>([]);
+  const [sheets, setSheets] = useState<Worksheet[]>([]);
   const [sheetIndex, setSheetIndex] = useState(0);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const sheet = sheets[sheetIndex];
@@ -35,7 +36,8 @@ export function ItemImporter({
       onClose();
     }
   }
-  useBackButton(goBack);
+  const isFocused = useIsFocused();
+  useBackButton(goBack, isFocused);
 
   if (!sheet) {
     return (

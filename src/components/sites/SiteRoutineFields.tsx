@@ -3,7 +3,7 @@ import { type Control, Controller } from 'react-hook-form';
 import { Globe, User } from 'react-native-feather';
 import { listMembers } from '../../database/queries/organisation';
 import { canManageSites, ROLE_LABELS } from '../../domain/permissions';
-import type { SiteDetails, SiteFormValues } from '../../domain/siteForm';
+import type { SiteSettings, SiteFormValues } from '../../domain/siteForm';
 import { MIDNIGHT } from '../../domain/siteTime';
 import { listTimeZoneOptions } from '../../domain/timeZones';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
@@ -11,7 +11,7 @@ import { DateTimeField } from '../ui/DateTimeField';
 import { SelectField } from '../ui/SelectField';
 
 interface SiteRoutineFieldsProps {
-  control: Control<SiteFormValues, unknown, SiteDetails>;
+  control: Control<SiteFormValues, unknown, SiteSettings>;
   orgId: string;
   siteId: string;
 }

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { Crosshair, MapPin } from 'react-native-feather';
 import { formatCoordinates, parseCoordinates } from '../../domain/coordinates';
-import type { SiteDetails, SiteFormValues } from '../../domain/siteForm';
+import type { SiteSettings, SiteFormValues } from '../../domain/siteForm';
 import type { LocationFix } from '../../types/api';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
@@ -11,7 +11,7 @@ import { Typography } from '../ui/Typography';
 import { CentreLocator } from './CentreLocator';
 
 interface SiteZoneFieldsProps {
-  control: Control<SiteFormValues, unknown, SiteDetails>;
+  control: Control<SiteFormValues, unknown, SiteSettings>;
 }
 
 function describeCentre(text: string, locationFix: LocationFix | null): string {

@@ -5,7 +5,7 @@ import { getTaskActor, listNextStatuses, planStatusMoves } from '../../domain/ta
 import { isTaskOpen } from '../../domain/tasks';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
-import { useDoubleTapGuard } from '../../hooks/tasks/useDoubleTapGuard';
+import { useIsNewlyShown } from '../../hooks/tasks/useIsNewlyShown';
 import { useTaskActions } from '../../hooks/tasks/useTaskActions';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
@@ -33,7 +33,7 @@ function TaskFooter({ record }: Pick<TaskDetailProps, 'record'>): ReactElement {
   const { take } = useTaskActions(task);
   const actor = getTaskActor(task, member);
   // "Mark done" is final, and it appears where "Take this task" or "Resume" was just tapped.
-  const isDoneDisabled = useDoubleTapGuard(planStatusMoves(task.status, 'done', actor).length > 0);
+  const isDoneDisabled = useIsNewlyShown(planStatusMoves(task.status, 'done', actor).length > 0);
   if (listNextStatuses(task.status, actor).length > 0) {
     return <TaskStatusBar record={record} isDoneDisabled={isDoneDisabled} />;
   }
@@ -62,9 +62,7 @@ export function TaskDetail({ record, isOnDevice }: TaskDetailProps): ReactElemen
       {!isOnDevice && <ReadOnlyNotice task={task} />}
       <TaskHeading task={task} />
       <TaskFacts record={record} canAssign={canManage} />
-      {task.sourceRunId !== null && (
-        <FailedCheck runId={task.sourceRunId} task={task} />
-      )}
+      {task.sourceRunId !== null && <FailedCheck runId={task.sourceRunId} task={task} />}
       <TaskPhotos record={record} isEditable={isEditable} />
       <Section title="Comments">
         <TaskThread record={record} />

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -58,7 +59,8 @@ export function ItemEditor({
     void handleSubmit(details => onSave(details, shouldAddAnother))();
   }
 
-  useBackButton(requestClose);
+  const isFocused = useIsFocused();
+  useBackButton(requestClose, isFocused);
 
   const footer = canAddAnother ? (
     <Row align="stretch">

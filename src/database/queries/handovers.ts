@@ -37,11 +37,11 @@ export interface HandoverRecord {
 }
 
 export interface PeriodChecks {
-  failedChecks: FailedCheck[];
+  failedChecks: FailedRunAnswer[];
   overviews: RunOverview[];
 }
 
-export interface FailedCheck extends RunAnswer {
+export interface FailedRunAnswer extends RunAnswer {
   checklistName: string;
 }
 
@@ -134,7 +134,7 @@ export async function findHandoverRecord(
 export async function listFailedChecks(
   connection: Connection,
   { siteId, periodStart, createdAt }: Pick<Handover, 'siteId' | 'periodStart' | 'createdAt'>,
-): Promise<FailedCheck[]> {
+): Promise<FailedRunAnswer[]> {
   const failures = await connection
     .select(getTableColumns(responses))
     .from(runs)
@@ -159,7 +159,7 @@ export async function listFailedChecks(
 export function createFailedChecks(
   failures: ItemResponse[],
   versions: TemplateVersion[],
-): FailedCheck[] {
+): FailedRunAnswer[] {
   const namesByVersionId = new Map(versions.map(({ id, name }) => [id, name]));
   const answers = joinAnswers(failures, versions, []);
   const answersByItem = groupBy(answers, ({ runId, itemId }) => `${runId}:${itemId}`);

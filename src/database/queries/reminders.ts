@@ -17,7 +17,7 @@ import { listLoadedStreamIds } from './streams';
 const CHECKLIST_DAY_COUNT = 7;
 
 /** A cheap query for `Database.watch`, which reruns it when one of these tables changes. */
-export async function touchAgendaTables(connection: Connection): Promise<void> {
+export async function probeAgendaTables(connection: Connection): Promise<void> {
   for (const table of [shifts, timeEntries, tasks, runs, templates]) {
     await connection.select({ id: table.id }).from(table).limit(1);
   }

@@ -28,7 +28,7 @@ function createAgenda(overrides) {
   return { site: SITE, dates, workSession: null, ...lists, ...overrides };
 }
 
-function plan(overrides, mutedKinds = []) {
+function planWithOverrides(overrides, mutedKinds = []) {
   return planReminders([createAgenda(overrides)], { now: NOW, uses24HourClock: true, mutedKinds });
 }
 
@@ -40,29 +40,29 @@ function createTask(minutesAhead) {
 it("reminds 30 minutes before a shift, in the site's time", () => {
   const hours = { scheduledStart: '2027-01-11T13:00:00Z', scheduledEnd: '2027-01-11T21:00:00Z' };
 
-  expect(plan({ shifts: [{ id: 'shift', ...hours }] })).toMatchObject([
+  expect(planWithOverrides({ shifts: [{ id: 'shift', ...hours }] })).toMatchObject([
     { title: 'Your shift starts at 14:00', timestampMs: Date.parse('2027-01-11T12:30:00Z') },
   ]);
 });
 
 it('plans nothing in the past', () => {
-  expect(plan({ tasks: [createTask(-60), createTask(30)] })).toEqual([]);
+  expect(planWithOverrides({ tasks: [createTask(-60), createTask(30)] })).toEqual([]);
 });
 
 it('keeps the earliest 50', () => {
   const tasks = Array.from({ length: 60 }, (_, index) => createTask(159 - index));
 
-  const reminders = plan({ tasks });
+  const reminders = planWithOverrides({ tasks });
 
   expect([reminders.length, reminders[49].target.docId]).toEqual([50, 'task-149']);
 });
 
 it('omits a muted kind', () => {
-  expect(plan({ tasks: [createTask(60)] }, ['task_due'])).toEqual([]);
+  expect(planWithOverrides({ tasks: [createTask(60)] }, ['task_due'])).toEqual([]);
 });
 
 it('reminds of a checklist only for the day on which the user is at work', () => {
-  expect(plan({ templates: [TEMPLATE], workSession: WORK_SESSION })).toMatchObject([
+  expect(planWithOverrides({ templates: [TEMPLATE], workSession: WORK_SESSION })).toMatchObject([
     { title: 'Checklist due at 13:00', body: 'Midday clean · Canal Street' },
   ]);
 });
@@ -70,7 +70,9 @@ it('reminds of a checklist only for the day on which the user is at work', () =>
 it('omits a completed checklist', () => {
   const completedRunIds = [deriveDailyRunId(TEMPLATE.id, SITE.id, '2027-01-11')];
 
-  expect(plan({ templates: [TEMPLATE], workSession: WORK_SESSION, completedRunIds })).toEqual([]);
+  expect(
+    planWithOverrides({ templates: [TEMPLATE], workSession: WORK_SESSION, completedRunIds }),
+  ).toEqual([]);
 });
 
 it('ends the shift status after 16 hours', () => {

@@ -4,10 +4,16 @@ function parseForm(overrides: Partial<ItemFormValues>) {
   return itemFormSchema.safeParse({ ...createItemFormValues({ label: 'Fridge' }), ...overrides });
 }
 
-it('reads a negative limit with a decimal comma, and a limit of zero', () => {
-  const { data } = parseForm({ kind: 'number', min: '-18,5', max: '0' });
+it('reads a negative limit with a decimal comma', () => {
+  const { data } = parseForm({ kind: 'number', min: '-18,5' });
 
-  expect(data).toMatchObject({ min: -18.5, max: 0 });
+  expect(data).toMatchObject({ min: -18.5 });
+});
+
+it('reads a limit of zero', () => {
+  const { data } = parseForm({ kind: 'number', max: '0' });
+
+  expect(data).toMatchObject({ max: 0 });
 });
 
 it('drops the fields of another kind', () => {

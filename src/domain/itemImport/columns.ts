@@ -47,7 +47,7 @@ export const ITEM_FIELDS = Object.keys(FIELD_HEADINGS) as ItemField[];
 export const MAX_HEADER_ROW_COUNT = 20;
 
 /** Drops letter case, spaces, punctuation and a bracketed remark, as in "Max (°C)". */
-export function normalizeWord(text: string | number): string {
+function normalizeWord(text: string | number): string {
   return String(text)
     .toLowerCase()
     .replace(/\(.*\)|[\s_\-/.:?*]/g, '');

@@ -16,7 +16,7 @@ import {
   type SheetRow,
 } from './columns';
 
-export type Sheet = Schemas['Sheet'];
+export type Worksheet = Schemas['Sheet'];
 
 export interface RowProblem {
   rowNumber: number;
@@ -38,7 +38,7 @@ type RowValues = Partial<ItemFormValues>;
 const LIST_MARKER_PATTERN = /^([-*•☐]|\d{1,3}[.)])\s+/;
 
 /** One item per line. Cells copied from a spreadsheet arrive separated by tabs. */
-export function parsePastedText(text: string): Sheet {
+export function parsePastedText(text: string): Worksheet {
   const rows = text.split(/\r\n|\r|\n/).map((line, index) => ({
     number: index + 1,
     cells: line.split('\t').map(cell => cell.trim().replace(LIST_MARKER_PATTERN, '')),
@@ -109,7 +109,7 @@ function convertValues(rowValues: RowValues): ItemDetails | string[] {
   return result.success && messages.length === 0 ? result.data : messages;
 }
 
-export function convertSheet(sheet: Sheet, options: ImportOptions): ImportedItems {
+export function convertSheet(sheet: Worksheet, options: ImportOptions): ImportedItems {
   const items: ItemDetails[] = [];
   const problems: RowProblem[] = [];
   let previousSection = '';

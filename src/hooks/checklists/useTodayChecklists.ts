@@ -7,7 +7,7 @@ import { type ChecklistRow, createDayRows } from './checklistRows';
 import { useChecklists } from './useChecklists';
 import { useSiteDate } from './useSiteDate';
 
-export interface TodayChecklists {
+export interface TodayChecklistSummary {
   /** What is left to do, earliest first, then what is done. */
   rows: ChecklistRow[];
   doneCount: number;
@@ -15,7 +15,7 @@ export interface TodayChecklists {
 }
 
 /** Returns the active site's daily checklists for its current date, or undefined while loading. */
-export function useTodayChecklists(): TodayChecklists | undefined {
+export function useTodayChecklists(): TodayChecklistSummary | undefined {
   const { site } = useWorkspace();
   const now = useNow();
   const today = useSiteDate();

@@ -18,18 +18,19 @@ export function useMediaUri({ id, kind, remoteUrl }: MediaSource): MediaUri {
     let isCurrent = true;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-    async function load(): Promise<void> {
+    async function loadUri(): Promise<void> {
       const result = await loadMediaUri(files, services, { id, kind, remoteUrl }).then(
         (uri): MediaUri => (uri === null ? { state: 'not_uploaded' } : { state: 'ready', uri }),
         (): MediaUri => ({ state: 'unavailable' }),
       );
       if (isCurrent) {
         setLoaded({ id, result });
-        retryTimer = result.state === 'unavailable' ? setTimeout(load, RETRY_DELAY_MS) : undefined;
+        retryTimer =
+          result.state === 'unavailable' ? setTimeout(loadUri, RETRY_DELAY_MS) : undefined;
       }
     }
 
-    void load();
+    void loadUri();
     return () => {
       isCurrent = false;
       clearTimeout(retryTimer);

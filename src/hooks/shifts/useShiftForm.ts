@@ -58,7 +58,7 @@ export function useShiftForm(storedShift: Shift | undefined, date: string): Shif
   // Daylight saving can skip both times, which then fall on one instant.
   const isEmpty = values.startTime === values.endTime || durationMs <= 0;
 
-  function finish(message: string): void {
+  function closeForm(message: string): void {
     showSuccess(message);
     guard.allowLeave();
     navigation.goBack();
@@ -71,13 +71,13 @@ export function useShiftForm(storedShift: Shift | undefined, date: string): Shif
     await (shift
       ? editShift(context, shift, assignment)
       : planShift(context, { id, siteId: site.id }, assignment));
-    finish('Shift saved');
+    closeForm('Shift saved');
   });
 
   const setCancelled = useAction(async (cancelled: boolean) => {
     if (shift) {
       await setShiftCancelled(context, shift, cancelled);
-      finish(cancelled ? 'Shift cancelled' : 'Shift restored');
+      closeForm(cancelled ? 'Shift cancelled' : 'Shift restored');
     }
   });
 

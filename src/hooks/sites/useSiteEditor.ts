@@ -6,7 +6,7 @@ import type { OrgDirectory } from '../../database/queries/organisation';
 import type { Site } from '../../database/schema/organisation';
 import {
   createSiteFormValues,
-  type SiteDetails,
+  type SiteSettings,
   siteFormSchema,
   type SiteFormValues,
 } from '../../domain/siteForm';
@@ -22,7 +22,7 @@ import { WorkspaceContext } from './useWorkspace';
 
 export interface SiteEditor {
   siteId: string;
-  control: Control<SiteFormValues, unknown, SiteDetails>;
+  control: Control<SiteFormValues, unknown, SiteSettings>;
   guard: LeaveGuard;
   save: Action<[]>;
 }
@@ -43,7 +43,7 @@ export function useSiteEditor(directory: OrgDirectory, site: Site | undefined): 
   });
   const guard = useLeaveGuard(formState.isDirty);
 
-  async function saveSite(details: SiteDetails): Promise<void> {
+  async function saveSite(details: SiteSettings): Promise<void> {
     if (initialSite) {
       await editSite(context, initialSite.id, initialSite, details);
     } else {

@@ -13,11 +13,11 @@ import { InvitesScreen } from '../../screens/members/InvitesScreen';
 import { NewInviteScreen } from '../../screens/members/NewInviteScreen';
 import { ProfileScreen } from '../../screens/profile/ProfileScreen';
 import { SitePickerScreen } from '../../screens/sites/SitePickerScreen';
-import type { RouteParams } from '../../types/navigation';
+import type { AppParamList } from '../../types/navigation';
 import { Stack } from '../Stack';
 
 /** A link to another invite opens a new form, even while one is showing. */
-function getInviteId({ params }: { params: RouteParams['AcceptInvite'] }): string | undefined {
+function getInviteId({ params }: { params: AppParamList['AcceptInvite'] }): string | undefined {
   return params?.code;
 }
 

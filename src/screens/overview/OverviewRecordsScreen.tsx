@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { GroupedList } from '../../components/overview/GroupedList';
-import { RecordRow } from '../../components/overview/RecordRow';
+import { OverviewRecordRow } from '../../components/overview/OverviewRecordRow';
 import { TruncationNotice } from '../../components/overview/TruncationNotice';
 import { FIGURE_STYLES } from '../../components/overview/figureStyles';
 import { EmptyState } from '../../components/ui/EmptyState';
@@ -34,7 +34,7 @@ export function OverviewRecordsScreen({ route }: ScreenProps<'OverviewRecords'>)
       <GroupedList
         groups={groups}
         refreshControl={refreshControl}
-        renderRow={record => <RecordRow record={record} />}
+        renderRow={record => <OverviewRecordRow record={record} />}
         header={
           <OnlineContent query={query}>
             {({ records, isTruncated }) => (

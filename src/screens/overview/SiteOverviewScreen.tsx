@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { BarChart2, Flag } from 'react-native-feather';
 import { FigureBoard } from '../../components/overview/FigureBoard';
 import { GroupedList } from '../../components/overview/GroupedList';
-import { RecordRow } from '../../components/overview/RecordRow';
+import { OverviewRecordRow } from '../../components/overview/OverviewRecordRow';
 import { TruncationNotice } from '../../components/overview/TruncationNotice';
 import { FIGURE_STYLES } from '../../components/overview/figureStyles';
 import { ListGroup } from '../../components/ui/ListGroup';
@@ -52,7 +52,7 @@ export function SiteOverviewScreen({
       <GroupedList
         groups={groups}
         refreshControl={refreshControl}
-        renderRow={record => <RecordRow record={record} />}
+        renderRow={record => <OverviewRecordRow record={record} />}
         header={
           <OnlineContent query={query}>
             {({ records, isTruncated }) => (

@@ -17,17 +17,17 @@ beforeEach(async () => {
 
 afterEach(() => server.stop());
 
-function authorize(returnedUrl: string | null) {
+function runAuthorization(returnedUrl: string | null) {
   const browser = { returnUrl: 'shiftproof://sso', openAuthSession: async () => returnedUrl };
   return authorizeInBrowser(browser, server.url);
 }
 
 it('resolves to the returned code, without a fragment that the provider added', async () => {
-  expect(await authorize('shiftproof://sso?code=abc#_=_')).toMatchObject({ code: 'abc' });
+  expect(await runAuthorization('shiftproof://sso?code=abc#_=_')).toMatchObject({ code: 'abc' });
 });
 
 it('starts with the challenge of the verifier that it holds', async () => {
-  const { codeVerifier } = await authorize('shiftproof://sso?code=abc');
+  const { codeVerifier } = await runAuthorization('shiftproof://sso?code=abc');
 
   expect(server.listRequestBodies('/auth/oidc/start')).toEqual([
     {
@@ -44,5 +44,5 @@ it.each([
   ['shiftproof://sso?error=anything', 'sso_failed'],
   ['shiftproof://sso', 'sso_failed'],
 ])('rejects a return of %s with %s', async (returnedUrl, code) => {
-  await expect(authorize(returnedUrl)).rejects.toMatchObject({ code });
+  await expect(runAuthorization(returnedUrl)).rejects.toMatchObject({ code });
 });

@@ -1,6 +1,6 @@
 import type { Connection, Database } from '../../database/client';
 import { listMutedKinds } from '../../database/queries/notifications';
-import { listSiteAgendas, touchAgendaTables } from '../../database/queries/reminders';
+import { listSiteAgendas, probeAgendaTables } from '../../database/queries/reminders';
 import type { NotificationKind } from '../../domain/notifications';
 import { findOnShiftNotice, planReminders, type SiteAgenda } from '../../domain/reminders';
 import { captureErrorCode } from '../sync/loops';
@@ -56,7 +56,7 @@ export function startReminderLoop(
     async () => (await captureErrorCode(updateDevice)) === null,
     signal,
   );
-  const stopWatching = database.watch(touchAgendaTables, scheduler.requestRun, console.error);
+  const stopWatching = database.watch(probeAgendaTables, scheduler.requestRun, console.error);
   signal.addEventListener('abort', stopWatching);
   return scheduler;
 }

@@ -8,6 +8,7 @@ export const profileApi = serverApi.injectEndpoints({
     }),
     getDeletionStatus: build.query<Schemas['DeletionStatus'], void>({
       query: () => ({ url: '/me/deletion' }),
+      // A cached result would disable the request after the user has appointed another admin.
       keepUnusedDataFor: 0,
     }),
     setDeletionRequested: build.mutation<Schemas['Me'], boolean>({

@@ -12,7 +12,7 @@ beforeEach(async () => {
 
 afterEach(() => server.stop());
 
-async function connect(address: string) {
+async function connectToServer(address: string) {
   const { store } = await renderScreen(ChangeServerScreen, { role: null });
   fillFields({ 'Server address': address });
   await pressButton('Connect');
@@ -22,7 +22,7 @@ async function connect(address: string) {
 it('stores an address at which the API answers', async () => {
   server.respond('/auth/options', { body: { registrationOpen: true } });
 
-  const store = await connect(` ${server.url}/ `);
+  const store = await connectToServer(` ${server.url}/ `);
 
   expect(await screen.findByText('Route: Tabs')).toBeOnTheScreen();
   expect(store.getState().account.serverUrl).toBe(server.url);
@@ -34,14 +34,14 @@ it.each([
 ])('refuses an address that serves %s', async (_, body) => {
   server.respond('/auth/options', { body });
 
-  const store = await connect(server.url);
+  const store = await connectToServer(server.url);
 
   expect(await screen.findByText(/No Shiftproof server answered/)).toBeOnTheScreen();
   expect(store.getState().account.serverUrl).toBe('');
 });
 
 it('refuses text that is not an address', async () => {
-  await connect('my server');
+  await connectToServer('my server');
 
   expect(await screen.findByText(/Enter an address like/)).toBeOnTheScreen();
 });

@@ -108,7 +108,7 @@ describe('a signature item', () => {
     fireEvent(canvas, 'responderMove', { nativeEvent: { ...start, pageX: 90 } });
   }
 
-  async function sign(buttonName: string) {
+  async function drawSignature(buttonName: string) {
     await pressButton(buttonName);
     await drawStroke();
     await pressButton('Save');
@@ -148,16 +148,16 @@ describe('a signature item', () => {
   it('is answered by a saved signature', async () => {
     await renderRunScreen([item]);
 
-    await sign('Sign');
+    await drawSignature('Sign');
 
     expect(await screen.findByText('1 of 1 answered')).toBeOnTheScreen();
   });
 
   it('keeps one signature after signing again', async () => {
     const { database } = await renderRunScreen([item]);
-    await sign('Sign');
+    await drawSignature('Sign');
 
-    await sign('Sign again');
+    await drawSignature('Sign again');
 
     expect(await database.read(connection => connection.select().from(media))).toHaveLength(1);
   });

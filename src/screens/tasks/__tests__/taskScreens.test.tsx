@@ -15,7 +15,7 @@ import { TasksScreen } from '../TasksScreen';
 
 const TASK_ID = '00000000-0000-4000-8000-0000000000aa';
 
-async function press(name, role = 'button') {
+async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name }));
 }
 
@@ -71,8 +71,8 @@ describe('TasksScreen', () => {
   it('shows finished tasks on request', async () => {
     await renderList('worker');
 
-    await press('Filter tasks');
-    await press(/Finished tasks/, 'switch');
+    await pressControl('Filter tasks');
+    await pressControl(/Finished tasks/, 'switch');
 
     await expectTitles(['Task finished']);
   });
@@ -80,8 +80,8 @@ describe('TasksScreen', () => {
   it('filters by team', async () => {
     await renderList('supervisor');
 
-    await press('Filter tasks');
-    await press('Bakery', 'radio');
+    await pressControl('Filter tasks');
+    await pressControl('Bakery', 'radio');
 
     await expectTitles(['Task urgent']);
   });
@@ -91,7 +91,7 @@ describe('TaskDetailScreen', () => {
   it('shows an unsent move in the thread', async () => {
     await renderTask(TaskDetailScreen);
 
-    await press('Start');
+    await pressControl('Start');
 
     expect(await screen.findByText(/Maya Osei started this task.*not sent yet/)).toBeOnTheScreen();
   });
@@ -99,8 +99,8 @@ describe('TaskDetailScreen', () => {
   it('asks for a comment before blocking', async () => {
     await renderTask(TaskDetailScreen, { status: 'in_progress' });
 
-    await press('Blocked');
-    await press('Mark blocked');
+    await pressControl('Blocked');
+    await pressControl('Mark blocked');
 
     expect(await screen.findByText('Write a comment first')).toBeOnTheScreen();
   });
@@ -116,7 +116,7 @@ describe('TaskDetailScreen', () => {
   it('lets a worker take an unassigned task', async () => {
     await renderTask(TaskDetailScreen, { assigneeId: null });
 
-    await press('Take this task');
+    await pressControl('Take this task');
 
     expect(await screen.findByRole('button', { name: 'Start' })).toBeOnTheScreen();
   });
@@ -124,9 +124,9 @@ describe('TaskDetailScreen', () => {
   it('cancels after a confirmation', async () => {
     await renderTask(TaskDetailScreen, {}, 'supervisor');
 
-    await press('More actions');
-    await press('Cancel task');
-    await press('Yes, cancel it');
+    await pressControl('More actions');
+    await pressControl('Cancel task');
+    await pressControl('Yes, cancel it');
 
     expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
   });
@@ -143,7 +143,7 @@ describe('TaskDetailScreen', () => {
     await renderTask(TaskDetailScreen);
 
     fireEvent.changeText(await screen.findByLabelText('Write a comment'), 'a'.repeat(2001));
-    await press('Send comment');
+    await pressControl('Send comment');
 
     expect(await screen.findByText('Use 2,000 characters or fewer')).toBeOnTheScreen();
   });
@@ -211,7 +211,7 @@ describe('TaskFormScreen', () => {
   it('creates nothing without a title', async () => {
     const { database } = await renderScreen(TaskFormScreen, { role: 'supervisor', params: {} });
 
-    await press('Create task');
+    await pressControl('Create task');
 
     expect(await screen.findByText('Say what needs doing')).toBeOnTheScreen();
     expect(await database.read(connection => listOpenTasks(connection, SITE_ID))).toEqual([]);
@@ -219,10 +219,10 @@ describe('TaskFormScreen', () => {
 
   it('sends only the fields that the user changed', async () => {
     const { context, database } = await renderTask(TaskFormScreen, {}, 'supervisor');
-    await press('High', 'radio');
+    await pressControl('High', 'radio');
     await editTask(context, TASK_ID, { assigneeId: COLLEAGUE_ID });
 
-    await press('Save changes');
+    await pressControl('Save changes');
     await screen.findByText('Route: Tabs');
 
     const entries = await database.read(connection => connection.select().from(outbox));

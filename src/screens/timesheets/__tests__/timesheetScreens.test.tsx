@@ -73,7 +73,7 @@ describe('with a server', () => {
   });
 });
 
-it('queues an approval and goes back', async () => {
+async function approveWorkSession() {
   const { database } = await renderScreen(WorkSessionScreen, {
     role: 'supervisor',
     params: { workSession },
@@ -81,8 +81,20 @@ it('queues an approval and goes back', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Approve' }));
 
+  return database;
+}
+
+it('queues an approval', async () => {
+  const database = await approveWorkSession();
+
   await screen.findByText('Route: Tabs');
   expect(await listOutboxEntries(database)).toMatchObject([{ payload: { action: 'approve' } }]);
+});
+
+it('goes back after an approval', async () => {
+  await approveWorkSession();
+
+  expect(await screen.findByText('Route: Tabs')).toBeOnTheScreen();
 });
 
 it('offers only a correction for a missed clock-out', async () => {

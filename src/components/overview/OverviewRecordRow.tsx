@@ -123,7 +123,7 @@ function OpenIncidentRow({
 }
 
 /** Shows a record's times in the zone of its own site. */
-export function RecordRow({ record }: { record: OverviewRecord }): ReactElement {
+export function OverviewRecordRow({ record }: { record: OverviewRecord }): ReactElement {
   const site = useWorkspace().sites.find(({ id }) => id === record.siteId);
   const timeFormat = useTimeFormat(site?.timezone);
   switch (record.type) {
