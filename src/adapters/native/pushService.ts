@@ -5,8 +5,8 @@ import { v4 as uuidV4 } from 'uuid';
 import { createEmitter } from '../../utils/emitter';
 import type { PushService } from '../types';
 import { showAlert } from './notifee/alerts';
+import { createShiftService } from './notifee/foregroundService';
 import { replaceReminders } from './notifee/reminders';
-import { createShiftService } from './notifee/shiftService';
 import { listenForTaps } from './notifee/taps';
 
 const TOKEN_KEY = 'push.installationToken';
