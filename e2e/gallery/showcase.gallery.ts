@@ -1,6 +1,6 @@
 import { SAMPLE_PASSWORD } from '../../dev/sampleData/logins';
 import { clockIn } from '../support/clockSteps';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { waitUntilSynced } from '../support/notificationSteps';
 import { getButton, getText, openTab } from '../support/phone';
 import { chooseAnswer, openChecklist, takePhoto, typeAnswer } from '../support/runSteps';
@@ -20,11 +20,18 @@ test("a worker's shift on the sample data", async ({ openPhone }) => {
   if (await getButton(page, 'Clock in').isVisible()) {
     await clockIn(page);
   }
-  await captureScreen(page, 'home-with-tasks');
 
   await openTask(page, 'Replace light in stock room');
   await captureScreen(page, 'tasks-detail-blocked');
+  // The sample data assigns the task by weekday.
+  if (await getButton(page, 'Take this task').isVisible()) {
+    await getButton(page, 'Take this task').click();
+  }
   await getButton(page, 'Back').click();
+  await openTab(page, 'Home');
+  await expect(page.getByRole('status')).toBeHidden();
+  await waitUntilSynced(page);
+  await captureScreen(page, 'home-with-tasks');
 
   await openTab(page, 'Checklists');
   await openTab(page, 'Ad hoc');

@@ -8,6 +8,7 @@ interface TextFiber {
 /**
  * Multiplies each font size and line height by `scale`, as a phone's text size setting does.
  * react-native-web drops the props that cap the scale, so they are read from React's fibers.
+ * `fontScale` stays 1 in a browser, so layouts that depend on it show only at the small viewport.
  * Returns a function that restores the sizes.
  */
 export async function scaleText(page: Page, scale: number) {

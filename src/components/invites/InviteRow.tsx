@@ -30,9 +30,7 @@ export function InviteRow({ invite, onPress }: InviteRowProps): ReactElement {
     <Touchable onPress={() => onPress()} style={styles.row}>
       <IconTile icon={Mail} />
       <Column gap="xs" style={styles.text}>
-        <Typography variant="rowTitle" numberOfLines={1} ellipsizeMode="middle">
-          {email}
-        </Typography>
+        <Typography variant="rowTitle">{email}</Typography>
         <Row gap="sm" wrap>
           <InviteStatusBadge status={status} />
           <Typography variant="detail" color="textMuted" style={styles.details}>

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { Maximize } from 'react-native-feather';
 import { MAX_NAME_LENGTH, MAX_PARAGRAPH_LENGTH } from '../../config/limits';
 import {
@@ -12,6 +11,7 @@ import { ScannerModal } from '../scanner/ScannerModal';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { DecimalField } from '../ui/DecimalField';
+import { FieldRow } from '../ui/FieldRow';
 import { FormTextField } from '../ui/FormTextField';
 import { Column, Row } from '../ui/Layout';
 import { ListGroup } from '../ui/ListGroup';
@@ -35,17 +35,15 @@ function LimitField({ control, name, label }: LimitFieldProps): ReactElement {
     fieldState,
   } = useController({ control, name, rules: { deps: 'max' } });
   return (
-    <Column style={styles.limit}>
-      <DecimalField
-        ref={ref}
-        label={label}
-        placeholder="None"
-        error={fieldState.error?.message}
-        value={value}
-        onChangeText={onChange}
-        onBlur={onBlur}
-      />
-    </Column>
+    <DecimalField
+      ref={ref}
+      label={label}
+      placeholder="None"
+      error={fieldState.error?.message}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+    />
   );
 }
 
@@ -53,10 +51,10 @@ export function NumberLimitFields({ control }: ItemFieldsProps): ReactElement {
   const { field: unit } = useController({ control, name: 'unit' });
   return (
     <>
-      <Row gap="md" align="flex-start" wrap>
+      <FieldRow>
         <LimitField control={control} name="min" label="Minimum" />
         <LimitField control={control} name="max" label="Maximum" />
-      </Row>
+      </FieldRow>
       <Row align="flex-end">
         <Column grow>
           <FormTextField
@@ -140,7 +138,3 @@ export function ItemRuleFields({ control }: ItemFieldsProps): ReactElement {
     </ListGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  limit: { flexGrow: 1, flexBasis: 156 },
-});

@@ -10,6 +10,14 @@ interface TypographyProps extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+// Headings and buttons grow less than body text, so that words fit a line and footers stay short.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.5,
+  heading: 1.7,
+  button: 1.5,
+};
+
 export function Typography({
   variant = 'body',
   color = 'text',
@@ -20,7 +28,7 @@ export function Typography({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />
