@@ -47,7 +47,7 @@ const useStyles = createThemedStyles(colors =>
     count: {
       position: 'absolute',
       top: spacing.xs,
-      right: spacing.xs,
+      left: sizes.touchTarget / 2,
       minWidth: 20,
       alignItems: 'center',
       paddingHorizontal: 3,

@@ -16,7 +16,7 @@ export function TaskHeading({ task }: TaskHeadingProps): ReactElement {
       <Row wrap>
         <Badge icon={Flag} {...PRIORITY_BADGES[task.priority]} />
         <Badge {...STATUS_BADGES[task.status]} />
-        <Badge label={SOURCE_LABELS[task.source]} />
+        {task.source !== 'manual' && <Badge label={SOURCE_LABELS[task.source]} />}
       </Row>
       <Typography role="heading" variant="title">
         {task.title}
