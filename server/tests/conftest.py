@@ -6,11 +6,14 @@ Tests isolate themselves by creating their own organisations, so no table is emp
 from uuid import uuid4
 
 import pytest
+from aiosmtpd.controller import Controller
 from fastapi.testclient import TestClient
 
 from shiftproof.main import create_app
-from shiftproof.settings import Settings
+from shiftproof.settings import JobSettings, Settings
 from tests.support.database import create_temporary_database
+from tests.support.loopback import LOOPBACK_ADDRESS, find_free_port
+from tests.support.mail import Inbox
 from tests.support.tenants import create_tenant
 
 
@@ -59,3 +62,24 @@ def tenant(client):
 @pytest.fixture
 def other_tenant(client):
     return create_tenant(client)
+
+
+@pytest.fixture
+def job_settings(settings):
+    return JobSettings(
+        **settings.model_dump(),
+        celery_broker_url=None,
+        mail_from="Shiftproof <shiftproof@example.com>",
+        smtp_host=LOOPBACK_ADDRESS,
+        smtp_port=find_free_port(),
+        smtp_security="none",
+    )
+
+
+@pytest.fixture
+def inbox(job_settings):
+    handler = Inbox()
+    controller = Controller(handler, hostname=LOOPBACK_ADDRESS, port=job_settings.smtp_port)
+    controller.start()
+    yield handler
+    controller.stop()

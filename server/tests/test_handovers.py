@@ -8,6 +8,7 @@ from tests.support.entries import (
     create_handover_entry,
     create_incident_entry,
     create_move,
+    create_resolution,
     create_task_edit,
     push_task,
 )
@@ -42,11 +43,6 @@ def create_acknowledgement(handover_id, user_id):
     return create_entry(
         "acknowledgements", payload, derive_acknowledgement_id(handover_id, user_id)
     )
-
-
-def create_resolution(incident_id, note="Mopped"):
-    payload = {"action": "resolve", "note": note, "resolvedAt": datetime.now(UTC)}
-    return create_entry("incidents", payload, incident_id)
 
 
 def create_claim(member, task_id):

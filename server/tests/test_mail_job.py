@@ -1,65 +1,21 @@
-import socket
 from datetime import UTC, datetime, timedelta
-from email import message_from_bytes, policy
 
 import pytest
 import time_machine
-from aiosmtpd.controller import Controller
-from celery import Celery
-from sqlalchemy import delete, select, text, update
+from sqlalchemy import select, text, update
 
-from shiftproof.jobs.broker import create_broker_tables, purge_broker_messages
 from shiftproof.jobs.mail import send_pending_mail
 from shiftproof.jobs.pending_rows import get_retry_delay
 from shiftproof.models.mail import PendingMail
 from shiftproof.models.organisation import Org
 from shiftproof.services.mail import queue_mail
-from shiftproof.settings import JobSettings
 from tests.support.accounts import create_email_address, create_invite_code, list_pending_mail
-
-LOOPBACK_ADDRESS = "127.0.0.1"
-
-
-class Inbox:
-    def __init__(self):
-        self.messages = []
-        self.refused_recipients = set()
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 (aiosmtpd's hook name)
-        message = message_from_bytes(envelope.content, policy=policy.default)
-        if self.refused_recipients.intersection(envelope.rcpt_tos):
-            return f"451 Deferred: {' '.join(message.get_content().split())}"
-        self.messages.append(message)
-        return "250 OK"
+from tests.support.mail import delete_pending_mail
 
 
 @pytest.fixture(autouse=True)
 def delete_earlier_mail(session):
-    session.execute(delete(PendingMail))
-    session.commit()
-
-
-@pytest.fixture
-def job_settings(settings):
-    with socket.create_server((LOOPBACK_ADDRESS, 0)) as listener:
-        free_port = listener.getsockname()[1]
-    return JobSettings(
-        **settings.model_dump(),
-        celery_broker_url=None,
-        mail_from="Shiftproof <shiftproof@example.com>",
-        smtp_host=LOOPBACK_ADDRESS,
-        smtp_port=free_port,
-        smtp_security="none",
-    )
-
-
-@pytest.fixture
-def inbox(job_settings):
-    handler = Inbox()
-    controller = Controller(handler, hostname=LOOPBACK_ADDRESS, port=job_settings.smtp_port)
-    controller.start()
-    yield handler
-    controller.stop()
+    delete_pending_mail(session)
 
 
 @pytest.fixture
@@ -194,19 +150,3 @@ def test_mail_claimed_by_another_worker_is_skipped(session, inbox, run_job):
     run_job()
 
     assert inbox.messages == []
-
-
-@pytest.mark.filterwarnings("ignore:The ``noload`` loader strategy")
-def test_purge_deletes_only_consumed_broker_messages(session, job_settings):
-    celery = Celery(broker=f"sqla+{job_settings.database_url}", set_as_current=False)
-    create_broker_tables(session, celery)
-    with celery.connection_for_write() as connection:
-        queue = connection.SimpleQueue("celery")
-        queue.put("consumed")
-        queue.put("waiting")
-        queue.get_nowait().ack()
-        queue.channel.session.close()
-
-    purge_broker_messages(session, job_settings)
-
-    assert session.scalars(text("SELECT visible FROM kombu_message")).all() == [True]

@@ -1,27 +1,15 @@
 from dataclasses import replace
 from hashlib import sha256
-from io import BytesIO
 from uuid import uuid4
 
 import pytest
-from PIL import Image
 
 from shiftproof.domain.enums import Role
 from shiftproof.jobs.media_files import purge_removed_media_files
 from tests.support.entries import create_media_entry, push_task
+from tests.support.media import encode_image, upload_file
 from tests.support.sync import apply_entries, create_entry, pull_documents, push_entries
 from tests.support.tenants import create_member
-
-
-def encode_image(image_format="JPEG", size=(80, 60)):
-    buffer = BytesIO()
-    Image.new("RGB", size, "teal").save(buffer, image_format)
-    return buffer.getvalue()
-
-
-def upload_file(member, media_id, content):
-    fields = {"id": media_id, "orgId": str(member.org_id)}
-    return member.post("/media", data=fields, files={"file": ("photo.jpg", content, "image/jpeg")})
 
 
 @pytest.fixture

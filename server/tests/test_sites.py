@@ -7,31 +7,8 @@ from sqlalchemy import select
 from shiftproof.models.audit import AuditEvent
 from shiftproof.models.organisation import Org, Region, Site
 from shiftproof.models.streams import Stream
+from tests.support.entries import create_site_entry, push_region
 from tests.support.sync import apply_entries, create_edit_entry, create_entry, push_entries
-
-
-def create_site_entry(doc_id=None, **overrides):
-    payload = {
-        "action": "create",
-        "name": "High Street",
-        "regionId": None,
-        "lat": 51.5,
-        "lng": -0.12,
-        "radiusM": 100,
-        "timezone": "Europe/London",
-        "dayStart": "00:00",
-        "supervisorId": None,
-        "archived": False,
-        "updatedAt": datetime.now(UTC),
-    }
-    return create_entry("sites", payload | overrides, doc_id)
-
-
-def create_region(admin):
-    payload = {"action": "create", "name": "North", "updatedAt": datetime.now(UTC)}
-    entry = create_entry("regions", payload)
-    apply_entries(admin, [entry])
-    return entry["docId"]
 
 
 def test_new_site_gets_a_stream(tenant, session):
@@ -72,7 +49,7 @@ def test_time_zone_alias_is_accepted(tenant):
 
 def test_references_to_another_organisation_are_forbidden(tenant, other_tenant):
     entries = [
-        create_site_entry(regionId=create_region(other_tenant.admin)),
+        create_site_entry(regionId=push_region(other_tenant.admin)),
         create_site_entry(supervisorId=other_tenant.admin.user_id),
     ]
 
@@ -86,7 +63,7 @@ def test_unknown_region_is_rejected(tenant):
 
 
 def test_site_in_a_region_deleted_meanwhile_is_stored_without_one(tenant, session):
-    region_id = create_region(tenant.admin)
+    region_id = push_region(tenant.admin)
     apply_entries(tenant.admin, [create_entry("regions", None, region_id)])
     entry = create_site_entry(regionId=region_id)
 
@@ -140,14 +117,14 @@ def test_site_edit_is_audited(tenant, session):
 
 
 def test_region_with_a_site_cannot_be_deleted(tenant):
-    region_id = create_region(tenant.admin)
+    region_id = push_region(tenant.admin)
     entries = [create_site_entry(regionId=region_id), create_entry("regions", None, region_id)]
 
     assert push_entries(tenant.admin, entries) == ["applied", "region_in_use"]
 
 
 def test_region_is_deleted_after_its_site_leaves_in_the_same_batch(tenant, session):
-    region_id = create_region(tenant.admin)
+    region_id = push_region(tenant.admin)
     apply_entries(tenant.admin, [create_edit_entry("sites", tenant.site_id, regionId=region_id)])
     entries = [
         create_edit_entry("sites", tenant.site_id, regionId=None),
@@ -160,7 +137,7 @@ def test_region_is_deleted_after_its_site_leaves_in_the_same_batch(tenant, sessi
 
 
 def test_only_an_admin_renames_a_region(tenant):
-    entry = create_edit_entry("regions", create_region(tenant.admin), name="South")
+    entry = create_edit_entry("regions", push_region(tenant.admin), name="South")
 
     assert push_entries(tenant.supervisor, [entry]) == ["forbidden"]
     assert push_entries(tenant.admin, [entry]) == ["applied"]

@@ -1,18 +1,16 @@
 import logging
-from contextlib import contextmanager
 from dataclasses import replace
 from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-from fastapi import WebSocketDisconnect
-from sqlalchemy import select, text
+from sqlalchemy import text
 
-from shiftproof.models.organisation import Membership
 from shiftproof.services import tokens
-from shiftproof.streams import write_stream
 from shiftproof.sync.event_hub import LISTENER_NAME
 from tests.support.entries import create_handover_entry, create_move, push_task
+from tests.support.members import update_membership
+from tests.support.sockets import open_socket, receive_close_code
 from tests.support.sync import apply_entries
 from tests.support.time_entries import create_work_session
 
@@ -22,34 +20,11 @@ TERMINATE_LISTENER = text(
 ).bindparams(name=LISTENER_NAME)
 
 
-@contextmanager
-def open_socket(member):
-    with member.client.websocket_connect(f"/ws?token={member.access_token}") as socket:
-        yield socket
-
-
 def receive_site_event(socket):
     """Skip events of the org stream, which set-up may still be delivering."""
     while (event := socket.receive_json())["siteId"] is None:
         pass
     return event
-
-
-def receive_close_code(socket):
-    try:
-        while True:
-            socket.receive_json()
-    except WebSocketDisconnect as disconnect:
-        return disconnect.code
-
-
-def update_membership(session, member, **values):
-    with write_stream(session, member.org_id, None) as writer:
-        membership = session.scalar(select(Membership).filter_by(user_id=member.user_id))
-        for name, value in values.items():
-            setattr(membership, name, value)
-        writer.save(membership)
-    session.commit()
 
 
 def test_assignment_reaches_the_sites_members(tenant):

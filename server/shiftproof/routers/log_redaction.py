@@ -6,7 +6,7 @@ import re
 QUERY_PATTERN = re.compile(r"\?\S+")
 
 
-def redact_token(record: logging.LogRecord) -> bool:
+def redact_query(record: logging.LogRecord) -> bool:
     if isinstance(record.args, tuple):
         record.args = tuple(
             QUERY_PATTERN.sub("?[redacted]", value) if isinstance(value, str) else value
@@ -15,8 +15,8 @@ def redact_token(record: logging.LogRecord) -> bool:
     return True
 
 
-def install_token_redaction() -> None:
+def install_query_redaction() -> None:
     for logger_name in ("uvicorn.access", "uvicorn.error"):
-        logging.getLogger(logger_name).addFilter(redact_token)
+        logging.getLogger(logger_name).addFilter(redact_query)
     # Authlib logs PKCE verifiers at the debug level.
     logging.getLogger("authlib").setLevel(logging.INFO)

@@ -13,7 +13,7 @@ from fastapi.websockets import WebSocketState
 from shiftproof.database import OPERATIONAL_ERRORS
 from shiftproof.errors import ApiError
 from shiftproof.routers.dependencies import SettingsDependency, reserve_database_connection
-from shiftproof.routers.log_redaction import install_token_redaction
+from shiftproof.routers.log_redaction import install_query_redaction
 from shiftproof.schemas.sync import RealtimeEvent
 from shiftproof.services.tenancy import Caller, load_callers
 from shiftproof.services.tokens import TokenClaims, decode_token
@@ -21,12 +21,12 @@ from shiftproof.sync.event_hub import EventHub, Signal, Subscription
 
 CLOSE_INVALID_TOKEN = 4401
 CLOSE_MEMBERSHIP_ENDED = 4403
-LISTENER_TIMEOUT_S = 5
+LISTENER_TIMEOUT_SECONDS = 5
 
 
 @asynccontextmanager
 async def run_event_hub(app: FastAPI) -> AsyncIterator[dict[str, EventHub]]:
-    install_token_redaction()
+    install_query_redaction()
     hub = EventHub(app.state.settings.database_url)
     listener = asyncio.create_task(hub.run_listener())
     yield {"event_hub": hub}
@@ -80,7 +80,7 @@ async def serve_socket(socket: WebSocket, claims: TokenClaims) -> int:
     """Accept the socket only once it is subscribed, so a pull made on open misses nothing."""
     hub: EventHub = socket.state.event_hub
     try:
-        await asyncio.wait_for(hub.is_listening.wait(), LISTENER_TIMEOUT_S)
+        await asyncio.wait_for(hub.is_listening.wait(), LISTENER_TIMEOUT_SECONDS)
     except TimeoutError:
         return status.WS_1013_TRY_AGAIN_LATER
     subscription = hub.subscribe(claims.user_id)

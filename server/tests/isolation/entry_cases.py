@@ -4,8 +4,6 @@ Each builds an entry from two `SiteRecords`: the named field holds an id of `tar
 other field an id of `own`. With the same records as both, the entry is valid.
 """
 
-from datetime import UTC, datetime
-
 from pydantic_core import to_jsonable_python
 
 from tests.support.entries import (
@@ -14,7 +12,10 @@ from tests.support.entries import (
     create_incident_entry,
     create_media_entry,
     create_move,
+    create_region_entry,
+    create_resolution,
     create_shift_entry,
+    create_site_entry,
     create_task_edit,
     create_task_entry,
     create_team_entry,
@@ -29,7 +30,6 @@ from tests.support.sync import create_edit_entry, create_entry
 from tests.support.templates import create_item, create_template_entry, create_version_entry
 from tests.support.time_entries import create_clock_in, create_location_fix
 from tests.support.time_reviews import create_approval
-from tests.test_sites import create_site_entry
 
 # Only the server writes these.
 READ_ONLY_COLLECTIONS = ["members", "auditEvents"]
@@ -37,16 +37,6 @@ READ_ONLY_COLLECTIONS = ["members", "auditEvents"]
 
 def reuse_id(entry, doc_id):
     return entry | {"docId": to_jsonable_python(doc_id)}
-
-
-def create_resolution(incident_id):
-    payload = {"action": "resolve", "note": None, "resolvedAt": datetime.now(UTC)}
-    return create_entry("incidents", payload, incident_id)
-
-
-def create_region_entry():
-    payload = {"action": "create", "name": "North", "updatedAt": datetime.now(UTC)}
-    return create_entry("regions", payload)
 
 
 def create_clock_out_approval(own, target):

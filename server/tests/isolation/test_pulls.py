@@ -44,7 +44,10 @@ def test_another_organisation_pulls_none_of_the_documents(collection, owner, out
 @pytest.mark.parametrize("name", ["other site's supervisor", "other site's worker"])
 @pytest.mark.parametrize("collection", SITE_STREAM_COLLECTIONS)
 def test_another_site_pulls_none_of_the_documents(collection, name, owner, outsiders):
-    assert pull_ids(owner.admin, collection).isdisjoint(pull_ids(outsiders[name], collection))
+    owned_ids = pull_ids(owner.admin, collection)
+
+    assert owned_ids
+    assert owned_ids.isdisjoint(pull_ids(outsiders[name], collection))
 
 
 @pytest.mark.parametrize("collection", ["shifts", "timeEntries", "timeReviews"])

@@ -3,7 +3,7 @@ from dataclasses import replace
 import pytest
 
 from tests.support.entries import push_task
-from tests.test_socket import open_socket, receive_close_code
+from tests.support.sockets import open_socket, receive_close_code
 
 
 def receive_events_until(socket, doc_id):

@@ -12,6 +12,7 @@ from tests.support.entries import (
     create_incident_entry,
     create_move,
     create_shift_entry,
+    create_site_entry,
     create_task_edit,
     create_task_entry,
     create_team_entry,
@@ -24,7 +25,6 @@ from tests.support.templates import create_item, create_template, create_templat
 from tests.support.tenants import MemberClient, create_member, create_site
 from tests.support.time_entries import create_work_session
 from tests.support.time_reviews import create_approval, create_correction, push_flagged_clock_in
-from tests.test_sites import create_site_entry
 
 PERIOD = {"fromDate": "2026-01-05", "toDate": "2026-01-11"}
 

@@ -23,10 +23,10 @@ from tests.support.entries import (
     push_task,
 )
 from tests.support.members import pull_member, remove_member, run_job, update_member
+from tests.support.sockets import open_socket, receive_close_code
 from tests.support.sync import apply_entries, pull_documents, pull_page
 from tests.support.tenants import create_member
 from tests.support.time_entries import create_work_session
-from tests.test_socket import open_socket, receive_close_code
 
 
 @pytest.fixture

@@ -7,9 +7,14 @@ import time_machine
 
 from shiftproof.jobs.deletions import RESEND_DELAY, delete_due_accounts
 from shiftproof.rotate_epoch import rotate_epochs
-from tests.members.test_deletion import find_tables_containing
 from tests.support.entries import push_task
-from tests.support.members import delete_account, expire_deletion_delay, rename_user, run_job
+from tests.support.members import (
+    delete_account,
+    expire_deletion_delay,
+    find_tables_containing,
+    rename_user,
+    run_job,
+)
 from tests.support.sync import pull_documents
 
 

@@ -3,12 +3,11 @@ from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import Text, cast, select, update
+from sqlalchemy import update
 
 from shiftproof.domain.enums import Role
 from shiftproof.domain.ids import derive_former_member_id
 from shiftproof.jobs import deletions
-from shiftproof.models.base import Base
 from shiftproof.models.departures import PendingDeletion
 from shiftproof.models.organisation import Site
 from shiftproof.services.inspection_packs import get_export_directory
@@ -21,7 +20,14 @@ from tests.support.entries import (
     create_team_entry,
     push_task,
 )
-from tests.support.members import delete_account, pull_member, remove_member, run_job
+from tests.support.media import encode_image, upload_file
+from tests.support.members import (
+    delete_account,
+    find_tables_containing,
+    pull_member,
+    remove_member,
+    run_job,
+)
 from tests.support.rows import RowFactory, store_rows
 from tests.support.runs import prepare_run
 from tests.support.sync import (
@@ -41,7 +47,6 @@ from tests.support.time_entries import (
     get_instant,
 )
 from tests.support.time_reviews import create_correction, push_flagged_clock_in
-from tests.test_media_files import encode_image, upload_file
 
 LOCATION_FIX = create_location_fix(lat=51.5987654, lng=-0.1298765)
 REASON = "Delayed at the fracture clinic"
@@ -130,18 +135,6 @@ def deletion(client):
     cursor = pull_page(tenant.colleague)["cursor"]
     delete_account(leaver.member)
     return Deletion(tenant, leaver, pull_page(tenant.colleague, cursor))
-
-
-def find_tables_containing(session, search_text, org_id):
-    """Search the text form of every row, apart from those of other tests' organisations."""
-    table_names = []
-    for table in Base.metadata.tables.values():
-        query = select(table).where(cast(table.table_valued(), Text).icontains(search_text))
-        if "org_id" in table.c:
-            query = query.where(table.c.org_id == org_id)
-        if session.execute(query).first():
-            table_names.append(table.name)
-    return table_names
 
 
 def list_stored_files(settings, org_id):

@@ -23,8 +23,8 @@ from tests.support.notifications import (
     list_notifications,
     send_receipts,
 )
+from tests.support.sockets import open_socket
 from tests.support.sync import apply_entries
-from tests.test_socket import open_socket
 
 # Claims the pending rows, reports that, and then blocks before its commit.
 BLOCKED_WORKER_SOURCE = """

@@ -3,13 +3,13 @@ from uuid import uuid4
 import pytest
 
 from shiftproof.models.accounts import User
+from tests.support.members import update_membership
 from tests.support.notifications import (
     assign_task,
     change_preferences,
     list_notifications,
     send_receipts,
 )
-from tests.test_socket import update_membership
 
 
 @pytest.fixture

@@ -20,8 +20,8 @@ from tests.support.accounts import (
     send_invite,
     sign_in,
 )
+from tests.support.mail import delete_pending_mail
 from tests.support.oidc_provider import parse_query, run_provider
-from tests.test_mail_job import delete_earlier_mail, inbox, job_settings  # noqa: F401 (fixtures)
 
 
 def post_json(http_client, path, headers=None, **body):
@@ -138,7 +138,8 @@ def test_api_log_holds_no_secret(client, settings, session, tenant, tmp_path):
     assert [secret for secret in secrets if secret in log] == []
 
 
-def test_mail_job_log_holds_no_code(client, session, tenant, inbox, job_settings, caplog):  # noqa: F811
+def test_mail_job_log_holds_no_code(client, session, tenant, inbox, job_settings, caplog):
+    delete_pending_mail(session)
     invited_email, reset_email = create_email_address(), create_email_address()
     send_invite(tenant.admin, invited_email)
     register_user(client, email=reset_email)

@@ -103,3 +103,37 @@ def create_shift_entry(user_id, **overrides):
 def create_team_entry(member_ids):
     payload = {"name": "Bakery", "memberIds": member_ids, "updatedAt": datetime.now(UTC)}
     return create_entry("teams", {"action": "create", **payload})
+
+
+def create_site_entry(doc_id=None, **overrides):
+    payload = {
+        "action": "create",
+        "name": "High Street",
+        "regionId": None,
+        "lat": 51.5,
+        "lng": -0.12,
+        "radiusM": 100,
+        "timezone": "Europe/London",
+        "dayStart": "00:00",
+        "supervisorId": None,
+        "archived": False,
+        "updatedAt": datetime.now(UTC),
+    }
+    return create_entry("sites", payload | overrides, doc_id)
+
+
+def create_region_entry():
+    payload = {"action": "create", "name": "North", "updatedAt": datetime.now(UTC)}
+    return create_entry("regions", payload)
+
+
+def push_region(admin):
+    """Create a region and return its id."""
+    entry = create_region_entry()
+    apply_entries(admin, [entry])
+    return entry["docId"]
+
+
+def create_resolution(incident_id, note="Mopped"):
+    payload = {"action": "resolve", "note": note, "resolvedAt": datetime.now(UTC)}
+    return create_entry("incidents", payload, incident_id)

@@ -11,6 +11,7 @@ from shiftproof.jobs.inspection_packs import build_queued_packs
 from shiftproof.jobs.runner import run_job
 from shiftproof.jobs.schedule import Job
 from tests.support.entries import create_media_entry
+from tests.support.media import upload_file
 from tests.support.sync import apply_entries
 
 NOON = datetime(2026, 3, 2, 12, tzinfo=UTC)
@@ -28,9 +29,7 @@ def attach_photo(member, parent_collection, parent_id, content=None):
     entry = create_media_entry(parent_collection, parent_id)
     apply_entries(member, [entry])
     if content:
-        fields = {"id": entry["docId"], "orgId": str(member.org_id)}
-        files = {"file": ("photo.jpg", content, "image/jpeg")}
-        member.post("/media", data=fields, files=files).raise_for_status()
+        upload_file(member, entry["docId"], content).raise_for_status()
     return entry["docId"]
 
 

@@ -3,11 +3,14 @@
 from datetime import UTC, datetime
 
 from pydantic_core import to_jsonable_python
-from sqlalchemy import update
+from sqlalchemy import Text, cast, select, update
 
 from shiftproof.jobs.deletions import delete_due_accounts
 from shiftproof.models.accounts import User
+from shiftproof.models.base import Base
+from shiftproof.models.organisation import Membership
 from shiftproof.services.profile import DELETION_DELAY
+from shiftproof.streams import write_stream
 from tests.support.sync import pull_documents
 
 
@@ -45,3 +48,24 @@ def expire_deletion_delay(member, delay=DELETION_DELAY):
 def delete_account(member, delay=DELETION_DELAY):
     expire_deletion_delay(member, delay)
     run_job(member.client, delete_due_accounts)
+
+
+def update_membership(session, member, **values):
+    with write_stream(session, member.org_id, None) as writer:
+        membership = session.scalar(select(Membership).filter_by(user_id=member.user_id))
+        for name, value in values.items():
+            setattr(membership, name, value)
+        writer.save(membership)
+    session.commit()
+
+
+def find_tables_containing(session, search_text, org_id):
+    """Search the text form of every row, apart from those of other tests' organisations."""
+    table_names = []
+    for table in Base.metadata.tables.values():
+        query = select(table).where(cast(table.table_valued(), Text).icontains(search_text))
+        if "org_id" in table.c:
+            query = query.where(table.c.org_id == org_id)
+        if session.execute(query).first():
+            table_names.append(table.name)
+    return table_names

@@ -18,6 +18,7 @@ from tests.support.entries import (
     create_shift_entry,
     create_task_entry,
     create_team_entry,
+    push_region,
 )
 from tests.support.exports import attach_photo, build_pack, encode_photo
 from tests.support.runs import prepare_run
@@ -26,7 +27,6 @@ from tests.support.templates import create_item, create_template
 from tests.support.tenants import MemberClient, create_member
 from tests.support.time_entries import create_clock_in, create_clock_out, create_location_fix
 from tests.support.time_reviews import create_approval, push_flagged_clock_in
-from tests.test_sites import create_region
 
 MARKER = "Confidential"
 # Each work session starts a day before the previous one, so none falls inside an open one.
@@ -65,7 +65,7 @@ class SiteRecords:
         return entry["docId"]
 
     def push_region(self):
-        return create_region(self.admin)
+        return push_region(self.admin)
 
     def push_team(self):
         return self.push(create_team_entry([self.member.user_id]), self.admin)

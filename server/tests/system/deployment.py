@@ -16,14 +16,9 @@ from websockets.sync.client import connect
 
 from shiftproof.database import create_session_factory
 from shiftproof.settings import Settings
+from tests.support.loopback import LOOPBACK_ADDRESS, find_free_port
 from tests.system.inbox import Inbox
-from tests.system.processes import (
-    LOOPBACK_ADDRESS,
-    TIMEOUT_SECONDS,
-    Process,
-    find_free_port,
-    wait_until,
-)
+from tests.system.processes import TIMEOUT_SECONDS, Process, wait_until
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 CELERY_COMMAND = ["celery", "--quiet", "--app", "shiftproof.jobs.celery_app"]

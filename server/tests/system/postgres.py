@@ -9,7 +9,8 @@ from pathlib import Path
 
 import psycopg
 
-from tests.system.processes import LOOPBACK_ADDRESS, Process, find_free_port, wait_until
+from tests.support.loopback import LOOPBACK_ADDRESS, find_free_port
+from tests.system.processes import Process, wait_until
 
 # PostgreSQL refuses to run as root.
 OWNER = "postgres" if os.geteuid() == 0 else None

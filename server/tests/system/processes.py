@@ -1,10 +1,8 @@
 """Child processes on loopback, and waiting for their state."""
 
-import socket
 import subprocess
 import time
 
-LOOPBACK_ADDRESS = "127.0.0.1"
 # Only a failing test waits this long.
 TIMEOUT_SECONDS = 120
 POLL_INTERVAL_SECONDS = 0.05
@@ -15,11 +13,6 @@ def wait_until(condition, description):
     while not condition():
         assert time.monotonic() < deadline, f"timed out waiting until {description}"
         time.sleep(POLL_INTERVAL_SECONDS)
-
-
-def find_free_port():
-    with socket.create_server((LOOPBACK_ADDRESS, 0)) as listener:
-        return listener.getsockname()[1]
 
 
 class Process:

@@ -11,16 +11,11 @@ from celery import Celery
 
 from tests.support.accounts import create_email_address, send_invite, sign_in
 from tests.support.exports import attach_photo
+from tests.support.loopback import LOOPBACK_ADDRESS, find_free_port
 from tests.support.notifications import assign_task
 from tests.system.deployment import open_socket, receive_event
 from tests.system.load import download_file, encode_random_photo
-from tests.system.processes import (
-    LOOPBACK_ADDRESS,
-    TIMEOUT_SECONDS,
-    Process,
-    find_free_port,
-    wait_until,
-)
+from tests.system.processes import TIMEOUT_SECONDS, Process, wait_until
 
 MESSAGE_COUNT = 20
 

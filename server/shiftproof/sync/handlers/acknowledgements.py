@@ -10,7 +10,7 @@ from shiftproof.schemas.handovers import AcknowledgementEntry
 from shiftproof.sync.context import Handler, PushContext
 
 
-def preload_entries(context: PushContext, entries: Sequence[AcknowledgementEntry]) -> None:
+def preload_rows(context: PushContext, entries: Sequence[AcknowledgementEntry]) -> None:
     context.rows.load(Handover, [entry.payload.handover_id for entry in entries])
 
 
@@ -37,4 +37,4 @@ def apply_entry(context: PushContext, entry: AcknowledgementEntry) -> EntryOutco
     return EntryOutcome.APPLIED
 
 
-HANDLER = Handler(Acknowledgement, apply_entry, preload_entries)
+HANDLER = Handler(Acknowledgement, apply_entry, preload_rows)

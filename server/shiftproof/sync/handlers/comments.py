@@ -8,7 +8,7 @@ from shiftproof.schemas.tasks import CommentEntry
 from shiftproof.sync.context import Handler, PushContext
 
 
-def preload_entries(context: PushContext, entries: Sequence[CommentEntry]) -> None:
+def preload_rows(context: PushContext, entries: Sequence[CommentEntry]) -> None:
     context.rows.load(Task, [entry.payload.task_id for entry in entries])
 
 
@@ -34,4 +34,4 @@ def apply_entry(context: PushContext, entry: CommentEntry) -> EntryOutcome:
     return EntryOutcome.APPLIED
 
 
-HANDLER = Handler(Comment, apply_entry, preload_entries)
+HANDLER = Handler(Comment, apply_entry, preload_rows)

@@ -16,7 +16,7 @@ from shiftproof.schemas.handovers import HandoverEntry
 from shiftproof.sync.context import Handler, PushContext
 
 
-def preload_entries(context: PushContext, entries: Sequence[HandoverEntry]) -> None:
+def preload_rows(context: PushContext, entries: Sequence[HandoverEntry]) -> None:
     payloads = [entry.payload for entry in entries]
     rows = context.rows
     rows.load(Task, [task_id for payload in payloads for task_id in payload.carried_task_ids])
@@ -76,4 +76,4 @@ def apply_entry(context: PushContext, entry: HandoverEntry) -> EntryOutcome:
     return EntryOutcome.APPLIED
 
 
-HANDLER = Handler(Handover, apply_entry, preload_entries)
+HANDLER = Handler(Handover, apply_entry, preload_rows)

@@ -30,7 +30,7 @@ PARENT_MODELS: dict[MediaParent, type[Parent]] = {
 MAX_MEDIA_COUNT = 5
 
 
-def preload_entries(context: PushContext, entries: Sequence[MediaEntry]) -> None:
+def preload_rows(context: PushContext, entries: Sequence[MediaEntry]) -> None:
     rows = context.rows
     references: list[Media | MediaCreate] = [
         entry.payload for entry in entries if isinstance(entry.payload, MediaCreate)
@@ -132,4 +132,4 @@ def apply_entry(context: PushContext, entry: MediaEntry) -> EntryOutcome:
     return EntryOutcome.SUPERSEDED if media else create_media(context, entry, entry.payload)
 
 
-HANDLER = Handler(Media, apply_entry, preload_entries)
+HANDLER = Handler(Media, apply_entry, preload_rows)

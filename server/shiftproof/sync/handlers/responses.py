@@ -19,7 +19,7 @@ from shiftproof.sync.corrective_tasks import (
 )
 
 
-def preload_entries(context: PushContext, entries: Sequence[ResponseEntry]) -> None:
+def preload_rows(context: PushContext, entries: Sequence[ResponseEntry]) -> None:
     context.rows.load(Run, [entry.payload.run_id for entry in entries])
     context.rows.load(TemplateVersion, [entry.payload.template_version_id for entry in entries])
     preload_corrective_tasks(context, [entry.payload.run_id for entry in entries])
@@ -99,4 +99,4 @@ def apply_entry(context: PushContext, entry: ResponseEntry) -> EntryOutcome:
     return EntryOutcome.APPLIED
 
 
-HANDLER = Handler(ItemResponse, apply_entry, preload_entries)
+HANDLER = Handler(ItemResponse, apply_entry, preload_rows)

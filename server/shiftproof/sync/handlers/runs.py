@@ -27,7 +27,7 @@ from shiftproof.sync.corrective_tasks import create_corrective_tasks, preload_co
 MAX_DATE_DIFFERENCE_DAYS = 1
 
 
-def preload_entries(context: PushContext, entries: Sequence[RunEntry]) -> None:
+def preload_rows(context: PushContext, entries: Sequence[RunEntry]) -> None:
     ended_run_ids = [
         entry.doc_id for entry in entries if entry.payload.action in ("complete", "abandon")
     ]
@@ -189,4 +189,4 @@ def apply_entry(context: PushContext, entry: RunEntry) -> EntryOutcome:
     return abandon_run(context, entry, entry.payload)
 
 
-HANDLER = Handler(Run, apply_entry, preload_entries)
+HANDLER = Handler(Run, apply_entry, preload_rows)

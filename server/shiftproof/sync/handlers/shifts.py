@@ -20,7 +20,7 @@ def get_requested_user_id(entry: ShiftEntry) -> UUID | None:
     return payload.user_id if payload.action == "create" else payload.changes.get("user_id")
 
 
-def preload_entries(context: PushContext, entries: Sequence[ShiftEntry]) -> None:
+def preload_rows(context: PushContext, entries: Sequence[ShiftEntry]) -> None:
     context.load_members(get_requested_user_id(entry) for entry in entries)
 
 
@@ -67,4 +67,4 @@ def apply_entry(context: PushContext, entry: ShiftEntry) -> EntryOutcome:
     return outcome
 
 
-HANDLER = Handler(Shift, apply_entry, preload_entries)
+HANDLER = Handler(Shift, apply_entry, preload_rows)

@@ -28,7 +28,7 @@ def get_requested_assignee_id(entry: TaskEntry) -> UUID | None:
     return entry.payload.changes.get("assignee_id") if entry.payload.action == "edit" else None
 
 
-def preload_entries(context: PushContext, entries: Sequence[TaskEntry]) -> None:
+def preload_rows(context: PushContext, entries: Sequence[TaskEntry]) -> None:
     context.load_members(get_requested_assignee_id(entry) for entry in entries)
     moved_ids = [entry.doc_id for entry in entries if entry.payload.action == "changeStatus"]
     preload_moves(context, moved_ids)
@@ -142,4 +142,4 @@ def apply_entry(context: PushContext, entry: TaskEntry) -> EntryOutcome:
     return move_task(context, entry, entry.payload)
 
 
-HANDLER = Handler(Task, apply_entry, preload_entries)
+HANDLER = Handler(Task, apply_entry, preload_rows)

@@ -20,7 +20,7 @@ def list_requested_member_ids(entry: TeamEntry) -> list[UUID]:
     return payload.changes.get("member_ids", [])
 
 
-def preload_entries(context: PushContext, entries: Sequence[TeamEntry]) -> None:
+def preload_rows(context: PushContext, entries: Sequence[TeamEntry]) -> None:
     id_lists = [list_requested_member_ids(entry) for entry in entries]
     id_lists += [team.member_ids for team in context.rows.list_loaded(Team)]
     context.load_members(user_id for user_ids in id_lists for user_id in user_ids)
@@ -70,4 +70,4 @@ def apply_entry(context: PushContext, entry: TeamEntry) -> EntryOutcome:
     return edit_team(context, entry, team, payload) if team else EntryOutcome.SUPERSEDED
 
 
-HANDLER = Handler(Team, apply_entry, preload_entries)
+HANDLER = Handler(Team, apply_entry, preload_rows)
