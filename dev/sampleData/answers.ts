@@ -43,7 +43,8 @@ export function addAnswer(
   const failureProbability = item.critical ? CRITICAL_FAILURE_PROBABILITY : FAILURE_PROBABILITY;
   const failure = random.nextBoolean(failureProbability) ? definition.failure : undefined;
   const value =
-    failure?.value ?? random.nextElement<Failure['value']>(definition.values ?? [item.expectedCode ?? true]);
+    failure?.value ??
+    random.nextElement<Failure['value']>(definition.values ?? [item.expectedCode ?? true]);
   const scanFormat = random.nextBoolean(MANUAL_SCAN_PROBABILITY) ? MANUAL_SCAN_FORMAT : 'qr';
 
   if (typeof value === 'number' && random.nextBoolean(TYPING_ERROR_PROBABILITY)) {

@@ -29,7 +29,10 @@ const KIND_LABELS = {
 };
 
 /** Starts on any tab. */
-export async function openManageScreen(page: Page, name: 'Templates' | 'Sites' | 'Regions' | 'Teams') {
+export async function openManageScreen(
+  page: Page,
+  name: 'Templates' | 'Sites' | 'Regions' | 'Teams',
+) {
   await openTab(page, 'Manage');
   await getButton(page, new RegExp(`^${name}`)).click();
 }

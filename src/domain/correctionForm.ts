@@ -21,7 +21,10 @@ export interface Correction {
 
 const MAX_CORRECTED_DURATION_MS = 24 * 3_600_000;
 
-export function createCorrectionValues({ start, end }: SessionTimes, timeZone: string): CorrectionValues {
+export function createCorrectionValues(
+  { start, end }: SessionTimes,
+  timeZone: string,
+): CorrectionValues {
   return {
     startDate: getSiteDate(new Date(start), timeZone),
     startTime: getSiteTimeOfDay(new Date(start), timeZone),
@@ -32,7 +35,12 @@ export function createCorrectionValues({ start, end }: SessionTimes, timeZone: s
 }
 
 /** An untouched time keeps its instant, because daylight saving shows some times twice. */
-function resolveInstant(date: string, time: string, current: string | null, timeZone: string): string {
+function resolveInstant(
+  date: string,
+  time: string,
+  current: string | null,
+  timeZone: string,
+): string {
   const isUntouched =
     current !== null &&
     getSiteDate(new Date(current), timeZone) === date &&

@@ -30,7 +30,13 @@ export const DESTINATIONS: Record<NotificationKind, NotificationDestination> = {
   entry_to_review: 'reviews',
 };
 
-export function createTarget({ id, orgId, siteId, kind, docId }: NotificationItem): NotificationTarget {
+export function createTarget({
+  id,
+  orgId,
+  siteId,
+  kind,
+  docId,
+}: NotificationItem): NotificationTarget {
   return { destination: DESTINATIONS[kind], orgId, siteId, docId, notificationId: id };
 }
 
@@ -43,7 +49,11 @@ export function createSiteTimeFormat(
 }
 
 /** Names the date, because an alert that says "today" may be read tomorrow. */
-function describeShifts(item: NotificationItem, verb: string, format: TimeFormat): NotificationText {
+function describeShifts(
+  item: NotificationItem,
+  verb: string,
+  format: TimeFormat,
+): NotificationText {
   const { itemCount, shiftStart, shiftEnd, timezone } = item;
   if (itemCount > 1 || !shiftStart || !shiftEnd) {
     return { title: `${formatCount(itemCount, 'shift')} ${verb}`, body: 'Check your shift plan' };

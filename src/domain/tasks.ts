@@ -51,7 +51,7 @@ export function isTaskOpen(task: { status: TaskStatus }): boolean {
   return OPEN_TASK_STATUSES.includes(task.status);
 }
 
-export function isTaskOverdue(task: ScheduledTask, now: Date): boolean {
+export function isTaskOverdue(task: Pick<ScheduledTask, 'status' | 'dueAt'>, now: Date): boolean {
   return isTaskOpen(task) && task.dueAt !== null && new Date(task.dueAt) < now;
 }
 

@@ -5,20 +5,17 @@ import { useAppSelector } from '../hooks/app/useStore';
 import { WorkspaceContext } from '../hooks/sites/useWorkspace';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
-import {
-  accountRoutes,
-  memberRoutes,
-  serverSetupRoutes,
-  signedOutRoutes,
-} from './routes/accountRoutes';
+import { accountRoutes, serverSetupRoutes, signedOutRoutes } from './routes/accountRoutes';
 import { checklistRoutes } from './routes/checklistRoutes';
 import { clockRoutes } from './routes/clockRoutes';
 import { exportRoutes } from './routes/exportRoutes';
 import { handoverRoutes } from './routes/handoverRoutes';
 import { manageRoutes, siteEditorRoutes } from './routes/manageRoutes';
 import { inboxRoutes } from './routes/inboxRoutes';
+import { inviteRoutes } from './routes/inviteRoutes';
 import { overviewRoutes } from './routes/overviewRoutes';
-import { peopleRoutes, profileRoutes } from './routes/peopleRoutes';
+import { peopleRoutes } from './routes/peopleRoutes';
+import { profileRoutes } from './routes/profileRoutes';
 import { runRoutes } from './routes/runRoutes';
 import { shiftRoutes } from './routes/shiftRoutes';
 import { syncRoutes } from './routes/syncRoutes';
@@ -58,7 +55,7 @@ export function RootNavigator(): ReactElement {
           {manageRoutes}
           {overviewRoutes}
           {timesheetRoutes}
-          {memberRoutes}
+          {inviteRoutes}
           {peopleRoutes}
         </>
       )}

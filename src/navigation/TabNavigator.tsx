@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { isManager } from '../domain/permissions';
 import { useReopenInterruptedIncident } from '../hooks/incidents/useReopenInterruptedIncident';
-import { useReopenInterruptedRun } from '../hooks/runs/useRunRecovery';
+import { useReopenInterruptedRun } from '../hooks/runs/useReopenInterruptedRun';
 import { useWorkspace } from '../hooks/sites/useWorkspace';
 import { ChecklistsScreen } from '../screens/checklists/ChecklistsScreen';
 import { HandoverScreen } from '../screens/handover/HandoverScreen';

@@ -54,8 +54,8 @@ function useSubtitle({ state, date, dueTime, checklist, overview }: ChecklistRow
   if (run.status === 'abandoned') {
     return joinDetails(`Abandoned ${byActor}`, describeProgress(overview));
   }
-  const lead = checklist ? due : `Started ${formatDayAndTime(run.startedAt)} ${byActor}`;
-  return joinDetails(lead, describeProgress(overview));
+  const prefix = checklist ? due : `Started ${formatDayAndTime(run.startedAt)} ${byActor}`;
+  return joinDetails(prefix, describeProgress(overview));
 }
 
 export function ChecklistListRow({ row, onPress }: ChecklistListRowProps): ReactElement {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Clipboard, Plus } from 'react-native-feather';
+import { isManager } from '../../domain/permissions';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -17,7 +18,7 @@ export function NoChecklistsState(emptyStateProps: NoChecklistsStateProps): Reac
   const { member } = useWorkspace();
   return (
     <EmptyState icon={Clipboard} {...emptyStateProps}>
-      {member.role !== 'worker' && (
+      {isManager(member) && (
         <Button
           label="Create a checklist"
           variant="secondary"

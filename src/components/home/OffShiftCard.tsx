@@ -23,9 +23,9 @@ export function OffShiftCard(): ReactElement {
   let headline = 'Ready to start?';
   let detail = `Clock in when you arrive at ${site.name}`;
   if (shift) {
-    const isNear = Date.parse(shift.scheduledStart) - now.getTime() < COUNTDOWN_LIMIT_MS;
+    const showsCountdown = Date.parse(shift.scheduledStart) - now.getTime() < COUNTDOWN_LIMIT_MS;
     headline = capitalize(formatShiftDayAndHours(shift, timeFormat));
-    detail = isNear ? describeShiftTiming(shift, now) : `Your next shift at ${site.name}`;
+    detail = showsCountdown ? describeShiftTiming(shift, now) : `Your next shift at ${site.name}`;
   }
   return (
     <ShiftCardFrame status="off" headline={headline} detail={detail}>

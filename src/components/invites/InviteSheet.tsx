@@ -38,15 +38,15 @@ export function InviteSheet({ invite, onClose }: InviteSheetProps): ReactElement
   const [isRevoking, setIsRevoking] = useState(false);
   const [resendInvite] = useResendInviteMutation();
   const [revokeInvite] = useRevokeInviteMutation();
-  const address = { orgId: org.id, inviteId: invite.id };
+  const inviteKey = { orgId: org.id, inviteId: invite.id };
 
   const resendAction = useAction(async () => {
-    await resendInvite(address).unwrap();
+    await resendInvite(inviteKey).unwrap();
     showSuccess(`New code on its way to ${invite.email}`);
     onClose();
   });
   const revokeAction = useAction(async () => {
-    await revokeInvite(address).unwrap();
+    await revokeInvite(inviteKey).unwrap();
     showSuccess('Invite revoked');
     onClose();
   });

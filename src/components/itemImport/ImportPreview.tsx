@@ -24,7 +24,7 @@ interface ImportPreviewProps {
   onBack: () => void;
 }
 
-function describeObstacle(
+function getImportError(
   options: ImportOptions,
   itemCount: number,
   existingItemCount: number,
@@ -53,9 +53,11 @@ export function ImportPreview({
     options.mapping.length > 1 || sheetField ? 'columns' : 'items',
   );
   const { items, problems } = useMemo(() => convertSheet(sheet, options), [sheet, options]);
-  const obstacle = describeObstacle(options, items.length, existingItemCount);
-  const obstacleBanner = obstacle && <Banner tone="danger" icon={AlertCircle} message={obstacle} />;
-  const isReady = obstacle === null && problems.length === 0 && items.length > 0;
+  const importError = getImportError(options, items.length, existingItemCount);
+  const errorBanner = importError && (
+    <Banner tone="danger" icon={AlertCircle} message={importError} />
+  );
+  const isReady = importError === null && problems.length === 0 && items.length > 0;
 
   const header = (
     <ScreenHeader title="Check the import" onLeadingPress={onBack}>
@@ -83,7 +85,7 @@ export function ImportPreview({
         header={header}
         footer={<Button label="Confirm columns" arrow onPress={() => setTab('items')} />}
       >
-        {obstacleBanner}
+        {errorBanner}
         {sheetField}
         <ColumnFields rows={sheet.rows} options={options} onChange={setOptions} />
       </Screen>
@@ -106,12 +108,12 @@ export function ImportPreview({
         items={items.map((item, index) => ({ ...item, id: String(index) }))}
         header={
           <Column>
-            {obstacleBanner}
-            {problems.length > 0 && !obstacle && <ImportProblems problems={problems} />}
+            {errorBanner}
+            {problems.length > 0 && !importError && <ImportProblems problems={problems} />}
             {isReady && (
               <Banner message="You can edit these after adding them. Nothing is saved until you save the template." />
             )}
-            {items.length + problems.length === 0 && !obstacle && (
+            {items.length + problems.length === 0 && !importError && (
               <Banner tone="warning" message="There are no items below the headings." />
             )}
           </Column>

@@ -6,7 +6,7 @@ import { spacing } from '../../styles/metrics';
 import { includesSearchText } from '../../utils/text';
 import { EmptyState } from '../ui/EmptyState';
 import { ListGroupItem } from '../ui/ListGroup';
-import { SearchField } from '../ui/SearchField';
+import { MIN_SEARCHABLE_ITEM_COUNT, SearchField } from '../ui/SearchField';
 
 interface SearchableListProps<Item> {
   items: readonly Item[];
@@ -17,8 +17,6 @@ interface SearchableListProps<Item> {
   getSearchText: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
 }
-
-const MIN_SEARCHABLE_ITEM_COUNT = 9;
 
 /** One outlined group of rows, which gets a search field once it is long. */
 export function SearchableList<Item>({

@@ -32,7 +32,7 @@ export function MediaImage({ media, fit = 'cover', style }: MediaImageProps): Re
 
   if (file.state === 'ready') {
     return (
-      <View style={[styles.frame, media.kind === 'signature' && styles.paper, style]}>
+      <View style={[styles.frame, media.kind === 'signature' && styles.signatureBackground, style]}>
         <Image
           accessible
           accessibilityLabel={name}
@@ -67,7 +67,7 @@ export function MediaImage({ media, fit = 'cover', style }: MediaImageProps): Re
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     frame: { overflow: 'hidden' },
-    paper: { backgroundColor: fixedColors.white },
+    signatureBackground: { backgroundColor: fixedColors.white },
     placeholder: {
       alignItems: 'center',
       justifyContent: 'center',

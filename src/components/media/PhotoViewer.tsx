@@ -41,7 +41,7 @@ export function PhotoViewer<Photo extends MediaSource>({
     return null;
   }
 
-  function showNeighbour(offset: number): void {
+  function showAdjacentPhoto(offset: number): void {
     setRequestedIndex(Math.max(0, Math.min(index + offset, photos.length - 1)));
   }
 
@@ -65,7 +65,7 @@ export function PhotoViewer<Photo extends MediaSource>({
               <IconButton icon={Trash2} label="Remove photo" onPress={() => onRemove(photo)} />
             )}
           </Row>
-          <ZoomView key={photo.id} onSwipe={showNeighbour}>
+          <ZoomView key={photo.id} onSwipe={showAdjacentPhoto}>
             <MediaImage media={photo} fit="contain" style={styles.fill} />
           </ZoomView>
           <Row style={styles.bar}>
@@ -73,7 +73,7 @@ export function PhotoViewer<Photo extends MediaSource>({
               icon={ChevronLeft}
               label="Previous photo"
               disabled={index === 0}
-              onPress={() => showNeighbour(-1)}
+              onPress={() => showAdjacentPhoto(-1)}
             />
             <View style={styles.fill}>
               <Typography color="textMuted" align="center">
@@ -87,7 +87,7 @@ export function PhotoViewer<Photo extends MediaSource>({
               icon={ChevronRight}
               label="Next photo"
               disabled={index === photos.length - 1}
-              onPress={() => showNeighbour(1)}
+              onPress={() => showAdjacentPhoto(1)}
             />
           </Row>
         </GestureHandlerRootView>

@@ -7,7 +7,7 @@ export interface PreferenceSection {
   switches: { title: string; subtitle: string; kinds: NotificationKind[] }[];
 }
 
-const LEAD = `${REMINDER_LEAD_MINUTES} minutes before`;
+const LEAD_TIME_TEXT = `${REMINDER_LEAD_MINUTES} minutes before`;
 
 /** `completion_lost` has no switch: people must learn that their work was not recorded. */
 export const PREFERENCE_SECTIONS: PreferenceSection[] = [
@@ -31,9 +31,13 @@ export const PREFERENCE_SECTIONS: PreferenceSection[] = [
   {
     title: 'Reminders',
     switches: [
-      { title: 'Shift starting', subtitle: LEAD, kinds: ['shift_starting'] },
-      { title: 'Task due', subtitle: LEAD, kinds: ['task_due'] },
-      { title: 'Checklist due', subtitle: `${LEAD}, on your shifts`, kinds: ['checklist_due'] },
+      { title: 'Shift starting', subtitle: LEAD_TIME_TEXT, kinds: ['shift_starting'] },
+      { title: 'Task due', subtitle: LEAD_TIME_TEXT, kinds: ['task_due'] },
+      {
+        title: 'Checklist due',
+        subtitle: `${LEAD_TIME_TEXT}, on your shifts`,
+        kinds: ['checklist_due'],
+      },
     ],
   },
   {

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { formatShiftHours } from '../../domain/clockText';
 import { getIncidentTitle, SEVERITY_BADGES } from '../../domain/incidents';
 import type { OverviewRecord } from '../../domain/overview';
 import { getSiteDate } from '../../domain/siteTime';
 import { describeTaskTiming, isTaskOverdue, PRIORITY_BADGES } from '../../domain/tasks';
 import { formatDuration, type TimeFormat } from '../../domain/timeFormat';
 import { useNow } from '../../hooks/app/useNow';
-import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useMembers } from '../../hooks/sites/useMembers';
+import { useRecordSite } from '../../hooks/sites/useRecordSite';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import type { Schemas } from '../../types/api';
 import { joinDetails } from '../../utils/text';
@@ -23,10 +24,10 @@ interface RowProps<SiteRecord> {
 
 function describeAttendance(
   { shift, workSession }: Schemas['AttendanceRecord'],
-  { formatTime }: TimeFormat,
+  timeFormat: TimeFormat,
   now: Date,
 ): string {
-  const hours = shift && `${formatTime(shift.scheduledStart)} – ${formatTime(shift.scheduledEnd)}`;
+  const hours = shift && formatShiftHours(shift, timeFormat);
   if (!workSession) {
     return joinDetails(hours, 'not clocked in');
   }
@@ -34,7 +35,7 @@ function describeAttendance(
   return shift
     ? joinDetails(hours, `${formatDuration(startMs - Date.parse(shift.scheduledStart))} late`)
     : joinDetails(
-        `Since ${formatTime(workSession.start)}`,
+        `Since ${timeFormat.formatTime(workSession.start)}`,
         formatDuration(now.getTime() - startMs),
       );
 }
@@ -124,8 +125,7 @@ function OpenIncidentRow({
 
 /** Shows a record's times in the zone of its own site. */
 export function OverviewRecordRow({ record }: { record: OverviewRecord }): ReactElement {
-  const site = useWorkspace().sites.find(({ id }) => id === record.siteId);
-  const timeFormat = useTimeFormat(site?.timezone);
+  const { timeFormat } = useRecordSite(record.siteId);
   switch (record.type) {
     case 'attendance':
       return <AttendanceRow record={record} timeFormat={timeFormat} />;

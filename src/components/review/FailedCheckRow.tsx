@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Check, Clock, Tool, User, X } from 'react-native-feather';
-import { isTaskOpen, STATUS_BADGES } from '../../domain/tasks';
+import { isTaskOpen, isTaskOverdue, STATUS_BADGES } from '../../domain/tasks';
 import { useNow } from '../../hooks/app/useNow';
 import { useMembers } from '../../hooks/sites/useMembers';
-import { useRecordSite } from '../../hooks/timesheets/useRecordSite';
+import { useRecordSite } from '../../hooks/sites/useRecordSite';
 import type { Schemas } from '../../types/api';
 import { joinDetails } from '../../utils/text';
 import { RecordRow } from '../timesheets/RecordRow';
@@ -22,12 +22,20 @@ function useTaskBadges(task: Schemas['CorrectiveTaskState'] | null): ReactElemen
     return [<Badge key="status" label="No corrective task" />];
   }
   const { label, tone } = STATUS_BADGES[task.status];
-  const badges = [<Badge key="status" icon={Tool} label={`Fix: ${label.toLowerCase()}`} tone={tone} />];
+  const badges = [
+    <Badge key="status" icon={Tool} label={`Fix: ${label.toLowerCase()}`} tone={tone} />,
+  ];
   if (isTaskOpen(task)) {
-    if (task.dueAt && new Date(task.dueAt) < now) {
+    if (isTaskOverdue(task, now)) {
       badges.push(<Badge key="overdue" icon={Clock} label="Overdue" tone="danger" />);
     }
-    badges.push(<Badge key="assignee" icon={User} label={task.assigneeId ? getName(task.assigneeId) : 'Unassigned'} />);
+    badges.push(
+      <Badge
+        key="assignee"
+        icon={User}
+        label={task.assigneeId ? getName(task.assigneeId) : 'Unassigned'}
+      />,
+    );
   }
   return badges;
 }
@@ -41,9 +49,17 @@ export function FailedCheckRow({ check }: FailedCheckRowProps): ReactElement {
     <RecordRow
       leading={<IconTile icon={isFixed ? Check : X} tone={isFixed ? 'success' : 'danger'} />}
       title={check.itemLabel}
-      subtitle={joinDetails(check.checklistName, timeFormat.formatDayAndTime(check.answeredAt), siteName)}
+      subtitle={joinDetails(
+        check.checklistName,
+        timeFormat.formatDayAndTime(check.answeredAt),
+        siteName,
+      )}
       badges={useTaskBadges(task)}
-      onPress={() => task ? navigation.navigate('TaskDetail', { taskId: task.id }) : navigation.navigate('RunRecord', { runId })}
+      onPress={() =>
+        task
+          ? navigation.navigate('TaskDetail', { taskId: task.id })
+          : navigation.navigate('RunRecord', { runId })
+      }
     />
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { getSiteDate } from '../../domain/siteTime';
 import { formatSessionTimes, type WorkSessionRecord } from '../../domain/timeReview';
 import { useMembers } from '../../hooks/sites/useMembers';
-import { useRecordSite } from '../../hooks/timesheets/useRecordSite';
+import { useRecordSite } from '../../hooks/sites/useRecordSite';
 import { capitalize, joinDetails } from '../../utils/text';
 import { RecordRow } from '../timesheets/RecordRow';
 import { renderSessionBadges } from '../timesheets/sessionBadges';
@@ -25,7 +25,9 @@ export function FlaggedSessionRow({ workSession }: FlaggedSessionRowProps): Reac
       title={name}
       subtitle={joinDetails(day, formatSessionTimes(workSession, timeZone, timeFormat), siteName)}
       badges={renderSessionBadges(workSession)}
-      quote={joinDetails(...[clockIn.reason, clockOut?.reason].map(reason => reason && `“${reason}”`))}
+      quote={joinDetails(
+        ...[clockIn.reason, clockOut?.reason].map(reason => reason && `“${reason}”`),
+      )}
       onPress={() => navigation.navigate('WorkSession', { workSession })}
     />
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AlertTriangle } from 'react-native-feather';
 import { SEVERITY_BADGES } from '../../domain/incidents';
 import { useMembers } from '../../hooks/sites/useMembers';
-import { useRecordSite } from '../../hooks/timesheets/useRecordSite';
+import { useRecordSite } from '../../hooks/sites/useRecordSite';
 import type { Schemas } from '../../types/api';
 import { joinDetails } from '../../utils/text';
 import { RecordRow } from '../timesheets/RecordRow';
@@ -23,7 +23,11 @@ export function OpenIncidentRow({ incident }: OpenIncidentRowProps): ReactElemen
     <RecordRow
       leading={<IconTile icon={AlertTriangle} tone={tone} />}
       title={incident.description}
-      subtitle={joinDetails(reporterName, timeFormat.formatDayAndTime(incident.createdAt), siteName)}
+      subtitle={joinDetails(
+        reporterName,
+        timeFormat.formatDayAndTime(incident.createdAt),
+        siteName,
+      )}
       badges={[<Badge key="severity" label={`${label} severity`} tone={tone} />]}
       onPress={() => navigation.navigate('IncidentDetail', { incidentId: incident.id })}
     />

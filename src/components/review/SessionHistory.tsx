@@ -3,7 +3,7 @@ import { Check, Edit3, LogIn, LogOut } from 'react-native-feather';
 import { describeGeofence, formatDistance } from '../../domain/clockText';
 import { formatSessionTimes, type WorkSessionRecord } from '../../domain/timeReview';
 import { useMembers } from '../../hooks/sites/useMembers';
-import { useRecordSite } from '../../hooks/timesheets/useRecordSite';
+import { useRecordSite } from '../../hooks/sites/useRecordSite';
 import type { Schemas } from '../../types/api';
 import { joinDetails } from '../../utils/text';
 import { ListGroup } from '../ui/ListGroup';

@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
 import { getSiteDate } from '../../domain/siteTime';
-import { formatMinutes, formatSessionTimes, getElapsedMinutes, type WorkSessionRecord } from '../../domain/timeReview';
+import {
+  formatMinutes,
+  formatSessionTimes,
+  getElapsedMinutes,
+  type WorkSessionRecord,
+} from '../../domain/timeReview';
 import { useMembers } from '../../hooks/sites/useMembers';
-import { useRecordSite } from '../../hooks/timesheets/useRecordSite';
+import { useRecordSite } from '../../hooks/sites/useRecordSite';
 import { joinDetails } from '../../utils/text';
 import { renderSessionBadges } from '../timesheets/sessionBadges';
 import { Avatar } from '../ui/Avatar';
@@ -31,10 +36,18 @@ export function SessionSummaryCard({ workSession }: SessionSummaryCardProps): Re
         </Column>
       </Row>
       <Column gap="none">
-        <Typography variant="title">{end ? formatMinutes(getElapsedMinutes(start, end)) : 'No clock-out'}</Typography>
-        <Typography color="textMuted">{formatSessionTimes(workSession, timeZone, timeFormat)}</Typography>
+        <Typography variant="title">
+          {end ? formatMinutes(getElapsedMinutes(start, end)) : 'No clock-out'}
+        </Typography>
+        <Typography color="textMuted">
+          {formatSessionTimes(workSession, timeZone, timeFormat)}
+        </Typography>
       </Column>
-      {badges.length > 0 && <Row gap="xs" wrap>{badges}</Row>}
+      {badges.length > 0 && (
+        <Row gap="xs" wrap>
+          {badges}
+        </Row>
+      )}
     </Card>
   );
 }

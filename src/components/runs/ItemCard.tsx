@@ -63,7 +63,7 @@ export const ItemCard = memo(function ItemCard({
   const showsNoteError = showsProblems && isNoteRequired && !draft?.noteText?.trim();
   const hasEvidence =
     Boolean(draft?.noteText ?? answer?.note) || answer?.media.some(({ kind }) => kind === 'photo');
-  const invitesEvidence = item.kind === 'photo' || answer?.result === 'fail' || isNoteRequired;
+  const isEvidenceExpected = item.kind === 'photo' || answer?.result === 'fail' || isNoteRequired;
   const colleaguePhotos = colleagueAnswers
     .flatMap(other => other.media)
     .filter(({ kind }) => kind === 'photo');
@@ -73,7 +73,7 @@ export const ItemCard = memo(function ItemCard({
     <Card
       role="group"
       aria-label={item.label}
-      style={Boolean(failedAnswer || error || showsNoteError) && styles.attention}
+      style={Boolean(failedAnswer || error || showsNoteError) && styles.errorBorder}
     >
       <Column gap="xs">
         <Row align="flex-start">
@@ -103,7 +103,7 @@ export const ItemCard = memo(function ItemCard({
       ))}
       <AnswerControl {...answerProps} error={error} />
       {failedAnswer && <FailBanner failedAnswer={failedAnswer} isOwn={failedAnswer === answer} />}
-      {(isEvidenceOpen || hasEvidence || invitesEvidence) && (
+      {(isEvidenceOpen || hasEvidence || isEvidenceExpected) && (
         <AnswerEvidence
           {...answerProps}
           error={item.kind === 'photo' ? error : undefined}
@@ -119,7 +119,7 @@ export const ItemCard = memo(function ItemCard({
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
-    attention: { borderColor: colors.danger },
+    errorBorder: { borderColor: colors.danger },
     label: { flexShrink: 1 },
     // The touch target extends into the card's padding without making the heading taller.
     menu: { marginVertical: -spacing.md, marginRight: -spacing.md, marginLeft: -spacing.sm },

@@ -50,12 +50,7 @@ export function NoTasksState({ list, onShowSite }: NoTasksStateProps): ReactElem
   return (
     <EmptyState icon={CheckCircle} tone="success" {...EMPTY_TEXTS[segment]}>
       {segment === 'mine' && counts !== undefined && counts.site > 0 && (
-        <Button
-          label="See the site’s tasks"
-          variant="secondary"
-          compact
-          onPress={onShowSite}
-        />
+        <Button label="See the site’s tasks" variant="secondary" compact onPress={onShowSite} />
       )}
     </EmptyState>
   );

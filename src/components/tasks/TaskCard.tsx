@@ -34,7 +34,10 @@ export function TaskCard({ task, detail }: TaskCardProps): ReactElement {
   const { getName } = useMembers();
   const timingColor = isTaskOverdue(task, now) ? 'danger' : 'textMuted';
   return (
-    <Card style={styles.card} onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}>
+    <Card
+      style={styles.card}
+      onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+    >
       <Row>
         <Row grow wrap>
           <Badge icon={Flag} {...PRIORITY_BADGES[task.priority]} />

@@ -42,7 +42,13 @@ export function TaskList({ list, onShowSite }: TaskListProps): ReactElement {
       onEndReached={list.loadNextPage}
       ListHeaderComponent={<TaskFilterBar list={list} />}
       ListHeaderComponentStyle={styles.item}
-      ListEmptyComponent={list.tasks ? <NoTasksState list={list} onShowSite={onShowSite} /> : <Skeleton rowCount={4} />}
+      ListEmptyComponent={
+        list.tasks ? (
+          <NoTasksState list={list} onShowSite={onShowSite} />
+        ) : (
+          <Skeleton rowCount={4} />
+        )
+      }
       renderItem={({ item: task }) => (
         <View style={styles.item}>
           <TaskCard task={task} detail={describeTask(task, list.commentCounts?.[task.id])} />

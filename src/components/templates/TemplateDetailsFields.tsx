@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 import { type Control, Controller, useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { MapPin } from 'react-native-feather';
 import { MAX_NAME_LENGTH } from '../../config/limits';
 import type { TemplateSettings } from '../../domain/templateForm';
 import { useManagedSites } from '../../hooks/sites/useManagedSites';
-import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { spacing } from '../../styles/metrics';
+import { SitesField } from '../members/SitesField';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { DateTimeField } from '../ui/DateTimeField';
 import { FormTextField } from '../ui/FormTextField';
 import { ListGroup } from '../ui/ListGroup';
-import { MultiSelectField } from '../ui/MultiSelectField';
 import { Section } from '../ui/Section';
 import { SwitchRow } from '../ui/SwitchRow';
 import { TextButton } from '../ui/TextButton';
@@ -23,28 +21,20 @@ interface TemplateDetailsFieldsProps {
 
 const INITIAL_DUE_TIME = '09:00';
 
-function SitesField({ control }: TemplateDetailsFieldsProps): ReactElement {
-  const { regions } = useWorkspace();
+function TemplateSitesField({ control }: TemplateDetailsFieldsProps): ReactElement {
   const { field, fieldState } = useController({ control, name: 'siteIds' });
-  const options = useManagedSites().map(site => ({
-    value: site.id,
-    label: site.name,
-    description: regions.find(region => region.id === site.regionId)?.name,
-  }));
-  const unselectedIds = options.map(({ value }) => value).filter(id => !field.value.includes(id));
+  const siteIds = useManagedSites().map(site => site.id);
+  const unselectedIds = siteIds.filter(id => !field.value.includes(id));
   return (
     <>
-      <MultiSelectField
-        label="Sites"
-        icon={MapPin}
+      <SitesField
         error={fieldState.error?.message}
-        options={options}
         values={field.value}
         onChange={field.onChange}
       />
-      {options.length > 1 && unselectedIds.length > 0 && (
+      {siteIds.length > 1 && unselectedIds.length > 0 && (
         <TextButton
-          label={`Use at all ${options.length} sites`}
+          label={`Use at all ${siteIds.length} sites`}
           onPress={() => field.onChange([...field.value, ...unselectedIds])}
           style={styles.shortcut}
         />
@@ -94,7 +84,7 @@ export function TemplateDetailsFields({ control }: TemplateDetailsFieldsProps): 
         placeholder="For example, Closing checks"
         maxLength={MAX_NAME_LENGTH}
       />
-      <SitesField control={control} />
+      <TemplateSitesField control={control} />
       <Section title="Schedule">
         <ListGroup>
           <ChoiceRow

@@ -23,11 +23,25 @@ export function HoursMetrics({ totals, onReviewPress }: HoursMetricsProps): Reac
   return (
     <>
       <Row gap="md" align="stretch">
-        <MetricCard icon={Clock} label="Hours worked" value={formatHoursAndMinutes(sumTotals('workedMinutes') * 60_000)} />
-        <MetricCard icon={Flag} tone={needsReviewCount > 0 ? 'warning' : 'success'} label="To review" value={String(needsReviewCount)} onPress={onReviewPress} />
+        <MetricCard
+          icon={Clock}
+          label="Hours worked"
+          value={formatHoursAndMinutes(sumTotals('workedMinutes') * 60_000)}
+        />
+        <MetricCard
+          icon={Flag}
+          tone={needsReviewCount > 0 ? 'warning' : 'success'}
+          label="To review"
+          value={String(needsReviewCount)}
+          onPress={onReviewPress}
+        />
       </Row>
       {openCount > 0 && (
-        <Banner tone="primary" icon={Clock} message={`Not counted yet: ${formatCount(openCount, 'shift')} with no clock-out.`} />
+        <Banner
+          tone="primary"
+          icon={Clock}
+          message={`Not counted yet: ${formatCount(openCount, 'shift')} with no clock-out.`}
+        />
       )}
     </>
   );

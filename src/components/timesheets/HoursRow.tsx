@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UploadCloud } from 'react-native-feather';
 import { formatMinutes, formatSessionTimes } from '../../domain/timeReview';
-import { useRecordSite } from '../../hooks/timesheets/useRecordSite';
+import { useRecordSite } from '../../hooks/sites/useRecordSite';
 import { radius, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import type { Schemas } from '../../types/api';

@@ -19,9 +19,16 @@ interface PersonHoursListProps {
   filters: ReactNode;
 }
 
-export function PersonHoursList({ userId, siteId, period, filters }: PersonHoursListProps): ReactElement {
+export function PersonHoursList({
+  userId,
+  siteId,
+  period,
+  filters,
+}: PersonHoursListProps): ReactElement {
   const { org } = useWorkspace();
-  const query = timesheetApi.useGetPersonHoursQuery(period ? { orgId: org.id, userId, siteId, ...period } : skipToken);
+  const query = timesheetApi.useGetPersonHoursQuery(
+    period ? { orgId: org.id, userId, siteId, ...period } : skipToken,
+  );
   useReviewRefetch(query);
   const workSessions = query.currentData?.workSessions ?? [];
   const reviewedIds = useLocallyReviewedIds(workSessions);
@@ -34,7 +41,12 @@ export function PersonHoursList({ userId, siteId, period, filters }: PersonHours
         workSessions.length > 0 ? (
           <HoursMetrics totals={[total]} />
         ) : (
-          <EmptyState compact icon={Clock} title="No hours in this period" message="A shift shows here once its clock-in has synced." />
+          <EmptyState
+            compact
+            icon={Clock}
+            title="No hours in this period"
+            message="A shift shows here once its clock-in has synced."
+          />
         )
       }
       items={workSessions}

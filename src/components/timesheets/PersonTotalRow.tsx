@@ -17,15 +17,22 @@ export function PersonTotalRow({ total, onPress }: PersonTotalRowProps): ReactEl
   const { userId, workedMinutes, dayCount, openCount, correctedCount, needsReviewCount } = total;
   const name = useMembers().getName(userId);
   const badges = [
-    needsReviewCount > 0 && <Badge key="review" tone="warning" icon={Flag} label={`${needsReviewCount} to review`} />,
-    correctedCount > 0 && <Badge key="corrected" tone="primary" icon={Edit3} label={`${correctedCount} corrected`} />,
+    needsReviewCount > 0 && (
+      <Badge key="review" tone="warning" icon={Flag} label={`${needsReviewCount} to review`} />
+    ),
+    correctedCount > 0 && (
+      <Badge key="corrected" tone="primary" icon={Edit3} label={`${correctedCount} corrected`} />
+    ),
   ];
   return (
     <RecordRow
       leading={<Avatar name={name} size={40} />}
       title={name}
       value={formatMinutes(workedMinutes)}
-      subtitle={joinDetails(formatCount(dayCount, 'day'), openCount > 0 && `${openCount} not clocked out`)}
+      subtitle={joinDetails(
+        formatCount(dayCount, 'day'),
+        openCount > 0 && `${openCount} not clocked out`,
+      )}
       badges={badges.filter(badge => badge !== false)}
       onPress={onPress}
     />

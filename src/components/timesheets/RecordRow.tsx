@@ -22,20 +22,40 @@ interface RecordRowProps {
 const MAX_TEXT_LINE_COUNT = 3;
 
 /** A list row whose badges wrap under its text. */
-export function RecordRow({ leading, title, subtitle, value, badges = [], quote, onPress }: RecordRowProps): ReactElement {
+export function RecordRow({
+  leading,
+  title,
+  subtitle,
+  value,
+  badges = [],
+  quote,
+  onPress,
+}: RecordRowProps): ReactElement {
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       {leading}
       <Column gap="xs" grow>
         <Column gap="none">
           <Row justify="space-between" gap="none" wrap style={styles.heading}>
-            <Typography variant="rowTitle" numberOfLines={MAX_TEXT_LINE_COUNT} style={styles.title}>{title}</Typography>
+            <Typography variant="rowTitle" numberOfLines={MAX_TEXT_LINE_COUNT} style={styles.title}>
+              {title}
+            </Typography>
             {value ? <Typography variant="rowTitle">{value}</Typography> : null}
           </Row>
-          <Typography variant="detail" color="textMuted">{subtitle}</Typography>
+          <Typography variant="detail" color="textMuted">
+            {subtitle}
+          </Typography>
         </Column>
-        {badges.length > 0 && <Row gap="xs" wrap>{badges}</Row>}
-        {quote ? <Typography variant="detail" numberOfLines={MAX_TEXT_LINE_COUNT}>{quote}</Typography> : null}
+        {badges.length > 0 && (
+          <Row gap="xs" wrap>
+            {badges}
+          </Row>
+        )}
+        {quote ? (
+          <Typography variant="detail" numberOfLines={MAX_TEXT_LINE_COUNT}>
+            {quote}
+          </Typography>
+        ) : null}
       </Column>
       <Column style={styles.chevron}>
         <Icon source={ChevronRight} color="textMuted" />

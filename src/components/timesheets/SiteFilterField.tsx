@@ -18,5 +18,14 @@ export function SiteFilterField({ siteId, onChange }: SiteFilterFieldProps): Rea
     { value: null, label: 'All my sites' },
     ...sites.map(({ id, name }) => ({ value: id, label: name })),
   ];
-  return <SelectField label="Site" hideLabel icon={MapPin} options={options} value={siteId} onChange={onChange} />;
+  return (
+    <SelectField
+      label="Site"
+      hideLabel
+      icon={MapPin}
+      options={options}
+      value={siteId}
+      onChange={onChange}
+    />
+  );
 }

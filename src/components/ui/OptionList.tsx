@@ -3,7 +3,7 @@ import { includesSearchText } from '../../utils/text';
 import { ChoiceRow } from './ChoiceRow';
 import { Column } from './Layout';
 import { ListGroup } from './ListGroup';
-import { SearchField } from './SearchField';
+import { MIN_SEARCHABLE_ITEM_COUNT, SearchField } from './SearchField';
 import { Typography } from './Typography';
 
 export interface Option<Value> {
@@ -19,7 +19,6 @@ interface OptionListProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-const MIN_SEARCHABLE_OPTION_COUNT = 9;
 const MAX_VISIBLE_OPTION_COUNT = 40;
 
 /** The choices inside a sheet. A long list gets a search field and shows the first matches. */
@@ -36,7 +35,7 @@ export function OptionList<Value extends string | number | null>({
   const hiddenCount = matches.length - MAX_VISIBLE_OPTION_COUNT;
   return (
     <Column>
-      {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
+      {options.length >= MIN_SEARCHABLE_ITEM_COUNT && (
         <SearchField label="Search" value={searchText} onChange={setSearchText} />
       )}
       <ListGroup>

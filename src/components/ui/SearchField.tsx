@@ -11,6 +11,9 @@ interface SearchFieldProps {
   onChange: (value: string) => void;
 }
 
+/** The length from which a list shows a search field. */
+export const MIN_SEARCHABLE_ITEM_COUNT = 9;
+
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactElement {
   return (
     <TextField

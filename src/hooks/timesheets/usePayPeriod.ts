@@ -1,5 +1,11 @@
 import { useState } from 'react';
-import { getMonthPeriod, getPeriodError, getWeekPeriod, type PayPeriod, type PayPeriodKind } from '../../domain/payPeriod';
+import {
+  getMonthPeriod,
+  getPeriodError,
+  getWeekPeriod,
+  type PayPeriod,
+  type PayPeriodKind,
+} from '../../domain/payPeriod';
 import { getSiteDate } from '../../domain/siteTime';
 import { useNow } from '../app/useNow';
 import { useWorkspace } from '../sites/useWorkspace';

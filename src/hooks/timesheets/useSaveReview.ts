@@ -7,7 +7,9 @@ import { useWriteContext } from '../app/useWriteContext';
 import { useMembers } from '../sites/useMembers';
 
 /** Returns a function that saves a correction, or an approval when given null. */
-export function useSaveReview(workSession: WorkSessionRecord): (correction: Correction | null) => Promise<void> {
+export function useSaveReview(
+  workSession: WorkSessionRecord,
+): (correction: Correction | null) => Promise<void> {
   const id = useNewId();
   const context = useWriteContext(workSession.clockIn.orgId);
   const personName = useMembers().getName(workSession.clockIn.userId);

@@ -9,8 +9,6 @@ import { JoinOrganisationScreen } from '../../screens/auth/JoinOrganisationScree
 import { RegisterScreen } from '../../screens/auth/RegisterScreen';
 import { RequestResetCodeScreen } from '../../screens/auth/RequestResetCodeScreen';
 import { SignInScreen } from '../../screens/auth/SignInScreen';
-import { InvitesScreen } from '../../screens/members/InvitesScreen';
-import { NewInviteScreen } from '../../screens/members/NewInviteScreen';
 import { ProfileScreen } from '../../screens/profile/ProfileScreen';
 import { SitePickerScreen } from '../../screens/sites/SitePickerScreen';
 import type { AppParamList } from '../../types/navigation';
@@ -45,12 +43,5 @@ export const accountRoutes = (
     <Stack.Screen name="CreateOrganisation" component={CreateOrganisationScreen} />
     <Stack.Screen name="AcceptInvite" component={JoinOrganisationScreen} getId={getInviteId} />
     <Stack.Screen name="EditPassword" component={EditPasswordScreen} />
-  </>
-);
-
-export const memberRoutes = (
-  <>
-    <Stack.Screen name="Invites" component={InvitesScreen} />
-    <Stack.Screen name="NewInvite" component={NewInviteScreen} />
   </>
 );

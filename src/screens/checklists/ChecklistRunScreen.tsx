@@ -7,7 +7,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { findRunForm, getAnswerDrafts } from '../../database/queries/runForm';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useUserServices } from '../../hooks/app/useUserServices';
-import { useRunCheckpoint } from '../../hooks/runs/useRunRecovery';
+import { useRunCheckpoint } from '../../hooks/runs/useRunCheckpoint';
 import type { ScreenProps } from '../../types/navigation';
 
 export function ChecklistRunScreen({

@@ -5,7 +5,6 @@ import { HistoryList } from '../../components/checklists/HistoryList';
 import { TodayList } from '../../components/checklists/TodayList';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { useWorkspace } from '../../hooks/sites/useWorkspace';
 
 const SEGMENTS = [
   { value: 'today', label: 'Today' },
@@ -16,16 +15,14 @@ const SEGMENTS = [
 type Segment = (typeof SEGMENTS)[number]['value'];
 
 export function ChecklistsScreen(): ReactElement {
-  const { site } = useWorkspace();
   const [segment, setSegment] = useState<Segment>('today');
   const header = (
     <TabHeader>
       <SegmentedControl label="Show" options={SEGMENTS} value={segment} onChange={setSegment} />
     </TabHeader>
   );
-  // The key drops the search text and the loaded pages when the site changes.
   return (
-    <Screen key={site.id} header={header} scrollable={false}>
+    <Screen header={header} scrollable={false}>
       {segment === 'today' && <TodayList />}
       {segment === 'adhoc' && <AdhocList />}
       {segment === 'history' && <HistoryList />}

@@ -37,7 +37,7 @@ export function HandoverScreen({
     </TabHeader>
   );
   return (
-    <Screen key={site.id} header={header} scrollable={false}>
+    <Screen header={header} scrollable={false}>
       {segment === 'handovers' ? (
         <HandoverList />
       ) : (

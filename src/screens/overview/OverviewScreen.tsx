@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { OnlineContent } from '../../components/ui/OnlineContent';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { SearchField } from '../../components/ui/SearchField';
+import { MIN_SEARCHABLE_ITEM_COUNT, SearchField } from '../../components/ui/SearchField';
 import {
   countScheduled,
   groupByRegion,
@@ -19,8 +19,6 @@ import { useOverview } from '../../hooks/overview/useOverview';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { getVisibleData } from '../../store/api/onlineQuery';
 import { includesSearchText } from '../../utils/text';
-
-const MIN_SEARCHABLE_SITE_COUNT = 9;
 
 function describeRegionProgress(sites: SiteOverview[]): string {
   const figures = sumFigures(sites);
@@ -56,7 +54,7 @@ export function OverviewScreen(): ReactElement {
       scrollable={false}
       header={
         <ScreenHeader title="All sites">
-          {(sites.length >= MIN_SEARCHABLE_SITE_COUNT || isSearching) && (
+          {(sites.length >= MIN_SEARCHABLE_ITEM_COUNT || isSearching) && (
             <SearchField label="Search sites" value={searchText} onChange={setSearchText} />
           )}
         </ScreenHeader>

@@ -7,18 +7,16 @@ import { SiteChoiceList } from '../../components/sites/SiteChoiceList';
 import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { SearchField } from '../../components/ui/SearchField';
+import { MIN_SEARCHABLE_ITEM_COUNT, SearchField } from '../../components/ui/SearchField';
 import { useSitePicker } from '../../hooks/sites/useSitePicker';
 import type { ScreenProps } from '../../types/navigation';
-
-const MIN_SEARCHABLE_SITE_COUNT = 9;
 
 export function SitePickerScreen({ navigation, route }: ScreenProps<'SitePicker'>): ReactElement {
   const { orgs, activeSiteId, selectSite } = useSitePicker(route.params?.orgId);
   const isInitialScreen = useNavigationState(state => state.routes[0]?.key === route.key);
   const [searchText, setSearchText] = useState('');
   const siteCount = orgs?.flatMap(org => org.sites).length ?? 0;
-  const isSearchable = siteCount >= MIN_SEARCHABLE_SITE_COUNT;
+  const isSearchable = siteCount >= MIN_SEARCHABLE_ITEM_COUNT;
 
   const header = (
     <ScreenHeader

@@ -11,51 +11,40 @@ import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { type TaskSegment, useTaskList } from '../../hooks/tasks/useTaskList';
 import type { TabParams } from '../../types/navigation';
 
-interface SiteTasksProps {
-  segment: TaskSegment;
-  onSegmentChange: (segment: TaskSegment) => void;
-}
-
 const SEGMENTS = [
   { value: 'mine', label: 'Mine' },
   { value: 'site', label: 'Site' },
   { value: 'overdue', label: 'Overdue' },
 ] as const;
 
-function SiteTasks({ segment, onSegmentChange }: SiteTasksProps): ReactElement {
+export function TasksScreen({
+  navigation: tabNavigation,
+  route,
+}: BottomTabScreenProps<TabParams, 'Tasks'>): ReactElement {
   const navigation = useNavigation();
   const { member } = useWorkspace();
+  const segment = route.params?.segment ?? (isManager(member) ? 'site' : 'mine');
   const list = useTaskList(segment);
+
+  function showSegment(newSegment: TaskSegment): void {
+    tabNavigation.setParams({ segment: newSegment });
+  }
+
   const options = SEGMENTS.map(({ value, label }) => ({
     value,
     label: list.counts ? `${label} ${list.counts[value]}` : label,
   }));
   const header = (
     <TabHeader>
-      <SegmentedControl label="Show" options={options} value={segment} onChange={onSegmentChange} />
+      <SegmentedControl label="Show" options={options} value={segment} onChange={showSegment} />
     </TabHeader>
   );
   return (
     <Screen header={header} scrollable={false}>
-      <TaskList list={list} onShowSite={() => onSegmentChange('site')} />
+      <TaskList list={list} onShowSite={() => showSegment('site')} />
       {isManager(member) && (
         <FloatingButton label="New task" onPress={() => navigation.navigate('TaskForm', {})} />
       )}
     </Screen>
-  );
-}
-
-export function TasksScreen({
-  navigation,
-  route,
-}: BottomTabScreenProps<TabParams, 'Tasks'>): ReactElement {
-  const { site, member } = useWorkspace();
-  // The key drops the search text and the filters when the site changes.
-  return (
-    <SiteTasks
-      key={site.id}
-      segment={route.params?.segment ?? (isManager(member) ? 'site' : 'mine')}
-      onSegmentChange={segment => navigation.setParams({ segment })}
-    />
   );
 }

@@ -11,12 +11,17 @@ import { FormTextField } from '../../components/ui/FormTextField';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { MAX_PARAGRAPH_LENGTH } from '../../config/limits';
-import { createCorrectionSchema, createCorrectionValues, getCorrectedTimes, getEndError } from '../../domain/correctionForm';
+import {
+  createCorrectionSchema,
+  createCorrectionValues,
+  getCorrectedTimes,
+  getEndError,
+} from '../../domain/correctionForm';
 import { formatMinutes, getElapsedMinutes } from '../../domain/timeReview';
 import { useAction } from '../../hooks/app/useAction';
 import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
 import { useNow } from '../../hooks/app/useNow';
-import { useRecordSite } from '../../hooks/timesheets/useRecordSite';
+import { useRecordSite } from '../../hooks/sites/useRecordSite';
 import { useSaveReview } from '../../hooks/timesheets/useSaveReview';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -57,10 +62,24 @@ export function CorrectTimeScreen({ navigation, route }: ScreenProps<'CorrectTim
       footer={<Button label="Save correction" loading={save.isRunning} onPress={save.run} />}
     >
       <SessionSummaryCard workSession={workSession} />
-      <CorrectionTimeFields control={control} boundary="start" initialTime={values.startTime} onChanged={validateEnd} />
-      <CorrectionTimeFields control={control} boundary="end" initialTime={values.startTime} onChanged={validateEnd} />
+      <CorrectionTimeFields
+        control={control}
+        boundary="start"
+        initialTime={values.startTime}
+        onChanged={validateEnd}
+      />
+      <CorrectionTimeFields
+        control={control}
+        boundary="end"
+        initialTime={values.startTime}
+        onChanged={validateEnd}
+      />
       {times.end && !getEndError(times, now) && (
-        <Banner tone="primary" icon={Clock} message={`That makes this shift ${formatMinutes(getElapsedMinutes(times.start, times.end))}.`} />
+        <Banner
+          tone="primary"
+          icon={Clock}
+          message={`That makes this shift ${formatMinutes(getElapsedMinutes(times.start, times.end))}.`}
+        />
       )}
       <FormTextField
         control={control}

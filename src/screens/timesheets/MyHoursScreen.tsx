@@ -11,7 +11,12 @@ export function MyHoursScreen(): ReactElement {
   const selection = usePayPeriod();
   return (
     <Screen scrollable={false} header={<ScreenHeader title="My hours" />}>
-      <PersonHoursList userId={member.userId} siteId={null} period={selection.error ? null : selection.period} filters={<PayPeriodPicker selection={selection} />} />
+      <PersonHoursList
+        userId={member.userId}
+        siteId={null}
+        period={selection.error ? null : selection.period}
+        filters={<PayPeriodPicker selection={selection} />}
+      />
     </Screen>
   );
 }

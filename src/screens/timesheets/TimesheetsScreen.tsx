@@ -47,7 +47,15 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>): Rea
     <Screen
       scrollable={false}
       header={<ScreenHeader title="Timesheets" />}
-      footer={<Button label="Export for payroll" icon={Share} disabled={people.length === 0} loading={isSharing} onPress={exportCsv} />}
+      footer={
+        <Button
+          label="Export for payroll"
+          icon={Share}
+          disabled={people.length === 0}
+          loading={isSharing}
+          onPress={exportCsv}
+        />
+      }
     >
       <OnlineList
         query={selection.error ? null : query}
@@ -59,15 +67,30 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>): Rea
         }
         renderSummary={() =>
           people.length > 0 ? (
-            <HoursMetrics totals={people} onReviewPress={() => navigation.navigate('ReviewQueue', { siteId: siteId ?? undefined })} />
+            <HoursMetrics
+              totals={people}
+              onReviewPress={() =>
+                navigation.navigate('ReviewQueue', { siteId: siteId ?? undefined })
+              }
+            />
           ) : (
-            <EmptyState compact icon={Clock} title="No hours in this period" message="Nobody clocked in on these days. Choose another period." />
+            <EmptyState
+              compact
+              icon={Clock}
+              title="No hours in this period"
+              message="Nobody clocked in on these days. Choose another period."
+            />
           )
         }
         items={people}
         getKey={({ userId }) => userId}
         renderRow={total => (
-          <PersonTotalRow total={total} onPress={() => navigation.navigate('PersonHours', { userId: total.userId, siteId, period })} />
+          <PersonTotalRow
+            total={total}
+            onPress={() =>
+              navigation.navigate('PersonHours', { userId: total.userId, siteId, period })
+            }
+          />
         )}
       />
     </Screen>

@@ -28,7 +28,9 @@ export function WorkSessionScreen({ navigation, route }: ScreenProps<'WorkSessio
 
   const actions = (
     <Column gap="sm">
-      {canApprove && <Button label="Approve" icon={Check} loading={approve.isRunning} onPress={approve.run} />}
+      {canApprove && (
+        <Button label="Approve" icon={Check} loading={approve.isRunning} onPress={approve.run} />
+      )}
       <Button
         label="Correct times"
         icon={Edit3}
@@ -43,10 +45,22 @@ export function WorkSessionScreen({ navigation, route }: ScreenProps<'WorkSessio
     <Screen header={<ScreenHeader title="Shift worked" />} footer={canReview && actions}>
       <SessionSummaryCard workSession={workSession} />
       {canReview && needsEndTime(workSession) && (
-        <Banner tone="warning" icon={AlertTriangle} message={describeErrorCode('correction_required')} />
+        <Banner
+          tone="warning"
+          icon={AlertTriangle}
+          message={describeErrorCode('correction_required')}
+        />
       )}
       {!canReview && workSession.needsReview && (
-        <Banner tone="primary" icon={Info} message={isManager(member) ? describeErrorCode('own_time_review') : 'Your supervisor will review this shift.'} />
+        <Banner
+          tone="primary"
+          icon={Info}
+          message={
+            isManager(member)
+              ? describeErrorCode('own_time_review')
+              : 'Your supervisor will review this shift.'
+          }
+        />
       )}
       <SessionHistory workSession={workSession} />
     </Screen>

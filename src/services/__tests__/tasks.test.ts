@@ -114,7 +114,10 @@ describe('changeTaskStatus', () => {
 
     await changeTaskStatus(context, taskId, { status: 'blocked', comment });
 
-    expect(await listPayloads(context)).toMatchObject([{ body: 'No bulbs' }, { status: 'blocked' }]);
+    expect(await listPayloads(context)).toMatchObject([
+      { body: 'No bulbs' },
+      { status: 'blocked' },
+    ]);
   });
 
   it.each([

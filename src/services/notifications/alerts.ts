@@ -3,7 +3,11 @@ import type { Adapters, PushAlert, TimeProvider } from '../../adapters/types';
 import type { Database } from '../../database/client';
 import { listMutedKinds } from '../../database/queries/notifications';
 import { notifications, type StoredNotification } from '../../database/schema/notifications';
-import { createSiteTimeFormat, createTarget, describeNotification } from '../../domain/notifications';
+import {
+  createSiteTimeFormat,
+  createTarget,
+  describeNotification,
+} from '../../domain/notifications';
 import { joinDetails } from '../../utils/text';
 import { markNotificationsSeen } from './inbox';
 
@@ -65,9 +69,9 @@ export async function alertNewNotifications(
   if (rows.length === 0) {
     return;
   }
-    const mutedKinds = await database.read(listMutedKinds);
-    const unseenRows = rows.filter(row => !row.isSeen && !mutedKinds.includes(row.kind));
-    await showAlerts(database, adapters, unseenRows);
+  const mutedKinds = await database.read(listMutedKinds);
+  const unseenRows = rows.filter(row => !row.isSeen && !mutedKinds.includes(row.kind));
+  await showAlerts(database, adapters, unseenRows);
   const ids = rows.map(row => row.id);
   await database.write(transaction =>
     transaction

@@ -15,8 +15,14 @@ export const timesheetApi = serverApi.injectEndpoints({
     getTimesheet: build.query<Schemas['TimesheetResponse'], TimesheetRequest>({
       query: params => ({ url: '/timesheets', params }),
     }),
-    getPersonHours: build.query<Schemas['PersonHoursResponse'], TimesheetRequest & { userId: string }>({
-      query: ({ userId, ...params }) => ({ url: `/timesheets/people/${encodeURIComponent(userId)}`, params }),
+    getPersonHours: build.query<
+      Schemas['PersonHoursResponse'],
+      TimesheetRequest & { userId: string }
+    >({
+      query: ({ userId, ...params }) => ({
+        url: `/timesheets/people/${encodeURIComponent(userId)}`,
+        params,
+      }),
     }),
     getReviewQueue: build.query<Schemas['ReviewQueueResponse'], SiteFilter>({
       query: params => ({ url: '/review-queue', params }),

@@ -1,6 +1,6 @@
 import type { TimeFormat } from '../../domain/timeFormat';
 import { useTimeFormat } from '../app/useTimeFormat';
-import { useWorkspace } from '../sites/useWorkspace';
+import { useWorkspace } from './useWorkspace';
 
 export interface RecordSite {
   siteName: string;

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { clearOpenRun, findInterruptedRunId, saveOpenRun } from '../../services/openRun';
-import { useWriteContext } from '../app/useWriteContext';
-import { useWorkspace } from '../sites/useWorkspace';
+import { clearOpenRun, saveOpenRun } from '../../services/openRun';
 import { useCommitDrafts } from './useCommitDrafts';
 import { useRunWriter } from './useRunWriter';
 
@@ -28,18 +26,4 @@ export function useRunCheckpoint(runId: string): void {
     () => navigation.addListener('beforeRemove', () => void write(clearOpenRun)),
     [navigation, write],
   );
-}
-
-/** Reopens the run that was on screen when the app's process ended. */
-export function useReopenInterruptedRun(): void {
-  const navigation = useNavigation();
-  const { org, site } = useWorkspace();
-  const context = useWriteContext(org.id);
-
-  useEffect(() => {
-    findInterruptedRunId(context, site.id).then(
-      runId => runId && navigation.navigate('ChecklistRun', { runId }),
-      console.error,
-    );
-  }, [navigation, context, site.id]);
 }
