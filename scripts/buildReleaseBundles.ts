@@ -1,7 +1,8 @@
 // Builds the JavaScript of a release as Gradle and Xcode do, and checks what it contains.
-import { execFileSync } from 'node:child_process';
+import { execFile, execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import { findBundleViolations } from './bundleRules';
 
 const PLATFORMS = ['android', 'ios'];
@@ -31,16 +32,21 @@ function exportBundle(platform: string, bundlePath: string): void {
   );
 }
 
-function compileBytecode(bundlePath: string, bytecodePath: string): void {
+async function compileBytecode(bundlePath: string): Promise<void> {
+  const bytecodePath = bundlePath.replace(/\.js$/, '.hbc');
   const hermescPath = HERMESC_PATHS[process.platform];
   if (!hermescPath) {
     throw new Error(`hermes-compiler has no hermesc for platform ${process.platform}`);
   }
-  execFileSync(
-    path.join('node_modules/hermes-compiler/hermesc', hermescPath),
-    ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
-    { stdio: 'inherit' },
-  );
+  await promisify(execFile)(path.join('node_modules/hermes-compiler/hermesc', hermescPath), [
+    '-emit-binary',
+    '-O',
+    '-w',
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ]);
+  console.log(`${bytecodePath}: ${(statSync(bytecodePath).size / 1e6).toFixed(2)} MB`);
 }
 
 function checkBundle(bundlePath: string): void {
@@ -55,15 +61,15 @@ function checkBundle(bundlePath: string): void {
   }
 }
 
-for (const platform of PLATFORMS) {
+function buildBundle(platform: string): string {
   const outputDirectory = path.join('build', platform);
   const bundlePath = path.join(outputDirectory, 'index.js');
-  const bytecodePath = path.join(outputDirectory, 'index.hbc');
   rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(outputDirectory, { recursive: true });
-
   exportBundle(platform, bundlePath);
   checkBundle(bundlePath);
-  compileBytecode(bundlePath, bytecodePath);
-  console.log(`${bytecodePath}: ${(statSync(bytecodePath).size / 1e6).toFixed(2)} MB`);
+  return bundlePath;
 }
+
+// hermesc uses one core, so the platforms compile side by side. A rejection ends the process.
+void Promise.all(PLATFORMS.map(buildBundle).map(compileBytecode));
