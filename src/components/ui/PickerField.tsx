@@ -50,5 +50,5 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, paddingVertical: spacing.md },
+  value: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
 });

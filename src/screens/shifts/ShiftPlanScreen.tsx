@@ -47,10 +47,21 @@ export function ShiftPlanScreen({ navigation }: ScreenProps<'ShiftPlan'>): React
           onPress={() => plan.moveWeek(-1)}
         />
         <Column grow gap="none">
-          <Typography variant="rowTitle" align="center" aria-live="polite">
+          <Typography
+            variant="rowTitle"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+            aria-live="polite"
+          >
             {formatDate(weekStart)} – {formatDate(addDaysToDate(weekStart, DAYS_PER_WEEK - 1))}
           </Typography>
-          <Typography variant="caption" color="textMuted" align="center" numberOfLines={1}>
+          <Typography
+            variant="caption"
+            color="textMuted"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+            numberOfLines={1}
+          >
             {joinDetails(isThisWeek && 'This week', site.name)}
           </Typography>
         </Column>
