@@ -203,6 +203,7 @@ class TestDatabaseOutage:
 def test_every_log_line_is_json(deployment, client, name):
     lines = deployment.processes[name].read_log().splitlines()
 
+    assert lines
     assert all(json.loads(line)["message"] for line in lines)
 
 

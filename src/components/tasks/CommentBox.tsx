@@ -46,7 +46,11 @@ export function CommentBox({ task }: CommentBoxProps): ReactElement {
       return;
     }
     await addComment(context, task.id, { id: commentId, body: result.data.body });
-    setTypedText('');
+    // What was typed while the comment was being stored stays.
+    setTypedText(latestText => {
+      const currentText = latestText ?? text;
+      return currentText.startsWith(text) ? currentText.slice(text.length) : currentText;
+    });
     setCommentId(uuidV4());
   });
 
