@@ -6,10 +6,14 @@ export const SERVER_URL = process.env.E2E_SERVER_URL as string;
 export const INBOX_URL = process.env.E2E_INBOX_URL as string;
 export const PREVIEW_URL = process.env.E2E_PREVIEW_URL as string;
 
+// The headless shell starts no browser interface, so it opens a context with far less work.
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
+
 export function findChromium() {
-  const candidates = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap(directory => ['chromium', 'chromium-browser'].map(name => join(directory, name)));
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const candidates = CHROMIUM_NAMES.flatMap(name =>
+    directories.map(directory => join(directory, name)),
+  );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) {
     throw new Error('Chromium was not found on PATH. Install it, or set CHROMIUM_PATH.');
