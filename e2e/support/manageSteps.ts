@@ -60,12 +60,6 @@ export async function submitSiteForm(page: Page, { name, centre, radiusM, newReg
   await expect(getField(page, 'Site name')).toBeHidden();
 }
 
-/** Starts on the site editor. */
-export async function chooseSupervisor(page: Page, displayName: string) {
-  await getButton(page, /^Supervisor:/).click();
-  await page.getByRole('radio', { name: displayName }).click();
-}
-
 /** Fills the open form of a new item, without saving it. */
 export async function fillItemForm(page: Page, item: ItemInput) {
   await getField(page, 'What to check').fill(item.label);

@@ -1,5 +1,4 @@
-const SECOND_MS = 1000;
-const DAY_MS = 86_400_000;
+import { DAY_MS, SECOND_MS } from '../utils/durations';
 
 // The server enforces the same batch size and sends the same window.
 export const MAX_PUSH_ENTRY_COUNT = 200;

@@ -1,21 +1,9 @@
 import { z } from 'zod';
-import {
-  MAX_CODE_LENGTH,
-  MAX_NAME_LENGTH,
-  MAX_PASSWORD_BYTES,
-  MIN_PASSWORD_LENGTH,
-} from '../config/limits';
+import { MAX_CODE_LENGTH, MAX_PASSWORD_BYTES, MIN_PASSWORD_LENGTH } from '../config/limits';
 import { isSecureServerUrl, parseServerUrl } from './serverUrl';
+import { createNameSchema } from './textSchemas';
 
 export const EMAIL_PATTERN = /^[^\s@<>]+@[^\s@<>]+\.[^\s@<>]+$/;
-
-export function createNameSchema(emptyMessage: string): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .min(1, emptyMessage)
-    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer`);
-}
 
 const emailSchema = z
   .string()

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../utils/durations';
 import type { GeofenceResult } from './geofence';
 import { getSiteDate } from './siteTime';
 import { formatDuration, type TimeFormat } from './timeFormat';
@@ -13,7 +14,7 @@ export function formatDistance(distanceM: number): string {
 
 /** Returns "8:04". */
 export function formatHoursAndMinutes(durationMs: number): string {
-  const totalMinutes = Math.floor(durationMs / 60_000);
+  const totalMinutes = Math.floor(durationMs / MINUTE_MS);
   return `${Math.floor(totalMinutes / 60)}:${String(totalMinutes % 60).padStart(2, '0')}`;
 }
 
@@ -58,7 +59,7 @@ export function describeShiftTiming(shift: ShiftHours, now: Date): string {
   if (sinceEndMs > 0) {
     return `Your shift ended ${formatDuration(sinceEndMs)} ago`;
   }
-  if (Math.abs(untilStartMs) < 60_000) {
+  if (Math.abs(untilStartMs) < MINUTE_MS) {
     return 'Your shift starts now';
   }
   return untilStartMs > 0

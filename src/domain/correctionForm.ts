@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { HOUR_MS } from '../utils/durations';
 import { getSiteDate, getSiteInstant, getSiteTimeOfDay } from './siteTime';
 import type { WorkSessionRecord } from './timeReview';
 
@@ -19,7 +20,7 @@ export interface Correction {
   reason: string;
 }
 
-const MAX_CORRECTED_DURATION_MS = 24 * 3_600_000;
+const MAX_CORRECTED_DURATION_MS = 24 * HOUR_MS;
 
 export function createCorrectionValues(
   { start, end }: SessionTimes,

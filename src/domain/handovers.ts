@@ -1,14 +1,11 @@
 import { z } from 'zod';
-import { MAX_PARAGRAPH_LENGTH } from '../config/limits';
+import { DAY_MS } from '../utils/durations';
+import { createParagraphSchema } from './textSchemas';
 
-export const RECENT_HANDOVER_MS = 24 * 60 * 60_000;
+export const RECENT_HANDOVER_MS = DAY_MS;
 
 export const handoverFormSchema = z.object({
-  note: z
-    .string()
-    .trim()
-    .min(1, 'Write a note, or tap Nothing to report')
-    .max(MAX_PARAGRAPH_LENGTH, 'Use 2,000 characters or fewer'),
+  note: createParagraphSchema('Write a note, or tap Nothing to report'),
 });
 
 export type HandoverFormValues = z.infer<typeof handoverFormSchema>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { MAX_PARAGRAPH_LENGTH } from '../config/limits';
 import type { Tone } from '../styles/colors';
 import type { Schemas } from '../types/api';
+import { createParagraphSchema } from './textSchemas';
 
 export type IncidentSeverity = Schemas['IncidentSeverity'];
 
@@ -14,14 +14,6 @@ export const SEVERITY_BADGES: Record<IncidentSeverity, { label: string; tone: To
 };
 
 const MAX_TITLE_CHARACTER_COUNT = 50;
-
-function createParagraphSchema(emptyMessage: string): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .min(1, emptyMessage)
-    .max(MAX_PARAGRAPH_LENGTH, 'Use 2,000 characters or fewer');
-}
 
 export const incidentFormSchema = z.object({
   severity: z.enum(INCIDENT_SEVERITIES),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createNameSchema } from './accountForms';
+import { createNameSchema, isUniqueName } from './textSchemas';
 
 export const memberAccessSchema = z
   .object({ role: z.enum(['worker', 'supervisor', 'admin']), siteIds: z.array(z.string()) })
@@ -15,7 +15,7 @@ export function createTeamFormSchema(
 ): z.ZodObject<{ name: z.ZodString; memberIds: z.ZodArray<z.ZodString> }> {
   return z.object({
     name: createNameSchema('Enter a name for the team').refine(
-      name => !otherNames.some(otherName => otherName.toLowerCase() === name.toLowerCase()),
+      name => isUniqueName(name, otherNames),
       'There is already a team with this name',
     ),
     memberIds: z.array(z.string()),

@@ -2,7 +2,7 @@ import type { NotificationDestination, NotificationTarget } from '../adapters/ty
 import type { Schemas } from '../types/api';
 import { formatCount } from '../utils/text';
 import { getSiteDate } from './siteTime';
-import { createTimeFormat, type TimeFormat } from './timeFormat';
+import type { TimeFormat } from './timeFormat';
 
 export type NotificationKind = Schemas['NotificationKind'];
 type NotificationItem = Schemas['NotificationItem'];
@@ -38,14 +38,6 @@ export function createTarget({
   docId,
 }: NotificationItem): NotificationTarget {
   return { destination: DESTINATIONS[kind], orgId, siteId, docId, notificationId: id };
-}
-
-export function createSiteTimeFormat(
-  timeZone: string,
-  uses24HourClock: boolean,
-  now: Date,
-): TimeFormat {
-  return createTimeFormat(timeZone, uses24HourClock, getSiteDate(now, timeZone));
 }
 
 /** Names the date, because an alert that says "today" may be read tomorrow. */

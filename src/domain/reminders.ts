@@ -1,9 +1,11 @@
 import type { Reminder, OnShiftNotice } from '../adapters/types';
 import { MAX_REMINDER_COUNT } from '../config/limits';
+import { MINUTE_MS } from '../utils/durations';
 import { joinDetails } from '../utils/text';
 import { deriveDailyRunId } from './ids';
-import { createSiteTimeFormat, DESTINATIONS, type NotificationKind } from './notifications';
+import { DESTINATIONS, type NotificationKind } from './notifications';
 import { findOccurrence, type ScheduledSite, type ScheduledTemplate } from './schedule';
+import { createSiteTimeFormat } from './timeFormat';
 import { isClockOutMissed, type ShiftHours } from './workSession';
 
 /** What is ahead of one user at one site. */
@@ -39,7 +41,7 @@ interface Deadline {
 export const REMINDER_LEAD_MINUTES = 30;
 
 function getReminderTimeMs({ dueAt }: Deadline): number {
-  return dueAt.getTime() - REMINDER_LEAD_MINUTES * 60_000;
+  return dueAt.getTime() - REMINDER_LEAD_MINUTES * MINUTE_MS;
 }
 
 function isExpectedAtSite({ shifts, workSession }: SiteAgenda, instant: Date): boolean {

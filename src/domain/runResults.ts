@@ -1,6 +1,7 @@
 import { MAX_TITLE_LENGTH } from '../config/limits';
 import type { Schemas, TemplateItem } from '../types/api';
 import { groupBy } from '../utils/arrays';
+import { DAY_MS } from '../utils/durations';
 import { canFail, type ResponseResult } from './grading';
 import { deriveCorrectiveTaskId } from './ids';
 
@@ -34,7 +35,7 @@ export interface CorrectiveTaskPlan {
 }
 
 const RESULT_PRECEDENCE: ResponseResult[] = ['fail', 'pass', 'na'];
-const CORRECTIVE_TASK_DUE_MS = 24 * 60 * 60_000;
+const CORRECTIVE_TASK_DUE_MS = DAY_MS;
 
 /** Returns an item's result from everyone's answers. A pass never erases a colleague's fail. */
 export function combineResults(

@@ -4,6 +4,7 @@ import type { Schemas } from '../types/api';
 import { formatCoordinates, parseCoordinates } from './coordinates';
 import { parseDecimal } from './decimal';
 import { MIDNIGHT } from './siteTime';
+import { isUniqueName } from './textSchemas';
 import { getDefaultTimeZone, isSupportedTimeZone } from './timeZones';
 
 export type SiteSettings = Omit<Schemas['SiteCreate'], 'action' | 'archived' | 'updatedAt'>;
@@ -66,9 +67,6 @@ export function createRegionFormSchema(
       .trim()
       .min(1, 'Enter a name for the region')
       .max(MAX_NAME_LENGTH)
-      .refine(
-        name => !otherNames.some(otherName => otherName.toLowerCase() === name.toLowerCase()),
-        'There is already a region with this name',
-      ),
+      .refine(name => isUniqueName(name, otherNames), 'There is already a region with this name'),
   });
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_PARAGRAPH_LENGTH, MAX_TITLE_LENGTH } from '../config/limits';
 import { addDaysToDate, getSiteDate, getSiteInstant } from './siteTime';
 import { TASK_PRIORITIES } from './tasks';
+import { createParagraphSchema } from './textSchemas';
 
 export const taskFormSchema = z.object({
   title: z
@@ -26,11 +27,7 @@ export const EMPTY_TASK_FORM: TaskFormValues = {
 };
 
 export const commentFormSchema = z.object({
-  body: z
-    .string()
-    .trim()
-    .min(1, 'Write a comment first')
-    .max(MAX_PARAGRAPH_LENGTH, 'Use 2,000 characters or fewer'),
+  body: createParagraphSchema('Write a comment first'),
 });
 
 export interface DueChoice {

@@ -1,5 +1,6 @@
 import type { Tone } from '../styles/colors';
 import type { Schemas } from '../types/api';
+import { HOUR_MS, MINUTE_MS } from '../utils/durations';
 import { formatCount, includesSearchText } from '../utils/text';
 import type { TimeFormat } from './timeFormat';
 
@@ -44,8 +45,7 @@ export const SOURCE_LABELS: Record<Schemas['TaskSource'], string> = {
   handover: 'From handover',
 };
 
-const MINUTE_MS = 60_000;
-const NEAR_DUE_MS = 4 * 60 * MINUTE_MS;
+const NEAR_DUE_MS = 4 * HOUR_MS;
 
 export function isTaskOpen(task: { status: TaskStatus }): boolean {
   return OPEN_TASK_STATUSES.includes(task.status);

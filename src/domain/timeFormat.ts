@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { MINUTE_MS } from '../utils/durations';
 import { addDaysToDate, getSiteDate, getSiteTimeOfDay } from './siteTime';
 
 /** A `Date` or an ISO timestamp. */
@@ -20,7 +21,7 @@ export interface TimeFormat {
 
 /** Returns "3 h 41 min", "8 h" or "12 min". */
 export function formatDuration(durationMs: number): string {
-  const totalMinutes = Math.max(0, Math.floor(durationMs / 60_000));
+  const totalMinutes = Math.max(0, Math.floor(durationMs / MINUTE_MS));
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   if (hours === 0) {
@@ -64,4 +65,12 @@ export function createTimeFormat(
   }
 
   return { formatTimeOfDay, formatTime, formatDate, formatDay, formatDayAndTime };
+}
+
+export function createSiteTimeFormat(
+  timeZone: string,
+  uses24HourClock: boolean,
+  now: Date,
+): TimeFormat {
+  return createTimeFormat(timeZone, uses24HourClock, getSiteDate(now, timeZone));
 }

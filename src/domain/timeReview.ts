@@ -1,4 +1,5 @@
 import type { Schemas } from '../types/api';
+import { MINUTE_MS } from '../utils/durations';
 import { formatDistance } from './clockText';
 import { type Access, canManageSites, isAdmin } from './permissions';
 import { getSiteDate } from './siteTime';
@@ -8,8 +9,6 @@ export type WorkSessionRecord = Schemas['WorkSessionRecord'];
 
 type TimeEntry = Schemas['TimeEntryDocument'];
 type TimeEntryFlag = Schemas['TimeEntryFlag'];
-
-const MINUTE_MS = 60_000;
 
 const FLAG_LABELS: Record<TimeEntryFlag, string> = {
   outside_zone: 'Outside the zone',

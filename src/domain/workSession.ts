@@ -1,7 +1,6 @@
 import type { LocationFix, Schemas } from '../types/api';
+import { HOUR_MS } from '../utils/durations';
 import { type Coordinates, evaluateGeofence } from './geofence';
-
-const HOUR_MS = 3_600_000;
 
 /** A longer work session counts as a missed clock-out. */
 const MAX_WORK_SESSION_DURATION_MS = 16 * HOUR_MS;

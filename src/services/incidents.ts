@@ -5,10 +5,10 @@ import { findIncident } from '../database/queries/incidents';
 import { incidents } from '../database/schema/handovers';
 import { getIncidentTitle, type IncidentFormValues } from '../domain/incidents';
 import { AppError } from '../utils/errors';
+import { requireManager } from './access';
 import type { CapturedMedia } from './media/capture';
 import { attachMedia } from './media/records';
 import { enqueueChange } from './sync/enqueue';
-import { requireManager } from './tasks';
 import type { WriteContext } from './writeContext';
 
 export interface NewIncident extends IncidentFormValues {

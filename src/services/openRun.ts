@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { deleteLocalValue, findLocalValue, saveLocalValue } from '../database/queries/localValues';
 import { runs } from '../database/schema/runs';
+import { HOUR_MS } from '../utils/durations';
 import type { WriteContext } from './writeContext';
 
 interface OpenRun {
@@ -9,7 +10,7 @@ interface OpenRun {
 }
 
 const OPEN_RUN_KEY = 'openRun';
-export const MAX_INTERRUPTION_MS = 60 * 60_000;
+export const MAX_INTERRUPTION_MS = HOUR_MS;
 
 export function saveOpenRun(context: WriteContext, runId: string): Promise<void> {
   const openRun: OpenRun = { runId, lastSeenAt: context.timeProvider.now().toISOString() };

@@ -1,18 +1,19 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { MAX_PHOTO_COUNT } from '../config/limits';
 import type { Connection } from '../database/client';
 import { listMedia } from '../database/queries/media';
+import { findActiveMember } from '../database/queries/organisation';
 import { canTakeTask, findTaskRecord } from '../database/queries/taskRecord';
 import { findTask } from '../database/queries/tasks';
 import type { Media } from '../database/schema/media';
-import { type Member, members } from '../database/schema/organisation';
 import { type Task, tasks } from '../database/schema/tasks';
-import { canAccessSite, isManager } from '../domain/permissions';
+import { canAccessSite } from '../domain/permissions';
 import type { TaskFormValues } from '../domain/taskForm';
 import { getTaskActor, planStatusMoves } from '../domain/taskStatus';
 import type { LocationFix } from '../types/api';
 import { hasFields } from '../utils/changedFields';
 import { AppError } from '../utils/errors';
+import { getCaller, requireManager } from './access';
 import { insertComment, type NewComment } from './comments';
 import type { CapturedMedia } from './media/capture';
 import { attachMedia, removeMedia } from './media/records';
@@ -30,32 +31,6 @@ export type StatusRequest =
   | { status: 'in_progress' | 'cancelled' }
   | { status: 'blocked'; comment: NewComment }
   | { status: 'done'; locationFix: LocationFix | null };
-
-function findMember(
-  connection: Connection,
-  orgId: string,
-  userId: string,
-): Promise<Member | undefined> {
-  return connection
-    .select()
-    .from(members)
-    .where(and(eq(members.orgId, orgId), eq(members.userId, userId), eq(members.active, true)))
-    .get();
-}
-
-async function getCaller(connection: Connection, { orgId, userId }: WriteContext): Promise<Member> {
-  const member = await findMember(connection, orgId, userId);
-  if (!member) {
-    throw new AppError('forbidden', `userId ${userId} is not a member of orgId ${orgId}`);
-  }
-  return member;
-}
-
-export async function requireManager(connection: Connection, context: WriteContext): Promise<void> {
-  if (!isManager(await getCaller(connection, context))) {
-    throw new AppError('forbidden', `userId ${context.userId} is not a supervisor or an admin`);
-  }
-}
 
 /** Call it inside a write. A worker's task needs source `handover`, and no assignee but the worker. */
 export async function insertTask(
@@ -119,7 +94,7 @@ export function editTask(
     await requireManager(transaction, context);
     const task = await getTask(transaction, taskId);
     if (changes.assigneeId) {
-      const assignee = await findMember(transaction, task.orgId, changes.assigneeId);
+      const assignee = await findActiveMember(transaction, task.orgId, changes.assigneeId);
       if (!assignee || !canAccessSite(assignee, task.siteId)) {
         const message = `assigneeId ${changes.assigneeId} has no access to siteId ${task.siteId}`;
         throw new AppError('assignee_unavailable', message);

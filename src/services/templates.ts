@@ -144,6 +144,14 @@ export function editTemplate(
   });
 }
 
+function createCopyName(name: string): string {
+  // The cut may split a surrogate pair, and half of one is not valid text.
+  const prefix = name
+    .slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length)
+    .replace(/[\ud800-\udbff]$/, '');
+  return `${prefix}${COPY_SUFFIX}`;
+}
+
 /** The copy is inactive, so that nobody is asked to run the same checklist twice. */
 export async function duplicateTemplate(
   context: WriteContext,
@@ -157,7 +165,7 @@ export async function duplicateTemplate(
   if (!stored?.items) {
     throw new AppError('not_found', `templateId ${templateId} has no items in the database`);
   }
-  const name = stored.template.name.slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
+  const name = createCopyName(stored.template.name);
   await createTemplate(context, copyId, {
     settings: normalizeSettings({ ...stored.template, name, siteIds, active: false }),
     items: stored.items.map(item => ({ ...item, id: uuidV4() })),

@@ -10,7 +10,7 @@ export interface UnsavedTemplate {
   items?: TemplateItem[];
 }
 
-function getKey(orgId: string, templateId: string | undefined): string {
+function getUnsavedTemplateKey(orgId: string, templateId: string | undefined): string {
   return `unsavedTemplate:${orgId}:${templateId ?? 'new'}`;
 }
 
@@ -20,7 +20,7 @@ export function findUnsavedTemplate(
   orgId: string,
   templateId: string | undefined,
 ): Promise<UnsavedTemplate | null> {
-  return findLocalValue<UnsavedTemplate>(connection, getKey(orgId, templateId));
+  return findLocalValue<UnsavedTemplate>(connection, getUnsavedTemplateKey(orgId, templateId));
 }
 
 /** Null deletes the stored changes. */
@@ -29,7 +29,7 @@ export function storeUnsavedTemplate(
   templateId: string | undefined,
   changes: UnsavedTemplate | null,
 ): Promise<void> {
-  const key = getKey(context.orgId, templateId);
+  const key = getUnsavedTemplateKey(context.orgId, templateId);
   return context.database.write(transaction =>
     changes ? saveLocalValue(transaction, key, changes) : deleteLocalValue(transaction, key),
   );

@@ -59,3 +59,17 @@ export function getErrorCode(error: unknown): string | undefined {
 export function isTransportErrorCode(code: string | null | undefined): boolean {
   return TRANSPORT_ERROR_CODES.some(transportCode => transportCode === code);
 }
+
+/** Resolves to null on success, or to the code of the error. */
+export async function captureErrorCode(operation: () => Promise<void>): Promise<string | null> {
+  try {
+    await operation();
+    return null;
+  } catch (error) {
+    if (error instanceof AppError) {
+      return error.code;
+    }
+    console.error(error);
+    return 'unknown_error';
+  }
+}

@@ -11,7 +11,7 @@ import {
   type TemplateVersion,
   templateVersions,
 } from '../schema/templates';
-import { findRunDetail, type RunDetail } from './runs';
+import { findRunDetail, listTemplateVersions, type RunDetail } from './runs';
 import { listCorrectiveTasks } from './tasks';
 
 /** A template with the size of its current version. */
@@ -108,11 +108,7 @@ async function listOverviewsWhere(
     .from(runs)
     .innerJoin(responses, eq(responses.runId, runs.id))
     .where(runCondition);
-  const versionIds = new Set([...matchingRuns, ...results].map(row => row.templateVersionId));
-  const versions = await connection
-    .select()
-    .from(templateVersions)
-    .where(inArray(templateVersions.id, [...versionIds]));
+  const versions = await listTemplateVersions(connection, [...matchingRuns, ...results]);
   return createRunOverviews({ runs: matchingRuns, results, templateVersions: versions });
 }
 

@@ -10,10 +10,10 @@ import {
 } from '../schema/handovers';
 import { type ItemResponse, responses, runs } from '../schema/runs';
 import { type Task, tasks } from '../schema/tasks';
-import { type TemplateVersion, templateVersions } from '../schema/templates';
+import type { TemplateVersion } from '../schema/templates';
 import type { RunOverview } from './checklists';
 import { type IncidentOverview, listIncidentsById, listUnresolvedIncidents } from './incidents';
-import { joinAnswers, type RunAnswer } from './runs';
+import { joinAnswers, listTemplateVersions, type RunAnswer } from './runs';
 
 /** What a list shows about a handover. */
 export interface HandoverOverview extends Handover {
@@ -147,11 +147,7 @@ export async function listFailedChecks(
       ),
     )
     .orderBy(responses.answeredAt);
-  const versionIds = new Set(failures.map(({ templateVersionId }) => templateVersionId));
-  const versions = await connection
-    .select()
-    .from(templateVersions)
-    .where(inArray(templateVersions.id, [...versionIds]));
+  const versions = await listTemplateVersions(connection, failures);
   return createFailedChecks(failures, versions);
 }
 

@@ -84,3 +84,15 @@ export function listTeams(connection: Connection, orgId: string): Promise<Team[]
     .where(eq(teams.orgId, orgId))
     .orderBy(sql`${teams.name} collate nocase`);
 }
+
+export function findActiveMember(
+  connection: Connection,
+  orgId: string,
+  userId: string,
+): Promise<Member | undefined> {
+  return connection
+    .select()
+    .from(members)
+    .where(and(eq(members.orgId, orgId), eq(members.userId, userId), eq(members.active, true)))
+    .get();
+}

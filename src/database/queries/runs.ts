@@ -61,11 +61,7 @@ export async function findRunDetail(
     return null;
   }
   const runResponses = await listResponses(connection, runId);
-  const versionIds = new Set([run, ...runResponses].map(row => row.templateVersionId));
-  const versions = await connection
-    .select()
-    .from(templateVersions)
-    .where(inArray(templateVersions.id, [...versionIds]));
+  const versions = await listTemplateVersions(connection, [run, ...runResponses]);
   const version = versions.find(({ id }) => id === run.templateVersionId);
   if (!version) {
     return null;
@@ -75,4 +71,16 @@ export async function findRunDetail(
     connection.select({ id: responses.id }).from(responses).where(eq(responses.runId, runId)),
   );
   return { run, version, answers: joinAnswers(runResponses, versions, responseMedia) };
+}
+
+/** Lists the template versions that `rows` name. */
+export function listTemplateVersions(
+  connection: Connection,
+  rows: readonly { templateVersionId: string }[],
+): Promise<TemplateVersion[]> {
+  const versionIds = new Set(rows.map(row => row.templateVersionId));
+  return connection
+    .select()
+    .from(templateVersions)
+    .where(inArray(templateVersions.id, [...versionIds]));
 }

@@ -45,8 +45,10 @@ function readKind(cell: Cell): CellReading {
 }
 
 function readSwitch(cell: Cell): CellReading {
-  const position = findByWord(SWITCH_WORDS, cell);
-  return position ? { value: position === 'on' } : { problem: 'is not clear. Write yes or no.' };
+  const switchState = findByWord(SWITCH_WORDS, cell);
+  return switchState
+    ? { value: switchState === 'on' }
+    : { problem: 'is not clear. Write yes or no.' };
 }
 
 function readLimit(cell: Cell): CellReading {

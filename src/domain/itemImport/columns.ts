@@ -104,8 +104,8 @@ export function detectLayout(rows: readonly SheetRow[]): SheetLayout {
   const candidates = rows
     .slice(0, MAX_HEADER_ROW_COUNT)
     .filter(row => countHeadings(row) >= 2 || mapHeadings(row).includes('label'));
-  const mostHeadings = Math.max(...candidates.map(countHeadings));
-  const headerRow = candidates.find(row => countHeadings(row) === mostHeadings);
+  const maxHeadingCount = Math.max(...candidates.map(countHeadings));
+  const headerRow = candidates.find(row => countHeadings(row) === maxHeadingCount);
   return createLayout(rows, headerRow?.number ?? null);
 }
 

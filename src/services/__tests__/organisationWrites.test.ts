@@ -77,16 +77,34 @@ it('queues the archiving of a site', async () => {
   expect(await listPayloads()).toMatchObject([{ changes: { archived: true } }]);
 });
 
-it('duplicates a template as an inactive copy with new item ids', async () => {
-  const [templateId, copyId, item] = [randomUUID(), randomUUID(), createItem({})];
-  const settings = { ...createDefaultSettings(SITE_ID), name: 'Opening' };
-  await createTemplate(context, templateId, { settings, items: [item] });
+describe('duplicateTemplate', () => {
+  const item = createItem({});
 
-  await duplicateTemplate(context, templateId, copyId, [SITE_ID]);
+  async function createCopy(name = 'Opening') {
+    const [templateId, copyId] = [randomUUID(), randomUUID()];
+    const settings = { ...createDefaultSettings(SITE_ID), name };
+    await createTemplate(context, templateId, { settings, items: [item] });
+    await duplicateTemplate(context, templateId, copyId, [SITE_ID]);
+    return context.database.read(connection => findTemplateWithItems(connection, copyId));
+  }
 
-  const copy = await context.database.read(connection => findTemplateWithItems(connection, copyId));
-  expect(copy).toMatchObject({
-    template: { name: 'Opening (copy)', active: false },
-    items: [{ ...item, id: expect.not.stringMatching(item.id) }],
+  it('adds a suffix to the name', async () => {
+    expect((await createCopy()).template.name).toBe('Opening (copy)');
+  });
+
+  it('does not split a surrogate pair when it truncates the name', async () => {
+    const copy = await createCopy('🧊'.repeat(50));
+
+    expect(copy.template.name).toBe(`${'🧊'.repeat(46)} (copy)`);
+  });
+
+  it('makes the copy inactive', async () => {
+    expect((await createCopy()).template.active).toBe(false);
+  });
+
+  it('copies each item under a new id', async () => {
+    const { items } = await createCopy();
+
+    expect(items).toMatchObject([{ ...item, id: expect.not.stringMatching(item.id) }]);
   });
 });

@@ -32,7 +32,7 @@ export async function compressPhoto(camera: Camera, uri: string): Promise<Tempor
   throw new AppError('photo_too_large', `photo exceeds ${MAX_PHOTO_BYTES} bytes at every quality`);
 }
 
-function describeCapture(
+function createCapturedMedia(
   { timeProvider }: Adapters,
   storageName: string,
   kind: Media['kind'],
@@ -53,7 +53,7 @@ export async function capturePhoto(
     return null;
   }
   const image = await compressPhoto(adapters.camera, uri);
-  const photo = describeCapture(adapters, storageName, 'photo', image);
+  const photo = createCapturedMedia(adapters, storageName, 'photo', image);
   await adapters.files.moveIn(image.uri, photo.localPath);
   return photo;
 }
@@ -63,7 +63,7 @@ export async function storeSignature(
   storageName: string,
   image: SignatureImage,
 ): Promise<CapturedMedia> {
-  const signature = describeCapture(adapters, storageName, 'signature', image);
+  const signature = createCapturedMedia(adapters, storageName, 'signature', image);
   await adapters.files.writeBase64(signature.localPath, image.pngBase64);
   return signature;
 }

@@ -3,11 +3,8 @@ import type { Adapters, PushAlert, TimeProvider } from '../../adapters/types';
 import type { Database } from '../../database/client';
 import { listMutedKinds } from '../../database/queries/notifications';
 import { notifications, type StoredNotification } from '../../database/schema/notifications';
-import {
-  createSiteTimeFormat,
-  createTarget,
-  describeNotification,
-} from '../../domain/notifications';
+import { createTarget, describeNotification } from '../../domain/notifications';
+import { createSiteTimeFormat } from '../../domain/timeFormat';
 import { joinDetails } from '../../utils/text';
 import { markNotificationsSeen } from './inbox';
 

@@ -2,10 +2,10 @@ import type { Unsubscribe } from '../../adapters/types';
 import type { Database } from '../../database/client';
 import type { Schemas } from '../../types/api';
 import { createEmitter, type Emitter } from '../../utils/emitter';
+import { captureErrorCode } from '../../utils/errors';
 import type { ApiClient } from '../api/client';
 import { runIndependentSteps } from '../sync/context';
 import type { SyncEngine } from '../sync/engine';
-import { captureErrorCode } from '../sync/loops';
 import { createScheduler, type Scheduler } from '../sync/scheduler';
 import { type AlertAdapters, alertNewNotifications } from './alerts';
 import {

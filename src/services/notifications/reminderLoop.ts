@@ -3,7 +3,8 @@ import { listMutedKinds } from '../../database/queries/notifications';
 import { listSiteAgendas, probeAgendaTables } from '../../database/queries/reminders';
 import type { NotificationKind } from '../../domain/notifications';
 import { findOnShiftNotice, planReminders, type SiteAgenda } from '../../domain/reminders';
-import { captureErrorCode } from '../sync/loops';
+import { HOUR_MS } from '../../utils/durations';
+import { captureErrorCode } from '../../utils/errors';
 import { createScheduler, type Scheduler } from '../sync/scheduler';
 import type { AlertAdapters } from './alerts';
 
@@ -16,8 +17,6 @@ interface ReminderInput {
   agendas: SiteAgenda[];
   mutedKinds: NotificationKind[];
 }
-
-const HOUR_MS = 3_600_000;
 
 /** Keeps the device's reminders and shift status in step with SQLite, until `signal` aborts. */
 export function startReminderLoop(

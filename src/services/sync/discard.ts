@@ -28,13 +28,13 @@ async function isMissingOnServer(
   key: DocumentKey,
   entry: EntrySummary,
 ): Promise<boolean> {
-  const held = await connection
+  const heldDocument = await connection
     .select()
     .from(heldDocuments)
     .where(eq(heldDocuments.docId, key.id))
     .get();
-  if (held) {
-    return held.document === null;
+  if (heldDocument) {
+    return heldDocument.document === null;
   }
   const table = SYNCED_TABLES[key.collection];
   const row = await connection

@@ -2,7 +2,7 @@ import type { OutboxEntry } from '../../database/schema/sync';
 import type { StreamAddress } from '../../database/syncedTables';
 import type { Schemas } from '../../types/api';
 import type { Emitter } from '../../utils/emitter';
-import { AppError } from '../../utils/errors';
+import { captureErrorCode } from '../../utils/errors';
 import type { ApiClient } from '../api/client';
 import { uploadPendingFiles } from '../media/upload';
 import type { SyncContext } from './context';
@@ -40,20 +40,6 @@ export interface SyncLoops {
   uploadNow(): Promise<void>;
   handleWrite(): void;
   handleReconnect(): void;
-}
-
-/** Resolves to null on success, or to the code of the error. */
-export async function captureErrorCode(operation: () => Promise<void>): Promise<string | null> {
-  try {
-    await operation();
-    return null;
-  } catch (error) {
-    if (error instanceof AppError) {
-      return error.code;
-    }
-    console.error(error);
-    return 'unknown_error';
-  }
 }
 
 /** Connects the cycle, the uploads and the socket, which all end when `signal` aborts. */

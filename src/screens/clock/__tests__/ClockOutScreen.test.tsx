@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPosition, type DeviceChanges } from '../../../../dev/standIns/simulatedDevice';
 import { getClockOffsetMs, listTimeEntries, seedClockIn } from '../../../../dev/testing/attendance';
+import { pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { seedTemplate } from '../../../../dev/testing/templates';
 import { readHandoverDraft } from '../../../services/handoverDrafts';
@@ -13,10 +14,6 @@ function renderClockOut(device: DeviceChanges = {}, now = '2027-01-11T14:04:00Z'
     device: { ...device, clockOffsetMs: getClockOffsetMs(now) },
     seed: context => seedClockIn(context, CLOCK_IN),
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function submitWithNothingToReport() {

@@ -105,22 +105,40 @@ it('names the organisation that needs another admin before deletion', async () =
   expect(screen.getByRole('button', { name: 'Request deletion' })).toBeDisabled();
 });
 
-it('erases the database, files and tokens once the account is deleted', async () => {
-  server.respond('/me/deletion', { body: { dueAt: null, blockingOrgs: [] } });
-  const { adapters, database, store } = await renderScreen(DataDeletionScreen, {
-    serverUrl: server.url,
-    seed: seedUnsentChanges,
+describe('a deleted account', () => {
+  async function deleteAccount() {
+    server.respond('/me/deletion', { body: { dueAt: null, blockingOrgs: [] } });
+    const { adapters, database, store } = await renderScreen(DataDeletionScreen, {
+      serverUrl: server.url,
+      seed: seedUnsentChanges,
+    });
+    const path = getMediaPath(getStorageName(server.url, USER_ID), { id: 'a', kind: 'signature' });
+    await adapters.files.writeBase64(path, 'AAAA');
+    server.refuse('/me/deletion', 401, 'account_deleted');
+    server.refuse('/auth/refresh', 401, 'account_deleted');
+
+    await store.dispatch(profileApi.endpoints.setDeletionRequested.initiate(false));
+
+    await waitFor(() => expect(store.getState().account.signOutCause).toBe('account_deleted'));
+    return { adapters, database, path };
+  }
+
+  it('has its database erased', async () => {
+    const { database } = await deleteAccount();
+
+    expect(await database.read(connection => connection.$count(members))).toBe(0);
+    expect(await database.read(connection => connection.$count(outbox))).toBe(0);
   });
-  const path = getMediaPath(getStorageName(server.url, USER_ID), { id: 'a', kind: 'signature' });
-  await adapters.files.writeBase64(path, 'AAAA');
-  server.refuse('/me/deletion', 401, 'account_deleted');
-  server.refuse('/auth/refresh', 401, 'account_deleted');
 
-  await store.dispatch(profileApi.endpoints.setDeletionRequested.initiate(false));
+  it('has its files erased', async () => {
+    const { adapters, path } = await deleteAccount();
 
-  await waitFor(() => expect(store.getState().account.signOutCause).toBe('account_deleted'));
-  expect(await database.read(connection => connection.$count(members))).toBe(0);
-  expect(await database.read(connection => connection.$count(outbox))).toBe(0);
-  expect(await adapters.files.getUri(path)).toBeNull();
-  expect(await adapters.tokenStore.load()).toBeNull();
+    expect(await adapters.files.getUri(path)).toBeNull();
+  });
+
+  it('has its tokens erased', async () => {
+    const { adapters } = await deleteAccount();
+
+    expect(await adapters.tokenStore.load()).toBeNull();
+  });
 });

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { saveRegion } from '../../../services/regions';
 import { RegionsScreen } from '../RegionsScreen';
@@ -8,10 +9,6 @@ function renderRegions() {
     role: 'admin',
     seed: context => saveRegion(context, 'region-id', 'North'),
   });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('renames a region', async () => {

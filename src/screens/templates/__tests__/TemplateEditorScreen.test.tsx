@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createItem } from '../../../../dev/testing/templates';
 import { ORG_ID, SITE_ID } from '../../../../dev/testing/workspace';
@@ -15,10 +16,6 @@ function renderStoredTemplate(siteIds = [SITE_ID]) {
     device: { nextScan: { value: 'PROBE-7', format: 'qr' } },
     seed: context => createTemplate(context, 'template-id', { settings, items: [createItem()] }),
   });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('keeps the section for the next item', async () => {

@@ -30,6 +30,13 @@ it('uploads the file once its media entry is applied', async () => {
   await phone.sync();
 
   expect(server.api.files.get(photo.id)).toBe(`bytes-of-${photo.id}`);
+});
+
+it('counts nothing as unsent after an upload', async () => {
+  await phone.addPhoto(taskId);
+
+  await phone.sync();
+
   expect(await phone.countUnsent()).toEqual({ waitingCount: 0, failedCount: 0 });
 });
 

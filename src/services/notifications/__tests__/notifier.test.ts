@@ -107,14 +107,23 @@ describe('alerts', () => {
     expect(device.getState().alerts).toHaveLength(1);
   });
 
-  it('lists a notification and leaves it unseen when permission is denied', async () => {
-    const { server, endCycle, countUnread } = await startNotifier([createNotification()], {
+  it('lists a notification when permission is denied', async () => {
+    const { endCycle, countUnread } = await startNotifier([createNotification()], {
       permissions: { notifications: 'blocked' },
     });
 
     await endCycle();
 
     expect(await countUnread()).toBe(1);
+  });
+
+  it('leaves a notification unseen when permission is denied', async () => {
+    const { server, endCycle } = await startNotifier([createNotification()], {
+      permissions: { notifications: 'blocked' },
+    });
+
+    await endCycle();
+
     expect(server.received['/notifications/receipts']).toBeUndefined();
   });
 

@@ -85,12 +85,19 @@ describe('two users of one phone', () => {
     taskIds = [await phone.addTask(), await phone.addTask(), await phone.addTask()];
   });
 
-  it("neither shows nor sends the first user's changes for the second", async () => {
+  it("does not show the first user's changes for the second", async () => {
     const colleague = await signInPhone(server, { handset, userId: COLLEAGUE_ID });
 
     await colleague.sync();
 
     expect(await colleague.listRows('tasks')).toEqual([]);
+  });
+
+  it("does not send the first user's changes for the second", async () => {
+    const colleague = await signInPhone(server, { handset, userId: COLLEAGUE_ID });
+
+    await colleague.sync();
+
     expect(listPushedBatchSizes(server)).toEqual([]);
   });
 

@@ -104,10 +104,15 @@ describe('a task done today, with a photo', () => {
     expect(await phone.listRows('tasks')).toHaveLength(1);
   });
 
-  it('is removed afterwards, with the file', async () => {
+  it('is removed after 30 days', async () => {
     await syncAfterDays(31);
 
     expect(await phone.listRows('tasks')).toEqual([]);
+  });
+
+  it('loses its photo file after 30 days', async () => {
+    await syncAfterDays(31);
+
     expect(await phone.files.getUri(localPath)).toBeNull();
   });
 

@@ -27,12 +27,19 @@ beforeEach(async () => {
 const NOTHING_UNSENT = { waitingCount: 0, failedCount: 0 };
 
 describe('an accepted entry', () => {
-  it('reaches the server and leaves the outbox', async () => {
+  it('reaches the server', async () => {
     const taskId = await phone.addTask('Check the boiler');
 
     await phone.sync();
 
     expect(server.api.store.find(taskId)).toMatchObject({ title: 'Check the boiler' });
+  });
+
+  it('leaves the outbox', async () => {
+    await phone.addTask('Check the boiler');
+
+    await phone.sync();
+
     expect(await phone.countUnsent()).toEqual(NOTHING_UNSENT);
   });
 
