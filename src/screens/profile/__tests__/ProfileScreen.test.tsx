@@ -20,6 +20,8 @@ let server: ScriptedServer;
 
 beforeEach(async () => {
   server = await startScriptedServer();
+  // The stand-in answers an unscripted route with 401, which would sign the user out mid-test.
+  server.respond('/auth/options', { body: { registrationOpen: true } });
 });
 
 afterEach(() => server.stop());
