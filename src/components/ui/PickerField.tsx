@@ -35,6 +35,7 @@ export function PickerField({
         onPress={() => onPress()}
         style={[
           boxStyles.box,
+          styles.box,
           Boolean(fieldProps.error) && boxStyles.invalid,
           disabled && boxStyles.disabled,
         ]}
@@ -50,5 +51,7 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, minWidth: 0, paddingVertical: spacing.md },
+  // The chevron sits close, so that a date fits on one line in half of a row.
+  box: { paddingRight: spacing.md },
+  value: { flex: 1, minWidth: 0, marginRight: -spacing.sm, paddingVertical: spacing.md },
 });
