@@ -4,7 +4,8 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import { text as readText } from 'node:stream/consumers';
 import Provider from 'oidc-provider';
 
-const { OIDC_ISSUER = '', OIDC_CLIENT_ID = '', OIDC_CLIENT_SECRET, PUBLIC_URL } = process.env;
+const OIDC_ISSUER = process.env.OIDC_ISSUER ?? '';
+const OIDC_CLIENT_ID = process.env.OIDC_CLIENT_ID ?? '';
 const SCOPE = 'openid email profile';
 const LIFETIME_SECONDS = 600;
 
@@ -28,8 +29,8 @@ const provider = new Provider(OIDC_ISSUER, {
   clients: [
     {
       client_id: OIDC_CLIENT_ID,
-      client_secret: OIDC_CLIENT_SECRET,
-      redirect_uris: [`${PUBLIC_URL}/auth/oidc/callback`],
+      client_secret: process.env.OIDC_CLIENT_SECRET,
+      redirect_uris: [`${process.env.PUBLIC_URL}/auth/oidc/callback`],
     },
   ],
   claims: { email: ['email', 'email_verified'], profile: ['name'] },

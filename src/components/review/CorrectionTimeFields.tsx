@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import type { CorrectionValues } from '../../domain/correctionForm';
-import { FieldRow } from '../ui/FieldRow';
 import { DateTimeField } from '../ui/DateTimeField';
+import { FieldRow } from '../ui/FieldRow';
 
 interface CorrectionTimeFieldsProps {
   control: Control<CorrectionValues>;

@@ -42,7 +42,7 @@ export function PassFailAnswer({ target, answer, error }: AnswerProps): ReactEle
 
   return (
     <Field label={target.item.label} hideLabel error={error}>
-      <Row role="radiogroup" align="stretch">
+      <Row role="radiogroup" aria-label="Result" align="stretch">
         {OPTIONS.map(option => {
           const isSelected = answer?.result === option.result;
           const { foreground, background } = TONE_COLORS[option.tone];

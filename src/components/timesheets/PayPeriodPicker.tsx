@@ -6,11 +6,11 @@ import { stepPeriod } from '../../domain/payPeriod';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import type { PayPeriodSelection } from '../../hooks/timesheets/usePayPeriod';
 import { DateTimeField } from '../ui/DateTimeField';
+import { FieldRow } from '../ui/FieldRow';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Typography } from '../ui/Typography';
-import { FieldRow } from '../ui/FieldRow';
 
 interface PayPeriodPickerProps {
   selection: PayPeriodSelection;

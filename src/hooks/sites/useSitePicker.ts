@@ -7,6 +7,7 @@ import { siteSelected } from '../../store/slices/workspace';
 import type { Role } from '../../types/api';
 import { useLiveQuery } from '../app/useLiveQuery';
 import { useAppDispatch, useAppSelector } from '../app/useStore';
+import { useSyncStatus } from '../sync/useSyncStatus';
 import { useOrgDirectories, WorkspaceContext } from './useWorkspace';
 
 export interface OrgChoice {
@@ -23,6 +24,8 @@ interface SitePicker {
   /** Undefined while the database is being read, or while the only site is being entered. */
   orgs: OrgChoice[] | undefined;
   activeSiteId: string | undefined;
+  /** True while a site is about to open by itself, which restarts navigation. */
+  isEnteringSite: boolean;
   selectSite: (site: Site) => void;
 }
 
@@ -60,6 +63,8 @@ export function useSitePicker(onlyOrgId?: string): SitePicker {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const activeSiteId = useContext(WorkspaceContext)?.site.id;
+  const selectedOrgId = useAppSelector(state => state.workspace.orgId);
+  const { isOnline, lastErrorCode } = useSyncStatus();
   const orgs = useOrgChoices()?.filter(org => !onlyOrgId || org.orgId === onlyOrgId);
   const onlySite = orgs && findOnlySite(orgs);
   const siteToEnter = isFocused && onlySite?.id !== activeSiteId ? onlySite : undefined;
@@ -80,5 +85,8 @@ export function useSitePicker(onlyOrgId?: string): SitePicker {
     }
   }, [siteToEnter]);
 
-  return { orgs: siteToEnter ? undefined : orgs, activeSiteId, selectSite };
+  const isSelectedOrgLoading =
+    isOnline && !lastErrorCode && orgs?.some(org => org.orgId === selectedOrgId && !org.isLoaded);
+  const isEnteringSite = !orgs || Boolean(siteToEnter ?? isSelectedOrgLoading);
+  return { orgs: siteToEnter ? undefined : orgs, activeSiteId, isEnteringSite, selectSite };
 }

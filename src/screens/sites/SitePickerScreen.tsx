@@ -12,7 +12,7 @@ import { useSitePicker } from '../../hooks/sites/useSitePicker';
 import type { ScreenProps } from '../../types/navigation';
 
 export function SitePickerScreen({ navigation, route }: ScreenProps<'SitePicker'>): ReactElement {
-  const { orgs, activeSiteId, selectSite } = useSitePicker(route.params?.orgId);
+  const { orgs, activeSiteId, isEnteringSite, selectSite } = useSitePicker(route.params?.orgId);
   const isInitialScreen = useNavigationState(state => state.routes[0]?.key === route.key);
   const [searchText, setSearchText] = useState('');
   const siteCount = orgs?.flatMap(org => org.sites).length ?? 0;
@@ -23,7 +23,8 @@ export function SitePickerScreen({ navigation, route }: ScreenProps<'SitePicker'
       title={orgs?.length === 0 ? 'Get started' : 'Choose a site'}
       leading={isInitialScreen ? 'none' : 'back'}
       trailing={
-        isInitialScreen && (
+        isInitialScreen &&
+        !isEnteringSite && (
           <IconButton icon={User} label="Profile" onPress={() => navigation.navigate('Profile')} />
         )
       }
