@@ -1,7 +1,13 @@
 import pytest
 
 from tests.support.rows import RowFactory, list_row_ids, store_rows
-from tests.support.sync import create_entry, list_page_ids, pull_documents, pull_page, send_push
+from tests.support.sync import (
+    create_entry,
+    list_page_ids,
+    pull_documents,
+    pull_page,
+    send_push,
+)
 
 
 @pytest.fixture
@@ -15,9 +21,17 @@ def attendance_rows(tenant, factory):
     return store_rows(tenant.worker, rows + [factory.create_audit_event(row) for row in rows])
 
 
-@pytest.mark.parametrize("reader", ["worker", "supervisor", "admin"])
-def test_attendance_is_read_by_its_owner_and_managers(tenant, attendance_rows, reader):
+@pytest.mark.parametrize("reader", ["supervisor", "admin"])
+def test_attendance_is_read_by_managers(tenant, attendance_rows, reader):
     assert list_page_ids(pull_page(getattr(tenant, reader))) == list_row_ids(attendance_rows)
+
+
+def test_attendance_is_read_by_its_owner_without_the_shifts_audit_events(tenant, attendance_rows):
+    shift, clock_in, _, clock_in_event = attendance_rows
+
+    page = pull_page(tenant.worker)
+
+    assert list_page_ids(page) == list_row_ids([shift, clock_in, clock_in_event])
 
 
 def test_attendance_is_hidden_from_a_colleague(tenant, attendance_rows):

@@ -62,8 +62,11 @@ def create_stream_filter(model: type[SyncedRow]) -> ColumnElement[bool]:
     return model.org_id == ORG_ID
 
 
-def create_own_audit_filter(model: type[Shift] | type[TimeEntry]) -> ColumnElement[bool]:
-    """Devices choose ids, so a row of another collection may have the same `doc_id`."""
+def create_own_audit_filter(model: type[TimeEntry]) -> ColumnElement[bool]:
+    """Devices choose ids, so a row of another collection may have the same `doc_id`.
+
+    The row's owner must never change. A shift's does, so workers read no events of shifts.
+    """
     return and_(
         AuditEvent.doc_collection == model.collection,
         exists().where(model.id == AuditEvent.doc_id, model.user_id == READER_ID),
@@ -76,7 +79,6 @@ def create_worker_filter(model: type[SyncedRow]) -> ColumnElement[bool]:
     if model is AuditEvent:
         return or_(
             AuditEvent.doc_collection.in_(SHARED_AUDIT_COLLECTIONS),
-            create_own_audit_filter(Shift),
             create_own_audit_filter(TimeEntry),
         )
     return true()
