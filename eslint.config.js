@@ -57,6 +57,11 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { name: 'date-fns', message: 'Metro bundles all of it. Import from date-fns/<function>.' },
+        {
+          name: 'react-native-feather',
+          message: 'Metro bundles every icon. Import from react-native-feather/icons/<Icon>.',
+          allowTypeImports: true,
+        },
       ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [

@@ -1,7 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CheckCircle, Clipboard, Home, Repeat, Sliders } from 'react-native-feather';
+import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
+import { Clipboard } from 'react-native-feather/icons/Clipboard';
+import { Home } from 'react-native-feather/icons/Home';
+import { Repeat } from 'react-native-feather/icons/Repeat';
+import { Sliders } from 'react-native-feather/icons/Sliders';
 import { Icon, type IconSource } from '../components/ui/Icon';
 import { Touchable } from '../components/ui/Touchable';
 import { Typography } from '../components/ui/Typography';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { MapPin } from 'react-native-feather';
+import { MapPin } from 'react-native-feather/icons/MapPin';
 import { useAppSelector } from '../../hooks/app/useStore';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { Banner } from '../ui/Banner';

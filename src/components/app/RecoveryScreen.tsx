@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
-import { LifeBuoy, RefreshCw } from 'react-native-feather';
+import { LifeBuoy } from 'react-native-feather/icons/LifeBuoy';
+import { RefreshCw } from 'react-native-feather/icons/RefreshCw';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChevronDown } from 'react-native-feather';
+import { ChevronDown } from 'react-native-feather/icons/ChevronDown';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { sizes, spacing } from '../../styles/metrics';
 import { NotificationBell } from '../notifications/NotificationBell';

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { AlertCircle } from 'react-native-feather';
+import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
 import type { LeaveGuard } from '../../hooks/app/useLeaveGuard';
 import type { OnlineSubmit } from '../../hooks/app/useOnlineSubmit';
 import { Banner } from '../ui/Banner';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Control, FieldPathByValue } from 'react-hook-form';
-import { Hash } from 'react-native-feather';
+import { Hash } from 'react-native-feather/icons/Hash';
 import { FormTextField } from '../ui/FormTextField';
 import type { TextFieldProps } from '../ui/TextField';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Control, FieldPathByValue } from 'react-hook-form';
-import { Mail } from 'react-native-feather';
+import { Mail } from 'react-native-feather/icons/Mail';
 import { FormTextField } from '../ui/FormTextField';
 import type { TextFieldProps } from '../ui/TextField';
 

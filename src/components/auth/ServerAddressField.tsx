@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Server } from 'react-native-feather';
+import { Server } from 'react-native-feather/icons/Server';
 import type { ServerForm } from '../../hooks/auth/useServerForm';
 import { FormTextField } from '../ui/FormTextField';
 

@@ -1,4 +1,5 @@
-import { Lock, User } from 'react-native-feather';
+import { Lock } from 'react-native-feather/icons/Lock';
+import { User } from 'react-native-feather/icons/User';
 import { MIN_PASSWORD_LENGTH } from '../../config/limits';
 import type { TextFieldProps } from '../ui/TextField';
 

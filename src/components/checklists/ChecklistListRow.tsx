@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { Check, Clipboard, Clock, Edit3, Slash, X } from 'react-native-feather';
+import { Check } from 'react-native-feather/icons/Check';
+import { Clipboard } from 'react-native-feather/icons/Clipboard';
+import { Clock } from 'react-native-feather/icons/Clock';
+import { Edit3 } from 'react-native-feather/icons/Edit3';
+import { Slash } from 'react-native-feather/icons/Slash';
+import { X } from 'react-native-feather/icons/X';
 import type { RunOverview } from '../../database/queries/checklists';
 import { getSiteDate } from '../../domain/siteTime';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Archive, ChevronDown } from 'react-native-feather';
+import { Archive } from 'react-native-feather/icons/Archive';
+import { ChevronDown } from 'react-native-feather/icons/ChevronDown';
 import type { ChecklistHistory } from '../../hooks/checklists/useChecklistHistory';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Clipboard, Plus } from 'react-native-feather';
+import { Clipboard } from 'react-native-feather/icons/Clipboard';
+import { Plus } from 'react-native-feather/icons/Plus';
 import { isManager } from '../../domain/permissions';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { Button } from '../ui/Button';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Edit3, RotateCcw } from 'react-native-feather';
+import { Edit3 } from 'react-native-feather/icons/Edit3';
+import { RotateCcw } from 'react-native-feather/icons/RotateCcw';
 import type { AuditEvent } from '../../database/schema/audit';
 import { formatAnswer, formatLimits } from '../../domain/answerFormat';
 import { MANUAL_SCAN_FORMAT } from '../../domain/barcode';

@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { Check, Home, MapPin, Play, Slash, UploadCloud } from 'react-native-feather';
+import { Check } from 'react-native-feather/icons/Check';
+import { Home } from 'react-native-feather/icons/Home';
+import { MapPin } from 'react-native-feather/icons/MapPin';
+import { Play } from 'react-native-feather/icons/Play';
+import { Slash } from 'react-native-feather/icons/Slash';
+import { UploadCloud } from 'react-native-feather/icons/UploadCloud';
 import type { RunRecord } from '../../database/queries/checklists';
 import type { Run } from '../../database/schema/runs';
 import { formatDistance } from '../../domain/clockText';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Check, X } from 'react-native-feather';
+import { Check } from 'react-native-feather/icons/Check';
+import { X } from 'react-native-feather/icons/X';
 import { RESULT_LABELS } from '../../domain/answerFormat';
 import { canFail } from '../../domain/grading';
 import type { RecordAnswer, RecordItem } from '../../hooks/checklists/recordItems';

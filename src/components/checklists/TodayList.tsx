@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
-import { Check, Clock } from 'react-native-feather';
+import { Check } from 'react-native-feather/icons/Check';
+import { Clock } from 'react-native-feather/icons/Clock';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useSiteDate } from '../../hooks/checklists/useSiteDate';
 import {

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Clock } from 'react-native-feather';
+import { Clock } from 'react-native-feather/icons/Clock';
 import type { OpenWorkSession } from '../../database/queries/attendance';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { Calendar, MapPin, Repeat } from 'react-native-feather';
+import { Calendar } from 'react-native-feather/icons/Calendar';
+import { MapPin } from 'react-native-feather/icons/MapPin';
+import { Repeat } from 'react-native-feather/icons/Repeat';
 import { findShiftForClockIn } from '../../database/queries/attendance';
 import { describeShiftTiming, formatShiftDayAndHours } from '../../domain/clockText';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { MapPin } from 'react-native-feather';
+import { MapPin } from 'react-native-feather/icons/MapPin';
 import type { Site } from '../../database/schema/organisation';
 import { useDoubleTapGuard } from '../../hooks/app/useDoubleTapGuard';
 import { useAppSelector } from '../../hooks/app/useStore';

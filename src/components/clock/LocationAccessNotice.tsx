@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
-import { Crosshair, MapPin, Settings, Slash } from 'react-native-feather';
+import { Crosshair } from 'react-native-feather/icons/Crosshair';
+import { MapPin } from 'react-native-feather/icons/MapPin';
+import { Settings } from 'react-native-feather/icons/Settings';
+import { Slash } from 'react-native-feather/icons/Slash';
 import type { DeviceLocation, LocationAccessIssue } from '../../hooks/clock/useLocationFix';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Crosshair, Flag } from 'react-native-feather';
+import { Crosshair } from 'react-native-feather/icons/Crosshair';
+import { Flag } from 'react-native-feather/icons/Flag';
 import { describeGeofence } from '../../domain/clockText';
 import type { LocationStatus } from '../../hooks/clock/useLocationFix';
 import type { SiteLocation } from '../../hooks/clock/useSiteLocation';

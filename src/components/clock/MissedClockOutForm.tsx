@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { AlertTriangle } from 'react-native-feather';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
 import type { OpenWorkSession } from '../../database/queries/attendance';
 import { getSiteDate, getSiteInstant, getSiteTimeOfDay } from '../../domain/siteTime';
 import { formatDuration } from '../../domain/timeFormat';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Clipboard, Clock } from 'react-native-feather';
+import { Clipboard } from 'react-native-feather/icons/Clipboard';
+import { Clock } from 'react-native-feather/icons/Clock';
 import type { TimeEntry } from '../../database/schema/attendance';
 import { formatHoursAndMinutes } from '../../domain/clockText';
 import { getElapsedMs } from '../../domain/workSession';

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Crosshair, Flag, RefreshCw } from 'react-native-feather';
+import { Crosshair } from 'react-native-feather/icons/Crosshair';
+import { Flag } from 'react-native-feather/icons/Flag';
+import { RefreshCw } from 'react-native-feather/icons/RefreshCw';
 import { describeGeofence } from '../../domain/clockText';
 import type { SiteLocation } from '../../hooks/clock/useSiteLocation';
 import { spacing } from '../../styles/metrics';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Home } from 'react-native-feather';
+import { Home } from 'react-native-feather/icons/Home';
 import Svg, { Circle, Line } from 'react-native-svg';
 import type { GeofenceResult } from '../../domain/geofence';
 import { useColors } from '../../styles/theme';

@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
-import { AlertCircle, Clock, FileText, RefreshCw, Share } from 'react-native-feather';
+import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
+import { Clock } from 'react-native-feather/icons/Clock';
+import { FileText } from 'react-native-feather/icons/FileText';
+import { RefreshCw } from 'react-native-feather/icons/RefreshCw';
+import { Share } from 'react-native-feather/icons/Share';
 import { useAction } from '../../hooks/app/useAction';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useMembers } from '../../hooks/sites/useMembers';

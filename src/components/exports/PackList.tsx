@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { FileText } from 'react-native-feather';
+import { FileText } from 'react-native-feather/icons/FileText';
 import { PACK_LIFETIME_HOURS } from '../../domain/packForm';
 import { usePacks } from '../../hooks/exports/usePacks';
 import { useShareDownload } from '../../hooks/exports/useShareDownload';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Share } from 'react-native-feather';
+import { Share } from 'react-native-feather/icons/Share';
 import { getRunSyncState } from '../../database/queries/runSync';
 import type { RunDetail } from '../../database/queries/runs';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';

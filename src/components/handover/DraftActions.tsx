@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Edit2, Trash2 } from 'react-native-feather';
+import { Edit2 } from 'react-native-feather/icons/Edit2';
+import { Trash2 } from 'react-native-feather/icons/Trash2';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconButton } from '../ui/IconButton';
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { AlertTriangle, Plus } from 'react-native-feather';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
+import { Plus } from 'react-native-feather/icons/Plus';
 import { listWorkSessionIncidents } from '../../database/queries/incidents';
 import { getIncidentTitle, SEVERITY_BADGES } from '../../domain/incidents';
 import { useAction } from '../../hooks/app/useAction';

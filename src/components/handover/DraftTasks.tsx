@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Plus } from 'react-native-feather';
+import { Plus } from 'react-native-feather/icons/Plus';
 import { listOpenTasks } from '../../database/queries/tasks';
 import type { Task } from '../../database/schema/tasks';
 import { describeTaskTiming, PRIORITY_BADGES } from '../../domain/tasks';

@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AlertTriangle, Check, CheckCircle, Clock } from 'react-native-feather';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
+import { Check } from 'react-native-feather/icons/Check';
+import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
+import { Clock } from 'react-native-feather/icons/Clock';
 import type { HandoverOverview } from '../../database/queries/handovers';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useMembers } from '../../hooks/sites/useMembers';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Archive } from 'react-native-feather';
+import { Archive } from 'react-native-feather/icons/Archive';
 import type { HandoverRecord } from '../../database/queries/handovers';
 import type { IncidentOverview } from '../../database/queries/incidents';
 import type { Task } from '../../database/schema/tasks';

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Repeat } from 'react-native-feather';
+import { Repeat } from 'react-native-feather/icons/Repeat';
 import { listHandoverOverviews } from '../../database/queries/handovers';
 import { appendOlderRecords } from '../../domain/handovers';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';

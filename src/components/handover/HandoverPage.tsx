@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Check } from 'react-native-feather';
+import { Check } from 'react-native-feather/icons/Check';
 import { findHandoverRecord, type HandoverRecord } from '../../database/queries/handovers';
 import { useAction } from '../../hooks/app/useAction';
 import { useDoubleTapGuard } from '../../hooks/app/useDoubleTapGuard';

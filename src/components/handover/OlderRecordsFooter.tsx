@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ChevronDown } from 'react-native-feather';
+import { ChevronDown } from 'react-native-feather/icons/ChevronDown';
 import type { OlderRecords } from '../../hooks/handover/useOlderRecords';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

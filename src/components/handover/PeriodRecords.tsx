@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { X } from 'react-native-feather';
+import { X } from 'react-native-feather/icons/X';
 import { listFailedChecks, type PeriodChecks } from '../../database/queries/handovers';
 import type { Handover } from '../../database/schema/handovers';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';

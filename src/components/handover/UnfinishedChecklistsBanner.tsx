@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Clipboard } from 'react-native-feather';
+import { Clipboard } from 'react-native-feather/icons/Clipboard';
 import { useTodayChecklists } from '../../hooks/checklists/useTodayChecklists';
 import { useUnfinishedRuns } from '../../hooks/checklists/useUnfinishedRuns';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';

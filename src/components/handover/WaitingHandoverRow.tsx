@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Repeat } from 'react-native-feather';
+import { Repeat } from 'react-native-feather/icons/Repeat';
 import type { Site } from '../../database/schema/organisation';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useWaitingHandovers } from '../../hooks/handover/useWaitingHandovers';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { CheckCircle } from 'react-native-feather';
+import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
 import { listOpenTasks } from '../../database/queries/tasks';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { LogIn } from 'react-native-feather';
+import { LogIn } from 'react-native-feather/icons/LogIn';
 import { describeShiftTiming, formatShiftDayAndHours } from '../../domain/clockText';
 import { useNow } from '../../hooks/app/useNow';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Clock, LogOut } from 'react-native-feather';
+import { Clock } from 'react-native-feather/icons/Clock';
+import { LogOut } from 'react-native-feather/icons/LogOut';
 import type { OpenWorkSession } from '../../database/queries/attendance';
 import { describeClockLocation, formatClockInTime, formatShiftHours } from '../../domain/clockText';
 import { formatDuration } from '../../domain/timeFormat';

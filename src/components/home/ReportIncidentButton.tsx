@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { AlertTriangle } from 'react-native-feather';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
 import { ShiftCardButton } from './ShiftCardButton';
 
 interface ReportIncidentButtonProps {

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { AlertTriangle, Check, Clock } from 'react-native-feather';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
+import { Check } from 'react-native-feather/icons/Check';
+import { Clock } from 'react-native-feather/icons/Clock';
 import type { IncidentRecord } from '../../database/queries/incidents';
 import { SEVERITY_BADGES } from '../../domain/incidents';
 import { isManager } from '../../domain/permissions';

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Shield } from 'react-native-feather';
+import { Shield } from 'react-native-feather/icons/Shield';
 import type { IncidentOverview } from '../../database/queries/incidents';
 import { appendOlderRecords } from '../../domain/handovers';
 import { useOlderRecords } from '../../hooks/handover/useOlderRecords';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { AlertTriangle, Check } from 'react-native-feather';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
+import { Check } from 'react-native-feather/icons/Check';
 import type { Incident } from '../../database/schema/handovers';
 import { getIncidentTitle, SEVERITY_BADGES } from '../../domain/incidents';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';

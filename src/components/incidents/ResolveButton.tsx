@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { Check } from 'react-native-feather';
+import { Check } from 'react-native-feather/icons/Check';
 import type { Incident } from '../../database/schema/handovers';
 import { resolutionFormSchema } from '../../domain/incidents';
 import { useAction } from '../../hooks/app/useAction';

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AlertTriangle, Mail } from 'react-native-feather';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
+import { Mail } from 'react-native-feather/icons/Mail';
 import { spacing } from '../../styles/metrics';
 import type { Schemas } from '../../types/api';
 import { formatCount } from '../../utils/text';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChevronRight, Mail } from 'react-native-feather';
+import { ChevronRight } from 'react-native-feather/icons/ChevronRight';
+import { Mail } from 'react-native-feather/icons/Mail';
 import { ROLE_LABELS } from '../../domain/permissions';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { spacing } from '../../styles/metrics';

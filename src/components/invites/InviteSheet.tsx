@@ -1,5 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { AlertTriangle, Clock, MapPin, Send, Users } from 'react-native-feather';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
+import { Clock } from 'react-native-feather/icons/Clock';
+import { MapPin } from 'react-native-feather/icons/MapPin';
+import { Send } from 'react-native-feather/icons/Send';
+import { Users } from 'react-native-feather/icons/Users';
 import { listTeams } from '../../database/queries/organisation';
 import { ROLE_LABELS } from '../../domain/permissions';
 import { useAction } from '../../hooks/app/useAction';

@@ -1,5 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { AlertTriangle, Check, Clock, Send } from 'react-native-feather';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
+import { Check } from 'react-native-feather/icons/Check';
+import { Clock } from 'react-native-feather/icons/Clock';
+import { Send } from 'react-native-feather/icons/Send';
 import type { Schemas } from '../../types/api';
 import { Badge } from '../ui/Badge';
 

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { AlertCircle, Plus } from 'react-native-feather';
+import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
+import { Plus } from 'react-native-feather/icons/Plus';
 import { MAX_TEMPLATE_ITEM_COUNT } from '../../config/limits';
 import { detectLayout } from '../../domain/itemImport/columns';
 import { convertSheet, type ImportOptions, type Worksheet } from '../../domain/itemImport/items';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AlertCircle } from 'react-native-feather';
+import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
 import type { RowProblem } from '../../domain/itemImport/items';
 import { formatCount } from '../../utils/text';
 import { Banner } from '../ui/Banner';

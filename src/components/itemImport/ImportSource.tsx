@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { AlertCircle, FileText } from 'react-native-feather';
+import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
+import { FileText } from 'react-native-feather/icons/FileText';
 import { MAX_TEMPLATE_ITEM_COUNT } from '../../config/limits';
 import { parsePastedText, type Worksheet } from '../../domain/itemImport/items';
 import { useAction } from '../../hooks/app/useAction';

@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { BarChart2, Calendar, Clock, FileText, Flag } from 'react-native-feather';
+import { BarChart2 } from 'react-native-feather/icons/BarChart2';
+import { Calendar } from 'react-native-feather/icons/Calendar';
+import { Clock } from 'react-native-feather/icons/Clock';
+import { FileText } from 'react-native-feather/icons/FileText';
+import { Flag } from 'react-native-feather/icons/Flag';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';

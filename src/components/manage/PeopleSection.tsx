@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { User, UserPlus, Users } from 'react-native-feather';
+import { User } from 'react-native-feather/icons/User';
+import { UserPlus } from 'react-native-feather/icons/UserPlus';
+import { Users } from 'react-native-feather/icons/Users';
 import { isAdmin } from '../../domain/permissions';
 import { useTeamSummaries } from '../../hooks/members/useTeamSummaries';
 import { useVisibleMembers } from '../../hooks/members/useVisibleMembers';

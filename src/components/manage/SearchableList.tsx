@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Search } from 'react-native-feather';
+import { Search } from 'react-native-feather/icons/Search';
 import { spacing } from '../../styles/metrics';
 import { includesSearchText } from '../../utils/text';
 import { EmptyState } from '../ui/EmptyState';

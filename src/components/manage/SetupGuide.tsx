@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Check, Clipboard, MapPin, UserPlus } from 'react-native-feather';
+import { Check } from 'react-native-feather/icons/Check';
+import { Clipboard } from 'react-native-feather/icons/Clipboard';
+import { MapPin } from 'react-native-feather/icons/MapPin';
+import { UserPlus } from 'react-native-feather/icons/UserPlus';
 import { useSetupGuide } from '../../hooks/members/useSetupGuide';
 import { Badge } from '../ui/Badge';
 import { ListGroup } from '../ui/ListGroup';

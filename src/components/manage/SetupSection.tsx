@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { Briefcase, Clipboard, Layers, MapPin } from 'react-native-feather';
+import { Briefcase } from 'react-native-feather/icons/Briefcase';
+import { Clipboard } from 'react-native-feather/icons/Clipboard';
+import { Layers } from 'react-native-feather/icons/Layers';
+import { MapPin } from 'react-native-feather/icons/MapPin';
 import { isAdmin } from '../../domain/permissions';
 import { useManagedSites } from '../../hooks/sites/useManagedSites';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Camera } from 'react-native-feather';
+import { Camera } from 'react-native-feather/icons/Camera';
 import { useAction } from '../../hooks/app/useAction';
 import { useAdapters } from '../../hooks/app/useAdapters';
 import { useToast } from '../../hooks/app/useToast';

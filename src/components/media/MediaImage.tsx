@@ -1,7 +1,10 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { AlertCircle, CloudOff, Image as ImageIcon, UploadCloud } from 'react-native-feather';
+import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
+import { CloudOff } from 'react-native-feather/icons/CloudOff';
+import { Image as ImageIcon } from 'react-native-feather/icons/Image';
+import { UploadCloud } from 'react-native-feather/icons/UploadCloud';
 import { useMediaUri } from '../../hooks/media/useMediaUri';
 import type { MediaSource } from '../../services/media/download';
 import { fixedColors } from '../../styles/colors';

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { UploadCloud } from 'react-native-feather';
+import { UploadCloud } from 'react-native-feather/icons/UploadCloud';
 import { MAX_PHOTO_COUNT } from '../../config/limits';
 import { useAction } from '../../hooks/app/useAction';
 import type { CapturedMedia } from '../../services/media/capture';

@@ -1,6 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
-import { ChevronLeft, ChevronRight, Trash2, X } from 'react-native-feather';
+import { ChevronLeft } from 'react-native-feather/icons/ChevronLeft';
+import { ChevronRight } from 'react-native-feather/icons/ChevronRight';
+import { Trash2 } from 'react-native-feather/icons/Trash2';
+import { X } from 'react-native-feather/icons/X';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';

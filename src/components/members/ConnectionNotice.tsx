@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { CloudOff } from 'react-native-feather';
+import { CloudOff } from 'react-native-feather/icons/CloudOff';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { Banner } from '../ui/Banner';
 

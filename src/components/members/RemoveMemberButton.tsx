@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { UserMinus } from 'react-native-feather';
+import { UserMinus } from 'react-native-feather/icons/UserMinus';
 import type { Member } from '../../database/schema/organisation';
 import { useAction } from '../../hooks/app/useAction';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { MapPin } from 'react-native-feather';
+import { MapPin } from 'react-native-feather/icons/MapPin';
 import { listAvailableSites } from '../../domain/siteChoices';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import type { FieldProps } from '../ui/Field';

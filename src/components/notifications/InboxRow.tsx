@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  AlertCircle,
-  AlertTriangle,
-  Calendar,
-  CheckCircle,
-  Clock,
-  Flag,
-  MessageSquare,
-  Repeat,
-  Tool,
-} from 'react-native-feather';
+import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
+import { Calendar } from 'react-native-feather/icons/Calendar';
+import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
+import { Clock } from 'react-native-feather/icons/Clock';
+import { Flag } from 'react-native-feather/icons/Flag';
+import { MessageSquare } from 'react-native-feather/icons/MessageSquare';
+import { Repeat } from 'react-native-feather/icons/Repeat';
+import { Tool } from 'react-native-feather/icons/Tool';
 import type { StoredNotification } from '../../database/schema/notifications';
 import { describeNotification, type NotificationKind } from '../../domain/notifications';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';

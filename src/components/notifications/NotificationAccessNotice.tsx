@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { BellOff } from 'react-native-feather';
+import { BellOff } from 'react-native-feather/icons/BellOff';
 import type { Permission } from '../../hooks/app/usePermission';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

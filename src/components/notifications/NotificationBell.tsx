@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Bell } from 'react-native-feather';
+import { Bell } from 'react-native-feather/icons/Bell';
 import { countUnreadNotifications } from '../../database/queries/notifications';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { radius, sizes, spacing } from '../../styles/metrics';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Flag, Users } from 'react-native-feather';
+import { Flag } from 'react-native-feather/icons/Flag';
+import { Users } from 'react-native-feather/icons/Users';
 import { type SiteOverview, sortWorstFirst, sumFigures } from '../../domain/overview';
 import { Row } from '../ui/Layout';
 import { ListGroup } from '../ui/ListGroup';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChevronRight } from 'react-native-feather';
+import { ChevronRight } from 'react-native-feather/icons/ChevronRight';
 import type { Tone } from '../../styles/colors';
 import { spacing } from '../../styles/metrics';
 import { Icon } from '../ui/Icon';

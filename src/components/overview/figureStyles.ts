@@ -1,13 +1,11 @@
-import {
-  AlertTriangle,
-  Check,
-  Clipboard,
-  Clock,
-  Tool,
-  Users,
-  UserX,
-  X,
-} from 'react-native-feather';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
+import { Check } from 'react-native-feather/icons/Check';
+import { Clipboard } from 'react-native-feather/icons/Clipboard';
+import { Clock } from 'react-native-feather/icons/Clock';
+import { Tool } from 'react-native-feather/icons/Tool';
+import { UserX } from 'react-native-feather/icons/UserX';
+import { Users } from 'react-native-feather/icons/Users';
+import { X } from 'react-native-feather/icons/X';
 import type { Figure } from '../../domain/overview';
 import type { Tone } from '../../styles/colors';
 import type { IconSource } from '../ui/Icon';

@@ -1,5 +1,9 @@
 import type { ReactElement } from 'react';
-import { Clipboard, Edit3, MapPin, Smartphone, User } from 'react-native-feather';
+import { Clipboard } from 'react-native-feather/icons/Clipboard';
+import { Edit3 } from 'react-native-feather/icons/Edit3';
+import { MapPin } from 'react-native-feather/icons/MapPin';
+import { Smartphone } from 'react-native-feather/icons/Smartphone';
+import { User } from 'react-native-feather/icons/User';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';

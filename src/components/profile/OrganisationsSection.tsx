@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useContext } from 'react';
-import { Briefcase, Mail, Plus } from 'react-native-feather';
+import { Briefcase } from 'react-native-feather/icons/Briefcase';
+import { Mail } from 'react-native-feather/icons/Mail';
+import { Plus } from 'react-native-feather/icons/Plus';
 import { ROLE_LABELS } from '../../domain/permissions';
 import { useAppSelector } from '../../hooks/app/useStore';
 import { WorkspaceContext } from '../../hooks/sites/useWorkspace';

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { LogOut } from 'react-native-feather';
+import { LogOut } from 'react-native-feather/icons/LogOut';
 import { countUnsentChanges } from '../../database/queries/outbox';
 import { useAction } from '../../hooks/app/useAction';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';

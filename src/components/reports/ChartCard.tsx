@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { BarChart2, List } from 'react-native-feather';
+import { BarChart2 } from 'react-native-feather/icons/BarChart2';
+import { List } from 'react-native-feather/icons/List';
 import type { ChartScale } from '../../domain/chartScale';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { spacing } from '../../styles/metrics';

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { CheckCircle, Clock, Tool } from 'react-native-feather';
+import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
+import { Clock } from 'react-native-feather/icons/Clock';
+import { Tool } from 'react-native-feather/icons/Tool';
 import { calculatePercent } from '../../domain/runResults';
 import type { Schemas } from '../../types/api';
 import { formatCount, joinDetails } from '../../utils/text';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Thermometer } from 'react-native-feather';
+import { Thermometer } from 'react-native-feather/icons/Thermometer';
 import { appendUnit, formatLimits } from '../../domain/answerFormat';
 import { listPeriodDates, type ReportPeriod } from '../../domain/reportPeriod';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Calendar, Clipboard, MapPin } from 'react-native-feather';
+import { Calendar } from 'react-native-feather/icons/Calendar';
+import { Clipboard } from 'react-native-feather/icons/Clipboard';
+import { MapPin } from 'react-native-feather/icons/MapPin';
 import { countPeriodDays, type ReportPeriod } from '../../domain/reportPeriod';
 import { useSiteDate } from '../../hooks/checklists/useSiteDate';
 import type { ReportFilter } from '../../hooks/reports/useReportFilter';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { BarChart2 } from 'react-native-feather';
+import { BarChart2 } from 'react-native-feather/icons/BarChart2';
 import type { Schemas } from '../../types/api';
 import { EmptyState } from '../ui/EmptyState';
 import { CompletionChart, ScoreChart } from './TrendCharts';

@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Check, Clock, Tool, User, X } from 'react-native-feather';
+import { Check } from 'react-native-feather/icons/Check';
+import { Clock } from 'react-native-feather/icons/Clock';
+import { Tool } from 'react-native-feather/icons/Tool';
+import { User } from 'react-native-feather/icons/User';
+import { X } from 'react-native-feather/icons/X';
 import { isTaskOpen, isTaskOverdue, STATUS_BADGES } from '../../domain/tasks';
 import { useNow } from '../../hooks/app/useNow';
 import { useMembers } from '../../hooks/sites/useMembers';

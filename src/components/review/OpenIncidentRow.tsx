@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { AlertTriangle } from 'react-native-feather';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
 import { SEVERITY_BADGES } from '../../domain/incidents';
 import { useMembers } from '../../hooks/sites/useMembers';
 import { useRecordSite } from '../../hooks/sites/useRecordSite';

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
-import { Check, Edit3, LogIn, LogOut } from 'react-native-feather';
+import { Check } from 'react-native-feather/icons/Check';
+import { Edit3 } from 'react-native-feather/icons/Edit3';
+import { LogIn } from 'react-native-feather/icons/LogIn';
+import { LogOut } from 'react-native-feather/icons/LogOut';
 import { describeGeofence, formatDistance } from '../../domain/clockText';
 import { formatSessionTimes, type WorkSessionRecord } from '../../domain/timeReview';
 import { useMembers } from '../../hooks/sites/useMembers';

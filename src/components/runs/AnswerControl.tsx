@@ -1,6 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { MinusCircle } from 'react-native-feather';
+import { MinusCircle } from 'react-native-feather/icons/MinusCircle';
 import { useRunWriter } from '../../hooks/runs/useRunWriter';
 import { saveAnswer } from '../../services/responses';
 import { spacing } from '../../styles/metrics';

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Edit3 } from 'react-native-feather';
+import { Edit3 } from 'react-native-feather/icons/Edit3';
 import { MAX_PARAGRAPH_LENGTH } from '../../config/limits';
 import { useDraftText } from '../../hooks/runs/useDraftText';
 import { useRunWriter } from '../../hooks/runs/useRunWriter';

@@ -1,6 +1,6 @@
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AlertTriangle } from 'react-native-feather';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
 import {
   type AnswerDraft,
   hasInvalidNumber,

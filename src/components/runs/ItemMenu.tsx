@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
-import { MinusCircle, Paperclip, RotateCcw, Trash2 } from 'react-native-feather';
+import { MinusCircle } from 'react-native-feather/icons/MinusCircle';
+import { Paperclip } from 'react-native-feather/icons/Paperclip';
+import { RotateCcw } from 'react-native-feather/icons/RotateCcw';
+import { Trash2 } from 'react-native-feather/icons/Trash2';
 import { useRunWriter } from '../../hooks/runs/useRunWriter';
 import { removeAnswerMedia, saveAnswer } from '../../services/responses';
 import { type MenuAction, MenuButton } from '../ui/MenuButton';

@@ -1,7 +1,9 @@
 import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { Check, Minus, X } from 'react-native-feather';
+import { Check } from 'react-native-feather/icons/Check';
+import { Minus } from 'react-native-feather/icons/Minus';
+import { X } from 'react-native-feather/icons/X';
 import { RESULT_LABELS } from '../../domain/answerFormat';
 import type { ResponseResult } from '../../domain/grading';
 import { useRunWriter } from '../../hooks/runs/useRunWriter';

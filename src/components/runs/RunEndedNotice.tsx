@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { CheckCircle, PauseCircle } from 'react-native-feather';
+import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
+import { PauseCircle } from 'react-native-feather/icons/PauseCircle';
 import type { RunForm } from '../../database/queries/runForm';
 import { useAction } from '../../hooks/app/useAction';
 import { useWriteContext } from '../../hooks/app/useWriteContext';

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef, useState } from 'react';
-import { ArrowDown, XCircle } from 'react-native-feather';
+import { ArrowDown } from 'react-native-feather/icons/ArrowDown';
+import { XCircle } from 'react-native-feather/icons/XCircle';
 import { useReducedMotion } from 'react-native-reanimated';
 import {
   type AnswerDrafts,

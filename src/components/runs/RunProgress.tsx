@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Check } from 'react-native-feather';
+import { Check } from 'react-native-feather/icons/Check';
 import type { RunFormRow } from '../../database/queries/runForm';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Check, PauseCircle, X } from 'react-native-feather';
+import { Check } from 'react-native-feather/icons/Check';
+import { PauseCircle } from 'react-native-feather/icons/PauseCircle';
+import { X } from 'react-native-feather/icons/X';
 import type { RunDetail } from '../../database/queries/runs';
 import { calculateScore } from '../../domain/runResults';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';

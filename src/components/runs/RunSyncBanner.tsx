@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { AlertCircle, CheckCircle, CloudOff, UploadCloud } from 'react-native-feather';
+import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
+import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
+import { CloudOff } from 'react-native-feather/icons/CloudOff';
+import { UploadCloud } from 'react-native-feather/icons/UploadCloud';
 import { getRunSyncState } from '../../database/queries/runSync';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';

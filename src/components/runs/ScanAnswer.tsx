@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Check, Maximize, X } from 'react-native-feather';
+import { Check } from 'react-native-feather/icons/Check';
+import { Maximize } from 'react-native-feather/icons/Maximize';
+import { X } from 'react-native-feather/icons/X';
 import type { Scan } from '../../adapters/types';
 import { MANUAL_SCAN_FORMAT } from '../../domain/barcode';
 import { useRunWriter } from '../../hooks/runs/useRunWriter';

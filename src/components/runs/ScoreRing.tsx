@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Check } from 'react-native-feather';
+import { Check } from 'react-native-feather/icons/Check';
 import Svg, { Circle } from 'react-native-svg';
 import { useColors } from '../../styles/theme';
 import { Icon } from '../ui/Icon';

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { PenTool } from 'react-native-feather';
+import { PenTool } from 'react-native-feather/icons/PenTool';
 import { useWriteContext } from '../../hooks/app/useWriteContext';
 import { useMediaCapture } from '../../hooks/media/useMediaCapture';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { Camera, CameraOff, Settings } from 'react-native-feather';
+import { Camera } from 'react-native-feather/icons/Camera';
+import { CameraOff } from 'react-native-feather/icons/CameraOff';
+import { Settings } from 'react-native-feather/icons/Settings';
 import type { Permission } from '../../hooks/app/usePermission';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -1,6 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
-import { Edit3, X, Zap, ZapOff } from 'react-native-feather';
+import { Edit3 } from 'react-native-feather/icons/Edit3';
+import { X } from 'react-native-feather/icons/X';
+import { Zap } from 'react-native-feather/icons/Zap';
+import { ZapOff } from 'react-native-feather/icons/ZapOff';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Scan } from '../../adapters/types';
 import { useAdapters } from '../../hooks/app/useAdapters';

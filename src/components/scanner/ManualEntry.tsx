@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement, ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { Camera } from 'react-native-feather';
+import { Camera } from 'react-native-feather/icons/Camera';
 import { z } from 'zod';
 import type { Scan } from '../../adapters/types';
 import { MAX_PARAGRAPH_LENGTH } from '../../config/limits';

@@ -1,6 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { type ReactElement, useState } from 'react';
-import { CameraOff } from 'react-native-feather';
+import { CameraOff } from 'react-native-feather/icons/CameraOff';
 import type { Scan } from '../../adapters/types';
 import { MAX_PARAGRAPH_LENGTH } from '../../config/limits';
 import { usePermission } from '../../hooks/app/usePermission';

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AlertTriangle, Plus, User } from 'react-native-feather';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
+import { Plus } from 'react-native-feather/icons/Plus';
+import { User } from 'react-native-feather/icons/User';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import type { ShiftPlanDay } from '../../hooks/shifts/useShiftPlan';
 import { useMembers } from '../../hooks/sites/useMembers';

@@ -1,5 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { AlertTriangle, Moon, RotateCcw, Slash, User } from 'react-native-feather';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
+import { Moon } from 'react-native-feather/icons/Moon';
+import { RotateCcw } from 'react-native-feather/icons/RotateCcw';
+import { Slash } from 'react-native-feather/icons/Slash';
+import { User } from 'react-native-feather/icons/User';
 import type { Shift } from '../../database/schema/attendance';
 import { formatShiftDayAndHours } from '../../domain/clockText';
 import { isOvernight } from '../../domain/shiftPlan';

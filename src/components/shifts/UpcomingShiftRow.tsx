@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Calendar } from 'react-native-feather';
+import { Calendar } from 'react-native-feather/icons/Calendar';
 import { getSiteDate } from '../../domain/siteTime';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import type { UpcomingShift } from '../../hooks/shifts/useUpcomingShifts';

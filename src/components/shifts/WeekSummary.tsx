@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { Calendar, Clock, Copy } from 'react-native-feather';
+import { Calendar } from 'react-native-feather/icons/Calendar';
+import { Clock } from 'react-native-feather/icons/Clock';
+import { Copy } from 'react-native-feather/icons/Copy';
 import { formatHoursAndMinutes } from '../../domain/clockText';
 import { getShiftDurationMs } from '../../domain/shiftPlan';
 import type { ShiftPlan } from '../../hooks/shifts/useShiftPlan';

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { Archive, RotateCcw } from 'react-native-feather';
+import { Archive } from 'react-native-feather/icons/Archive';
+import { RotateCcw } from 'react-native-feather/icons/RotateCcw';
 import type { OrgDirectory } from '../../database/queries/organisation';
 import type { Site } from '../../database/schema/organisation';
 import { useAction } from '../../hooks/app/useAction';

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { Crosshair } from 'react-native-feather';
+import { Crosshair } from 'react-native-feather/icons/Crosshair';
 import { useLocationFix } from '../../hooks/clock/useLocationFix';
 import type { LocationFix } from '../../types/api';
 import { LocationAccessNotice } from '../clock/LocationAccessNotice';

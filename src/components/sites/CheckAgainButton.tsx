@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { RefreshCw } from 'react-native-feather';
+import { RefreshCw } from 'react-native-feather/icons/RefreshCw';
 import { useAction } from '../../hooks/app/useAction';
 import { useToast } from '../../hooks/app/useToast';
 import { useUserServices } from '../../hooks/app/useUserServices';

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Mail, Plus, Users } from 'react-native-feather';
+import { Mail } from 'react-native-feather/icons/Mail';
+import { Plus } from 'react-native-feather/icons/Plus';
+import { Users } from 'react-native-feather/icons/Users';
 import { useAppSelector } from '../../hooks/app/useStore';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

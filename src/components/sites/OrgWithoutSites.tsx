@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { MapPin, Plus } from 'react-native-feather';
+import { MapPin } from 'react-native-feather/icons/MapPin';
+import { Plus } from 'react-native-feather/icons/Plus';
 import { useAction } from '../../hooks/app/useAction';
 import type { OrgChoice } from '../../hooks/sites/useSitePicker';
 import { useSyncNow } from '../../hooks/sync/useSyncNow';

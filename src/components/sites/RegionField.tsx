@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Plus } from 'react-native-feather';
+import { Plus } from 'react-native-feather/icons/Plus';
 import type { OrgDirectory } from '../../database/queries/organisation';
 import { isAdmin } from '../../domain/permissions';
 import { Button } from '../ui/Button';

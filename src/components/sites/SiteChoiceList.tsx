@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Check, MapPin, Search } from 'react-native-feather';
+import { Check } from 'react-native-feather/icons/Check';
+import { MapPin } from 'react-native-feather/icons/MapPin';
+import { Search } from 'react-native-feather/icons/Search';
 import type { Site } from '../../database/schema/organisation';
 import { ROLE_LABELS } from '../../domain/permissions';
 import { groupSitesByRegion } from '../../domain/siteChoices';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type Control, Controller } from 'react-hook-form';
-import { Globe, User } from 'react-native-feather';
+import { Globe } from 'react-native-feather/icons/Globe';
+import { User } from 'react-native-feather/icons/User';
 import { listMembers } from '../../database/queries/organisation';
 import { canManageSites, ROLE_LABELS } from '../../domain/permissions';
 import type { SiteSettings, SiteFormValues } from '../../domain/siteForm';

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { Crosshair, MapPin } from 'react-native-feather';
+import { Crosshair } from 'react-native-feather/icons/Crosshair';
+import { MapPin } from 'react-native-feather/icons/MapPin';
 import { formatCoordinates, parseCoordinates } from '../../domain/coordinates';
 import type { SiteSettings, SiteFormValues } from '../../domain/siteForm';
 import type { LocationFix } from '../../types/api';

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Users } from 'react-native-feather';
+import { Users } from 'react-native-feather/icons/Users';
 import type { Team } from '../../database/schema/organisation';
 import { Chip } from '../ui/Chip';
 import { OptionList } from '../ui/OptionList';

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
-import { CloudOff, RefreshCw } from 'react-native-feather';
+import { CloudOff } from 'react-native-feather/icons/CloudOff';
+import { RefreshCw } from 'react-native-feather/icons/RefreshCw';
 import { useSyncNow } from '../../hooks/sync/useSyncNow';
 import { describeError } from '../../utils/errorMessages';
 import { getErrorCode } from '../../utils/errors';

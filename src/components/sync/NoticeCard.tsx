@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { X } from 'react-native-feather';
+import { X } from 'react-native-feather/icons/X';
 import type { SyncNotice } from '../../database/schema/sync';
 import { useQueueItemContext } from '../../hooks/sync/useQueueItemContext';
 import { capitalize } from '../../utils/text';

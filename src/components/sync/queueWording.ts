@@ -1,18 +1,16 @@
-import {
-  AlertTriangle,
-  Calendar,
-  CheckCircle,
-  Clipboard,
-  Clock,
-  FileText,
-  Home,
-  Image,
-  Map,
-  MapPin,
-  MessageSquare,
-  Repeat,
-  Users,
-} from 'react-native-feather';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
+import { Calendar } from 'react-native-feather/icons/Calendar';
+import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
+import { Clipboard } from 'react-native-feather/icons/Clipboard';
+import { Clock } from 'react-native-feather/icons/Clock';
+import { FileText } from 'react-native-feather/icons/FileText';
+import { Home } from 'react-native-feather/icons/Home';
+import { Image } from 'react-native-feather/icons/Image';
+import { Map } from 'react-native-feather/icons/Map';
+import { MapPin } from 'react-native-feather/icons/MapPin';
+import { MessageSquare } from 'react-native-feather/icons/MessageSquare';
+import { Repeat } from 'react-native-feather/icons/Repeat';
+import { Users } from 'react-native-feather/icons/Users';
 import type { QueueGroup } from '../../services/sync/queue';
 import type { PushEntry } from '../../types/api';
 import { describeErrorCode } from '../../utils/errorMessages';

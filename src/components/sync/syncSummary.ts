@@ -1,4 +1,9 @@
-import { AlertTriangle, Check, CloudOff, Info, RefreshCw, UploadCloud } from 'react-native-feather';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
+import { Check } from 'react-native-feather/icons/Check';
+import { CloudOff } from 'react-native-feather/icons/CloudOff';
+import { Info } from 'react-native-feather/icons/Info';
+import { RefreshCw } from 'react-native-feather/icons/RefreshCw';
+import { UploadCloud } from 'react-native-feather/icons/UploadCloud';
 import type { SyncStatus } from '../../hooks/sync/useSyncStatus';
 import type { Tone } from '../../styles/colors';
 import { describeErrorCode } from '../../utils/errorMessages';

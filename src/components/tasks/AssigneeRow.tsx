@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { User } from 'react-native-feather';
+import { User } from 'react-native-feather/icons/User';
 import type { Task } from '../../database/schema/tasks';
 import { describeTaskTiming, isTaskOverdue } from '../../domain/tasks';
 import { useNow } from '../../hooks/app/useNow';

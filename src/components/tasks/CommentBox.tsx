@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Send } from 'react-native-feather';
+import { Send } from 'react-native-feather/icons/Send';
 import { v4 as uuidV4 } from 'uuid';
 import type { Task } from '../../database/schema/tasks';
 import { commentFormSchema } from '../../domain/taskForm';

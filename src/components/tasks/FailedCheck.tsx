@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Clipboard } from 'react-native-feather';
+import { Clipboard } from 'react-native-feather/icons/Clipboard';
 import type { Task } from '../../database/schema/tasks';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { createRecordItems, type RecordAnswer } from '../../hooks/checklists/recordItems';

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { Archive, CheckCircle, Search } from 'react-native-feather';
+import { Archive } from 'react-native-feather/icons/Archive';
+import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
+import { Search } from 'react-native-feather/icons/Search';
 import type { TaskListState, TaskSegment } from '../../hooks/tasks/useTaskList';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

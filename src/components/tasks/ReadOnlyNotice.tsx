@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Archive, DownloadCloud } from 'react-native-feather';
+import { Archive } from 'react-native-feather/icons/Archive';
+import { DownloadCloud } from 'react-native-feather/icons/DownloadCloud';
 import type { Task } from '../../database/schema/tasks';
 import { isTaskOpen } from '../../domain/tasks';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/useStore';

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Clock, Flag } from 'react-native-feather';
+import { Clock } from 'react-native-feather/icons/Clock';
+import { Flag } from 'react-native-feather/icons/Flag';
 import type { Task } from '../../database/schema/tasks';
 import {
   describeTaskTiming,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { UserPlus } from 'react-native-feather';
+import { UserPlus } from 'react-native-feather/icons/UserPlus';
 import { canTakeTask, type TaskRecord } from '../../database/queries/taskRecord';
 import { getTaskActor, listNextStatuses, planStatusMoves } from '../../domain/taskStatus';
 import { isTaskOpen } from '../../domain/tasks';

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { CheckCircle, MapPin, Repeat } from 'react-native-feather';
+import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
+import { MapPin } from 'react-native-feather/icons/MapPin';
+import { Repeat } from 'react-native-feather/icons/Repeat';
 import type { TaskRecord } from '../../database/queries/taskRecord';
 import type { Site } from '../../database/schema/organisation';
 import type { Task } from '../../database/schema/tasks';

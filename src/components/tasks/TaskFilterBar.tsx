@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { Filter, X } from 'react-native-feather';
+import { Filter } from 'react-native-feather/icons/Filter';
+import { X } from 'react-native-feather/icons/X';
 import type { TaskListState } from '../../hooks/tasks/useTaskList';
 import { TeamOptionList } from '../sites/TeamFilter';
 import { Chip } from '../ui/Chip';

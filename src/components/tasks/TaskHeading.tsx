@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Flag } from 'react-native-feather';
+import { Flag } from 'react-native-feather/icons/Flag';
 import type { Task } from '../../database/schema/tasks';
 import { PRIORITY_BADGES, SOURCE_LABELS, STATUS_BADGES } from '../../domain/tasks';
 import { Badge } from '../ui/Badge';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { Edit3, XCircle } from 'react-native-feather';
+import { Edit3 } from 'react-native-feather/icons/Edit3';
+import { XCircle } from 'react-native-feather/icons/XCircle';
 import type { Task } from '../../database/schema/tasks';
 import { getTaskActor, listNextStatuses } from '../../domain/taskStatus';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AlertCircle, Check, Play } from 'react-native-feather';
+import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
+import { Check } from 'react-native-feather/icons/Check';
+import { Play } from 'react-native-feather/icons/Play';
 import type { TaskRecord } from '../../database/queries/taskRecord';
 import { useOptionalLocationFix } from '../../hooks/clock/useOptionalLocationFix';
 import { useTaskActions } from '../../hooks/tasks/useTaskActions';

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { Copy } from 'react-native-feather';
+import { Copy } from 'react-native-feather/icons/Copy';
 import type { Template } from '../../database/schema/templates';
 import { canAccessSite } from '../../domain/permissions';
 import { useAction } from '../../hooks/app/useAction';

@@ -1,5 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { ArrowDown, ArrowUp, Copy, Download, List, Trash2 } from 'react-native-feather';
+import { ArrowDown } from 'react-native-feather/icons/ArrowDown';
+import { ArrowUp } from 'react-native-feather/icons/ArrowUp';
+import { Copy } from 'react-native-feather/icons/Copy';
+import { Download } from 'react-native-feather/icons/Download';
+import { List } from 'react-native-feather/icons/List';
+import { Trash2 } from 'react-native-feather/icons/Trash2';
 import { v4 as uuidV4 } from 'uuid';
 import { MAX_TEMPLATE_ITEM_COUNT } from '../../config/limits';
 import {

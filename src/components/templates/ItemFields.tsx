@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
-import { Maximize } from 'react-native-feather';
+import { Maximize } from 'react-native-feather/icons/Maximize';
 import { MAX_NAME_LENGTH, MAX_PARAGRAPH_LENGTH } from '../../config/limits';
 import {
   canBeCritical,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Lock } from 'react-native-feather';
+import { Lock } from 'react-native-feather/icons/Lock';
 import type { Template } from '../../database/schema/templates';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import type { TemplateItem } from '../../types/api';

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Download, Plus } from 'react-native-feather';
+import { Download } from 'react-native-feather/icons/Download';
+import { Plus } from 'react-native-feather/icons/Plus';
 import { v4 as uuidV4 } from 'uuid';
 import { MAX_TEMPLATE_ITEM_COUNT } from '../../config/limits';
 import type { Template } from '../../database/schema/templates';

@@ -1,4 +1,9 @@
-import { Camera, CheckSquare, Edit3, Hash, Maximize, Type } from 'react-native-feather';
+import { Camera } from 'react-native-feather/icons/Camera';
+import { CheckSquare } from 'react-native-feather/icons/CheckSquare';
+import { Edit3 } from 'react-native-feather/icons/Edit3';
+import { Hash } from 'react-native-feather/icons/Hash';
+import { Maximize } from 'react-native-feather/icons/Maximize';
+import { Type } from 'react-native-feather/icons/Type';
 import { formatLimits } from '../../domain/answerFormat';
 import { ALL_WEEKDAYS, type TemplateSettings } from '../../domain/templateForm';
 import type { TimeFormat } from '../../domain/timeFormat';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Clock, Flag } from 'react-native-feather';
+import { Clock } from 'react-native-feather/icons/Clock';
+import { Flag } from 'react-native-feather/icons/Flag';
 import { formatHoursAndMinutes } from '../../domain/clockText';
 import type { Schemas } from '../../types/api';
 import { formatCount } from '../../utils/text';

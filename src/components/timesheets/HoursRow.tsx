@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { UploadCloud } from 'react-native-feather';
+import { UploadCloud } from 'react-native-feather/icons/UploadCloud';
 import { formatMinutes, formatSessionTimes } from '../../domain/timeReview';
 import { useRecordSite } from '../../hooks/sites/useRecordSite';
 import { radius, spacing } from '../../styles/metrics';

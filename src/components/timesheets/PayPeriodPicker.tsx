@@ -1,7 +1,8 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
-import { ChevronLeft, ChevronRight } from 'react-native-feather';
+import { ChevronLeft } from 'react-native-feather/icons/ChevronLeft';
+import { ChevronRight } from 'react-native-feather/icons/ChevronRight';
 import { stepPeriod } from '../../domain/payPeriod';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import type { PayPeriodSelection } from '../../hooks/timesheets/usePayPeriod';

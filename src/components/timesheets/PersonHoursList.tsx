@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement, ReactNode } from 'react';
-import { Clock } from 'react-native-feather';
+import { Clock } from 'react-native-feather/icons/Clock';
 import type { PayPeriod } from '../../domain/payPeriod';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { useLocallyReviewedIds } from '../../hooks/timesheets/useLocallyReviewedIds';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Edit3, Flag } from 'react-native-feather';
+import { Edit3 } from 'react-native-feather/icons/Edit3';
+import { Flag } from 'react-native-feather/icons/Flag';
 import { formatMinutes } from '../../domain/timeReview';
 import { useMembers } from '../../hooks/sites/useMembers';
 import type { Schemas } from '../../types/api';

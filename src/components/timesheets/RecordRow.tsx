@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChevronRight } from 'react-native-feather';
+import { ChevronRight } from 'react-native-feather/icons/ChevronRight';
 import { spacing } from '../../styles/metrics';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';

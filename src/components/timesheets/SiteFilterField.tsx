@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { MapPin } from 'react-native-feather';
+import { MapPin } from 'react-native-feather/icons/MapPin';
 import { useManagedSites } from '../../hooks/sites/useManagedSites';
 import { SelectField } from '../ui/SelectField';
 

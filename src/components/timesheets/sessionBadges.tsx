@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { Check, Edit3, Flag } from 'react-native-feather';
+import { Check } from 'react-native-feather/icons/Check';
+import { Edit3 } from 'react-native-feather/icons/Edit3';
+import { Flag } from 'react-native-feather/icons/Flag';
 import { isCorrected, listCauses, type WorkSessionRecord } from '../../domain/timeReview';
 import { Badge } from '../ui/Badge';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { ArrowRight } from 'react-native-feather';
+import { ArrowRight } from 'react-native-feather/icons/ArrowRight';
 import type { ColorName } from '../../styles/colors';
 import { radius, sizes, spacing } from '../../styles/metrics';
 import { createThemedStyles, useColors } from '../../styles/theme';

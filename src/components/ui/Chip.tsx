@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Check } from 'react-native-feather';
+import { Check } from 'react-native-feather/icons/Check';
 import { radius, sizes, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { Icon, type IconSource } from './Icon';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Check } from 'react-native-feather';
+import { Check } from 'react-native-feather/icons/Check';
 import { radius } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { Icon } from './Icon';

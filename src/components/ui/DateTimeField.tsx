@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { Calendar, Clock } from 'react-native-feather';
+import { Calendar } from 'react-native-feather/icons/Calendar';
+import { Clock } from 'react-native-feather/icons/Clock';
 import type { DateTimePickerProps } from '../../adapters/types';
 import { useAdapters } from '../../hooks/app/useAdapters';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';

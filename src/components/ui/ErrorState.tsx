@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { AlertCircle, CloudOff, RefreshCw } from 'react-native-feather';
+import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
+import { CloudOff } from 'react-native-feather/icons/CloudOff';
+import { RefreshCw } from 'react-native-feather/icons/RefreshCw';
 import { describeError } from '../../utils/errorMessages';
 import { getErrorCode } from '../../utils/errors';
 import { Button } from './Button';

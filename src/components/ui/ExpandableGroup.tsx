@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ChevronDown } from 'react-native-feather';
+import { ChevronDown } from 'react-native-feather/icons/ChevronDown';
 import { Icon } from './Icon';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AlertCircle } from 'react-native-feather';
+import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
 import { useAnnouncement } from '../../hooks/app/useAnnouncement';
 import { radius, sizes, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Plus } from 'react-native-feather';
+import { Plus } from 'react-native-feather/icons/Plus';
 import { fixedColors } from '../../styles/colors';
 import { radius, sizes, spacing } from '../../styles/metrics';
 import { Button } from './Button';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
-import { ChevronRight } from 'react-native-feather';
+import { ChevronRight } from 'react-native-feather/icons/ChevronRight';
 import { useIsNarrowLayout } from '../../hooks/app/useIsNarrowLayout';
 import type { ColorName, Tone } from '../../styles/colors';
 import { sizes, spacing } from '../../styles/metrics';

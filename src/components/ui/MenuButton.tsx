@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { MoreHorizontal } from 'react-native-feather';
+import { MoreHorizontal } from 'react-native-feather/icons/MoreHorizontal';
 import type { IconSource } from './Icon';
 import { IconButton } from './IconButton';
 import { ListGroup } from './ListGroup';

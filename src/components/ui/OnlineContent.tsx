@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { CloudOff } from 'react-native-feather';
+import { CloudOff } from 'react-native-feather/icons/CloudOff';
 import { formatDuration } from '../../domain/timeFormat';
 import { useNow } from '../../hooks/app/useNow';
 import { getVisibleData, type OnlineQuery } from '../../store/api/onlineQuery';

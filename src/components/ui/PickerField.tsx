@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChevronDown } from 'react-native-feather';
+import { ChevronDown } from 'react-native-feather/icons/ChevronDown';
 import { spacing } from '../../styles/metrics';
 import { Field, type FieldProps, useFieldBoxStyles } from './Field';
 import { Icon, type IconSource } from './Icon';

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChevronLeft, X } from 'react-native-feather';
+import { ChevronLeft } from 'react-native-feather/icons/ChevronLeft';
+import { X } from 'react-native-feather/icons/X';
 import { sizes } from '../../styles/metrics';
 import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';

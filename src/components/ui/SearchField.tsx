@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Search, X } from 'react-native-feather';
+import { Search } from 'react-native-feather/icons/Search';
+import { X } from 'react-native-feather/icons/X';
 import { spacing } from '../../styles/metrics';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';

@@ -7,7 +7,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { X } from 'react-native-feather';
+import { X } from 'react-native-feather/icons/X';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/app/useAnnouncement';
 import { useBackButton } from '../../hooks/app/useBackButton';

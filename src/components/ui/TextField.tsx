@@ -1,7 +1,8 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, type Ref, useContext, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
-import { Eye, EyeOff } from 'react-native-feather';
+import { Eye } from 'react-native-feather/icons/Eye';
+import { EyeOff } from 'react-native-feather/icons/EyeOff';
 import { sizes, spacing } from '../../styles/metrics';
 import { createThemedStyles, useColors } from '../../styles/theme';
 import { fonts } from '../../styles/typography';

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AlertCircle, CheckCircle } from 'react-native-feather';
+import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
+import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/app/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/useStore';

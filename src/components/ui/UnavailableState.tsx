@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Lock, Search } from 'react-native-feather';
+import { Lock } from 'react-native-feather/icons/Lock';
+import { Search } from 'react-native-feather/icons/Search';
 import { describeErrorCode } from '../../utils/errorMessages';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Briefcase } from 'react-native-feather';
+import { Briefcase } from 'react-native-feather/icons/Briefcase';
 import { AccountFormScreen } from '../../components/auth/AccountFormScreen';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { orgCreationSchema } from '../../domain/accountForms';

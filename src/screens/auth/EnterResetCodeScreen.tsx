@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { RefreshCw } from 'react-native-feather';
+import { RefreshCw } from 'react-native-feather/icons/RefreshCw';
 import { AccountFormScreen } from '../../components/auth/AccountFormScreen';
 import { CodeField } from '../../components/auth/CodeField';
 import { NEW_PASSWORD_FIELD } from '../../components/auth/fieldPresets';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Briefcase } from 'react-native-feather';
+import { Briefcase } from 'react-native-feather/icons/Briefcase';
 import { z } from 'zod';
 import { AccountFormScreen } from '../../components/auth/AccountFormScreen';
 import { ForgotPasswordButton } from '../../components/auth/ForgotPasswordButton';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FileText } from 'react-native-feather';
+import { FileText } from 'react-native-feather/icons/FileText';
 import { ShareRunButton } from '../../components/exports/ShareRunButton';
 import { MissingRun } from '../../components/runs/MissingRun';
 import { RunResultCard } from '../../components/runs/RunResultCard';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { CheckCircle } from 'react-native-feather';
+import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
 import { ClockOutForm } from '../../components/clock/ClockOutForm';
 import { MissedClockOutForm } from '../../components/clock/MissedClockOutForm';
 import { Button } from '../../components/ui/Button';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Plus } from 'react-native-feather';
+import { Plus } from 'react-native-feather/icons/Plus';
 import { PackList } from '../../components/exports/PackList';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { Button } from '../../components/ui/Button';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { AlertCircle, Info } from 'react-native-feather';
+import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
+import { Info } from 'react-native-feather/icons/Info';
 import { PackFields } from '../../components/exports/PackFields';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { Banner } from '../../components/ui/Banner';

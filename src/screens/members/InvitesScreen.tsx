@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { UserPlus } from 'react-native-feather';
+import { UserPlus } from 'react-native-feather/icons/UserPlus';
 import { InviteList } from '../../components/invites/InviteList';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { Button } from '../../components/ui/Button';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { AlertCircle, Lock } from 'react-native-feather';
+import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
+import { Lock } from 'react-native-feather/icons/Lock';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { ConnectionNotice } from '../../components/members/ConnectionNotice';
 import { MemberAccessFields } from '../../components/members/MemberAccessFields';

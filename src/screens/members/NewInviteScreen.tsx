@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { Users } from 'react-native-feather';
+import { Users } from 'react-native-feather/icons/Users';
 import { AccountFormScreen } from '../../components/auth/AccountFormScreen';
 import { RoleField } from '../../components/members/RoleField';
 import { SitesField } from '../../components/members/SitesField';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Mail, UserPlus } from 'react-native-feather';
+import { Mail } from 'react-native-feather/icons/Mail';
+import { UserPlus } from 'react-native-feather/icons/UserPlus';
 import { SearchableList } from '../../components/manage/SearchableList';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { describeMember, listSiteNames } from '../../components/members/memberText';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Info } from 'react-native-feather';
+import { Info } from 'react-native-feather/icons/Info';
 import { NotificationAccessNotice } from '../../components/notifications/NotificationAccessNotice';
 import { PREFERENCE_SECTIONS } from '../../components/notifications/preferenceSections';
 import { Banner } from '../../components/ui/Banner';

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { Bell, CheckCircle, CloudOff, Settings } from 'react-native-feather';
+import { Bell } from 'react-native-feather/icons/Bell';
+import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
+import { CloudOff } from 'react-native-feather/icons/CloudOff';
+import { Settings } from 'react-native-feather/icons/Settings';
 import { NotificationAccessNotice } from '../../components/notifications/NotificationAccessNotice';
 import { NotificationList } from '../../components/notifications/NotificationList';
 import { Banner } from '../../components/ui/Banner';

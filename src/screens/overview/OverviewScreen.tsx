@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Search } from 'react-native-feather';
+import { Search } from 'react-native-feather/icons/Search';
 import { FigureBoard } from '../../components/overview/FigureBoard';
 import { GroupedList } from '../../components/overview/GroupedList';
 import { SiteProgressRow } from '../../components/overview/SiteProgressRow';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { BarChart2, Flag } from 'react-native-feather';
+import { BarChart2 } from 'react-native-feather/icons/BarChart2';
+import { Flag } from 'react-native-feather/icons/Flag';
 import { FigureBoard } from '../../components/overview/FigureBoard';
 import { GroupedList } from '../../components/overview/GroupedList';
 import { OverviewRecordRow } from '../../components/overview/OverviewRecordRow';

@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { AlertTriangle, Clock, Trash2 } from 'react-native-feather';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
+import { Clock } from 'react-native-feather/icons/Clock';
+import { Trash2 } from 'react-native-feather/icons/Trash2';
 import { ConnectionNotice } from '../../components/members/ConnectionNotice';
 import { DeletionEffects } from '../../components/profile/DeletionEffects';
 import { Banner } from '../../components/ui/Banner';

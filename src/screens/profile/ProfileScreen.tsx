@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useContext } from 'react';
-import { Bell, Lock, RefreshCw, Server, Trash2, User } from 'react-native-feather';
+import { Bell } from 'react-native-feather/icons/Bell';
+import { Lock } from 'react-native-feather/icons/Lock';
+import { RefreshCw } from 'react-native-feather/icons/RefreshCw';
+import { Server } from 'react-native-feather/icons/Server';
+import { Trash2 } from 'react-native-feather/icons/Trash2';
+import { User } from 'react-native-feather/icons/User';
 import { PersonCard } from '../../components/members/PersonCard';
 import { AppearanceSection } from '../../components/profile/AppearanceSection';
 import { OrganisationsSection } from '../../components/profile/OrganisationsSection';

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useState } from 'react';
-import { Thermometer } from 'react-native-feather';
+import { Thermometer } from 'react-native-feather/icons/Thermometer';
 import { FailuresReport } from '../../components/reports/FailuresReport';
 import { ReadingsReport } from '../../components/reports/ReadingsReport';
 import { ReportFilterBar } from '../../components/reports/ReportFilterBar';

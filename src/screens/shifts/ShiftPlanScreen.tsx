@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ChevronLeft, ChevronRight, Plus } from 'react-native-feather';
+import { ChevronLeft } from 'react-native-feather/icons/ChevronLeft';
+import { ChevronRight } from 'react-native-feather/icons/ChevronRight';
+import { Plus } from 'react-native-feather/icons/Plus';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { ShiftDay } from '../../components/shifts/ShiftDay';
 import { WeekSummary } from '../../components/shifts/WeekSummary';

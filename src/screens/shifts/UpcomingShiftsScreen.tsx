@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Calendar } from 'react-native-feather';
+import { Calendar } from 'react-native-feather/icons/Calendar';
 import { UpcomingShiftRow } from '../../components/shifts/UpcomingShiftRow';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListGroupItem } from '../../components/ui/ListGroup';

@@ -1,5 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { Edit2, Layers, Plus, Trash2 } from 'react-native-feather';
+import { Edit2 } from 'react-native-feather/icons/Edit2';
+import { Layers } from 'react-native-feather/icons/Layers';
+import { Plus } from 'react-native-feather/icons/Plus';
+import { Trash2 } from 'react-native-feather/icons/Trash2';
 import { SearchableList } from '../../components/manage/SearchableList';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { DeleteRegionSheet } from '../../components/sites/DeleteRegionSheet';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
-import { Archive } from 'react-native-feather';
+import { Archive } from 'react-native-feather/icons/Archive';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { ArchiveSiteButton } from '../../components/sites/ArchiveSiteButton';
 import { RegionField } from '../../components/sites/RegionField';

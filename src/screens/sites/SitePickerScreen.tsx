@@ -1,6 +1,6 @@
 import { useNavigationState } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { User } from 'react-native-feather';
+import { User } from 'react-native-feather/icons/User';
 import { NoOrganisationState } from '../../components/sites/NoOrganisationState';
 import { OrgWithoutSites } from '../../components/sites/OrgWithoutSites';
 import { SiteChoiceList } from '../../components/sites/SiteChoiceList';

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { Archive, MapPin, Plus } from 'react-native-feather';
+import { Archive } from 'react-native-feather/icons/Archive';
+import { MapPin } from 'react-native-feather/icons/MapPin';
+import { Plus } from 'react-native-feather/icons/Plus';
 import { SearchableList } from '../../components/manage/SearchableList';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { Badge } from '../../components/ui/Badge';

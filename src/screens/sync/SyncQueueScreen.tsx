@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { RefreshCw } from 'react-native-feather';
+import { RefreshCw } from 'react-native-feather/icons/RefreshCw';
 import { SyncQueueList } from '../../components/sync/SyncQueueList';
 import { SyncStatusCard, SyncStatusEmptyState } from '../../components/sync/SyncStatusCard';
 import { describeDiscard } from '../../components/sync/queueWording';

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Controller } from 'react-hook-form';
-import { Trash2 } from 'react-native-feather';
+import { Trash2 } from 'react-native-feather/icons/Trash2';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { describeMember } from '../../components/members/memberText';
 import { Button } from '../../components/ui/Button';

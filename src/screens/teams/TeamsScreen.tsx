@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Plus, Users } from 'react-native-feather';
+import { Plus } from 'react-native-feather/icons/Plus';
+import { Users } from 'react-native-feather/icons/Users';
 import { SearchableList } from '../../components/manage/SearchableList';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { Button } from '../../components/ui/Button';

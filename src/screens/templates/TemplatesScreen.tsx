@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { Clipboard, Plus, Repeat } from 'react-native-feather';
+import { Clipboard } from 'react-native-feather/icons/Clipboard';
+import { Plus } from 'react-native-feather/icons/Plus';
+import { Repeat } from 'react-native-feather/icons/Repeat';
 import { SearchableList } from '../../components/manage/SearchableList';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { describeSchedule } from '../../components/templates/templateText';

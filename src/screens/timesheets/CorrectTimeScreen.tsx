@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { Clock } from 'react-native-feather';
+import { Clock } from 'react-native-feather/icons/Clock';
 import { CorrectionTimeFields } from '../../components/review/CorrectionTimeFields';
 import { SessionSummaryCard } from '../../components/review/SessionSummaryCard';
 import { Banner } from '../../components/ui/Banner';

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { CheckCircle } from 'react-native-feather';
+import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { FailedCheckRow } from '../../components/review/FailedCheckRow';
 import { FlaggedSessionRow } from '../../components/review/FlaggedSessionRow';

@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useState } from 'react';
-import { Clock, Share } from 'react-native-feather';
+import { Clock } from 'react-native-feather/icons/Clock';
+import { Share } from 'react-native-feather/icons/Share';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { HoursMetrics } from '../../components/timesheets/HoursMetrics';
 import { OnlineList } from '../../components/timesheets/OnlineList';

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
-import { AlertTriangle, Check, Edit3, Info } from 'react-native-feather';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
+import { Check } from 'react-native-feather/icons/Check';
+import { Edit3 } from 'react-native-feather/icons/Edit3';
+import { Info } from 'react-native-feather/icons/Info';
 import { SessionHistory } from '../../components/review/SessionHistory';
 import { SessionSummaryCard } from '../../components/review/SessionSummaryCard';
 import { Banner } from '../../components/ui/Banner';
