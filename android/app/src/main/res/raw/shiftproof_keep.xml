@@ -1,2 +1,0 @@
-<!-- Notifee looks the icon up by name, so resource shrinking cannot see its use. -->
-<resources xmlns:tools="http://schemas.android.com/tools" tools:keep="@drawable/ic_notification" />
