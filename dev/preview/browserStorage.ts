@@ -5,7 +5,7 @@ import wasmUrl from 'sql.js/dist/sql-wasm.wasm';
 import type { FileStore, SqlDriver, TokenStore } from '../../src/adapters/types';
 import { createSqlJsDriver } from '../standIns/sqlJsDriver';
 
-export function createBrowserTokenStore(key: string): TokenStore {
+export function createBrowserTokenStore<Tokens>(key: string): TokenStore<Tokens> {
   return {
     load: async () => JSON.parse(localStorage.getItem(key) ?? 'null'),
     save: async tokens => localStorage.setItem(key, JSON.stringify(tokens)),

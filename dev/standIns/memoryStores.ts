@@ -1,6 +1,6 @@
-import type { FileStore, StoredTokens, TokenStore } from '../../src/adapters/types';
+import type { FileStore, TokenStore } from '../../src/adapters/types';
 
-export function createMemoryTokenStore(initialTokens: StoredTokens | null = null): TokenStore {
+export function createMemoryTokenStore<Tokens>(initialTokens: Tokens | null = null): TokenStore<Tokens> {
   let storedTokens = initialTokens;
   return {
     load: async () => storedTokens,

@@ -17,10 +17,10 @@ export interface StoredTokens {
   refreshToken: string;
 }
 
-export interface TokenStore {
+export interface TokenStore<Tokens = StoredTokens> {
   /** Resolves to null when nothing is stored. A rejection means unavailable, not signed out. */
-  load(): Promise<StoredTokens | null>;
-  save(tokens: StoredTokens): Promise<void>;
+  load(): Promise<Tokens | null>;
+  save(tokens: Tokens): Promise<void>;
   clear(): Promise<void>;
 }
 
@@ -234,8 +234,8 @@ export interface Adapters {
   /** Opens or creates the SQLite file `name`. The same name resolves to the same data. */
   openSqlDriver(name: string): Promise<SqlDriver>;
   tokenStore: TokenStore;
-  /** Holds the tokens of a signed-out auth session, only until the server has revoked it. */
-  signedOutTokenStore: TokenStore;
+  /** Holds the tokens of each signed-out auth session, only until its server has revoked it. */
+  signedOutTokenStore: TokenStore<StoredTokens[]>;
   location: LocationProvider;
   permissions: PermissionGateway;
   camera: Camera;

@@ -1,6 +1,7 @@
+import { Mutex } from 'async-mutex';
 import type { Adapters, StoredTokens, TokenStore } from '../adapters/types';
 import type { Schemas } from '../types/api';
-import { AppError, getErrorCode, RefusalError } from '../utils/errors';
+import { AppError, getErrorCode, isUnauthorized } from '../utils/errors';
 import { sendRequest } from './api/transport';
 
 export type SignInRequest =
@@ -8,6 +9,9 @@ export type SignInRequest =
   | { url: '/auth/register'; data: Schemas['RegistrationRequest'] }
   | { url: '/auth/password/reset'; data: Schemas['PasswordResetRequest'] }
   | { url: '/auth/oidc/token'; data: Schemas['OidcTokenRequest'] };
+
+// A sign-out can add to the stored list while a revocation removes from it.
+const signedOutTokensMutex = new Mutex();
 
 /** Replaces whatever tokens are stored, such as those that the keychain kept over a reinstall. */
 export async function startAuthSession(
@@ -36,33 +40,43 @@ async function revokeAuthSession({ serverUrl, refreshToken }: StoredTokens): Pro
   await sendRequest({ ...request, url: '/auth/logout', headers });
 }
 
-/** Works offline: the tokens are set aside for `revokeSignedOutSession`, and serve nothing else. */
-export async function endAuthSession({ tokenStore, signedOutTokenStore }: Adapters): Promise<void> {
-  const tokens = await tokenStore.load();
-  if (tokens) {
-    await signedOutTokenStore.save(tokens);
-  }
-  await tokenStore.clear();
+function changeSignedOutTokens(
+  { signedOutTokenStore }: Adapters,
+  change: (tokenList: StoredTokens[]) => StoredTokens[],
+): Promise<void> {
+  return signedOutTokensMutex.runExclusive(async () => {
+    const tokenList = change((await signedOutTokenStore.load()) ?? []);
+    await (tokenList.length > 0 ? signedOutTokenStore.save(tokenList) : signedOutTokenStore.clear());
+  });
 }
 
-/** Does nothing if no session waits. Keeps the tokens for another try if the server is down. */
-export async function revokeSignedOutSession({ signedOutTokenStore }: Adapters): Promise<void> {
-  const tokens = await signedOutTokenStore.load();
-  if (!tokens) {
-    return;
+/** Works offline: the tokens are set aside for `revokeSignedOutSessions`, and serve nothing else. */
+export async function endAuthSession(adapters: Adapters): Promise<void> {
+  const tokens = await adapters.tokenStore.load();
+  if (tokens) {
+    await changeSignedOutTokens(adapters, tokenList => [...tokenList, tokens]);
   }
+  await adapters.tokenStore.clear();
+}
+
+async function revokeSignedOutSession(adapters: Adapters, tokens: StoredTokens): Promise<void> {
   try {
     await revokeAuthSession(tokens);
   } catch (error) {
-    if (!(error instanceof RefusalError && error.status === 401)) {
+    if (!isUnauthorized(error)) {
       console.info(`auth session was not revoked: ${getErrorCode(error)}`);
       return;
     }
   }
-  // A later sign-out may have stored its own tokens during the requests.
-  if ((await signedOutTokenStore.load())?.refreshToken === tokens.refreshToken) {
-    await signedOutTokenStore.clear();
-  }
+  await changeSignedOutTokens(adapters, tokenList =>
+    tokenList.filter(({ refreshToken }) => refreshToken !== tokens.refreshToken),
+  );
+}
+
+/** Keeps the tokens of an auth session for another try if its server is down. */
+export async function revokeSignedOutSessions(adapters: Adapters): Promise<void> {
+  const tokenList = (await adapters.signedOutTokenStore.load()) ?? [];
+  await Promise.all(tokenList.map(tokens => revokeSignedOutSession(adapters, tokens)));
 }
 
 /** Rejects unless a Shiftproof API answers at `serverUrl`. */

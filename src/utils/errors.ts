@@ -56,6 +56,10 @@ export function getErrorCode(error: unknown): string | undefined {
   return hasCode && typeof error.code === 'string' ? error.code : undefined;
 }
 
+export function isUnauthorized(error: unknown): error is RefusalError {
+  return error instanceof RefusalError && error.status === 401;
+}
+
 export function isTransportErrorCode(code: string | null | undefined): boolean {
   return TRANSPORT_ERROR_CODES.some(transportCode => transportCode === code);
 }

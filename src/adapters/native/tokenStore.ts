@@ -5,22 +5,22 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
-import type { StoredTokens, TokenStore } from '../types';
+import type { TokenStore } from '../types';
 
-async function readKeychain(service: string): Promise<StoredTokens | null> {
+async function readKeychain<Tokens>(service: string): Promise<Tokens | null> {
   const credentials = await getGenericPassword({ service });
-  return credentials ? (JSON.parse(credentials.password) as StoredTokens) : null;
+  return credentials ? (JSON.parse(credentials.password) as Tokens) : null;
 }
 
 /** Every request loads the tokens, and a Keystore read is slow, so they are cached in memory. */
-export function createTokenStore(entryName = 'tokens'): TokenStore {
+export function createTokenStore<Tokens>(entryName = 'tokens'): TokenStore<Tokens> {
   const service = `com.shiftproof.app.${entryName}`;
-  let cache: { tokens: StoredTokens | null } | undefined;
+  let cache: { tokens: Tokens | null } | undefined;
 
   return {
     async load() {
       if (!cache) {
-        const tokens = await readKeychain(service);
+        const tokens = await readKeychain<Tokens>(service);
         // A save or clear that finished during the read is newer than its result.
         cache ??= { tokens };
       }
@@ -28,7 +28,7 @@ export function createTokenStore(entryName = 'tokens'): TokenStore {
     },
 
     async save(tokens) {
-      const result = await setGenericPassword(tokens.userId, JSON.stringify(tokens), {
+      const result = await setGenericPassword(entryName, JSON.stringify(tokens), {
         service,
         // Background sync reads the tokens while the phone is locked.
         accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useAdapters } from '../../hooks/app/useAdapters';
 import { useAppSelector } from '../../hooks/app/useStore';
-import { revokeSignedOutSession } from '../../services/authSessions';
+import { revokeSignedOutSessions } from '../../services/authSessions';
 
-/** Revokes a signed-out auth session: at launch, at each sign-in or sign-out, and on reconnecting. */
+/** Revokes signed-out auth sessions: at launch, at each sign-in or sign-out, and on reconnecting. */
 export function SignOutController(): null {
   const adapters = useAdapters();
   const serverUrl = useAppSelector(state => state.account.serverUrl);
@@ -15,7 +15,7 @@ export function SignOutController(): null {
     }
     return adapters.network.subscribe(serverUrl, isOnline => {
       if (isOnline) {
-        revokeSignedOutSession(adapters).catch(console.error);
+        revokeSignedOutSessions(adapters).catch(console.error);
       }
     });
   }, [adapters, serverUrl, userId]);

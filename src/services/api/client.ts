@@ -1,7 +1,7 @@
 import type { AxiosRequestConfig } from 'axios';
 import type { StoredTokens, TokenStore } from '../../adapters/types';
 import type { Schemas } from '../../types/api';
-import { RefusalError } from '../../utils/errors';
+import { isUnauthorized, RefusalError } from '../../utils/errors';
 import { sendRequest } from './transport';
 
 export interface ApiClientOptions {
@@ -20,10 +20,6 @@ export interface ApiClient {
   /** Applies the same refresh to a request that another transport sends. */
   authorize<Result>(send: (accessToken: string) => Promise<Result>): Promise<Result>;
   getAccessToken(): Promise<string>;
-}
-
-function isUnauthorized(error: unknown): error is RefusalError {
-  return error instanceof RefusalError && error.status === 401;
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {

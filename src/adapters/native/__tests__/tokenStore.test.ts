@@ -54,7 +54,7 @@ it('saves both tokens in one entry that stays on this device', async () => {
   await createTokenStore().save(TOKENS);
 
   expect(setGenericPassword).toHaveBeenCalledWith(
-    'user-1',
+    'tokens',
     JSON.stringify(TOKENS),
     expect.objectContaining({ accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly' }),
   );
