@@ -1,6 +1,8 @@
 import type { FileStore, TokenStore } from '../../src/adapters/types';
 
-export function createMemoryTokenStore<Tokens>(initialTokens: Tokens | null = null): TokenStore<Tokens> {
+export function createMemoryTokenStore<Tokens>(
+  initialTokens: Tokens | null = null,
+): TokenStore<Tokens> {
   let storedTokens = initialTokens;
   return {
     load: async () => storedTokens,

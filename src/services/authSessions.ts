@@ -46,7 +46,9 @@ function changeSignedOutTokens(
 ): Promise<void> {
   return signedOutTokensMutex.runExclusive(async () => {
     const tokenList = change((await signedOutTokenStore.load()) ?? []);
-    await (tokenList.length > 0 ? signedOutTokenStore.save(tokenList) : signedOutTokenStore.clear());
+    await (tokenList.length > 0
+      ? signedOutTokenStore.save(tokenList)
+      : signedOutTokenStore.clear());
   });
 }
 

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { type Team, teams } from '../database/schema/organisation';
+import { toggleValue } from '../utils/arrays';
 import { getChangedFields, hasFields } from '../utils/changedFields';
 import { AppError } from '../utils/errors';
 import { enqueueChange } from './sync/enqueue';
@@ -29,22 +30,20 @@ export function createTeam(
   });
 }
 
-/** `before` is what the form opened with. People who joined or left the team since stay that way. */
-export function editTeam(context: WriteContext, before: Team, after: TeamDetails): Promise<void> {
+/** `change` receives the stored team. */
+function changeTeam(
+  context: WriteContext,
+  teamId: string,
+  change: (team: Team) => TeamDetails,
+): Promise<void> {
   const updatedAt = context.timeProvider.now().toISOString();
-  const addedIds = after.memberIds.filter(id => !before.memberIds.includes(id));
-  const removedIds = before.memberIds.filter(id => !after.memberIds.includes(id));
   return context.database.write(async transaction => {
-    const team = await transaction.select().from(teams).where(eq(teams.id, before.id)).get();
+    const team = await transaction.select().from(teams).where(eq(teams.id, teamId)).get();
     if (!team) {
-      throw new AppError('not_found', `teamId ${before.id} is not in the database`);
+      throw new AppError('not_found', `teamId ${teamId} is not in the database`);
     }
-    const changes = getChangedFields<TeamDetails>(team, {
-      name: after.name === before.name ? team.name : after.name,
-      memberIds: [...new Set([...team.memberIds, ...addedIds])].filter(
-        id => !removedIds.includes(id),
-      ),
-    });
+    const details = change(team);
+    const changes = getChangedFields<TeamDetails>(team, details);
     if (!hasFields(changes)) {
       return;
     }
@@ -57,9 +56,32 @@ export function editTeam(context: WriteContext, before: Team, after: TeamDetails
       docId: team.id,
       siteId: null,
       payload: { action: 'edit', changes, updatedAt },
-      label: `Team: ${after.name}`,
+      label: `Team: ${details.name}`,
     });
   });
+}
+
+/** `before` is what the form opened with. People who joined or left the team since stay that way. */
+export function editTeam(context: WriteContext, before: Team, after: TeamDetails): Promise<void> {
+  const addedIds = after.memberIds.filter(id => !before.memberIds.includes(id));
+  const removedIds = before.memberIds.filter(id => !after.memberIds.includes(id));
+  return changeTeam(context, before.id, team => ({
+    name: after.name === before.name ? team.name : after.name,
+    memberIds: [...new Set([...team.memberIds, ...addedIds])].filter(
+      id => !removedIds.includes(id),
+    ),
+  }));
+}
+
+export function toggleTeamMember(
+  context: WriteContext,
+  teamId: string,
+  userId: string,
+): Promise<void> {
+  return changeTeam(context, teamId, ({ name, memberIds }) => ({
+    name,
+    memberIds: toggleValue(memberIds, userId),
+  }));
 }
 
 export function deleteTeam(context: WriteContext, team: Team): Promise<void> {

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import type { Member, Team } from '../../database/schema/organisation';
+import type { Member } from '../../database/schema/organisation';
 import { canEditTeam } from '../../domain/permissions';
-import { useAction } from '../../hooks/app/useAction';
+import { useInputSaver } from '../../hooks/app/useInputSaver';
 import { useWriteContext } from '../../hooks/app/useWriteContext';
 import { useTeamSummaries } from '../../hooks/members/useTeamSummaries';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
-import { editTeam } from '../../services/teams';
-import { toggleValue } from '../../utils/arrays';
+import { toggleTeamMember } from '../../services/teams';
 import { formatCount } from '../../utils/text';
 import { ListGroup } from '../ui/ListGroup';
 import { Section } from '../ui/Section';
@@ -23,9 +22,7 @@ export function MemberTeams({ member }: MemberTeamsProps): ReactElement | null {
   const summaries = useTeamSummaries()?.filter(
     ({ team, isEditable }) => (canMove && isEditable) || team.memberIds.includes(member.userId),
   );
-  const toggle = useAction((team: Team) =>
-    editTeam(context, team, { ...team, memberIds: toggleValue(team.memberIds, member.userId) }),
-  );
+  const saveInput = useInputSaver();
   if (!summaries?.length) {
     return null;
   }
@@ -39,7 +36,7 @@ export function MemberTeams({ member }: MemberTeamsProps): ReactElement | null {
             subtitle={formatCount(members.length, 'person', 'people')}
             value={team.memberIds.includes(member.userId)}
             disabled={!isEditable}
-            onChange={() => toggle.run(team)}
+            onChange={() => saveInput(() => toggleTeamMember(context, team.id, member.userId))}
           />
         ))}
       </ListGroup>

@@ -5,12 +5,11 @@ import { v4 as uuidV4 } from 'uuid';
 import type { Task } from '../../database/schema/tasks';
 import { commentFormSchema } from '../../domain/taskForm';
 import { useAction } from '../../hooks/app/useAction';
+import { useInputSaver } from '../../hooks/app/useInputSaver';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
-import { useToast } from '../../hooks/app/useToast';
 import { useWriteContext } from '../../hooks/app/useWriteContext';
 import { addComment, getCommentDraft, saveCommentDraft } from '../../services/comments';
 import { sizes, spacing } from '../../styles/metrics';
-import { describeError } from '../../utils/errorMessages';
 import { IconButton } from '../ui/IconButton';
 import { TextField } from '../ui/TextField';
 
@@ -23,7 +22,7 @@ const LABEL = 'Write a comment';
 /** Stores every keystroke, so that the draft survives leaving the screen and a restart. */
 export function CommentBox({ task }: CommentBoxProps): ReactElement {
   const context = useWriteContext(task.orgId);
-  const { showError } = useToast();
+  const saveInput = useInputSaver();
   const storedDraft = useLiveQuery(getCommentDraft, task.id);
   // The database lags behind the keyboard, so it cannot drive an input that is being edited.
   const [typedText, setTypedText] = useState<string | null>(null);
@@ -34,9 +33,7 @@ export function CommentBox({ task }: CommentBoxProps): ReactElement {
   function handleChangeText(newText: string): void {
     setTypedText(newText);
     setError(undefined);
-    saveCommentDraft(context, task.id, newText).catch((saveError: unknown) =>
-      showError(describeError(saveError)),
-    );
+    void saveInput(() => saveCommentDraft(context, task.id, newText));
   }
 
   const send = useAction(async () => {

@@ -11,8 +11,8 @@ import {
   updateHandoverDraft,
 } from '../../services/handoverDrafts';
 import { clockOut, type Departure } from '../../services/timeEntries';
-import { describeError } from '../../utils/errorMessages';
 import { type Action, useAction } from '../app/useAction';
+import { useInputSaver } from '../app/useInputSaver';
 import { useNewId } from '../app/useNewId';
 import { useToast } from '../app/useToast';
 import { useWriteContext } from '../app/useWriteContext';
@@ -33,7 +33,8 @@ export function useHandoverForm(workSession: OpenWorkSession, draft: HandoverDra
   const navigation = useNavigation();
   const { clockIn, site } = workSession;
   const context = useWriteContext(site.orgId);
-  const { showSuccess, showError } = useToast();
+  const { showSuccess } = useToast();
+  const saveInput = useInputSaver();
   const id = useNewId();
   const { control, handleSubmit, setValue, subscribe } = useForm<HandoverFormValues>({
     resolver: zodResolver(handoverFormSchema),
@@ -42,11 +43,10 @@ export function useHandoverForm(workSession: OpenWorkSession, draft: HandoverDra
 
   const changeDraft = useCallback(
     (change: HandoverDraftChange) => {
-      updateHandoverDraft(context, { clockInId: clockIn.id, siteId: site.id }, change).catch(
-        error => showError(describeError(error)),
-      );
+      const address = { clockInId: clockIn.id, siteId: site.id };
+      void saveInput(() => updateHandoverDraft(context, address, change));
     },
-    [context, clockIn.id, site.id, showError],
+    [context, clockIn.id, site.id, saveInput],
   );
 
   useEffect(

@@ -12,9 +12,9 @@ import {
 } from '../../services/incidentDrafts';
 import type { NewIncident } from '../../services/incidents';
 import type { CapturedMedia } from '../../services/media/capture';
-import { describeError } from '../../utils/errorMessages';
 import { type Action, useAction } from '../app/useAction';
 import { useAdapters } from '../app/useAdapters';
+import { useInputSaver } from '../app/useInputSaver';
 import { type LeaveGuard, useLeaveGuard } from '../app/useLeaveGuard';
 import { useNewId } from '../app/useNewId';
 import { useToast } from '../app/useToast';
@@ -50,7 +50,8 @@ export function useIncidentForm(
   const navigation = useNavigation();
   const context = useWriteContext(useWorkspace().org.id);
   const { files } = useAdapters();
-  const { showSuccess, showError } = useToast();
+  const { showSuccess } = useToast();
+  const saveInput = useInputSaver();
   const newId = useNewId();
   const [id] = useState(storedDraft?.id ?? newId);
   const [photos, setPhotos] = useState(storedDraft?.photos ?? []);
@@ -75,7 +76,7 @@ export function useIncidentForm(
 
   const saveDraft = useEffectEvent(() => {
     if (!isClosedRef.current) {
-      saveIncidentDraft(context, target, draft).catch(error => showError(describeError(error)));
+      void saveInput(() => saveIncidentDraft(context, target, draft));
     }
   });
   useEffect(() => saveDraft(), [severity, description, photos]);

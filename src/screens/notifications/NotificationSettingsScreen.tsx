@@ -9,23 +9,20 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { listMutedKinds } from '../../database/queries/notifications';
-import type { NotificationKind } from '../../domain/notifications';
 import { isManager } from '../../domain/permissions';
-import { useAction } from '../../hooks/app/useAction';
+import { useInputSaver } from '../../hooks/app/useInputSaver';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { usePermission } from '../../hooks/app/usePermission';
 import { useAppSelector } from '../../hooks/app/useStore';
 import { useUserServices } from '../../hooks/app/useUserServices';
-import { switchNotificationKinds } from '../../services/notifications/inbox';
+import { toggleNotificationKinds } from '../../services/notifications/inbox';
 
 export function NotificationSettingsScreen(): ReactElement {
   const { database } = useUserServices();
   const permission = usePermission('notifications');
   const mutedKinds = useLiveQuery(listMutedKinds);
   const managesAnySite = useAppSelector(state => state.account.me?.memberships.some(isManager));
-  const switchKinds = useAction((kinds: NotificationKind[], isOn: boolean) =>
-    switchNotificationKinds(database, kinds, isOn),
-  );
+  const saveInput = useInputSaver();
   const header = <ScreenHeader title="Notification settings" />;
   if (!mutedKinds) {
     return <Screen header={header} />;
@@ -44,7 +41,7 @@ export function NotificationSettingsScreen(): ReactElement {
                 title={title}
                 subtitle={subtitle}
                 value={!kinds.some(kind => mutedKinds.includes(kind))}
-                onChange={isOn => void switchKinds.run(kinds, isOn)}
+                onChange={() => void saveInput(() => toggleNotificationKinds(database, kinds))}
               />
             ))}
           </ListGroup>

@@ -3,6 +3,7 @@ import type { Connection, Database } from '../../database/client';
 import { saveLocalValue } from '../../database/queries/localValues';
 import {
   listChangedKinds,
+  listMutedKinds,
   listUnsentReceipts,
   MUTED_KINDS_KEY,
   readUnsentPreferences,
@@ -67,13 +68,17 @@ export async function markNotificationsRead(database: Database, ids: string[]): 
   );
 }
 
-/** Applies on this device at once, and on the server when there is a connection. */
-export function switchNotificationKinds(
+/**
+ * Applies on this device at once, and on the server when there is a connection. It inverts the
+ * stored state, because the screen still shows the earlier one while a toggle is being saved.
+ */
+export function toggleNotificationKinds(
   database: Database,
   kinds: NotificationKind[],
-  isOn: boolean,
 ): Promise<void> {
   return database.write(async transaction => {
+    const mutedKinds = await listMutedKinds(transaction);
+    const isOn = kinds.some(kind => mutedKinds.includes(kind));
     await saveLocalValue(transaction, UNSENT_PREFERENCES_KEY, {
       ...(await readUnsentPreferences(transaction)),
       ...Object.fromEntries(kinds.map(kind => [kind, isOn])),

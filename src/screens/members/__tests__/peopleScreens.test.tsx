@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fillFields, pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { type ScriptedServer, startScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { COLLEAGUE_ID, SITE_ID, SUPERVISOR_ID, USER_ID } from '../../../../dev/testing/workspace';
 import { SetupGuide } from '../../../components/manage/SetupGuide';
+import { createTeam } from '../../../services/teams';
 import type { Role } from '../../../types/api';
 import { TeamEditorScreen } from '../../teams/TeamEditorScreen';
 import { MemberScreen } from '../MemberScreen';
@@ -42,6 +43,22 @@ it('sends a new role', async () => {
   expect(server.listRequestBodies(`/members/${COLLEAGUE_ID}`)).toEqual([
     { role: 'supervisor', siteIds: [SITE_ID] },
   ]);
+});
+
+it('adds a person to a second team while the first is saving', async () => {
+  await renderScreen(MemberScreen, {
+    role: 'admin',
+    params: { userId: COLLEAGUE_ID },
+    seed: async context => {
+      await createTeam(context, 'bakery', { name: 'Bakery', memberIds: [] });
+      await createTeam(context, 'tills', { name: 'Tills', memberIds: [] });
+    },
+  });
+  const teamSwitches = await screen.findAllByRole('switch');
+
+  teamSwitches.forEach(teamSwitch => fireEvent.press(teamSwitch));
+
+  await waitFor(() => expect(screen.getAllByRole('switch', { checked: true })).toHaveLength(2));
 });
 
 it('tells the last admin what to do first', async () => {

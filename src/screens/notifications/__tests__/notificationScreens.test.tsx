@@ -139,6 +139,26 @@ describe('the settings', () => {
     ]);
   });
 
+  it('apply a second switch that is pressed while the first is saving', async () => {
+    await renderScreen(NotificationSettingsScreen);
+    const [firstSwitch, secondSwitch] = await screen.findAllByRole('switch');
+
+    fireEvent.press(firstSwitch);
+    fireEvent.press(secondSwitch);
+
+    await waitFor(() => expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(2));
+  });
+
+  it('undo a toggle when its switch is pressed again while it is saving', async () => {
+    const { database } = await renderScreen(NotificationSettingsScreen);
+    const shiftSwitch = await screen.findByRole('switch', { name: /Shift changes/ });
+
+    fireEvent.press(shiftSwitch);
+    fireEvent.press(shiftSwitch);
+
+    expect(await act(() => database.read(listMutedKinds))).toEqual([]);
+  });
+
   it("hide a supervisor's switches from a worker", async () => {
     await renderScreen(NotificationSettingsScreen);
     await screen.findByText('My work');

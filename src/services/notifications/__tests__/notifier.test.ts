@@ -8,7 +8,7 @@ import { countUnreadNotifications, listMutedKinds } from '../../../database/quer
 import { shifts } from '../../../database/schema/attendance';
 import { createEmitter } from '../../../utils/emitter';
 import { TransportError } from '../../../utils/errors';
-import { markNotificationsRead, switchNotificationKinds } from '../inbox';
+import { markNotificationsRead, toggleNotificationKinds } from '../inbox';
 import { createNotifier } from '../notifier';
 
 let stopNotifier;
@@ -164,7 +164,7 @@ describe('the exchange with the server', () => {
   it('keeps and later sends a preference changed offline', async () => {
     const { database, server, endCycle } = await startNotifier();
     server.isReachable = false;
-    await switchNotificationKinds(database, ['task_due'], false);
+    await toggleNotificationKinds(database, ['task_due']);
     await endCycle();
 
     server.isReachable = true;
