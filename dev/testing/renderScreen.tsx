@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { Text } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import type { Adapters } from '../../src/adapters/types';
 import { AppProviders } from '../../src/components/app/AppProviders';
+import type { Database } from '../../src/database/client';
 import { NavigationRoot } from '../../src/navigation/NavigationRoot';
 import { Stack } from '../../src/navigation/Stack';
 import type { WriteContext } from '../../src/services/writeContext';
@@ -57,6 +58,11 @@ function createMe(role: Role): Schemas['Me'] {
   };
 }
 
+/** Waits for the reads and writes that are already queued, and for the renders that they cause. */
+export async function waitForDatabase(database: Database) {
+  await act(() => database.read(async () => undefined));
+}
+
 /**
  * Renders one screen over real SQLite, with no sync running. The screen sits above a placeholder,
  * so going back shows `Route: Tabs`.
@@ -86,7 +92,7 @@ export async function renderScreen(Component: ComponentType<never>, options: Ren
   }
 
   const initialRoutes = [{ name: 'Tabs' }, { name: 'Subject', params: options.params }];
-  render(
+  const app = (
     <AppProviders runtime={runtime}>
       <NavigationRoot initialState={{ routes: initialRoutes }}>
         <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
@@ -96,8 +102,21 @@ export async function renderScreen(Component: ComponentType<never>, options: Ren
           <Stack.Screen name={'Subject' as never} component={Component as ComponentType} />
         </Stack.Navigator>
       </NavigationRoot>
-    </AppProviders>,
+    </AppProviders>
   );
-  await screen.findByText('Route: Tabs', { includeHiddenElements: true });
-  return { device, adapters, database, context, store: runtime.store };
+
+  async function mountApp() {
+    render(app);
+    await screen.findByText('Route: Tabs', { includeHiddenElements: true });
+  }
+
+  /** Loses every component's state, as the end of the process does, and opens the screen again. */
+  async function restartApp() {
+    await waitForDatabase(database);
+    screen.unmount();
+    await mountApp();
+  }
+
+  await mountApp();
+  return { device, adapters, database, context, store: runtime.store, restartApp };
 }

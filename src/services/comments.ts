@@ -1,7 +1,7 @@
 import type { Connection } from '../database/client';
-import { deleteLocalValue, findLocalValue, saveLocalValue } from '../database/queries/localValues';
 import { comments, type Task } from '../database/schema/tasks';
 import { commentFormSchema } from '../domain/taskForm';
+import { deleteFormDraft, findFormDraft, storeFormDraft } from './formDrafts';
 import { enqueueChange } from './sync/enqueue';
 import { getTask, getTaskLabel, listTaskOriginIds } from './taskEntries';
 import type { WriteContext } from './writeContext';
@@ -11,12 +11,8 @@ export interface NewComment {
   body: string;
 }
 
-function getDraftKey(taskId: string): string {
-  return `commentDraft:${taskId}`;
-}
-
 export async function getCommentDraft(connection: Connection, taskId: string): Promise<string> {
-  return (await findLocalValue<string>(connection, getDraftKey(taskId))) ?? '';
+  return (await findFormDraft<string>(connection, 'comment', taskId)) ?? '';
 }
 
 export function saveCommentDraft(
@@ -24,9 +20,8 @@ export function saveCommentDraft(
   taskId: string,
   text: string,
 ): Promise<void> {
-  const key = getDraftKey(taskId);
   return context.database.write(transaction =>
-    text === '' ? deleteLocalValue(transaction, key) : saveLocalValue(transaction, key, text),
+    storeFormDraft(transaction, 'comment', taskId, text || null),
   );
 }
 
@@ -65,6 +60,6 @@ export function addComment(
 ): Promise<void> {
   return context.database.write(async transaction => {
     await insertComment(transaction, context, await getTask(transaction, taskId), comment);
-    await deleteLocalValue(transaction, getDraftKey(taskId));
+    await deleteFormDraft(transaction, 'comment', taskId);
   });
 }

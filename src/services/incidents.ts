@@ -6,6 +6,7 @@ import { incidents } from '../database/schema/handovers';
 import { getIncidentTitle, type IncidentFormValues } from '../domain/incidents';
 import { AppError } from '../utils/errors';
 import { requireManager } from './access';
+import { deleteFormDraft } from './formDrafts';
 import type { CapturedMedia } from './media/capture';
 import { attachMedia } from './media/records';
 import { enqueueChange } from './sync/enqueue';
@@ -73,6 +74,7 @@ export function resolveIncident(
     if (!incident) {
       throw new AppError('not_found', `incident ${incidentId} is not on this device`);
     }
+    await deleteFormDraft(transaction, 'incidentResolution', incidentId);
     if (incident.resolved) {
       return;
     }

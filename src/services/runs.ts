@@ -13,6 +13,7 @@ import { planCorrectiveTasks } from '../domain/runResults';
 import { getSiteDate } from '../domain/siteTime';
 import type { LocationFix, Schemas } from '../types/api';
 import { AppError } from '../utils/errors';
+import { deleteFormDraft } from './formDrafts';
 import { commitDrafts } from './responses';
 import { enqueueChange } from './sync/enqueue';
 import type { WriteContext } from './writeContext';
@@ -220,6 +221,7 @@ export function abandonRun(
     if (detail.run.status !== 'in_progress') {
       return;
     }
+    await deleteFormDraft(transaction, 'abandonReason', runId);
     const abandonedAt = context.timeProvider.now().toISOString();
     await updateRun(
       transaction,

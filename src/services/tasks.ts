@@ -15,6 +15,7 @@ import { hasFields } from '../utils/changedFields';
 import { AppError } from '../utils/errors';
 import { getCaller, requireManager } from './access';
 import { insertComment, type NewComment } from './comments';
+import { deleteFormDraft } from './formDrafts';
 import type { CapturedMedia } from './media/capture';
 import { attachMedia, removeMedia } from './media/records';
 import { enqueueChange } from './sync/enqueue';
@@ -156,6 +157,7 @@ export function changeTaskStatus(
     }
     if (status === 'blocked') {
       await insertComment(transaction, context, task, request.comment);
+      await deleteFormDraft(transaction, 'blockReason', taskId);
     }
     await transaction.update(tasks).set(changes).where(eq(tasks.id, taskId));
     for (const move of moves) {

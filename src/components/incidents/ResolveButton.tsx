@@ -5,6 +5,8 @@ import { Check } from 'react-native-feather/icons/Check';
 import type { Incident } from '../../database/schema/handovers';
 import { resolutionFormSchema } from '../../domain/incidents';
 import { useAction } from '../../hooks/app/useAction';
+import { useDraft } from '../../hooks/app/useDraft';
+import { useFormChanges } from '../../hooks/app/useFormChanges';
 import { useToast } from '../../hooks/app/useToast';
 import { useWriteContext } from '../../hooks/app/useWriteContext';
 import { resolveIncident } from '../../services/incidents';
@@ -16,17 +18,18 @@ interface ResolveButtonProps {
   incident: Incident;
 }
 
-/** The note stays while the screen is open, so closing the sheet loses nothing. */
+/** The note is kept as a draft, so closing the sheet loses nothing. */
 export function ResolveButton({ incident }: ResolveButtonProps): ReactElement {
   const context = useWriteContext(incident.orgId);
   const { showSuccess } = useToast();
   const [isOpen, setIsOpen] = useState(false);
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(resolutionFormSchema),
     defaultValues: { note: '' },
   });
+  useDraft('incidentResolution', incident.id, useFormChanges(form));
   const resolve = useAction(
-    handleSubmit(async ({ note }) => {
+    form.handleSubmit(async ({ note }) => {
       await resolveIncident(context, incident.id, note);
       setIsOpen(false);
       showSuccess('Incident resolved');
@@ -37,7 +40,7 @@ export function ResolveButton({ incident }: ResolveButtonProps): ReactElement {
       <Button label="Resolve" icon={Check} onPress={() => setIsOpen(true)} />
       <Sheet visible={isOpen} title="Resolve incident" onClose={() => setIsOpen(false)}>
         <FormTextField
-          control={control}
+          control={form.control}
           name="note"
           label="What was done?"
           hint="Everyone at the site can read this. It cannot be changed later."

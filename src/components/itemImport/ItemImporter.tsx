@@ -3,12 +3,14 @@ import { type ReactElement, useState } from 'react';
 import type { Worksheet } from '../../domain/itemImport/items';
 import type { ItemDetails } from '../../domain/templateItemForm';
 import { useBackButton } from '../../hooks/app/useBackButton';
+import { useDraft } from '../../hooks/app/useDraft';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { SelectField } from '../ui/SelectField';
 import { ImportPreview } from './ImportPreview';
 import { ImportSource } from './ImportSource';
 
 interface ItemImporterProps {
+  draftId: string;
   existingItemCount: number;
   onImport: (items: ItemDetails[]) => void;
   onClose: () => void;
@@ -16,11 +18,13 @@ interface ItemImporterProps {
 
 /** Reads a file or pasted text, then previews its items until the user confirms them. */
 export function ItemImporter({
+  draftId,
   existingItemCount,
   onImport,
   onClose,
 }: ItemImporterProps): ReactElement {
   const [pastedText, setPastedText] = useState('');
+  useDraft('itemImport', draftId, { changes: pastedText || null, restore: setPastedText });
   const [sheets, setSheets] = useState<Worksheet[]>([]);
   const [sheetIndex, setSheetIndex] = useState(0);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);

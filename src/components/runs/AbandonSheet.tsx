@@ -4,12 +4,15 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { MAX_PARAGRAPH_LENGTH } from '../../config/limits';
 import type { Action } from '../../hooks/app/useAction';
+import { useDraft } from '../../hooks/app/useDraft';
+import { useFormChanges } from '../../hooks/app/useFormChanges';
 import { Button } from '../ui/Button';
 import { FormTextField } from '../ui/FormTextField';
 import { Sheet } from '../ui/Sheet';
 import { Typography } from '../ui/Typography';
 
 interface AbandonSheetProps {
+  runId: string;
   visible: boolean;
   isDaily: boolean;
   abandon: Action<[reason: string]>;
@@ -19,15 +22,17 @@ interface AbandonSheetProps {
 const reasonSchema = z.object({ reason: z.string().trim().min(1, 'Say why you are stopping') });
 
 export function AbandonSheet({
+  runId,
   visible,
   isDaily,
   abandon,
   onClose,
 }: AbandonSheetProps): ReactElement {
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(reasonSchema),
     defaultValues: { reason: '' },
   });
+  useDraft('abandonReason', runId, useFormChanges(form));
   return (
     <Sheet visible={visible} title="Abandon this checklist?" onClose={onClose}>
       <Typography color="textMuted">
@@ -35,7 +40,7 @@ export function AbandonSheet({
         {isDaily ? 'Anyone at this site can resume it.' : 'It cannot be resumed.'}
       </Typography>
       <FormTextField
-        control={control}
+        control={form.control}
         name="reason"
         label="Reason"
         multiline
@@ -45,7 +50,7 @@ export function AbandonSheet({
         label="Abandon"
         variant="danger"
         loading={abandon.isRunning}
-        onPress={handleSubmit(({ reason }) => abandon.run(reason))}
+        onPress={form.handleSubmit(({ reason }) => abandon.run(reason))}
       />
       <Button label="Keep going" variant="secondary" onPress={onClose} />
     </Sheet>

@@ -76,6 +76,7 @@ export function RunInProgress({ form, drafts }: RunInProgressProps): ReactElemen
     >
       <ItemList ref={listRef} rows={rows} drafts={drafts} showsProblems={showsProblems} />
       <AbandonSheet
+        runId={run.id}
         visible={isAbandoning}
         isDaily={run.schedule === 'daily'}
         abandon={abandon}

@@ -11,7 +11,8 @@ import {
   type TaskFormValues,
 } from '../../domain/taskForm';
 import { useAction } from '../../hooks/app/useAction';
-import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
+import { useDraftGuard } from '../../hooks/app/useDraftGuard';
+import { useFormChanges } from '../../hooks/app/useFormChanges';
 import { useNewId } from '../../hooks/app/useNewId';
 import { useToast } from '../../hooks/app/useToast';
 import { useWriteContext } from '../../hooks/app/useWriteContext';
@@ -43,11 +44,19 @@ export function TaskForm({ task }: TaskFormProps): ReactElement {
   const [siteId, setSiteId] = useState(workspace.site.id);
   const site = sites.find(({ id }) => id === siteId) ?? workspace.site;
   const [initialValues] = useState(task ? getTaskFormValues(task) : EMPTY_TASK_FORM);
-  const { control, formState, getValues, handleSubmit, setValue } = useForm({
+  const form = useForm({
     resolver: zodResolver(taskFormSchema),
     defaultValues: initialValues,
   });
-  const guard = useLeaveGuard(formState.isDirty);
+  const { control, getValues, handleSubmit, setValue } = form;
+  const fields = useFormChanges(form);
+  const guard = useDraftGuard('task', task?.id ?? workspace.site.id, {
+    changes: fields.changes && { siteId, fields: fields.changes },
+    restore: draft => {
+      setSiteId(draft.siteId);
+      fields.restore(draft.fields);
+    },
+  });
 
   const save = useAction(async (values: TaskFormValues) => {
     if (task) {

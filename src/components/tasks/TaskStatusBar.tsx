@@ -59,6 +59,7 @@ export function TaskStatusBar({ record, isDoneDisabled }: TaskStatusBarProps): R
       )}
       {task.status === 'in_progress' && (
         <BlockTaskSheet
+          taskId={task.id}
           visible={isBlocking}
           onClose={() => setIsBlocking(false)}
           onConfirm={comment => {

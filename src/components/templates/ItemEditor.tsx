@@ -11,6 +11,8 @@ import {
   itemFormSchema,
 } from '../../domain/templateItemForm';
 import { useBackButton } from '../../hooks/app/useBackButton';
+import { useDraft } from '../../hooks/app/useDraft';
+import { useFormChanges } from '../../hooks/app/useFormChanges';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -23,6 +25,7 @@ import { ExpectedCodeField, ItemRuleFields, NumberLimitFields } from './ItemFiel
 import { ITEM_KIND_DISPLAY } from './templateText';
 
 interface ItemEditorProps {
+  draftId: string;
   title: string;
   item: Partial<ItemDetails>;
   sectionNames: string[];
@@ -32,6 +35,7 @@ interface ItemEditorProps {
 }
 
 export function ItemEditor({
+  draftId,
   title,
   item,
   sectionNames,
@@ -39,16 +43,18 @@ export function ItemEditor({
   onSave,
   onClose,
 }: ItemEditorProps): ReactElement {
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(itemFormSchema),
     defaultValues: createItemFormValues(item),
   });
-  const { isDirty } = formState;
+  const { control, handleSubmit, setValue } = form;
+  const draftSource = useFormChanges(form);
+  useDraft('templateItem', draftId, draftSource);
   const [kind, section] = useWatch({ control, name: ['kind', 'section'] });
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
 
   function requestClose(): void {
-    if (isDirty) {
+    if (draftSource.changes) {
       setIsConfirmingClose(true);
     } else {
       onClose();
@@ -93,7 +99,7 @@ export function ItemEditor({
               fill
               {...ITEM_KIND_DISPLAY[option]}
               selected={option === kind}
-              onPress={() => setValue('kind', option, { shouldDirty: true })}
+              onPress={() => setValue('kind', option)}
             />
           ))}
         </Row>
@@ -116,7 +122,7 @@ export function ItemEditor({
               role="radio"
               label={name}
               selected={name === section}
-              onPress={() => setValue('section', name, { shouldDirty: true })}
+              onPress={() => setValue('section', name)}
             />
           ))}
         </Row>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Download } from 'react-native-feather/icons/Download';
 import { Plus } from 'react-native-feather/icons/Plus';
@@ -7,8 +7,7 @@ import { MAX_TEMPLATE_ITEM_COUNT } from '../../config/limits';
 import type { Template } from '../../database/schema/templates';
 import type { ItemDetails } from '../../domain/templateItemForm';
 import { listSectionNames, upsertItem } from '../../domain/templateItemOrder';
-import { useTemplateEditor } from '../../hooks/templates/useTemplateEditor';
-import type { UnsavedTemplate } from '../../services/unsavedTemplates';
+import { type OpenItem, useTemplateEditor } from '../../hooks/templates/useTemplateEditor';
 import type { TemplateItem } from '../../types/api';
 import { ItemImporter } from '../itemImport/ItemImporter';
 import { Button } from '../ui/Button';
@@ -27,26 +26,22 @@ interface TemplateEditorProps {
   /** Without one, the editor creates a template. */
   template?: Template;
   items: TemplateItem[];
-  /** What an earlier visit left when the app's process ended. */
-  unsavedChanges: UnsavedTemplate | null;
 }
-
-type OpenItem = Pick<TemplateItem, 'id'> & Partial<ItemDetails>;
 
 export function TemplateEditor({
   template,
   items: storedItems,
-  unsavedChanges,
 }: TemplateEditorProps): ReactElement {
-  const [openItem, setOpenItem] = useState<OpenItem | null>(null);
-  const [isImporting, setIsImporting] = useState(false);
-  const isCovered = openItem !== null || isImporting;
-  const editor = useTemplateEditor(template, storedItems, unsavedChanges, isCovered);
-  const { items, setItems, tab, save } = editor;
+  const editor = useTemplateEditor(template, storedItems);
+  const { draftId, openForm, switchOpenForm, items, setItems, tab, save } = editor;
+  const openItem = openForm?.name === 'templateItem' ? openForm.item : null;
   const isOpenItemNew = !items.some(({ id }) => id === openItem?.id);
+  const openItemForm = (item: OpenItem): void => switchOpenForm({ name: 'templateItem', item });
+  const openImportForm = (): void => switchOpenForm({ name: 'itemImport' });
+  const closeForm = (): void => switchOpenForm(null);
 
   function openNewItem(previousItem?: ItemDetails): void {
-    setOpenItem({ id: uuidV4(), section: previousItem?.section });
+    openItemForm({ id: uuidV4(), section: previousItem?.section });
   }
 
   function saveItem(item: TemplateItem, shouldAddAnother: boolean): void {
@@ -54,7 +49,7 @@ export function TemplateEditor({
     if (shouldAddAnother) {
       openNewItem(item);
     } else {
-      setOpenItem(null);
+      closeForm();
     }
   }
 
@@ -62,7 +57,7 @@ export function TemplateEditor({
     setItems(
       importedItems.map(details => ({ ...details, id: uuidV4() })).reduce(upsertItem, items),
     );
-    setIsImporting(false);
+    closeForm();
   }
 
   function renderFooter(): ReactElement {
@@ -96,7 +91,7 @@ export function TemplateEditor({
       title={template?.name ?? 'New template'}
       trailing={
         tab === 'items' && items.length > 0 ? (
-          <IconButton icon={Download} label="Import items" onPress={() => setIsImporting(true)} />
+          <IconButton icon={Download} label="Import items" onPress={openImportForm} />
         ) : (
           template && <DuplicateTemplateButton template={template} />
         )
@@ -117,7 +112,7 @@ export function TemplateEditor({
   // The item form covers the list instead of replacing it, so the list keeps its scroll position.
   return (
     <View style={styles.fill}>
-      <View aria-hidden={isCovered} style={styles.fill}>
+      <View aria-hidden={openForm !== null} style={styles.fill}>
         <Screen
           header={header}
           footer={renderFooter()}
@@ -129,8 +124,8 @@ export function TemplateEditor({
             <EditableItemList
               items={items}
               onChange={setItems}
-              onOpenItem={setOpenItem}
-              onImport={() => setIsImporting(true)}
+              onOpenItem={openItemForm}
+              onImport={openImportForm}
             />
           )}
         </Screen>
@@ -139,6 +134,7 @@ export function TemplateEditor({
         <View style={StyleSheet.absoluteFill}>
           <ItemEditor
             key={openItem.id}
+            draftId={draftId}
             title={isOpenItemNew ? `Item ${items.length + 1}` : 'Edit item'}
             item={openItem}
             sectionNames={listSectionNames(items)}
@@ -146,16 +142,17 @@ export function TemplateEditor({
             onSave={(details, shouldAddAnother) =>
               saveItem({ ...openItem, ...details }, shouldAddAnother)
             }
-            onClose={() => setOpenItem(null)}
+            onClose={closeForm}
           />
         </View>
       )}
-      {isImporting && (
+      {openForm?.name === 'itemImport' && (
         <View style={StyleSheet.absoluteFill}>
           <ItemImporter
+            draftId={draftId}
             existingItemCount={items.length}
             onImport={addImportedItems}
-            onClose={() => setIsImporting(false)}
+            onClose={closeForm}
           />
         </View>
       )}

@@ -9,7 +9,9 @@ import {
   newInviteSchema,
 } from '../../domain/inviteForm';
 import { useCreateInvitesMutation } from '../../store/api/inviteApi';
-import { type LeaveGuard, useLeaveGuard } from '../app/useLeaveGuard';
+import { useDraftGuard } from '../app/useDraftGuard';
+import { useFormChanges } from '../app/useFormChanges';
+import type { LeaveGuard } from '../app/useLeaveGuard';
 import { useNewId } from '../app/useNewId';
 import { type OnlineSubmit, useOnlineSubmit } from '../app/useOnlineSubmit';
 import { useToast } from '../app/useToast';
@@ -38,7 +40,7 @@ export function useInviteForm(): InviteForm {
     resolver: zodResolver(newInviteSchema),
     defaultValues: { emails: '', role: 'worker', siteIds: [site.id], teamIds: [] },
   });
-  const guard = useLeaveGuard(form.formState.isDirty);
+  const guard = useDraftGuard('invite', site.id, useFormChanges(form));
 
   const submission = useOnlineSubmit(form, async ({ emails, ...access }) => {
     // A retry repeats the id and sends no second mail. Other access makes another invite.

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { type Dispatch, type SetStateAction, useEffect, useMemo, useState } from 'react';
-import { type Control, useForm, useWatch } from 'react-hook-form';
+import { type Dispatch, type SetStateAction, useState } from 'react';
+import { type Control, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { Template } from '../../database/schema/templates';
 import {
@@ -10,13 +10,15 @@ import {
   templateFormSchema,
   type TemplateSettings,
 } from '../../domain/templateForm';
+import type { ItemDetails } from '../../domain/templateItemForm';
+import { deleteFormDraft } from '../../services/formDrafts';
 import { createTemplate, editTemplate, type TemplateDraft } from '../../services/templates';
-import { storeUnsavedTemplate, type UnsavedTemplate } from '../../services/unsavedTemplates';
 import type { TemplateItem } from '../../types/api';
-import { getChangedFields, hasFields } from '../../utils/changedFields';
-import { describeError } from '../../utils/errorMessages';
 import { type Action, useAction } from '../app/useAction';
-import { type LeaveGuard, useLeaveGuard } from '../app/useLeaveGuard';
+import { useDraftGuard } from '../app/useDraftGuard';
+import { useFormChanges } from '../app/useFormChanges';
+import { useInputSaver } from '../app/useInputSaver';
+import type { LeaveGuard } from '../app/useLeaveGuard';
 import { useNewId } from '../app/useNewId';
 import { useToast } from '../app/useToast';
 import { useWriteContext } from '../app/useWriteContext';
@@ -24,7 +26,24 @@ import { useWorkspace } from '../sites/useWorkspace';
 
 export type TemplateEditorTab = 'details' | 'items';
 
+export type OpenItem = Pick<TemplateItem, 'id'> & Partial<ItemDetails>;
+
+/** What covers the editor. Each of these forms keeps its text in a draft of its own. */
+export type OpenForm = { name: 'templateItem'; item: OpenItem } | { name: 'itemImport' };
+
+/** A null part is unchanged, so that restoring the rest keeps a colleague's edit of it. */
+interface TemplateChanges {
+  settings: Partial<TemplateSettings> | null;
+  items: TemplateItem[] | null;
+  openForm: OpenForm | null;
+}
+
 export interface TemplateEditorState {
+  /** The `subjectId` of the editor's drafts. */
+  draftId: string;
+  openForm: OpenForm | null;
+  /** Opens a form with no draft, or closes the open one for null. */
+  switchOpenForm: (openForm: OpenForm | null) => void;
   control: Control<TemplateSettings, unknown, TemplateSettings>;
   items: TemplateItem[];
   setItems: Dispatch<SetStateAction<TemplateItem[]>>;
@@ -40,51 +59,50 @@ export interface TemplateEditorState {
 export function useTemplateEditor(
   template: Template | undefined,
   storedItems: TemplateItem[],
-  unsavedChanges: UnsavedTemplate | null,
-  isItemFormOpen: boolean,
 ): TemplateEditorState {
   const navigation = useNavigation();
   const { org, site } = useWorkspace();
   const context = useWriteContext(org.id);
   const { showSuccess, showError } = useToast();
+  const saveInput = useInputSaver();
   const newTemplateId = useNewId();
   const [initialDraft] = useState<TemplateDraft>(() => ({
     settings: template ? normalizeSettings(template) : createDefaultSettings(site.id),
     items: storedItems,
   }));
-  const [items, setItems] = useState(unsavedChanges?.items ?? storedItems);
+  const [items, setItems] = useState(storedItems);
+  const [openForm, setOpenForm] = useState<OpenForm | null>(null);
   const [tab, setTab] = useState<TemplateEditorTab>(template ? 'items' : 'details');
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(templateFormSchema),
-    defaultValues: { ...initialDraft.settings, ...unsavedChanges?.settings },
+    defaultValues: initialDraft.settings,
   });
-  const formValues = useWatch({ control });
-  const changes = useMemo((): UnsavedTemplate | null => {
-    const settings = getChangedFields<Partial<TemplateSettings>>(initialDraft.settings, formValues);
-    const changedItems = items === initialDraft.items ? undefined : items;
-    return hasFields(settings) || changedItems ? { settings, items: changedItems } : null;
-  }, [initialDraft, formValues, items]);
-  const leaveGuard = useLeaveGuard(changes !== null || isItemFormOpen);
-  const templateId = template?.id;
-  const [isRestored] = useState(unsavedChanges !== null);
+  const { control, handleSubmit } = form;
+  const settingsSource = useFormChanges(form);
+  const changes: TemplateChanges = {
+    settings: settingsSource.changes,
+    items: items === initialDraft.items ? null : items,
+    openForm,
+  };
+  const draftId = template?.id ?? org.id;
+  const guard = useDraftGuard('template', draftId, {
+    changes: Object.values(changes).some(Boolean) ? changes : null,
+    restore: draft => {
+      settingsSource.restore(draft.settings ?? {});
+      setItems(draft.items ?? initialDraft.items);
+      setOpenForm(draft.openForm);
+    },
+  });
 
-  useEffect(() => {
-    if (isRestored) {
-      showSuccess('Your unsaved changes are back');
-    }
-  }, [isRestored, showSuccess]);
-
-  useEffect(() => {
-    storeUnsavedTemplate(context, templateId, changes).catch(error =>
-      showError(describeError(error)),
+  function switchOpenForm(nextForm: OpenForm | null): void {
+    void saveInput(() =>
+      context.database.write(async transaction => {
+        await deleteFormDraft(transaction, 'templateItem', draftId);
+        await deleteFormDraft(transaction, 'itemImport', draftId);
+      }),
     );
-  }, [context, templateId, changes, showError]);
-
-  const discard = useAction(async () => {
-    await storeUnsavedTemplate(context, templateId, null);
-    leaveGuard.confirmLeave();
-  });
-  const guard = { ...leaveGuard, confirmLeave: discard.run };
+    setOpenForm(nextForm);
+  }
 
   function showItems(): void {
     Keyboard.dismiss();
@@ -102,7 +120,6 @@ export function useTemplateEditor(
     } else {
       await createTemplate(context, newTemplateId, { settings, items });
     }
-    await storeUnsavedTemplate(context, templateId, null);
     showSuccess('Template saved');
     guard.allowLeave();
     navigation.goBack();
@@ -110,5 +127,17 @@ export function useTemplateEditor(
 
   const save = useAction(() => handleSubmit(saveTemplate, () => setTab('details'))());
   const continueToItems = (): void => void handleSubmit(showItems)();
-  return { control, items, setItems, tab, setTab, continueToItems, guard, save };
+  return {
+    draftId,
+    openForm,
+    switchOpenForm,
+    control,
+    items,
+    setItems,
+    tab,
+    setTab,
+    continueToItems,
+    guard,
+    save,
+  };
 }

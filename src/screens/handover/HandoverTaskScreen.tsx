@@ -14,7 +14,8 @@ import {
   type TaskFormValues,
 } from '../../domain/taskForm';
 import { useAction } from '../../hooks/app/useAction';
-import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
+import { useDraftGuard } from '../../hooks/app/useDraftGuard';
+import { useFormChanges } from '../../hooks/app/useFormChanges';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useNewId } from '../../hooks/app/useNewId';
 import { useWriteContext } from '../../hooks/app/useWriteContext';
@@ -41,11 +42,11 @@ function HandoverTaskForm({ siteId, clockInId, editedTask }: HandoverTaskFormPro
   const site = workspace.sites.find(({ id }) => id === siteId) ?? workspace.site;
   const context = useWriteContext(workspace.org.id);
   const newId = useNewId();
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(taskFormSchema),
     defaultValues: editedTask ? getTaskFormValues(editedTask) : EMPTY_TASK_FORM,
   });
-  const guard = useLeaveGuard(formState.isDirty);
+  const guard = useDraftGuard('handoverTask', editedTask?.id ?? siteId, useFormChanges(form));
 
   const save = useAction(async (values: TaskFormValues) => {
     const task: NewTask = { ...values, id: editedTask?.id ?? newId, siteId, source: 'handover' };
@@ -65,11 +66,11 @@ function HandoverTaskForm({ siteId, clockInId, editedTask }: HandoverTaskFormPro
         <Button
           label={editedTask ? 'Save changes' : 'Add to handover'}
           loading={save.isRunning}
-          onPress={handleSubmit(values => save.run(values))}
+          onPress={form.handleSubmit(values => save.run(values))}
         />
       }
     >
-      <TaskFormFields control={control} site={site} showsAssignee={false} />
+      <TaskFormFields control={form.control} site={site} showsAssignee={false} />
       <DiscardChangesSheet guard={guard} />
     </Screen>
   );

@@ -9,15 +9,13 @@ import { findTemplateWithItems } from '../../database/queries/templateEditing';
 import { canEditTemplate, isManager } from '../../domain/permissions';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
-import { findUnsavedTemplate, type UnsavedTemplate } from '../../services/unsavedTemplates';
 import type { ScreenProps } from '../../types/navigation';
 
 interface StoredTemplateProps {
   templateId: string;
-  unsavedChanges: UnsavedTemplate | null;
 }
 
-function StoredTemplate({ templateId, unsavedChanges }: StoredTemplateProps): ReactElement {
+function StoredTemplate({ templateId }: StoredTemplateProps): ReactElement {
   const { member } = useWorkspace();
   const stored = useLiveQuery(findTemplateWithItems, templateId);
 
@@ -29,25 +27,17 @@ function StoredTemplate({ templateId, unsavedChanges }: StoredTemplateProps): Re
   }
   const { template, items } = stored;
   return canEditTemplate(member, template.siteIds) ? (
-    <TemplateEditor template={template} items={items} unsavedChanges={unsavedChanges} />
+    <TemplateEditor template={template} items={items} />
   ) : (
     <ReadOnlyTemplate template={template} items={items} />
   );
 }
 
 export function TemplateEditorScreen({ route }: ScreenProps<'TemplateEditor'>): ReactElement {
-  const { org, member } = useWorkspace();
+  const { member } = useWorkspace();
   const { templateId } = route.params;
-  const unsavedChanges = useLiveQuery(findUnsavedTemplate, org.id, templateId);
   if (!isManager(member)) {
     return <UnavailableScreen title="Template" />;
   }
-  if (unsavedChanges === undefined) {
-    return <Screen header={<ScreenHeader title="Template" />} />;
-  }
-  return templateId ? (
-    <StoredTemplate templateId={templateId} unsavedChanges={unsavedChanges} />
-  ) : (
-    <TemplateEditor items={[]} unsavedChanges={unsavedChanges} />
-  );
+  return templateId ? <StoredTemplate templateId={templateId} /> : <TemplateEditor items={[]} />;
 }

@@ -19,7 +19,8 @@ import {
 } from '../../domain/correctionForm';
 import { formatMinutes, getElapsedMinutes } from '../../domain/timeReview';
 import { useAction } from '../../hooks/app/useAction';
-import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
+import { useDraftGuard } from '../../hooks/app/useDraftGuard';
+import { useFormChanges } from '../../hooks/app/useFormChanges';
 import { useNow } from '../../hooks/app/useNow';
 import { useRecordSite } from '../../hooks/sites/useRecordSite';
 import { useSaveReview } from '../../hooks/timesheets/useSaveReview';
@@ -31,11 +32,12 @@ export function CorrectTimeScreen({ navigation, route }: ScreenProps<'CorrectTim
   const { timeZone } = useRecordSite(workSession.clockIn.siteId);
   const saveReview = useSaveReview(workSession);
   const defaultValues = createCorrectionValues(workSession, timeZone);
-  const { control, handleSubmit, trigger, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(createCorrectionSchema(workSession, timeZone, now)),
     defaultValues,
   });
-  const guard = useLeaveGuard(formState.isDirty);
+  const { control, handleSubmit, trigger } = form;
+  const guard = useDraftGuard('timeCorrection', workSession.clockIn.id, useFormChanges(form));
   const values = { ...defaultValues, ...useWatch({ control }) };
   const times = getCorrectedTimes(values, workSession, timeZone);
 

@@ -6,6 +6,7 @@ import {
   SUPERVISOR_ID,
   TEST_SITE,
 } from '../../../dev/testing/workspace';
+import { findFormDraft, storeFormDraft } from '../formDrafts';
 import { findInterruptedRunId, saveOpenRun } from '../openRun';
 import { saveAnswer } from '../responses';
 import { abandonRun, completeRun, startRun } from '../runs';
@@ -85,6 +86,20 @@ it('keeps one corrective task when an abandoned run is resumed and completed', a
   await completeRun(context, ending);
 
   expect((await readRunTables(context)).tasks).toHaveLength(1);
+});
+
+it('deletes the draft of the reason when a run is abandoned', async () => {
+  const { context, runId, ending } = await startFailedRun();
+  await context.database.write(transaction =>
+    storeFormDraft(transaction, 'abandonReason', runId, {}),
+  );
+
+  await abandonRun(context, ending);
+
+  const draft = await context.database.read(connection =>
+    findFormDraft(connection, 'abandonReason', runId),
+  );
+  expect(draft).toBeNull();
 });
 
 describe('findInterruptedRunId', () => {

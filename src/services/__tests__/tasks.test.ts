@@ -6,6 +6,7 @@ import { listFinishedTasks } from '../../database/queries/tasks';
 import { outbox } from '../../database/schema/sync';
 import { EMPTY_TASK_FORM } from '../../domain/taskForm';
 import { addComment, getCommentDraft, saveCommentDraft } from '../comments';
+import { findFormDraft, storeFormDraft } from '../formDrafts';
 import {
   addTaskPhoto,
   changeTaskStatus,
@@ -118,6 +119,21 @@ describe('changeTaskStatus', () => {
       { body: 'No bulbs' },
       { status: 'blocked' },
     ]);
+  });
+
+  it('deletes the draft of the comment with the move to blocked', async () => {
+    const { context, taskId } = await setUpTask({ status: 'in_progress' });
+    const comment = { id: randomUUID(), body: 'No bulbs' };
+    await context.database.write(transaction =>
+      storeFormDraft(transaction, 'blockReason', taskId, {}),
+    );
+
+    await changeTaskStatus(context, taskId, { status: 'blocked', comment });
+
+    const draft = await context.database.read(connection =>
+      findFormDraft(connection, 'blockReason', taskId),
+    );
+    expect(draft).toBeNull();
   });
 
   it.each([

@@ -157,6 +157,17 @@ describe('abandoning', () => {
     expect(await screen.findByText('Say why you are stopping')).toBeOnTheScreen();
   });
 
+  it('restores the reason after a restart', async () => {
+    const { restartApp } = await renderRunScreen([EXIT_ITEM]);
+    await openAbandonSheet();
+    fireEvent.changeText(await screen.findByLabelText('Reason'), 'Fire alarm');
+
+    await restartApp();
+
+    await openAbandonSheet();
+    expect(await screen.findByDisplayValue('Fire alarm')).toBeOnTheScreen();
+  });
+
   it('stores the reason', async () => {
     const { context } = await renderRunScreen([EXIT_ITEM]);
     await openAbandonSheet();

@@ -1,11 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../../../../dev/testing/formActions';
-import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fillFields, pressButton } from '../../../../dev/testing/formActions';
+import { renderScreen, waitForDatabase } from '../../../../dev/testing/renderScreen';
 import { createItem } from '../../../../dev/testing/templates';
-import { ORG_ID, SITE_ID } from '../../../../dev/testing/workspace';
+import { SITE_ID } from '../../../../dev/testing/workspace';
 import { createDefaultSettings } from '../../../domain/templateForm';
 import { createTemplate } from '../../../services/templates';
-import { findUnsavedTemplate, storeUnsavedTemplate } from '../../../services/unsavedTemplates';
 import { TemplateEditorScreen } from '../TemplateEditorScreen';
 
 function renderStoredTemplate(siteIds = [SITE_ID]) {
@@ -61,51 +60,66 @@ it('asks before leaving with changed items', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-describe('unsaved changes', () => {
-  async function duplicateItem() {
-    const { database } = await renderStoredTemplate();
+describe('after a restart', () => {
+  async function renderWithDuplicatedItem() {
+    const rendered = await renderStoredTemplate();
     await pressButton('Actions for Fire exit is clear');
     await pressButton('Duplicate');
-    const readChanges = () => database.read(db => findUnsavedTemplate(db, ORG_ID, 'template-id'));
-    await waitFor(async () => expect(await readChanges()).not.toBeNull());
-    return readChanges;
+    await screen.findByRole('tab', { name: 'Items 2', includeHiddenElements: true });
+    return rendered;
   }
 
-  it('are stored as they are made', async () => {
-    const readChanges = await duplicateItem();
+  async function renderWithTypedItem() {
+    const rendered = await renderStoredTemplate();
+    await pressButton('Add item');
+    fillFields({ 'What to check': 'Dairy fridge' });
+    return rendered;
+  }
 
-    expect((await readChanges()).items).toHaveLength(2);
+  it('restores the changed items', async () => {
+    const { restartApp } = await renderWithDuplicatedItem();
+
+    await restartApp();
+
+    expect(await screen.findByRole('tab', { name: 'Items 2' })).toBeOnTheScreen();
   });
 
-  it('are restored when the editor opens after a restart', async () => {
-    const changes = { settings: { name: 'Closing checks' }, items: [createItem()] };
+  it('restores the name of a new template', async () => {
+    const { restartApp } = await renderScreen(TemplateEditorScreen, { role: 'admin', params: {} });
+    fillFields({ 'Checklist name': 'Closing checks' });
 
-    await renderScreen(TemplateEditorScreen, {
-      role: 'admin',
-      params: {},
-      seed: context => storeUnsavedTemplate(context, undefined, changes),
-    });
+    await restartApp();
 
     expect(await screen.findByDisplayValue('Closing checks')).toBeOnTheScreen();
-    expect(screen.getByRole('tab', { name: 'Items 1' })).toBeOnTheScreen();
   });
 
-  it('are deleted by a save', async () => {
-    const readChanges = await duplicateItem();
+  it('reopens the item form with its text', async () => {
+    const { restartApp } = await renderWithTypedItem();
 
-    await pressButton('Save template');
+    await restartApp();
 
-    await screen.findByText('Route: Tabs');
-    expect(await readChanges()).toBeNull();
+    expect(await screen.findByDisplayValue('Dairy fridge')).toBeOnTheScreen();
   });
 
-  it('are deleted by Discard changes', async () => {
-    const readChanges = await duplicateItem();
-    await pressButton('Back');
+  it("does not put a saved item's text into the next item's form", async () => {
+    const { restartApp, database } = await renderWithTypedItem();
+    await pressButton('Save and add another');
 
-    await pressButton('Discard changes');
+    await restartApp();
 
-    await waitFor(async () => expect(await readChanges()).toBeNull());
+    await screen.findByText('Item 3');
+    await waitForDatabase(database);
+    expect(screen.getByLabelText('What to check')).toHaveDisplayValue('');
+  });
+
+  it('reopens the import with its text', async () => {
+    const { restartApp } = await renderStoredTemplate();
+    await pressButton('Import items');
+    fireEvent.changeText(screen.getByLabelText(/paste/i), 'Sweep the floor');
+
+    await restartApp();
+
+    expect(await screen.findByDisplayValue('Sweep the floor')).toBeOnTheScreen();
   });
 });
 
