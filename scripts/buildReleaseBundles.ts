@@ -42,6 +42,8 @@ async function compileBytecode(bundlePath: string): Promise<void> {
     '-emit-binary',
     '-O',
     '-w',
+    // Moves the debug information out of the bytecode, into a file beside it.
+    '-output-source-map',
     '-out',
     bytecodePath,
     bundlePath,
