@@ -1,4 +1,5 @@
 import type { ComponentType, ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../../src/App';
 import type { Adapters } from '../../src/adapters/types';
 import { getRuntime } from '../../src/store/runtime';
@@ -16,6 +17,8 @@ import { createPreviewControls } from './previewControls';
 
 export function createPreviewApp(): ComponentType {
   const device = createBrowserDevice();
+  // React Navigation detaches inactive tabs only with screens enabled, the default on phones alone.
+  enableScreens();
   patchReactNativeWeb();
   installAirplaneMode(device);
 

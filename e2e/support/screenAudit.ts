@@ -9,17 +9,13 @@ const CONTROL_SELECTOR = [
   ...['button', 'link', 'tab', 'radio', 'checkbox', 'switch'].map(role => `[role="${role}"]`),
 ].join(', ');
 const MAX_EXCERPT_LENGTH = 160;
-// In a browser, the Tab key still reaches React Navigation's inactive tabs. A phone detaches them.
-const BROWSER_ONLY_RULE_ID = 'aria-hidden-focus';
 
 /** Lists serious and critical axe violations, of every WCAG AA rule or only of `ruleId`. */
 export async function findAxeViolations(page: Page, ruleId?: string) {
   // Legacy mode runs in the page itself. The default opens a second page for each analysis.
   const builder = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   const { violations } = await (
-    ruleId
-      ? builder.withRules(ruleId)
-      : builder.withTags(['wcag2a', 'wcag2aa', 'wcag21aa']).disableRules(BROWSER_ONLY_RULE_ID)
+    ruleId ? builder.withRules(ruleId) : builder.withTags(['wcag2a', 'wcag2aa', 'wcag21aa'])
   ).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
