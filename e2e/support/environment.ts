@@ -5,6 +5,7 @@ import { delimiter, join } from 'node:path';
 export const SERVER_URL = process.env.E2E_SERVER_URL as string;
 export const INBOX_URL = process.env.E2E_INBOX_URL as string;
 export const PREVIEW_URL = process.env.E2E_PREVIEW_URL as string;
+export const SAMPLE_DATA_URL = process.env.E2E_SAMPLE_DATA_URL as string;
 
 // The headless shell starts no browser interface, so it opens a context with far less work.
 const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];

@@ -10,6 +10,7 @@ import { getLoopbackUrl, listBackendProcesses } from '../../dev/services/backend
 import { dropDatabase, prepareDatabase } from '../../dev/services/database';
 import { checkServerPrerequisites } from '../../dev/services/prerequisites';
 import { EXPO_ENVIRONMENT, startProcesses } from '../../dev/services/processes';
+import { createSampleDataServer } from './sampleDataServer';
 
 // Expo accepts an output directory inside its project root only.
 const PREVIEW_DIRECTORY = 'dev/build';
@@ -42,20 +43,28 @@ export default async function startEnvironment() {
   const previewServer = createServer(sirv(PREVIEW_DIRECTORY, { single: true }));
   previewServer.listen(previewPort, '127.0.0.1');
 
+  const serverUrl = getLoopbackUrl(options.apiPort);
+  const mailUrl = getLoopbackUrl(options.inboxPort);
+  const sampleDataPort = await getPort({ host: '127.0.0.1' });
+  const sampleDataServer = createSampleDataServer({ serverUrl, mailUrl });
+  sampleDataServer.listen(sampleDataPort, '127.0.0.1');
+
   process.env.E2E_PREVIEW_URL = options.previewUrl;
-  process.env.E2E_SERVER_URL = getLoopbackUrl(options.apiPort);
-  process.env.E2E_INBOX_URL = getLoopbackUrl(options.inboxPort);
+  process.env.E2E_SERVER_URL = serverUrl;
+  process.env.E2E_INBOX_URL = mailUrl;
+  process.env.E2E_SAMPLE_DATA_URL = getLoopbackUrl(sampleDataPort);
 
   async function stopEnvironment() {
     previewServer.close();
+    sampleDataServer.close();
     await backend.stop();
     await dropDatabase(databaseName);
     await rm(options.mediaDirectory, { recursive: true });
   }
 
   try {
-    await backend.waitForUrl(`${process.env.E2E_SERVER_URL}/health`);
-    await backend.waitForUrl(`${process.env.E2E_INBOX_URL}/api/healthz`);
+    await backend.waitForUrl(`${serverUrl}/health`);
+    await backend.waitForUrl(`${mailUrl}/api/healthz`);
     await backend.waitForUrl(
       `${getLoopbackUrl(options.oidcPort)}/.well-known/openid-configuration`,
     );

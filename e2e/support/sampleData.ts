@@ -1,20 +1,15 @@
 import type { Page } from '@playwright/test';
-import { loadSampleData } from '../../dev/sampleData';
 import { SAMPLE_PASSWORD } from '../../dev/sampleData/logins';
-import { INBOX_URL, SERVER_URL } from './environment';
+import { SAMPLE_DATA_URL } from './environment';
 import { getText } from './phone';
 
 const DANA_LOGIN = { email: 'dana@example.com', password: SAMPLE_PASSWORD };
 
-/** The sample logins are fixed, so one server can take the sample data only once. */
+/** Resolves when all the sample data is on the server, whichever worker asked for it first. */
 export async function ensureSampleData() {
-  const response = await fetch(`${SERVER_URL}/auth/login`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify(DANA_LOGIN),
-  });
+  const response = await fetch(SAMPLE_DATA_URL, { method: 'POST' });
   if (!response.ok) {
-    await loadSampleData({ serverUrl: SERVER_URL, mailUrl: INBOX_URL });
+    throw new Error(`Loading the sample data failed: ${await response.text()}`);
   }
 }
 
