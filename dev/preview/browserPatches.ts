@@ -1,4 +1,12 @@
-import { Appearance, BackHandler, TextInput } from 'react-native';
+import { Appearance, BackHandler, Dimensions, TextInput } from 'react-native';
+
+const DEFAULT_FONT_SIZE_PX = 16;
+
+/** react-native-web always reports a `fontScale` of 1. This derives it from the root font size. */
+function updateFontScale(): void {
+  const rootFontSizePx = parseFloat(getComputedStyle(document.documentElement).fontSize);
+  Dimensions.get('window').fontScale = rootFontSizePx / DEFAULT_FONT_SIZE_PX;
+}
 
 /** Supplies the parts of React Native's API that react-native-web lacks. */
 export function patchReactNativeWeb(): void {
@@ -7,6 +15,8 @@ export function patchReactNativeWeb(): void {
   Object.assign(Appearance, { setColorScheme: () => undefined });
   // react-native-web logs an error on each call.
   BackHandler.addEventListener = () => ({ remove: () => undefined });
+  // As the first listener, it runs before `useWindowDimensions` reads the new values.
+  Dimensions.addEventListener('change', updateFontScale);
 
   const style = document.createElement('style');
   style.textContent = 'input, textarea { outline: none; }';

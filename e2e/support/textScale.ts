@@ -5,15 +5,26 @@ interface TextFiber {
   return?: TextFiber;
 }
 
+/** Sets the `fontScale` that the preview reports, and waits until the app has rendered with it. */
+async function setFontScale(page: Page, scale: number) {
+  await page.evaluate(async percent => {
+    document.documentElement.style.fontSize = `${percent}%`;
+    window.visualViewport!.dispatchEvent(new Event('resize'));
+    await new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+  }, scale * 100);
+}
+
 /**
  * Multiplies each font size and line height by `scale`, as a phone's text size setting does.
  * react-native-web drops the props that cap the scale, so they are read from React's fibers.
- * `fontScale` stays 1 in a browser, so layouts that depend on it show only at the small viewport.
  * Returns a function that restores the sizes.
  */
 export async function scaleText(page: Page, scale: number) {
+  await setFontScale(page, scale);
   const originalStyles = await page.evaluateHandle(requestedScale => {
-    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], span, input')];
+    const elements = [
+      ...document.querySelectorAll<HTMLElement>('[dir="auto"], span, input, textarea'),
+    ];
     const measurements = elements.map(element => {
       const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
       let fiber = (fiberEntry?.[1] as TextFiber | undefined)?.return;
@@ -40,8 +51,10 @@ export async function scaleText(page: Page, scale: number) {
       return { element, original };
     });
   }, scale);
-  return () =>
-    originalStyles.evaluate(entries =>
+  return async () => {
+    await originalStyles.evaluate(entries =>
       entries.forEach(({ element, original }) => Object.assign(element.style, original)),
     );
+    await setFontScale(page, 1);
+  };
 }
