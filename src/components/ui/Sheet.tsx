@@ -16,7 +16,6 @@ import { createThemedStyles } from '../../styles/theme';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { useHideScreenFromReader } from './SheetHost';
-import { useMoveToastToTop } from './ToastHost';
 import { Typography } from './Typography';
 
 interface SheetProps {
@@ -56,7 +55,6 @@ function PresentedSheet({ title, onClose, children }: Omit<SheetProps, 'visible'
   const isMountedRef = useRef(false);
   useBackButton(onClose);
   useHideScreenFromReader();
-  useMoveToastToTop();
   useAnnouncement(title);
 
   useEffect(() => {
@@ -136,6 +134,6 @@ const useStyles = createThemedStyles(colors =>
       backgroundColor: colors.border,
     },
     header: { marginVertical: -spacing.sm, marginRight: -spacing.md },
-    title: { flex: 1 },
+    title: { flex: 1, paddingVertical: spacing.sm },
   }),
 );

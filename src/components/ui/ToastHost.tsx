@@ -5,7 +5,7 @@ import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/app/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../hooks/app/useStore';
-import { sheetClosed, sheetOpened, toastExpired } from '../../store/slices/toast';
+import { toastExpired } from '../../store/slices/toast';
 import { fixedColors } from '../../styles/colors';
 import { radius, sizes, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
@@ -13,24 +13,13 @@ import { Icon } from './Icon';
 import { Typography } from './Typography';
 
 const DURATIONS_MS = { success: 2500, error: 6000 };
-// Clears a footer button or the tab bar.
-const BOTTOM_OFFSET = sizes.button + spacing.xxl + spacing.sm;
 
-/** Keeps toasts away from the calling sheet for as long as it is mounted. */
-export function useMoveToastToTop(): void {
-  const dispatch = useAppDispatch();
-  useEffect(() => {
-    dispatch(sheetOpened());
-    return () => void dispatch(sheetClosed());
-  }, [dispatch]);
-}
-
+/** Shows the toast over the header's title, clear of content, footers, sheets and the keyboard. */
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast.current);
-  const isSheetOpen = useAppSelector(state => state.toast.openSheetCount > 0);
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -45,39 +34,47 @@ export function ToastHost(): ReactElement | null {
     return null;
   }
   const isError = toast.kind === 'error';
-  const position = isSheetOpen
-    ? { top: insets.top + spacing.sm }
-    : { bottom: insets.bottom + BOTTOM_OFFSET };
   return (
-    <View
-      role={isError ? 'alert' : 'status'}
-      style={[styles.toast, isError && styles.error, position]}
-    >
-      <Icon source={isError ? AlertCircle : CheckCircle} color="surface" />
-      <Typography variant="label" color="surface" style={styles.message}>
-        {toast.message}
-      </Typography>
+    <View style={[styles.host, !isError && styles.betweenHeaderButtons, { top: insets.top }]}>
+      <View role={isError ? 'alert' : 'status'} style={[styles.toast, isError && styles.error]}>
+        <Icon source={isError ? AlertCircle : CheckCircle} size={18} color="surface" />
+        <Typography
+          variant="label"
+          color="surface"
+          maxFontSizeMultiplier={1.5}
+          style={styles.message}
+        >
+          {toast.message}
+        </Typography>
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
-    toast: {
+    host: {
       position: 'absolute',
-      left: spacing.lg,
-      right: spacing.lg,
+      left: 0,
+      right: 0,
+      paddingTop: spacing.xs,
+      paddingHorizontal: spacing.lg,
       pointerEvents: 'none',
+    },
+    betweenHeaderButtons: { paddingHorizontal: sizes.touchTarget + spacing.xs },
+    toast: {
+      minHeight: sizes.touchTarget,
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.md,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.md,
+      justifyContent: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.xs,
       borderRadius: radius.card,
       backgroundColor: colors.text,
       boxShadow: `0 4px 12px ${fixedColors.shadow}`,
     },
-    error: { backgroundColor: colors.danger },
-    message: { flex: 1 },
+    error: { paddingVertical: spacing.md, backgroundColor: colors.danger },
+    message: { flexShrink: 1 },
   }),
 );
