@@ -15,12 +15,17 @@ current_request_id: ContextVar[str | None] = ContextVar("current_request_id", de
 INFO_LOGGER_NAMES = ("shiftproof", "uvicorn", "celery.apps")
 
 
-def describe_errors(error: BaseException | None) -> list[dict[str, Any]]:
-    """Describe `error` and its causes without their messages, which can quote a secret."""
+def list_error_chain(error: BaseException | None) -> list[BaseException]:
+    """Return `error`, and then its causes."""
     errors: list[BaseException] = []
     while error is not None and error not in errors:
         errors.append(error)
         error = error.__cause__ or error.__context__
+    return errors
+
+
+def describe_errors(last_error: BaseException | None) -> list[dict[str, Any]]:
+    """Describe `last_error` and its causes without their messages, which can quote a secret."""
     return [
         {
             "type": f"{type(error).__module__}.{type(error).__qualname__}",
@@ -30,7 +35,7 @@ def describe_errors(error: BaseException | None) -> list[dict[str, Any]]:
                 for frame, line_number in traceback.walk_tb(error.__traceback__)
             ],
         }
-        for error in errors
+        for error in list_error_chain(last_error)
     ]
 
 

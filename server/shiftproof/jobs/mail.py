@@ -12,6 +12,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from shiftproof.jobs.pending_rows import claim_rows, get_retry_delay
+from shiftproof.logs import list_error_chain
 from shiftproof.models.mail import PendingMail
 from shiftproof.settings import JobSettings
 
@@ -53,12 +54,10 @@ def attempt_delivery(session: Session, settings: JobSettings, mail: PendingMail)
     except DELIVERY_ERRORS as error:
         mail.attempt_count += 1
         mail.next_attempt_at = datetime.now(UTC) + get_retry_delay(mail.attempt_count)
-        # An SMTP reply can quote the body, so only the error's type is logged.
+        # An SMTP reply can quote the body, so only the types of the errors are logged.
+        error_types = " from ".join(type(cause).__name__ for cause in list_error_chain(error))
         logger.warning(
-            "mail %s failed on attempt %d with %s",
-            mail.id,
-            mail.attempt_count,
-            type(error).__name__,
+            "mail %s failed on attempt %d with %s", mail.id, mail.attempt_count, error_types
         )
     else:
         session.delete(mail)
