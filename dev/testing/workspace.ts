@@ -24,6 +24,7 @@ export const TEST_SITE: Site = {
   radiusM: 100,
   timezone: 'Europe/London',
   dayStart: '00:00',
+  clockHistory: [],
   supervisorId: SUPERVISOR_ID,
   archived: false,
   createdAt: CREATED_AT,

@@ -68,6 +68,8 @@ class NotificationEvent:
     occurred_at: datetime
     # A user receives one notification for this id, however often the event is reported.
     occurrence_id: UUID | None = None
+    shift_start: datetime | None = None
+    shift_end: datetime | None = None
 
 
 @dataclass(frozen=True)
@@ -155,7 +157,7 @@ def is_late(event: NotificationEvent, now: datetime) -> bool:
 
 def describe_group(group: list[NotificationEvent], now: datetime) -> dict[str, object]:
     """Return the columns of the notification that stands for the events of `group`."""
-    event = group[0]
+    event = group[-1]
     is_silent = is_late(event, now)
     has_one_actor = all(other.actor_id == event.actor_id for other in group)
     return {
@@ -163,6 +165,8 @@ def describe_group(group: list[NotificationEvent], now: datetime) -> dict[str, o
         "kind": event.kind,
         "doc_id": event.doc_id,
         "item_count": len({other.doc_id for other in group}),
+        "shift_start": event.shift_start,
+        "shift_end": event.shift_end,
         "actor_id": event.actor_id if has_one_actor else None,
         "occurrence_id": event.occurrence_id,
         "created_at": now,

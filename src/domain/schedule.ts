@@ -1,4 +1,5 @@
 import type { Schemas } from '../types/api';
+import { getPastDueInstant, type SiteClocks } from './clockHistory';
 import { getDueInstant, getIsoWeekday, getSiteDate } from './siteTime';
 
 type SchedulePeriod = Schemas['SchedulePeriod'];
@@ -9,10 +10,9 @@ export interface ScheduledTemplate extends ScheduleFields {
   scheduleHistory: SchedulePeriod[];
 }
 
-export interface ScheduledSite {
+export interface ScheduledSite extends SiteClocks {
   id: string;
-  timezone: string;
-  dayStart: string;
+  archived: boolean;
   createdAt: string;
 }
 
@@ -52,27 +52,30 @@ function wasScheduledByDueTime(
   );
 }
 
-/** Withdrawing a checklist after its due time does not erase that day's occurrence. */
+/** Withdrawing a checklist after its completion or its due time keeps that day's occurrence. */
 function findPastSchedule(
   template: ScheduledTemplate,
-  { id, timezone, dayStart }: ScheduledSite,
+  site: ScheduledSite,
   date: string,
+  isCompleted: boolean,
 ): SchedulePeriod | undefined {
-  const lastPeriod = findPeriodBefore(template, getDueInstant(date, null, timezone, dayStart));
-  if (lastPeriod && isScheduled(lastPeriod, id, date)) {
-    return lastPeriod;
-  }
-  return template.scheduleHistory.find(
+  const dayEnd = getPastDueInstant(site, date, null);
+  const latestFirst = template.scheduleHistory
+    .filter(period => new Date(period.effectiveFrom) < dayEnd)
+    .reverse();
+  return latestFirst.find(
     period =>
-      isScheduled(period, id, date) &&
-      findPeriodBefore(template, getDueInstant(date, period.dueTime, timezone, dayStart)) ===
-        period,
+      isScheduled(period, site.id, date) &&
+      (isCompleted ||
+        period === latestFirst[0] ||
+        findPeriodBefore(template, getPastDueInstant(site, date, period.dueTime)) === period),
   );
 }
 
 /**
- * Returns null when `template` is not due at `site` on `date`. An earlier date follows the schedule
- * history; today and later dates follow the current fields.
+ * Returns null when `template` is not due at `site` on `date`. Today and later dates follow the
+ * current fields. An earlier date follows the histories, and so does any date of an archived site,
+ * which only the schedule history omits.
  */
 export function findOccurrence(
   template: ScheduledTemplate,
@@ -83,13 +86,16 @@ export function findOccurrence(
 ): Occurrence | null {
   const { timezone, dayStart } = site;
   const hasDayEnded = date < getSiteDate(now, timezone, dayStart);
-  const fields = hasDayEnded ? findPastSchedule(template, site, date) : template;
+  const isPast = hasDayEnded || site.archived;
+  const fields = isPast ? findPastSchedule(template, site, date, isCompleted) : template;
   if (!fields || !isScheduled(fields, site.id, date)) {
     return null;
   }
 
   const { dueTime } = fields;
-  const dueAt = getDueInstant(date, dueTime, timezone, dayStart);
+  const dueAt = isPast
+    ? getPastDueInstant(site, date, dueTime)
+    : getDueInstant(date, dueTime, timezone, dayStart);
   if (isCompleted) {
     return { state: 'done', dueTime, dueAt };
   }

@@ -7,34 +7,35 @@ from uuid import UUID
 
 from shiftproof.domain.schedule import (
     OccurrenceState,
-    ScheduledSite,
-    ScheduledTemplate,
     find_occurrence,
 )
+from shiftproof.models.organisation import Site
+from shiftproof.schemas.templates import TemplateDocument
 
 OccurrenceCounts = Counter[tuple[date, OccurrenceState]]
 
 
 def group_equivalent_sites(
-    template: ScheduledTemplate, sites: Sequence[ScheduledSite], from_date: date
-) -> list[list[ScheduledSite]]:
+    template: TemplateDocument, sites: Sequence[Site], from_date: date
+) -> list[list[Site]]:
     """Group the sites for which `find_occurrence` has the same result from `from_date` on."""
     # No time zone's day starts this early, so earlier values of created_at are equivalent.
     before_period = datetime.combine(from_date - timedelta(days=1), time.min, UTC)
     site_id_sets = [set(template.site_ids)]
     site_id_sets += [set(period.site_ids) for period in template.schedule_history]
-    groups: defaultdict[Hashable, list[ScheduledSite]] = defaultdict(list)
+    groups: defaultdict[Hashable, list[Site]] = defaultdict(list)
     for site in sites:
         assignments = tuple(site.id in site_ids for site_ids in site_id_sets)
         if any(assignments):
             created_at = max(site.created_at, before_period)
-            groups[site.timezone, site.day_start, created_at, assignments].append(site)
+            clocks = (site.timezone, site.day_start, *site.earlier_clocks)
+            groups[clocks, site.archived, created_at, assignments].append(site)
     return list(groups.values())
 
 
 def count_occurrences(
-    template: ScheduledTemplate,
-    sites: Sequence[ScheduledSite],
+    template: TemplateDocument,
+    sites: Sequence[Site],
     dates: Sequence[date],
     completed_site_ids: Mapping[date, Set[UUID]],
     now: datetime,

@@ -1,50 +1,15 @@
 """When a daily checklist is due at a site, and whether it was done."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
 from enum import StrEnum
-from typing import Protocol
 from uuid import UUID
 
+from shiftproof.domain.clock_history import get_past_due_instant
 from shiftproof.domain.enums import Schedule
 from shiftproof.domain.site_time import get_due_instant, get_site_date
-
-
-class ScheduleFields(Protocol):
-    @property
-    def site_ids(self) -> Sequence[UUID]: ...
-    @property
-    def schedule(self) -> Schedule: ...
-    @property
-    def due_time(self) -> str | None: ...
-    @property
-    def weekdays(self) -> Sequence[int]: ...
-    @property
-    def active(self) -> bool: ...
-
-
-class SchedulePeriod(ScheduleFields, Protocol):
-    @property
-    def effective_from(self) -> datetime: ...
-
-
-class ScheduledTemplate(ScheduleFields, Protocol):
-    """A `TemplateDocument` satisfies this. `schedule_history` is oldest first."""
-
-    @property
-    def schedule_history(self) -> Sequence[SchedulePeriod]: ...
-
-
-class ScheduledSite(Protocol):
-    @property
-    def id(self) -> UUID: ...
-    @property
-    def timezone(self) -> str: ...
-    @property
-    def day_start(self) -> str: ...
-    @property
-    def created_at(self) -> datetime: ...
+from shiftproof.models.organisation import Site
+from shiftproof.schemas.templates import ScheduleFields, SchedulePeriod, TemplateDocument
 
 
 class OccurrenceState(StrEnum):
@@ -72,13 +37,13 @@ def is_scheduled(fields: ScheduleFields, site_id: UUID, site_date: date) -> bool
     )
 
 
-def find_period_before(template: ScheduledTemplate, instant: datetime) -> SchedulePeriod | None:
+def find_period_before(template: TemplateDocument, instant: datetime) -> SchedulePeriod | None:
     periods = [period for period in template.schedule_history if period.effective_from < instant]
     return periods[-1] if periods else None
 
 
 def was_scheduled_by_due_time(
-    template: ScheduledTemplate, site: ScheduledSite, site_date: date, due_at: datetime
+    template: TemplateDocument, site: Site, site_date: date, due_at: datetime
 ) -> bool:
     """A checklist that reached the site only after its due time could not be done on time."""
     period = find_period_before(template, due_at)
@@ -88,24 +53,25 @@ def was_scheduled_by_due_time(
 
 
 def find_past_schedule(
-    template: ScheduledTemplate, site: ScheduledSite, site_date: date
+    template: TemplateDocument, site: Site, site_date: date, is_completed: bool
 ) -> SchedulePeriod | None:
-    """Withdrawing a checklist after its due time does not erase that day's occurrence."""
-    day_end = get_due_instant(site_date, None, site.timezone, site.day_start)
-    last_period = find_period_before(template, day_end)
-    if last_period and is_scheduled(last_period, site.id, site_date):
-        return last_period
-    for period in template.schedule_history:
-        if is_scheduled(period, site.id, site_date):
-            due_at = get_due_instant(site_date, period.due_time, site.timezone, site.day_start)
-            if find_period_before(template, due_at) is period:
-                return period
+    """Withdrawing a checklist after its completion or its due time keeps that day's occurrence."""
+    day_end = get_past_due_instant(site, site_date, None)
+    periods = [period for period in template.schedule_history if period.effective_from < day_end]
+    for period in reversed(periods):
+        if not is_scheduled(period, site.id, site_date):
+            continue
+        if is_completed or period is periods[-1]:
+            return period
+        due_at = get_past_due_instant(site, site_date, period.due_time)
+        if find_period_before(template, due_at) is period:
+            return period
     return None
 
 
 def find_occurrence(
-    template: ScheduledTemplate,
-    site: ScheduledSite,
+    template: TemplateDocument,
+    site: Site,
     site_date: date,
     *,
     is_completed: bool,
@@ -113,14 +79,19 @@ def find_occurrence(
 ) -> Occurrence | None:
     """Return None when `template` is not due at `site` on `site_date`.
 
-    An earlier date follows the schedule history; today and later dates follow the current fields.
+    Today and later dates follow the current fields. An earlier date follows the histories, and so
+    does any date of an archived site, which only the schedule history omits.
     """
     has_day_ended = site_date < get_site_date(now, site.timezone, site.day_start)
-    fields = find_past_schedule(template, site, site_date) if has_day_ended else template
+    is_past = has_day_ended or site.archived
+    fields = find_past_schedule(template, site, site_date, is_completed) if is_past else template
     if fields is None or not is_scheduled(fields, site.id, site_date):
         return None
 
-    due_at = get_due_instant(site_date, fields.due_time, site.timezone, site.day_start)
+    if is_past:
+        due_at = get_past_due_instant(site, site_date, fields.due_time)
+    else:
+        due_at = get_due_instant(site_date, fields.due_time, site.timezone, site.day_start)
     if is_completed:
         state = OccurrenceState.DONE
     elif not has_day_ended:

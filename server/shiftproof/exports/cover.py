@@ -10,6 +10,7 @@ from shiftproof.exports import styles, wording
 from shiftproof.exports.document import CONTENT_WIDTH, MARGIN, Cell, Document, Text
 from shiftproof.exports.pack_days import DayEntry
 from shiftproof.exports.records import SiteRecords
+from shiftproof.models.organisation import Site
 
 FIGURE_COLUMN_COUNT = 4
 FIGURE_GAP = 3
@@ -114,7 +115,7 @@ def write_figures(document: Document, figures: Sequence[Figure]) -> None:
 
 
 def describe_origin(records: SiteRecords) -> tuple[str, Cell]:
-    read_at = wording.format_instant(records.read_at, records.site.timezone)
+    read_at = records.format_instant(records.read_at)
     return (
         "Exported",
         [
@@ -131,6 +132,15 @@ def write_reading_notes(document: Document) -> None:
         document.ln(1.5)
 
 
+def describe_clocks(site: Site) -> Cell:
+    cell = [Text(f"{site.timezone}, with days that start at {site.day_start}")]
+    for clock in reversed(site.earlier_clocks):
+        replaced_at = wording.format_instant(clock.replaced_at, clock.timezone)
+        description = f"{clock.timezone}, with days that started at {clock.day_start}"
+        cell.append(Text(f"Until {replaced_at}: {description}", styles.CAPTION))
+    return cell
+
+
 def write_cover(
     document: Document, records: SiteRecords, period: str, entries: Sequence[DayEntry]
 ) -> None:
@@ -142,7 +152,7 @@ def write_cover(
     document.write_facts(
         [
             ("Site zone", [Text(f"{site.radius_m:,} m around {site.lat:.5f}, {site.lng:.5f}")]),
-            ("Time zone", [Text(f"{site.timezone}, with days that start at {site.day_start}")]),
+            ("Time zone", describe_clocks(site)),
             describe_origin(records),
         ]
     )

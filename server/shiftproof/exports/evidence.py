@@ -10,7 +10,6 @@ from shiftproof.domain.enums import MediaKind, UploadState
 from shiftproof.exports import styles
 from shiftproof.exports.document import CELL_PADDING, CONTENT_WIDTH, MARGIN, Document, Text
 from shiftproof.exports.records import SiteRecords
-from shiftproof.exports.wording import format_instant
 from shiftproof.schemas.media import MediaDocument
 from shiftproof.services.media_files import IMAGE_FORMATS, get_media_path
 from shiftproof.settings import Settings
@@ -95,7 +94,7 @@ def draw_tile(
 
 
 def create_caption(records: SiteRecords, media: MediaDocument) -> list[Text]:
-    captured_at = format_instant(media.captured_at, records.site.timezone)
+    captured_at = records.format_instant(media.captured_at)
     caption = [
         Text(f"{media.kind.capitalize()} by {records.get_name(media.author_id)}", styles.CAPTION),
         Text(captured_at, styles.CAPTION),

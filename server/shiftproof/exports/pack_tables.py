@@ -99,7 +99,7 @@ def summarize_fix(records: SiteRecords, record: RunRecord, item_record: ItemReco
     task = item_record.fix.task
     cell = [wording.FIX_STATUS_LABELS[task.status]]
     if task.completed_at:
-        completed_at = wording.format_instant(task.completed_at, records.site.timezone)
+        completed_at = records.format_instant(task.completed_at)
         cell += [
             Text(completed_at, styles.CAPTION),
             Text(records.get_name(task.completed_by), styles.CAPTION),

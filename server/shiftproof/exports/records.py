@@ -11,17 +11,19 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, func, select, union_all
 from sqlalchemy.orm import Session
 
+from shiftproof.domain.clock_history import get_time_zone_at
 from shiftproof.domain.enums import MediaKind
+from shiftproof.domain.redaction import FORMER_MEMBER_NAME
 from shiftproof.errors import ApiError, ErrorCode
+from shiftproof.exports import wording
 from shiftproof.exports.run_record import Answer, Fix, RunRecord, create_item_records
 from shiftproof.models.audit import AuditEvent
 from shiftproof.models.media import Media
 from shiftproof.models.organisation import Membership, Org, Site
 from shiftproof.models.runs import ItemResponse, Run
 from shiftproof.models.tasks import Comment, Task
-from shiftproof.models.templates import Template, TemplateVersion
+from shiftproof.models.templates import TemplateVersion
 from shiftproof.schemas.sync import DocumentSet
-from shiftproof.schemas.templates import TemplateDocument
 from shiftproof.services.tenancy import Caller
 from shiftproof.sync.documents import EncodedDocuments, read_documents
 
@@ -45,7 +47,10 @@ class SiteRecords:
         return sum(media.kind is MediaKind.PHOTO for record in self.runs for media in record.media)
 
     def get_name(self, user_id: UUID | None) -> str:
-        return self.names_by_user_id.get(user_id, "Former member") if user_id else "Nobody"
+        return self.names_by_user_id.get(user_id, FORMER_MEMBER_NAME) if user_id else "Nobody"
+
+    def format_instant(self, instant: datetime) -> str:
+        return wording.format_instant(instant, get_time_zone_at(self.site, instant))
 
 
 def group_by_id(
@@ -166,10 +171,3 @@ def load_site_records(
         names_by_user_id={member.user_id: member.display_name for member in members},
         runs=create_run_records(documents),
     )
-
-
-def load_templates(session: Session, caller: Caller) -> list[TemplateDocument]:
-    """Return every template, because one that has left a site may have been due there before."""
-    template_ids = session.scalars(select(Template.id).filter_by(org_id=caller.org_id))
-    documents = read_documents(session, caller, None, {Template: template_ids})
-    return parse_documents(documents).templates

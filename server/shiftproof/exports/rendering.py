@@ -19,12 +19,12 @@ from shiftproof.exports.records import (
     SiteRecords,
     create_period_filter,
     load_site_records,
-    load_templates,
     require_exportable_size,
 )
 from shiftproof.exports.run_section import write_run
 from shiftproof.models.exports import InspectionPack
 from shiftproof.models.runs import Run
+from shiftproof.services.managed_sites import load_published_templates
 from shiftproof.services.tenancy import Caller
 from shiftproof.settings import Settings
 
@@ -104,7 +104,8 @@ def render_pack(
     """`report_progress` receives a rising percentage. It may raise to stop the rendering."""
     run_filter = create_period_filter(pack.site_id, pack.from_date, pack.to_date)
     records = load_site_records(session, caller, pack.site_id, run_filter)
-    days = list_days(records, load_templates(session, caller), pack.from_date, pack.to_date)
+    templates = load_published_templates(session, caller.org_id)
+    days = list_days(records, templates, pack.from_date, pack.to_date)
     period = wording.format_period(pack.from_date, pack.to_date)
     title = f"Inspection pack  ·  {period}  ·  {records.site.name}"
     with open_document(title) as document:

@@ -62,7 +62,7 @@ def list_abandonments(records: SiteRecords, record: RunRecord) -> list[tuple[str
     ]
     facts: list[tuple[str, Cell]] = []
     for event in events[:-1] if record.run.status is RunStatus.ABANDONED else events:
-        time = wording.format_instant(event.device_time, records.site.timezone)
+        time = records.format_instant(event.device_time)
         summary = Text(f"{time} by {records.get_name(event.actor_id)}")
         reason = Text((event.after or {}).get("abandonReason") or "", styles.CAPTION)
         facts.append(("Abandoned, resumed", [summary, reason]))
@@ -70,15 +70,15 @@ def list_abandonments(records: SiteRecords, record: RunRecord) -> list[tuple[str
 
 
 def list_run_facts(records: SiteRecords, record: RunRecord) -> list[tuple[str, Cell]]:
-    run, time_zone = record.run, records.site.timezone
-    started_at = wording.format_instant(run.started_at, time_zone)
+    run = record.run
+    started_at = records.format_instant(run.started_at)
     status = wording.RUN_STATUS_LABELS[run.status]
     if run.status is not RunStatus.IN_PROGRESS:
-        ended_at = wording.format_instant(record.status_time, time_zone)
+        ended_at = records.format_instant(record.status_time)
         status = Text(
             f"{status.content} {ended_at} by {records.get_name(run.ended_by)}", status.style
         )
-    received_at = Text(wording.format_instant(run.server_time, time_zone))
+    received_at = Text(records.format_instant(run.server_time))
     schedule = "Daily" if run.schedule is Schedule.DAILY else "Ad hoc"
     return [
         ("Status", [status, Text(run.abandon_reason or "")]),
@@ -122,14 +122,14 @@ def describe_answer(records: SiteRecords, answer: Answer) -> Cell:
     if response.note:
         cell += [Text("Note", styles.LABEL), Text(response.note)]
     for change in answer.changes:
-        changed_at = wording.format_instant(change.device_time, records.site.timezone)
+        changed_at = records.format_instant(change.device_time)
         before = format_audited_answer(item, change.before)
         cell += [
             Text(f"Changed {changed_at}", styles.NOTICE),
             Text(f"Was: {before}", styles.NOTICE),
         ]
     for removal in answer.media_removals:
-        removed_at = wording.format_instant(removal.device_time, records.site.timezone)
+        removed_at = records.format_instant(removal.device_time)
         cell.append(Text(f"Image removed {removed_at}", styles.NOTICE))
     return cell
 
@@ -146,7 +146,7 @@ def describe_author(records: SiteRecords, run: RunDocument, answer: Answer) -> C
     response = answer.response
     cell = [
         Text(records.get_name(response.user_id)),
-        Text(wording.format_instant(response.answered_at, records.site.timezone), styles.CAPTION),
+        Text(records.format_instant(response.answered_at), styles.CAPTION),
         *wording.describe_sync(response.answered_at, response.server_time),
     ]
     if run.completed_at and response.answered_at > run.completed_at:
@@ -155,17 +155,17 @@ def describe_author(records: SiteRecords, run: RunDocument, answer: Answer) -> C
 
 
 def describe_fix(records: SiteRecords, fix: Fix) -> Cell:
-    task, time_zone = fix.task, records.site.timezone
+    task = fix.task
     cell = [wording.FIX_STATUS_LABELS[task.status]]
     if task.completed_at:
-        completed_at = wording.format_instant(task.completed_at, time_zone)
+        completed_at = records.format_instant(task.completed_at)
         cell.append(Text(f"{completed_at} by {records.get_name(task.completed_by)}"))
     else:
         assignee = records.get_name(task.assignee_id)
         cell.append(Text(f"Assigned to {assignee}" if task.assignee_id else "Not assigned"))
     if task.due_at:
         is_late = (task.completed_at or records.read_at) > task.due_at
-        due_at = wording.format_instant(task.due_at, time_zone)
+        due_at = records.format_instant(task.due_at)
         cell.append(
             Text(f"Not done by its due time, {due_at}", styles.NOTICE)
             if is_late
@@ -174,7 +174,7 @@ def describe_fix(records: SiteRecords, fix: Fix) -> Cell:
     if task.lat is not None and task.lng is not None:
         cell.append(Text(f"Marked done at {task.lat:.5f}, {task.lng:.5f}", styles.CAPTION))
     for comment in fix.comments:
-        created_at = wording.format_instant(comment.created_at, time_zone)
+        created_at = records.format_instant(comment.created_at)
         author = records.get_name(comment.author_id)
         cell += [Text(f"Comment, {created_at} by {author}", styles.LABEL), Text(comment.body)]
     return cell

@@ -15,6 +15,7 @@ from shiftproof.models.tasks import Task
 from shiftproof.services.mail import queue_mail
 from shiftproof.services.notifications import create_unmuted_condition, select_readable
 from shiftproof.services.push_gateway import PushGateway, PushMessage, SocketGateway
+from shiftproof.services.push_tokens import load_push_tokens
 from shiftproof.settings import JobSettings
 
 DELIVERY_BATCH_SIZE = 500
@@ -33,15 +34,14 @@ def deliver_batch(session: Session, gateway: PushGateway) -> int:
     if not notification_ids:
         return 0
     is_claimed = Notification.id.in_(notification_ids)
-    rows = session.execute(
-        select_readable(Notification, User.push_token)
-        .join(User, User.id == Notification.user_id)
-        .where(is_claimed, create_unmuted_condition())
-    )
+    notifications = session.scalars(
+        select_readable(Notification).where(is_claimed, create_unmuted_condition())
+    ).all()
+    push_tokens = load_push_tokens(session, {row.user_id for row in notifications})
     gateway.send(
         [
-            PushMessage(row.id, row.user_id, push_token, row.org_id, row.site_id)
-            for row, push_token in rows
+            PushMessage(row.id, row.user_id, push_tokens[row.user_id], row.org_id, row.site_id)
+            for row in notifications
         ]
     )
     session.execute(update(Notification).where(is_claimed).values(delivered_at=datetime.now(UTC)))

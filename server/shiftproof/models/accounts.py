@@ -17,7 +17,6 @@ class User(Base):
     email_verified: Mapped[bool] = mapped_column(default=False)
     display_name: Mapped[str]
     password_hash: Mapped[str | None]
-    push_token: Mapped[str | None] = mapped_column(index=True)
     deletion_requested_at: Mapped[datetime | None]
     # A deleted user keeps an empty row, so that their devices learn why they are signed out.
     deleted_at: Mapped[datetime | None]
@@ -33,5 +32,7 @@ class AuthSession(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     # The newest refresh token generation that was used. Older generations are refused.
     used_generation: Mapped[int] = mapped_column(default=0)
+    # The device's installation token. Null until it registers, and once the session is revoked.
+    push_token: Mapped[str | None] = mapped_column(index=True)
     created_at: Mapped[datetime]
     revoked_at: Mapped[datetime | None]

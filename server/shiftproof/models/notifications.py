@@ -11,7 +11,7 @@ from shiftproof.models.base import Base, create_tenant_foreign_key
 
 
 class Notification(Base):
-    """Holds only ids and a kind. Names and titles are joined when it is read."""
+    """Holds no text. Names and titles are joined when it is read."""
 
     __tablename__ = "notifications"
     __table_args__ = (
@@ -27,9 +27,12 @@ class Notification(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     kind: Mapped[NotificationKind]
-    # The record that the notification is about, or the first of `item_count` records.
+    # The record that the notification is about, or the last of `item_count` records.
     doc_id: Mapped[UUID]
     item_count: Mapped[int]
+    # The hours that the recipient had or got. The shift may since have become a colleague's.
+    shift_start: Mapped[datetime | None]
+    shift_end: Mapped[datetime | None]
     occurrence_id: Mapped[UUID | None]
     created_at: Mapped[datetime] = mapped_column(index=True)
     delivered_at: Mapped[datetime | None]

@@ -9,11 +9,13 @@ from sqlalchemy.orm import Mapped, mapped_column
 from shiftproof.domain.enums import Collection, Role
 from shiftproof.models.base import (
     Editable,
+    JsonObject,
     SyncedRow,
     create_member_foreign_key,
     create_org_stream_constraints,
     create_tenant_foreign_key,
 )
+from shiftproof.schemas.organisation import EarlierClock
 
 
 class Org(SyncedRow, Editable):
@@ -52,9 +54,15 @@ class Site(SyncedRow, Editable):
     radius_m: Mapped[int]
     timezone: Mapped[str]
     day_start: Mapped[str]
+    # `EarlierClock` objects as camelCase JSON, oldest first.
+    clock_history: Mapped[list[JsonObject]] = mapped_column(default=list, server_default="[]")
     supervisor_id: Mapped[UUID | None]
     archived: Mapped[bool]
     created_at: Mapped[datetime]
+
+    @property
+    def earlier_clocks(self) -> list[EarlierClock]:
+        return [EarlierClock.model_validate(clock) for clock in self.clock_history]
 
 
 class Membership(SyncedRow):

@@ -1,8 +1,13 @@
 """The signed-in user's notifications, across organisations."""
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
-from shiftproof.routers.dependencies import SessionDependency, UserDependency
+from shiftproof.routers.dependencies import (
+    ClaimsDependency,
+    SessionDependency,
+    UserDependency,
+    get_user,
+)
 from shiftproof.schemas.notifications import (
     NotificationList,
     NotificationPreferences,
@@ -14,9 +19,9 @@ from shiftproof.services.notifications import (
     list_muted_kinds,
     list_user_notifications,
     store_preferences,
-    store_push_token,
     store_receipts,
 )
+from shiftproof.services.push_tokens import store_push_token
 
 router = APIRouter(prefix="/notifications", tags=["notifications"])
 
@@ -44,8 +49,8 @@ def change_notification_preferences(
     return NotificationPreferences(muted_kinds=list_muted_kinds(session, user.id))
 
 
-@router.put("/push-token", status_code=204)
+@router.put("/push-token", status_code=204, dependencies=[Depends(get_user)])
 def register_push_token(
-    session: SessionDependency, user: UserDependency, request: PushTokenRequest
+    session: SessionDependency, claims: ClaimsDependency, request: PushTokenRequest
 ) -> None:
-    store_push_token(session, user, request.token)
+    store_push_token(session, claims.auth_session_id, request.token)

@@ -3,7 +3,7 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, with_config
+from pydantic import ConfigDict, Field, with_config
 from typing_extensions import TypedDict
 
 from shiftproof.domain.enums import Role
@@ -74,7 +74,18 @@ class SiteFields(ApiModel):
     updated_at: Instant
 
 
+class EarlierClock(ApiModel):
+    """A time zone and start of day that applied until `replacedAt`."""
+
+    model_config = ConfigDict(frozen=True)
+
+    timezone: str
+    day_start: str
+    replaced_at: Instant
+
+
 class SiteDocument(SiteFields, Document):
+    clock_history: list[EarlierClock] = Field(description="Oldest first.")
     created_at: Instant
 
 

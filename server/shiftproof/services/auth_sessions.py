@@ -72,18 +72,12 @@ def refresh_auth_session(session: Session, settings: Settings, refresh_token: st
     return create_token_pair(settings, auth_session, claims.generation + 1)
 
 
-def clear_push_token(session: Session, user_id: UUID) -> None:
-    """The token names no auth session. A phone that stays signed in registers when it starts."""
-    session.execute(update(User).where(User.id == user_id).values(push_token=None))
-
-
 def end_auth_session(session: Session, claims: TokenClaims) -> None:
     session.execute(
         update(AuthSession)
         .where(AuthSession.id == claims.auth_session_id)
-        .values(revoked_at=datetime.now(UTC))
+        .values(revoked_at=datetime.now(UTC), push_token=None)
     )
-    clear_push_token(session, claims.user_id)
     notify_access_change(session, [claims.user_id])
     session.commit()
 
@@ -96,7 +90,6 @@ def end_other_auth_sessions(
         update(AuthSession)
         .filter_by(user_id=user_id, revoked_at=None)
         .where(AuthSession.id.is_distinct_from(kept_auth_session_id))
-        .values(revoked_at=datetime.now(UTC))
+        .values(revoked_at=datetime.now(UTC), push_token=None)
     )
-    clear_push_token(session, user_id)
     notify_access_change(session, [user_id])

@@ -1,4 +1,4 @@
-"""A user's notifications, receipts, preferences and push token."""
+"""A user's notifications, receipts and preferences."""
 
 from datetime import UTC, datetime
 from typing import Any
@@ -9,8 +9,6 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, aliased
 
 from shiftproof.domain.enums import NotificationKind, Role
-from shiftproof.models.accounts import User
-from shiftproof.models.attendance import Shift
 from shiftproof.models.handovers import Incident
 from shiftproof.models.notifications import MutedKind, Notification
 from shiftproof.models.organisation import Membership, Site
@@ -69,11 +67,11 @@ def list_user_notifications(session: Session, user_id: UUID) -> list[Notificatio
         Site.timezone,
         actor.display_name.label("actor_name"),
         func.left(subject, MAX_SUBJECT_LENGTH).label("subject"),
-        Shift.scheduled_start.label("shift_start"),
-        Shift.scheduled_end.label("shift_end"),
+        Notification.shift_start,
+        Notification.shift_end,
     )
     # Devices choose ids, so a record of another stream may have the same one.
-    for model in (Task, Incident, Shift):
+    for model in (Task, Incident):
         query = query.outerjoin(
             model, and_(model.id == Notification.doc_id, model.site_id == Site.id)
         )
@@ -117,13 +115,4 @@ def store_preferences(session: Session, user_id: UUID, changes: PreferenceChange
     session.execute(
         delete(MutedKind).where(MutedKind.user_id == user_id, MutedKind.kind.in_(changes.unmute))
     )
-    session.commit()
-
-
-def store_push_token(session: Session, user: User, token: str) -> None:
-    """A token names an installation, so on a shared phone it moves to the latest user."""
-    session.execute(
-        update(User).where(User.push_token == token, User.id != user.id).values(push_token=None)
-    )
-    user.push_token = token
     session.commit()

@@ -18,8 +18,8 @@ class PushMessage:
 
     notification_id: UUID
     user_id: UUID
-    # None if no device has registered.
-    push_token: str | None
+    # One for each of the user's signed-in devices that has registered.
+    push_tokens: Sequence[str]
     org_id: UUID
     site_id: UUID
 

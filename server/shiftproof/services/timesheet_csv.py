@@ -48,7 +48,7 @@ def describe_status(line: TimesheetLine) -> str:
 
 
 def create_row(timesheet: Timesheet, line: TimesheetLine) -> list[str]:
-    work_session, time_zone = line.work_session, line.site.timezone
+    work_session, time_zone = line.work_session, line.time_zone
     clock_in, clock_out = work_session.clock_in, work_session.clock_out
     flags = dict.fromkeys([*clock_in.flags, *(clock_out.flags if clock_out else [])])
     review = work_session.correction or next(reversed(work_session.reviews), None)

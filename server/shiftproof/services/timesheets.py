@@ -9,6 +9,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from shiftproof.domain.clock_history import get_time_zone_at
 from shiftproof.domain.site_time import MIDNIGHT, get_site_date, get_site_instant
 from shiftproof.domain.timesheets import CountedTime, count_time
 from shiftproof.domain.work_sessions import WorkSession
@@ -39,6 +40,8 @@ class TimesheetFilter:
 class TimesheetLine:
     work_session: WorkSession
     site: Site
+    # The site's time zone at the clock-in.
+    time_zone: str
     site_date: date
     counted_time: CountedTime
 
@@ -100,10 +103,11 @@ def load_timesheet(
     for work_session in work_sessions:
         clock_in = work_session.clock_in
         site = sites[clock_in.site_id]
-        site_date = get_site_date(work_session.start, site.timezone)
+        time_zone = get_time_zone_at(site, clock_in.device_time)
+        site_date = get_site_date(work_session.start, time_zone)
         if from_date <= site_date <= to_date:
             lines[clock_in.user_id].append(
-                TimesheetLine(work_session, site, site_date, counted_times[clock_in.id])
+                TimesheetLine(work_session, site, time_zone, site_date, counted_times[clock_in.id])
             )
     sorted_ids = sorted(lines, key=lambda line_user_id: display_names[line_user_id].casefold())
     return Timesheet({sorted_id: lines[sorted_id] for sorted_id in sorted_ids}, display_names)

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from shiftproof.domain.enums import NotificationKind
 from shiftproof.models.attendance import Shift
+from shiftproof.notifications import NotificationEvent
 from shiftproof.sync.context import PushContext
 
 
@@ -25,13 +26,29 @@ def get_assignment(context: PushContext, shift: Shift | None) -> ShiftAssignment
     return ShiftAssignment(shift.user_id, shift.scheduled_start, shift.scheduled_end)
 
 
+def notify_assignee(
+    context: PushContext, kind: NotificationKind, shift: Shift, assignment: ShiftAssignment
+) -> None:
+    context.writer.notify(
+        NotificationEvent(
+            kind,
+            shift.id,
+            [assignment.user_id],
+            actor_id=context.caller.user_id,
+            occurred_at=context.server_time,
+            shift_start=assignment.start,
+            shift_end=assignment.end,
+        )
+    )
+
+
 def notify_shift_change(context: PushContext, shift: Shift, before: ShiftAssignment | None) -> None:
     after = get_assignment(context, shift)
     if before and after and before.user_id == after.user_id:
         if before != after:
-            context.notify(NotificationKind.SHIFT_CHANGED, shift, [after.user_id])
+            notify_assignee(context, NotificationKind.SHIFT_CHANGED, shift, after)
         return
     if before:
-        context.notify(NotificationKind.SHIFT_CANCELLED, shift, [before.user_id])
+        notify_assignee(context, NotificationKind.SHIFT_CANCELLED, shift, before)
     if after:
-        context.notify(NotificationKind.SHIFT_ADDED, shift, [after.user_id])
+        notify_assignee(context, NotificationKind.SHIFT_ADDED, shift, after)

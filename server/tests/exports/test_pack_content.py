@@ -13,7 +13,8 @@ from tests.support.exports import (
     run_pack_job,
 )
 from tests.support.statements import record_statements
-from tests.support.sync import apply_entries
+from tests.support.sync import apply_entries, create_edit_entry
+from tests.support.templates import create_template_entry
 
 
 def export_text(member, **overrides):
@@ -54,6 +55,41 @@ def test_completion_after_the_due_time_is_late(due_run):
     apply_entries(due_run.member, late_run.create_completed_run(3))
 
     assert "Mon 2 Mar 2026 Opening checks Completed late" in export_text(due_run.member)
+
+
+def edit_site(member, **changes):
+    apply_entries(member, [create_edit_entry("sites", member.site_id, **changes)])
+
+
+def test_archived_site_keeps_its_figures(due_run):
+    apply_entries(due_run.member, due_run.create_completed_run(3))
+
+    edit_site(due_run.member, archived=True)
+
+    assert "1 of 3 Due checklists done 2 Missed" in export_text(due_run.member)
+
+
+def test_time_zone_change_makes_no_completion_late(due_run):
+    apply_entries(due_run.member, due_run.create_completed_run(3))
+
+    edit_site(due_run.member, timezone="Asia/Tokyo")
+
+    assert "0 Completed late" in export_text(due_run.member)
+
+
+def test_record_keeps_its_times_after_a_time_zone_change(due_run):
+    apply_entries(due_run.member, due_run.create_completed_run(3))
+
+    edit_site(due_run.member, timezone="Asia/Tokyo")
+
+    assert "Completed 2 Mar 2026, 12:00 GMT" in export_text(due_run.member)
+
+
+def test_template_without_a_version_is_not_missed(old_site_admin):
+    entry = create_template_entry(old_site_admin, updatedAt=NOON - timedelta(days=9))
+    apply_entries(old_site_admin, [entry])
+
+    assert "0 Missed" in export_text(old_site_admin)
 
 
 def test_failure_is_listed_with_the_state_of_its_fix(due_run):

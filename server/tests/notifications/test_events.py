@@ -163,6 +163,16 @@ def test_reassigned_shift_is_added_for_its_new_worker(tenant):
     assert list_kinds(tenant.colleague) == ["shift_added"]
 
 
+def test_worker_who_loses_a_shift_is_told_their_own_hours(tenant):
+    later_end = datetime.now(UTC) + timedelta(hours=40)
+
+    edit_shift(tenant, {"userId": tenant.colleague.user_id, "scheduledEnd": later_end})
+
+    cancellation = list_notifications(tenant.worker)[0]
+    start, end = (datetime.fromisoformat(cancellation[key]) for key in ("shiftStart", "shiftEnd"))
+    assert end - start == timedelta(hours=8)
+
+
 def test_handover_notifies_the_next_shift(tenant):
     apply_entries(tenant.supervisor, [plan_shift(tenant.colleague, timedelta(hours=1))])
 

@@ -73,6 +73,40 @@ def test_template_edit_does_not_make_an_archived_site_miss_checklists(tenant):
     assert get_total(tenant.supervisor, "missedCount") == (0,)
 
 
+def archive_site(tenant):
+    apply_entries(tenant.admin, [create_dated_edit("sites", tenant.site_id, 0, archived=True)])
+
+
+@pytest.mark.parametrize("name", REPORT_NAMES)
+def test_archiving_a_site_changes_no_report(tenant, fridge_template, name):
+    complete_run(tenant.worker, fridge_template, 9, days_ago=1)
+    complete_run(tenant.worker, fridge_template, 3)
+    expected = get_report(tenant.admin, name, **select_item(fridge_template))
+
+    archive_site(tenant)
+
+    assert get_report(tenant.admin, name, **select_item(fridge_template)) == expected
+
+
+def test_nothing_falls_due_at_an_archived_site(tenant):
+    publish_template(tenant, dueTime="09:00")
+
+    apply_entries(tenant.admin, [create_dated_edit("sites", tenant.site_id, 2, archived=True)])
+
+    assert get_total(tenant.admin, "missedCount", "overdueCount") == (2, 0)
+
+
+@pytest.mark.parametrize("changes", [{"timezone": "America/New_York"}, {"dayStart": "03:00"}])
+def test_clock_change_adds_no_missed_checklist(tenant, changes):
+    """The template was created at 03:00 in London, an hour after its first due time."""
+    publish_template(tenant, dueTime="02:00")
+    expected = list_daily_values(tenant.admin, "missedCount")
+
+    apply_entries(tenant.admin, [create_dated_edit("sites", tenant.site_id, 0, **changes)])
+
+    assert list_daily_values(tenant.admin, "missedCount") == expected
+
+
 def test_overdue_checklist_lowers_todays_completion(tenant):
     publish_template(tenant, dueTime="09:00")
     complete_run(tenant.worker, publish_template(tenant), True)

@@ -5,6 +5,7 @@ from datetime import date, datetime, timedelta
 from uuid import uuid4
 
 import pytest
+import time_machine
 
 from shiftproof.domain.enums import Role
 from shiftproof.domain.site_time import get_site_instant
@@ -12,7 +13,7 @@ from shiftproof.services.timesheet_csv import escape_formulas
 from tests.support.entries import get_past_time
 from tests.support.rows import RowFactory, store_rows
 from tests.support.statements import record_statements
-from tests.support.sync import apply_entries
+from tests.support.sync import apply_entries, create_edit_entry
 from tests.support.tenants import create_member
 from tests.support.time_reviews import create_approval, create_correction
 from tests.support.vectors import load_vectors
@@ -83,6 +84,38 @@ def test_session_counts_on_the_site_date_of_its_clock_in(tenant):
     store_session(tenant.colleague, "08T00:30", "08T07:00")
 
     assert list_minutes(tenant.supervisor) == [60 + 480]
+
+
+def change_time_zone(tenant, time_zone, updated_at=None):
+    entry = create_edit_entry("sites", tenant.site_id, updated_at, timezone=time_zone)
+    apply_entries(tenant.admin, [entry])
+
+
+def test_time_zone_changes_leave_the_payroll_export_unchanged(tenant):
+    store_session(tenant.worker, "01T00:30", "01T08:30")
+    expected = list_csv_rows(tenant.admin)
+
+    change_time_zone(tenant, "America/New_York")
+    change_time_zone(tenant, "Asia/Tokyo")
+
+    assert list_csv_rows(tenant.admin) == expected
+
+
+def test_offline_time_zone_change_moves_no_session_before_its_arrival(tenant):
+    store_session(tenant.worker, "01T00:30", "01T08:30")
+
+    change_time_zone(tenant, "America/New_York", updated_at=parse_instant("01T00:00"))
+
+    assert list_minutes(tenant.admin) == [480]
+
+
+def test_session_after_a_time_zone_change_uses_the_new_zone(tenant):
+    with time_machine.travel(parse_instant("01T00:00")):
+        change_time_zone(tenant, "America/New_York")
+
+    store_session(tenant.worker, "03T00:30", "03T08:30")
+
+    assert list_csv_rows(tenant.admin)[0]["Date"] == "2026-06-02"
 
 
 def test_overlap_counts_once(tenant):

@@ -3,7 +3,7 @@ import { Controller, useWatch } from 'react-hook-form';
 import { MAX_PACK_DAY_COUNT } from '../../domain/packForm';
 import { createRecentPeriod, type ReportPeriod } from '../../domain/reportPeriod';
 import type { PackForm } from '../../hooks/exports/usePackForm';
-import { useManagedSites } from '../../hooks/sites/useManagedSites';
+import { useRecordSiteOptions } from '../../hooks/sites/useRecordSiteOptions';
 import { Chip } from '../ui/Chip';
 import { DateTimeField } from '../ui/DateTimeField';
 import { Field } from '../ui/Field';
@@ -19,7 +19,7 @@ const DATE_FIELDS = [
 ] as const;
 
 export function PackFields({ form, today }: PackFieldsProps): ReactElement {
-  const sites = useManagedSites();
+  const siteOptions = useRecordSiteOptions();
   const { fromDate, toDate } = useWatch({ control: form.control });
 
   // Each date's validity depends on the other, so both are validated after any change.
@@ -38,7 +38,7 @@ export function PackFields({ form, today }: PackFieldsProps): ReactElement {
         render={({ field }) => (
           <SelectField
             label="Site"
-            options={sites.map(site => ({ value: site.id, label: site.name }))}
+            options={siteOptions}
             value={field.value}
             onChange={field.onChange}
           />

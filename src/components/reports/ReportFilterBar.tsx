@@ -6,7 +6,7 @@ import { MapPin } from 'react-native-feather/icons/MapPin';
 import { countPeriodDays, type ReportPeriod } from '../../domain/reportPeriod';
 import { useSiteDate } from '../../hooks/checklists/useSiteDate';
 import type { ReportFilter } from '../../hooks/reports/useReportFilter';
-import { useManagedSites } from '../../hooks/sites/useManagedSites';
+import { useRecordSiteOptions } from '../../hooks/sites/useRecordSiteOptions';
 import { spacing } from '../../styles/metrics';
 import { toggleValue } from '../../utils/arrays';
 import { Button } from '../ui/Button';
@@ -37,7 +37,7 @@ export function ReportFilterBar({ filter }: ReportFilterBarProps): ReactElement 
   const [openSheet, setOpenSheet] = useState<'period' | 'sites' | 'template' | null>(null);
   const today = useSiteDate();
   const { siteIds, templateId, fromDate, toDate } = filter.request;
-  const siteOptions = useManagedSites().map(site => ({ value: site.id, label: site.name }));
+  const siteOptions = useRecordSiteOptions();
   const templateOptions = (filter.templates ?? []).map(({ template }) => ({
     value: template.id,
     label: template.name,

@@ -17,7 +17,7 @@ export function FlaggedSessionRow({ workSession }: FlaggedSessionRowProps): Reac
   const navigation = useNavigation();
   const { clockIn, clockOut, start } = workSession;
   const name = useMembers().getName(clockIn.userId);
-  const { siteName, timeZone, timeFormat } = useRecordSite(clockIn.siteId);
+  const { siteName, timeZone, timeFormat } = useRecordSite(clockIn.siteId, clockIn.deviceTime);
   const day = capitalize(timeFormat.formatDay(getSiteDate(new Date(start), timeZone)));
   return (
     <RecordRow

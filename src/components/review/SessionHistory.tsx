@@ -6,7 +6,7 @@ import { LogOut } from 'react-native-feather/icons/LogOut';
 import { describeGeofence, formatDistance } from '../../domain/clockText';
 import { formatSessionTimes, type WorkSessionRecord } from '../../domain/timeReview';
 import { useMembers } from '../../hooks/sites/useMembers';
-import { useRecordSite } from '../../hooks/sites/useRecordSite';
+import { type RecordSite, useRecordSite } from '../../hooks/sites/useRecordSite';
 import type { Schemas } from '../../types/api';
 import { joinDetails } from '../../utils/text';
 import { ListGroup } from '../ui/ListGroup';
@@ -17,6 +17,16 @@ type TimeEntry = Schemas['TimeEntryDocument'];
 
 interface SessionHistoryProps {
   workSession: WorkSessionRecord;
+}
+
+interface TimeEntryRowProps {
+  entry: TimeEntry;
+  site: RecordSite;
+}
+
+interface ReviewRowProps {
+  review: Schemas['TimeReviewDocument'];
+  site: RecordSite;
 }
 
 function describeLocation({ type, distanceM, accuracyM, insideFence, flags }: TimeEntry): string {
@@ -35,8 +45,8 @@ function appendReason(details: string, reason: string | null): string {
   return reason ? `${details}\n“${reason}”` : details;
 }
 
-function TimeEntryRow({ entry }: { entry: TimeEntry }): ReactElement {
-  const { formatDayAndTime } = useRecordSite(entry.siteId).timeFormat;
+function TimeEntryRow({ entry, site }: TimeEntryRowProps): ReactElement {
+  const { formatDayAndTime } = site.timeFormat;
   const details = joinDetails(
     describeLocation(entry),
     entry.flags.includes('clock_skew') && `received ${formatDayAndTime(entry.serverTime)}`,
@@ -51,8 +61,8 @@ function TimeEntryRow({ entry }: { entry: TimeEntry }): ReactElement {
   );
 }
 
-function ReviewRow({ review }: { review: Schemas['TimeReviewDocument'] }): ReactElement {
-  const { timeZone, timeFormat } = useRecordSite(review.siteId);
+function ReviewRow({ review, site }: ReviewRowProps): ReactElement {
+  const { timeZone, timeFormat } = site;
   const reviewerName = useMembers().getName(review.reviewerId);
   const { correctedStart: start, correctedEnd: end } = review;
   const details = `By ${reviewerName}, ${timeFormat.formatDayAndTime(review.createdAt)}`;
@@ -74,19 +84,20 @@ function ReviewRow({ review }: { review: Schemas['TimeReviewDocument'] }): React
 export function SessionHistory({
   workSession: { clockIn, clockOut, reviews },
 }: SessionHistoryProps): ReactElement {
+  const site = useRecordSite(clockIn.siteId, clockIn.deviceTime);
   return (
     <>
       <Section title="Recorded">
         <ListGroup>
-          <TimeEntryRow entry={clockIn} />
-          {clockOut && <TimeEntryRow entry={clockOut} />}
+          <TimeEntryRow entry={clockIn} site={site} />
+          {clockOut && <TimeEntryRow entry={clockOut} site={site} />}
         </ListGroup>
       </Section>
       {reviews.length > 0 && (
         <Section title="Reviews">
           <ListGroup>
             {reviews.map(review => (
-              <ReviewRow key={review.id} review={review} />
+              <ReviewRow key={review.id} review={review} site={site} />
             ))}
           </ListGroup>
         </Section>

@@ -22,7 +22,7 @@ interface SessionSummaryCardProps {
 export function SessionSummaryCard({ workSession }: SessionSummaryCardProps): ReactElement {
   const { clockIn, start, end } = workSession;
   const name = useMembers().getName(clockIn.userId);
-  const { siteName, timeZone, timeFormat } = useRecordSite(clockIn.siteId);
+  const { siteName, timeZone, timeFormat } = useRecordSite(clockIn.siteId, clockIn.deviceTime);
   const badges = renderSessionBadges(workSession);
   return (
     <Card>

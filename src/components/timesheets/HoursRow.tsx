@@ -32,7 +32,7 @@ export function HoursRow({
   const styles = useStyles();
   const navigation = useNavigation();
   const { clockIn, siteDate, end, workedMinutes, overlapMinutes } = workSession;
-  const { siteName, timeZone, timeFormat } = useRecordSite(clockIn.siteId);
+  const { siteName, timeZone, timeFormat } = useRecordSite(clockIn.siteId, clockIn.deviceTime);
   const dayMinutes = daySessions.reduce((sum, other) => sum + other.workedMinutes, 0);
   const badges = renderSessionBadges(workSession);
   if (hasUnsentReview) {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { MapPin } from 'react-native-feather/icons/MapPin';
-import { useManagedSites } from '../../hooks/sites/useManagedSites';
+import { useRecordSiteOptions } from '../../hooks/sites/useRecordSiteOptions';
 import { SelectField } from '../ui/SelectField';
 
 interface SiteFilterFieldProps {
@@ -10,14 +10,11 @@ interface SiteFilterFieldProps {
 }
 
 export function SiteFilterField({ siteId, onChange }: SiteFilterFieldProps): ReactElement | null {
-  const sites = useManagedSites();
-  if (sites.length < 2) {
+  const siteOptions = useRecordSiteOptions();
+  if (siteOptions.length < 2) {
     return null;
   }
-  const options = [
-    { value: null, label: 'All my sites' },
-    ...sites.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const options = [{ value: null, label: 'All my sites' }, ...siteOptions];
   return (
     <SelectField
       label="Site"

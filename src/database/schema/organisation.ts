@@ -1,5 +1,5 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { Role } from '../../types/api';
+import type { Role, Schemas } from '../../types/api';
 import { documentColumns } from './columns';
 
 export const orgs = sqliteTable('orgs', {
@@ -26,6 +26,7 @@ export const sites = sqliteTable(
     radiusM: integer().notNull(),
     timezone: text().notNull(),
     dayStart: text().notNull(),
+    clockHistory: text({ mode: 'json' }).$type<Schemas['EarlierClock'][]>().notNull().default([]),
     supervisorId: text(),
     archived: integer({ mode: 'boolean' }).notNull(),
     createdAt: text().notNull(),

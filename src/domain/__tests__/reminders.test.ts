@@ -8,6 +8,8 @@ const SITE = {
   name: 'Canal Street',
   timezone: 'Europe/Paris',
   dayStart: '00:00',
+  clockHistory: [],
+  archived: false,
   createdAt: '2020-01-01T00:00:00Z',
 };
 const TEMPLATE = {

@@ -5,7 +5,7 @@ describe('a daily checklist', () => {
   it.each(vectors)('$name', ({ template, site, date, isCompleted, now, expected }) => {
     const occurrence = findOccurrence(
       template as ScheduledTemplate,
-      site,
+      { archived: false, clockHistory: [], ...site },
       date,
       isCompleted,
       new Date(now),

@@ -7,7 +7,8 @@ import {
   type RunOverview,
 } from '../../database/queries/checklists';
 import type { Site } from '../../database/schema/organisation';
-import { addDaysToDate, getSiteDate } from '../../domain/siteTime';
+import { getPastSiteDate } from '../../domain/clockHistory';
+import { addDaysToDate } from '../../domain/siteTime';
 import { HISTORY_PAGE_DAY_COUNT, runHistoryApi } from '../../store/api/runHistoryApi';
 import { useAdapters } from '../app/useAdapters';
 import { useLiveQuery } from '../app/useLiveQuery';
@@ -120,7 +121,7 @@ export function useChecklistHistory(): ChecklistHistory {
     }
   }
 
-  const firstSiteDate = getSiteDate(new Date(site.createdAt), site.timezone, site.dayStart);
+  const firstSiteDate = getPastSiteDate(site, new Date(site.createdAt));
   const hasNextPage = addDaysToDate(today, -dayCount) >= firstSiteDate;
   const source = dayCount < LOCAL_DAY_COUNT ? 'device' : 'server';
   return {

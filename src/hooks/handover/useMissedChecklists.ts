@@ -6,7 +6,8 @@ import {
   type RunOverview,
 } from '../../database/queries/checklists';
 import type { Handover } from '../../database/schema/handovers';
-import { addDaysToDate, getSiteDate } from '../../domain/siteTime';
+import { getPastSiteDate } from '../../domain/clockHistory';
+import { addDaysToDate } from '../../domain/siteTime';
 import { useLiveQuery } from '../app/useLiveQuery';
 import { useNow } from '../app/useNow';
 import { type ChecklistRow, createDayRows } from '../checklists/checklistRows';
@@ -30,8 +31,8 @@ export function useMissedChecklists(
   const earliestMs = serverOverviews ? 0 : now.getTime() - HISTORY_WINDOW_MS;
   const startMs = Math.max(Date.parse(periodStart), earliestMs);
   const endMs = Math.min(Date.parse(createdAt), now.getTime());
-  const fromDate = getSiteDate(new Date(startMs), site.timezone, site.dayStart);
-  const toDate = getSiteDate(new Date(endMs), site.timezone, site.dayStart);
+  const fromDate = getPastSiteDate(site, new Date(startMs));
+  const toDate = getPastSiteDate(site, new Date(endMs));
   const localOverviews = useLiveQuery(listRunOverviews, site.id, fromDate, toDate);
   const overviews = serverOverviews ?? localOverviews;
 

@@ -29,7 +29,7 @@ import type { ScreenProps } from '../../types/navigation';
 export function CorrectTimeScreen({ navigation, route }: ScreenProps<'CorrectTime'>): ReactElement {
   const { workSession } = route.params;
   const now = useNow();
-  const { timeZone } = useRecordSite(workSession.clockIn.siteId);
+  const { timeZone } = useRecordSite(workSession.clockIn.siteId, workSession.clockIn.deviceTime);
   const saveReview = useSaveReview(workSession);
   const defaultValues = createCorrectionValues(workSession, timeZone);
   const form = useForm({

@@ -48,7 +48,7 @@ def close_account(session: Session, user: User) -> None:
     session.execute(delete(OidcAttempt).filter_by(email=user.email))
     session.execute(delete(PendingMail).filter_by(recipient=user.email))
     user.display_name = FORMER_MEMBER_NAME
-    user.email = user.password_hash = user.push_token = None
+    user.email = user.password_hash = None
     user.email_verified = False
     user.deleted_at = now
     notify_access_change(session, [user.id])

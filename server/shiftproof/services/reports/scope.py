@@ -1,6 +1,6 @@
 """The runs that a report covers."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -13,7 +13,6 @@ from shiftproof.models.templates import TemplateVersion
 from shiftproof.schemas.reports import ReportRequest
 from shiftproof.services.managed_sites import (
     load_managed_sites,
-    omit_archived_sites,
     require_template,
 )
 from shiftproof.services.tenancy import Caller
@@ -21,12 +20,12 @@ from shiftproof.services.tenancy import Caller
 
 @dataclass(frozen=True)
 class ReportScope:
-    sites: list[Site]
+    sites: Sequence[Site]
     run_condition: ColumnElement[bool]
 
 
 def load_report_scope(session: Session, caller: Caller, request: ReportRequest) -> ReportScope:
-    sites = omit_archived_sites(load_managed_sites(session, caller, request.site_ids))
+    sites = load_managed_sites(session, caller, request.site_ids)
     run_condition = and_(
         Run.site_id.in_([site.id for site in sites]),
         Run.for_date.between(request.from_date, request.to_date),

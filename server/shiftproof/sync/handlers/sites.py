@@ -8,11 +8,18 @@ from zoneinfo import available_timezones
 
 from sqlalchemy import exists, select
 
+from shiftproof.domain.clock_history import record_clock_change
 from shiftproof.domain.enums import EntryOutcome
 from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
 from shiftproof.models.organisation import Org, Region, Site
 from shiftproof.models.streams import Stream, Tombstone
-from shiftproof.schemas.organisation import SiteChanges, SiteCreate, SiteEdit, SiteEntry
+from shiftproof.schemas.organisation import (
+    EarlierClock,
+    SiteChanges,
+    SiteCreate,
+    SiteEdit,
+    SiteEntry,
+)
 from shiftproof.services.tenancy import create_caller
 from shiftproof.sync.audited_writes import save_creation, save_edit
 from shiftproof.sync.context import Handler, PushContext
@@ -81,7 +88,12 @@ def create_site(context: PushContext, entry: SiteEntry) -> EntryOutcome:
     org_id = context.caller.org_id
     created_at = context.correct_time(entry, entry.payload.updated_at)
     site = Site(
-        id=entry.doc_id, org_id=org_id, created_at=created_at, updated_at=created_at, **fields
+        id=entry.doc_id,
+        org_id=org_id,
+        clock_history=[],
+        created_at=created_at,
+        updated_at=created_at,
+        **fields,
     )
     context.writer.session.add(Stream(id=site.id, org_id=org_id))
     return save_creation(context, entry, site, fields)
@@ -96,7 +108,12 @@ def edit_site(context: PushContext, entry: SiteEntry) -> EntryOutcome:
         context.caller.require_admin()
     updated_at = context.correct_time(entry, entry.payload.updated_at)
     was_archived = site.archived
+    # An offline edit applies from its arrival: the hours before that may already be paid.
+    previous_clock = EarlierClock(
+        timezone=site.timezone, day_start=site.day_start, replaced_at=context.server_time
+    )
     outcome = save_edit(context, entry, site, plan_edit(site, changes, updated_at))
+    record_clock_change(site, previous_clock)
     if site.archived != was_archived:
         record_archive_change(context, site, updated_at)
     return outcome

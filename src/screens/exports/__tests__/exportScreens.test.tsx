@@ -1,8 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { OTHER_SITE } from '../../../../dev/testing/attendance';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { FRIDGE_ITEM, RUN_ID, startTestRun } from '../../../../dev/testing/runForm';
 import { type ScriptedServer, startScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { TEST_SITE } from '../../../../dev/testing/workspace';
+import { sites } from '../../../database/schema/organisation';
 import { RunRecordScreen } from '../../checklists/RunRecordScreen';
 import { InspectionPackScreen } from '../InspectionPackScreen';
 import { NewPackScreen } from '../NewPackScreen';
@@ -68,6 +70,25 @@ describe('the list of packs', () => {
 
     expect(await screen.findByText('This is not available to you')).toBeOnTheScreen();
   });
+});
+
+it('requests the pack of an archived site', async () => {
+  server.respond('/inspection-packs', { body: PACK });
+  await renderScreen(NewPackScreen, {
+    role: 'admin',
+    serverUrl: server.url,
+    seed: ({ database }) =>
+      database.write(transaction =>
+        transaction.insert(sites).values({ ...OTHER_SITE, archived: true }),
+      ),
+  });
+
+  await pressButton(/^Site/);
+  await userEvent.press(await screen.findByRole('radio', { name: /Mill Road/ }));
+  await pressButton('Create pack');
+
+  await screen.findByText('Your pack is on the way');
+  expect(server.listRequestBodies('/inspection-packs')).toMatchObject([{ siteId: OTHER_SITE.id }]);
 });
 
 describe('a refused new pack', () => {

@@ -3,6 +3,7 @@ import { createWorkSessionRecord } from '../../../../dev/testing/attendance';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { startScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { COLLEAGUE_ID, USER_ID } from '../../../../dev/testing/workspace';
+import { sites } from '../../../database/schema/organisation';
 import { outbox } from '../../../database/schema/sync';
 import { saveTimeReview } from '../../../services/timeReviews';
 import { CorrectTimeScreen } from '../CorrectTimeScreen';
@@ -132,4 +133,22 @@ it('saves no correction without an end and a reason', async () => {
   expect(await screen.findByText('Choose the time this shift ended')).toBeVisible();
   expect(screen.getByText('Say why the times are changing')).toBeVisible();
   expect(await listOutboxEntries(database)).toEqual([]);
+});
+
+it('dates a work session in the time zone that its site had then', async () => {
+  const deviceTime = '2026-06-01T00:30:00.000Z';
+  const clockHistory = [
+    { timezone: 'Europe/London', dayStart: '00:00', replacedAt: '2026-06-10T00:00:00.000Z' },
+  ];
+
+  await renderScreen(WorkSessionScreen, {
+    role: 'supervisor',
+    params: { workSession: createWorkSessionRecord({ userId: COLLEAGUE_ID, deviceTime }) },
+    seed: ({ database }) =>
+      database.write(transaction =>
+        transaction.update(sites).set({ timezone: 'America/New_York', clockHistory }),
+      ),
+  });
+
+  expect(await screen.findByText(/1 Jun.*Canal Street/)).toBeVisible();
 });

@@ -1,0 +1,1 @@
+ALTER TABLE `sites` ADD `clockHistory` text DEFAULT '[]' NOT NULL;
