@@ -24,7 +24,7 @@ import { useWorkspace } from '../sites/useWorkspace';
 export interface IncidentFormState {
   control: Control<IncidentFormValues>;
   photos: CapturedMedia[];
-  addPhoto: (photo: CapturedMedia) => void;
+  addPhoto: (photo: CapturedMedia) => Promise<void>;
   removePhoto: (photo: CapturedMedia) => Promise<void>;
   submit: Action<[]>;
   leaveGuard: LeaveGuard;
@@ -74,6 +74,17 @@ export function useIncidentForm(
     await Promise.all(removed.map(({ localPath }) => files.remove(localPath)));
   }
 
+  /** Stores first, so that a photo on screen is always in the draft. */
+  async function changePhotos(nextPhotos: CapturedMedia[]): Promise<void> {
+    try {
+      if (!isClosedRef.current) {
+        await saveIncidentDraft(context, target, { ...draft, photos: nextPhotos });
+      }
+    } finally {
+      setPhotos(nextPhotos);
+    }
+  }
+
   const saveDraft = useEffectEvent(() => {
     if (!isClosedRef.current) {
       void saveInput(() => saveIncidentDraft(context, target, draft));
@@ -117,10 +128,10 @@ export function useIncidentForm(
   return {
     control,
     photos,
-    addPhoto: photo => setPhotos(current => [...current, photo]),
-    removePhoto: photo => {
-      setPhotos(current => current.filter(other => other.id !== photo.id));
-      return removeFiles([photo], savedPhotos);
+    addPhoto: photo => changePhotos([...photos, photo]),
+    removePhoto: async photo => {
+      await changePhotos(photos.filter(other => other.id !== photo.id));
+      await removeFiles([photo], savedPhotos);
     },
     submit,
     leaveGuard: {
