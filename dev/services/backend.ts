@@ -11,6 +11,8 @@ export interface BackendOptions {
   oidcPort: number;
 }
 
+export const JWT_SECRET = 'development-signing-key-that-is-not-a-secret';
+
 const LOOPBACK_ADDRESS = '127.0.0.1';
 const CELERY_COMMAND = 'poetry run celery --quiet --app shiftproof.jobs.celery_app';
 
@@ -21,7 +23,7 @@ export function getLoopbackUrl(port: number): string {
 function createServerEnvironment(options: BackendOptions): Record<string, string> {
   return {
     DATABASE_URL: options.databaseUrl,
-    JWT_SECRET: 'development-signing-key-that-is-not-a-secret',
+    JWT_SECRET,
     MEDIA_DIRECTORY: options.mediaDirectory,
     CORS_ORIGINS: JSON.stringify([options.previewUrl]),
     BCRYPT_ROUNDS: '4',

@@ -1,10 +1,12 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import initSqlJs from 'sql.js';
-import type { FileStore, SqlDriver, TimeProvider } from '../../src/adapters/types';
+import type { FileStore, SqlDriver, StoredTokens, TimeProvider } from '../../src/adapters/types';
 import { openDatabase } from '../../src/database/client';
 import { outbox, type OutboxEntry } from '../../src/database/schema/sync';
 import { createApiClient } from '../../src/services/api/client';
+import { sendRequest } from '../../src/services/api/transport';
 import type { CapturedMedia } from '../../src/services/media/capture';
 import { getMediaPath } from '../../src/services/media/paths';
 import { uploadPendingFiles } from '../../src/services/media/upload';
@@ -13,9 +15,11 @@ import { createSyncCycle, type SyncCycle } from '../../src/services/sync/cycle';
 import { discardGroup } from '../../src/services/sync/discard';
 import { type QueueGroup, readSyncQueue } from '../../src/services/sync/queue';
 import type { WriteContext } from '../../src/services/writeContext';
+import type { Schemas } from '../../src/types/api';
 import type { Account } from '../api/account';
 import { createMemoryFileStore, createMemoryTokenStore } from '../standIns/memoryStores';
 import { createSqlJsDriver } from '../standIns/sqlJsDriver';
+import { createExpiredToken } from './expiredToken';
 import {
   createFaultyNetwork,
   type FaultyNetwork,
@@ -42,11 +46,13 @@ export interface Device {
   remainingStatementCount: number;
   /** Each entry that was ever in the outbox and that the user did not discard. */
   writtenEntries: Map<string, OutboxEntry>;
+  discardedEntries: OutboxEntry[];
   /** The documents whose creation or upload the user discarded. */
   discardedIds: Set<string>;
   sync(options?: SyncOptions): Promise<void>;
   /** Keeps only what is committed to SQLite, and the files. */
   restart(): Promise<void>;
+  expireAccessToken(): Promise<void>;
   capturePhoto(): Promise<CapturedMedia>;
   /** Call it after each write, before the next sync. */
   recordEntries(): Promise<void>;
@@ -70,22 +76,34 @@ function createPhotoStore(): FileStore {
   };
 }
 
+async function signIn({ serverUrl, userId, email, password }: Account): Promise<StoredTokens> {
+  const { accessToken, refreshToken } = await sendRequest<Schemas['SignInResponse']>({
+    baseURL: serverUrl,
+    method: 'POST',
+    url: '/auth/login',
+    data: { email, password },
+  });
+  return { serverUrl, userId, accessToken, refreshToken };
+}
+
 export async function createDevice(
   { orgId, siteIds }: Tenant,
   account: Account,
   name: string = account.displayName,
 ): Promise<Device> {
-  const { serverUrl, userId, accessToken } = account;
+  const { serverUrl, userId } = account;
+  const tokenStore = createMemoryTokenStore(await signIn(account));
   const sqlite = new (await initSqlJs()).Database();
   const driver = createSqlJsDriver(sqlite);
   const network = createFaultyNetwork();
   const apiClient = createApiClient({
     serverUrl,
     userId,
-    tokenStore: createMemoryTokenStore({ serverUrl, userId, accessToken, refreshToken: '' }),
+    tokenStore,
     onAuthSessionEnded(error) {
       throw error;
     },
+    transport: config => sendRequest({ ...config, adapter }),
   });
   const timeProvider: TimeProvider = {
     now: () => new Date(Date.now() + device.clockOffsetMs),
@@ -116,13 +134,14 @@ export async function createDevice(
       userId,
       orgId,
       timeProvider,
-      request: config => apiClient.request({ ...config, adapter }),
+      request: apiClient.request,
       isOnline: () => true,
     },
     activeSiteId: siteIds[0],
     clockOffsetMs: 0,
     remainingStatementCount: Infinity,
     writtenEntries: new Map(),
+    discardedEntries: [],
     discardedIds: new Set(),
 
     async sync({ conditions = RELIABLE_CONDITIONS, isFull = true } = {}) {
@@ -146,6 +165,12 @@ export async function createDevice(
         onEntrySuperseded: () => undefined,
         onOutboxDrained: () => undefined,
       });
+    },
+
+    async expireAccessToken() {
+      const tokens = await tokenStore.load();
+      assert(tokens, `${name} has no tokens`);
+      await tokenStore.save({ ...tokens, accessToken: createExpiredToken(tokens.accessToken) });
     },
 
     async capturePhoto() {
@@ -173,10 +198,11 @@ export async function createDevice(
       await discardGroup(device.context, group);
       earlierEntries.forEach(entry => device.writtenEntries.delete(entry.id));
       await device.recordEntries();
-      const discardedCreations = earlierEntries.filter(
-        ({ id, payload }) => payload?.action === 'create' && !device.writtenEntries.has(id),
-      );
-      discardedCreations.forEach(({ docId }) => device.discardedIds.add(docId));
+      const discardedEntries = earlierEntries.filter(({ id }) => !device.writtenEntries.has(id));
+      device.discardedEntries.push(...discardedEntries);
+      discardedEntries
+        .filter(({ payload }) => payload?.action === 'create')
+        .forEach(({ docId }) => device.discardedIds.add(docId));
       group.mediaIds.forEach(id => device.discardedIds.add(id));
     },
 

@@ -7,7 +7,14 @@ import { tasks } from '../../src/database/schema/tasks';
 import { COLLECTIONS, SYNCED_TABLES } from '../../src/database/syncedTables';
 import { readSyncQueue } from '../../src/services/sync/queue';
 import { type Device, photoContent } from './device';
-import { pullEverything, readOutcomes, type ServerDocuments } from './serverState';
+import { checkValues } from './expectedValues';
+import {
+  listCriticalFailures,
+  type ProcessedEntry,
+  pullEverything,
+  readProcessedEntries,
+  type ServerDocuments,
+} from './serverState';
 import type { Tenant } from './tenant';
 
 type Row = { id: string } & Record<string, unknown>;
@@ -74,7 +81,7 @@ export async function syncUntilSettled(
 
 async function checkEntries(
   device: Device,
-  outcomes: Map<string, string>,
+  processedEntries: Map<string, ProcessedEntry>,
   documents: ServerDocuments,
   deletedIds: Set<string>,
 ): Promise<void> {
@@ -84,7 +91,7 @@ async function checkEntries(
   const failedIds = new Set((await device.listEntries()).map(entry => entry.id));
 
   for (const entry of device.writtenEntries.values()) {
-    const outcome = outcomes.get(entry.id);
+    const outcome = processedEntries.get(entry.id)?.outcome;
     const description = describeEntry(device, entry);
     if (failedIds.has(entry.id)) {
       continue;
@@ -117,22 +124,17 @@ async function checkFiles(devices: Device[], documents: ServerDocuments): Promis
 }
 
 function checkCorrectiveTasks(documents: ServerDocuments): void {
-  const endedRunIds = documents.runs.filter(run => run.status !== 'in_progress').map(run => run.id);
-  for (const { runId, itemId, templateVersionId, result } of documents.responses) {
-    const version = documents.templateVersions.find(({ id }) => id === templateVersionId);
-    const isCritical = version?.items.some(item => item.id === itemId && item.critical);
-    if (isCritical && result === 'fail' && endedRunIds.includes(runId)) {
-      const itemTasks = documents.tasks.filter(
-        task => task.sourceRunId === runId && task.sourceItemId === itemId,
-      );
-      assert.equal(itemTasks.length, 1, `failed item ${itemId} of run ${runId} needs one task`);
-    }
+  for (const { runId, itemId } of listCriticalFailures(documents)) {
+    const itemTasks = documents.tasks.filter(
+      task => task.sourceRunId === runId && task.sourceItemId === itemId,
+    );
+    assert.equal(itemTasks.length, 1, `failed item ${itemId} of run ${runId} needs one task`);
   }
 }
 
 /** Checks that every write is stored or listed, and that every critical failure has its task. */
 export async function checkNothingLost(tenant: Tenant, devices: Device[]): Promise<void> {
-  const outcomes = await readOutcomes(tenant);
+  const processedEntries = await readProcessedEntries(tenant);
   const documents = await pullEverything(tenant, tenant.admin);
   const deletions = await tenant.server.query<{ doc_id: string }>(
     'select doc_id from tombstones where org_id = $1',
@@ -141,8 +143,9 @@ export async function checkNothingLost(tenant: Tenant, devices: Device[]): Promi
   const deletedIds = new Set(deletions.map(row => row.doc_id));
   for (const device of devices) {
     assert.deepEqual(device.network.serverFailures, [], `${device.name}: the server failed`);
-    await checkEntries(device, outcomes, documents, deletedIds);
+    await checkEntries(device, processedEntries, documents, deletedIds);
   }
+  checkValues(devices, processedEntries, documents);
   await checkFiles(devices, documents);
   checkCorrectiveTasks(documents);
 }

@@ -19,6 +19,8 @@ export const NETWORK_FAULTS = [
   'badGateway',
 ] as const;
 
+export const REFRESH_PATH = '/auth/refresh';
+
 export type NetworkFault = (typeof NETWORK_FAULTS)[number];
 
 export interface NetworkConditions {
@@ -34,6 +36,8 @@ export interface FaultyNetwork {
   deliverDelayedRequests(): Promise<void>;
   /** The 5xx responses that the real server sent. */
   serverFailures: string[];
+  /** The fault of each token refresh, or null for one that had none. */
+  refreshFaults: (NetworkFault | null)[];
 }
 
 export const RELIABLE_CONDITIONS: NetworkConditions = {
@@ -56,14 +60,17 @@ export function createFaultyNetwork(): FaultyNetwork {
   const delayedRequests: InternalAxiosRequestConfig[] = [];
   const lastResponses = new Map<string, AxiosResponse>();
   const serverFailures: string[] = [];
+  const refreshFaults: (NetworkFault | null)[] = [];
 
   async function send(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
     const response = await sendOverHttp(config);
     if (response.status >= 500) {
       serverFailures.push(`${config.url} returned ${response.status}`);
     }
-    // axios parses the body in the object that it is given.
-    lastResponses.set(getRequestUrl(config), { ...response });
+    // A cache keeps only successes. axios parses the body in the object that it is given.
+    if (response.status < 300) {
+      lastResponses.set(getRequestUrl(config), { ...response });
+    }
     return response;
   }
 
@@ -98,8 +105,12 @@ export function createFaultyNetwork(): FaultyNetwork {
 
   return {
     serverFailures,
+    refreshFaults,
     createAdapter: conditions => async config => {
       const fault = conditions.selectFault(config.url ?? '');
+      if (config.url === REFRESH_PATH) {
+        refreshFaults.push(fault);
+      }
       const response = await (fault ? sendWithFault(config, fault) : send(config));
       await conditions.beforeResponse();
       return response;

@@ -34,11 +34,31 @@ export async function pullEverything(
   return documents as ServerDocuments;
 }
 
-/** Maps the id of each entry that the server has processed to `applied` or `superseded`. */
-export async function readOutcomes({ server, orgId }: Tenant): Promise<Map<string, string>> {
-  const rows = await server.query<{ entry_id: string; outcome: string }>(
-    'select entry_id, outcome from applied_entries where org_id = $1',
+export interface ProcessedEntry {
+  outcome: 'applied' | 'superseded';
+  /** The order of the push that processed the entry. */
+  batchIndex: number;
+}
+
+/** Resolves to the entries that the server has processed, by id. */
+export async function readProcessedEntries({
+  server,
+  orgId,
+}: Tenant): Promise<Map<string, ProcessedEntry>> {
+  const rows = await server.query<ProcessedEntry & { id: string }>(
+    `select entry_id as id, outcome, rank() over (order by applied_at)::int as "batchIndex"
+     from applied_entries where org_id = $1`,
     [orgId],
   );
-  return new Map(rows.map(row => [row.entry_id, row.outcome]));
+  return new Map(rows.map(row => [row.id, row]));
+}
+
+/** Lists the failed answers to critical items of runs that have ended. */
+export function listCriticalFailures(documents: ServerDocuments): ServerDocuments['responses'] {
+  const endedRunIds = documents.runs.filter(run => run.status !== 'in_progress').map(run => run.id);
+  return documents.responses.filter(({ runId, itemId, templateVersionId, result }) => {
+    const version = documents.templateVersions.find(({ id }) => id === templateVersionId);
+    const isCritical = version?.items.some(item => item.id === itemId && item.critical);
+    return isCritical && result === 'fail' && endedRunIds.includes(runId);
+  });
 }

@@ -6,7 +6,12 @@ import { createRandom, type Random } from '../sampleData/random';
 import { CHECKLIST_STEPS } from './checklistSteps';
 import { createDevice, type Device } from './device';
 import { createDoneTaskCheck } from './invariants';
-import { NETWORK_FAULTS, type NetworkConditions, RELIABLE_CONDITIONS } from './network';
+import {
+  NETWORK_FAULTS,
+  type NetworkConditions,
+  REFRESH_PATH,
+  RELIABLE_CONDITIONS,
+} from './network';
 import type { TestServer } from './server';
 import { SHIFT_STEPS } from './shiftSteps';
 import { listOwnSites, selectWeightedKey, StepSkippedError } from './stepContext';
@@ -107,6 +112,22 @@ const STEPS = {
       for (let index = 0; index < MAX_ATTEMPT_COUNT; index += 1) {
         await syncWithFaults(device, { ...RELIABLE_CONDITIONS, selectFault: () => fault });
       }
+    },
+  },
+  expireAccessToken: {
+    weight: 2,
+    run: (_simulation, device) => device.expireAccessToken(),
+  },
+  disturbRefresh: {
+    weight: 3,
+    async run({ random, log }, device) {
+      const fault = random.nextBoolean(0.5) ? 'lostResponse' : random.nextElement(NETWORK_FAULTS);
+      log.push(`  ${REFRESH_PATH}: ${fault}`);
+      await device.expireAccessToken();
+      await syncWithFaults(device, {
+        ...RELIABLE_CONDITIONS,
+        selectFault: path => (path === REFRESH_PATH ? fault : null),
+      });
     },
   },
   killDuringSync: {

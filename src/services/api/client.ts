@@ -1,7 +1,7 @@
 import type { AxiosRequestConfig } from 'axios';
 import type { StoredTokens, TokenStore } from '../../adapters/types';
 import type { Schemas } from '../../types/api';
-import { isUnauthorized, RefusalError } from '../../utils/errors';
+import { isUnauthorized, RefusalError, TransportError } from '../../utils/errors';
 import { sendRequest } from './transport';
 
 export interface ApiClientOptions {
@@ -10,6 +10,8 @@ export interface ApiClientOptions {
   tokenStore: TokenStore;
   /** Called when the server definitely refuses the refresh token, or none is stored. */
   onAuthSessionEnded: (error: RefusalError) => void;
+  /** Sends every request, the refresh included. The default is `sendRequest`. */
+  transport?: typeof sendRequest;
 }
 
 /** Sends requests as one user to one server, and never with anyone else's tokens. */
@@ -23,7 +25,7 @@ export interface ApiClient {
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
-  const { serverUrl, userId, tokenStore, onAuthSessionEnded } = options;
+  const { serverUrl, userId, tokenStore, onAuthSessionEnded, transport = sendRequest } = options;
   let pendingRefresh: Promise<string> | null = null;
 
   async function loadTokens(): Promise<StoredTokens> {
@@ -42,12 +44,16 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
       return tokens.accessToken;
     }
     try {
-      const { accessToken, refreshToken } = await sendRequest<Schemas['TokenPair']>({
+      const { accessToken, refreshToken } = await transport<Schemas['TokenPair']>({
         baseURL: serverUrl,
         method: 'POST',
         url: '/auth/refresh',
         data: { refreshToken: tokens.refreshToken },
       });
+      // A captive portal may answer 200 with JSON of its own.
+      if (!accessToken || !refreshToken) {
+        throw new TransportError('unexpected_response', '/auth/refresh returned no tokens');
+      }
       // Loading again fails if the user signed out while the request was in flight.
       const currentTokens = await loadTokens();
       if (currentTokens.refreshToken !== tokens.refreshToken) {
@@ -66,7 +72,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
   function sendWithToken<Body>(config: AxiosRequestConfig, accessToken: string): Promise<Body> {
     const headers = { ...config.headers, Authorization: `Bearer ${accessToken}` };
-    return sendRequest<Body>({ ...config, baseURL: serverUrl, headers });
+    return transport<Body>({ ...config, baseURL: serverUrl, headers });
   }
 
   async function getAccessToken(): Promise<string> {

@@ -35,6 +35,16 @@ describe('an expired access token', () => {
     expect(phone.onAuthSessionEnded).not.toHaveBeenCalled();
   });
 
+  it('keeps the stored tokens when a captive portal answers the refresh with JSON', async () => {
+    const { tokenStore } = phone.adapters;
+    const tokens = await tokenStore.load();
+    server.injectFault('/auth/refresh', () => ({ status: 200, body: { captive: true } }));
+
+    await expect(requestMe()).rejects.toMatchObject({ code: 'unexpected_response' });
+
+    expect(await tokenStore.load()).toEqual(tokens);
+  });
+
   it('keeps the tokens of a sign-in that happened during the refresh', async () => {
     const { tokenStore } = phone.adapters;
     const { userId } = phone.context;
