@@ -47,5 +47,6 @@ export function createBrowserCamera(device: SimulatedDevice): Camera {
       const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: quality / 100 });
       return { uri: URL.createObjectURL(blob), width, height, sizeBytes: blob.size };
     },
+    removeImage: async uri => URL.revokeObjectURL(uri),
   };
 }

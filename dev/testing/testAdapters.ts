@@ -22,6 +22,7 @@ function createMemoryCamera(device: SimulatedDevice): Camera {
       return camera === 'cancelled' ? null : 'file:///cache/photo.jpg';
     },
     resizeImage: async uri => ({ uri, width: 1600, height: 1200, sizeBytes: 300_000 }),
+    removeImage: async () => undefined,
   };
 }
 

@@ -73,9 +73,11 @@ export interface Camera {
   takePhoto(): Promise<string | null>;
   /** Encodes a JPEG that fits in `maxSidePx` and is never enlarged. `quality` is 0 to 100. */
   resizeImage(uri: string, maxSidePx: number, quality: number): Promise<TemporaryImage>;
+  /** Removes a temporary image that `takePhoto` or `resizeImage` wrote. It never rejects. */
+  removeImage(uri: string): Promise<void>;
 }
 
-/** Every `path` is relative to the documents directory, whose location changes between updates. */
+/** Every `path` is relative to the app's data directory, whose location changes between updates. */
 export interface FileStore {
   /** Moves a temporary file to `path`, creating directories as needed. */
   moveIn(temporaryUri: string, path: string): Promise<void>;
@@ -210,8 +212,8 @@ export interface PushService {
   showAlert(alert: PushAlert): Promise<boolean>;
   /** Cancels every pending reminder and schedules these. They fire with the app closed. */
   replaceReminders(reminders: Reminder[]): Promise<void>;
-  /** Runs Android's foreground service until the status is null. Repeating a call is harmless. */
-  setOnShiftNotice(status: OnShiftNotice | null): Promise<void>;
+  /** Runs Android's foreground service until `notice` is null. Repeating a call is harmless. */
+  setOnShiftNotice(notice: OnShiftNotice | null): Promise<void>;
   /** The service can start with no screen mounted. `ended` resolves when it stops. */
   onShiftServiceStart(listener: (ended: Promise<void>) => void): Unsubscribe;
   /** Removes every alert and reminder, and stops the service. */
@@ -226,7 +228,7 @@ export interface SystemBrowser {
 }
 
 export interface LinkSource {
-  /** Reports each link that opens the app once, including the one that launched it. */
+  /** Reports each link once, the launch link included. A link with no listener waits for one. */
   onOpen(listener: (url: string) => void): Unsubscribe;
 }
 

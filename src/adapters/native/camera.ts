@@ -1,4 +1,5 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
+import { unlink } from '@dr.pogodin/react-native-fs';
 import { launchCamera } from 'react-native-image-picker';
 import { AppError } from '../../utils/errors';
 import type { Camera } from '../types';
@@ -44,4 +45,7 @@ export const camera: Camera = {
     );
     return { uri: image.uri, width: image.width, height: image.height, sizeBytes: image.size };
   },
+
+  // A file that stays in the cache is no reason to fail the capture.
+  removeImage: uri => unlink(decodeURI(uri)).catch(console.warn),
 };

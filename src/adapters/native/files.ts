@@ -1,15 +1,9 @@
-import {
-  DocumentDirectoryPath,
-  exists,
-  mkdir,
-  moveFile,
-  unlink,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import { exists, mkdir, moveFile, unlink, writeFile } from '@dr.pogodin/react-native-fs';
 import type { FileStore } from '../types';
+import { createDataDirectory, getDataDirectory } from './dataDirectory';
 
 function getAbsolutePath(path: string): string {
-  return `${DocumentDirectoryPath}/${path}`;
+  return `${getDataDirectory()}/${path}`;
 }
 
 function getFileUri(path: string): string {
@@ -18,6 +12,7 @@ function getFileUri(path: string): string {
 
 async function createParentDirectory(path: string): Promise<void> {
   const absolutePath = getAbsolutePath(path);
+  await createDataDirectory();
   await mkdir(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
 }
 

@@ -1,5 +1,6 @@
 import { open } from '@op-engineering/op-sqlite';
 import type { SqlDriver, SqlValue } from '../types';
+import { createDataDirectory, getDataDirectory } from './dataDirectory';
 
 // op-sqlite runs only the first statement of a string, so each pragma is its own call.
 const PRAGMAS = [
@@ -9,7 +10,8 @@ const PRAGMAS = [
 ];
 
 export async function openSqlDriver(name: string): Promise<SqlDriver> {
-  const connection = open({ name });
+  await createDataDirectory();
+  const connection = open({ name, location: getDataDirectory() });
   for (const pragma of PRAGMAS) {
     await connection.executeRaw(pragma);
   }

@@ -4,7 +4,7 @@ import type { Media } from '../../database/schema/media';
 import { AppError } from '../../utils/errors';
 import { getMediaPath } from './paths';
 
-/** A file in the documents directory that has no record yet. It is JSON, so a draft can hold it. */
+/** A file in the data directory that has no record yet. It is JSON, so a draft can hold it. */
 export interface CapturedMedia extends Pick<
   Media,
   'id' | 'kind' | 'width' | 'height' | 'capturedAt'
@@ -28,6 +28,7 @@ export async function compressPhoto(camera: Camera, uri: string): Promise<Tempor
     if (image.sizeBytes <= MAX_PHOTO_BYTES) {
       return image;
     }
+    await camera.removeImage(image.uri);
   }
   throw new AppError('photo_too_large', `photo exceeds ${MAX_PHOTO_BYTES} bytes at every quality`);
 }
@@ -52,7 +53,10 @@ export async function capturePhoto(
   if (uri === null) {
     return null;
   }
-  const image = await compressPhoto(adapters.camera, uri);
+  // The original is several megabytes, and its EXIF data can hold a position.
+  const image = await compressPhoto(adapters.camera, uri).finally(() =>
+    adapters.camera.removeImage(uri),
+  );
   const photo = createCapturedMedia(adapters, storageName, 'photo', image);
   await adapters.files.moveIn(image.uri, photo.localPath);
   return photo;

@@ -1,8 +1,10 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
+import { unlink } from '@dr.pogodin/react-native-fs';
 import { launchCamera } from 'react-native-image-picker';
 import { camera } from '../camera';
 
 jest.mock('@bam.tech/react-native-image-resizer', () => ({ createResizedImage: jest.fn() }));
+jest.mock('@dr.pogodin/react-native-fs', () => ({ unlink: jest.fn(async () => undefined) }));
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn() }));
 
 const RESIZED_IMAGE = { uri: 'file:///cache/small.jpg', width: 1600, height: 1200 };
@@ -31,6 +33,19 @@ it.each([{ errorCode: 'camera_unavailable' }, { errorCode: 'others' }, { assets:
     await expect(camera.takePhoto()).rejects.toMatchObject({ code: 'camera_unavailable' });
   },
 );
+
+it('removes an image by its decoded URI', async () => {
+  await camera.removeImage('file:///App%20Cache/photo.jpg');
+
+  expect(unlink).toHaveBeenCalledWith('file:///App Cache/photo.jpg');
+});
+
+it('resolves when an image cannot be removed', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+  unlink.mockRejectedValueOnce(new Error('ENOENT'));
+
+  await expect(camera.removeImage('file:///cache/photo.jpg')).resolves.toBeUndefined();
+});
 
 it('never enlarges an image', async () => {
   await camera.resizeImage('file:///cache/photo.jpg', 1600, 80);

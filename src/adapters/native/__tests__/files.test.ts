@@ -2,7 +2,7 @@ import { exists, mkdir, moveFile, unlink, writeFile } from '@dr.pogodin/react-na
 import { files } from '../files';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
-  DocumentDirectoryPath: '/App Data',
+  DocumentDirectoryPath: '/My App',
   exists: jest.fn(),
   mkdir: jest.fn(),
   moveFile: jest.fn(),
@@ -18,23 +18,29 @@ beforeEach(() => {
 it('creates the directory of a moved file', async () => {
   await files.moveIn('file:///cache/a.jpg', 'media/user/a.jpg');
 
-  expect(mkdir).toHaveBeenCalledWith('/App Data/media/user');
+  expect(mkdir).toHaveBeenCalledWith('/My App/data/media/user');
+});
+
+it('keeps its files out of iOS backups', async () => {
+  await files.writeBase64('media/a.png', 'AAAA');
+
+  expect(mkdir).toHaveBeenCalledWith('/My App/data', { NSURLIsExcludedFromBackupKey: true });
 });
 
 it('decodes the URI of a moved file', async () => {
   await files.moveIn('file:///App%20Cache/a.jpg', 'media/a.jpg');
 
-  expect(moveFile).toHaveBeenCalledWith('file:///App Cache/a.jpg', '/App Data/media/a.jpg');
+  expect(moveFile).toHaveBeenCalledWith('file:///App Cache/a.jpg', '/My App/data/media/a.jpg');
 });
 
 it('writes base64 as bytes', async () => {
   await files.writeBase64('media/a.png', 'AAAA');
 
-  expect(writeFile).toHaveBeenCalledWith('/App Data/media/a.png', 'AAAA', 'base64');
+  expect(writeFile).toHaveBeenCalledWith('/My App/data/media/a.png', 'AAAA', 'base64');
 });
 
-it('resolves a path against the documents directory', async () => {
-  expect(await files.getUri('media/a.jpg')).toBe('file:///App%20Data/media/a.jpg');
+it('resolves a path against the data directory', async () => {
+  expect(await files.getUri('media/a.jpg')).toBe('file:///My%20App/data/media/a.jpg');
 });
 
 it('appends a file to a form by URI', async () => {
@@ -43,7 +49,7 @@ it('appends a file to a form by URI', async () => {
   await files.appendToForm(formData, 'file', 'media/a.jpg', 'image/jpeg');
 
   expect(formData.append).toHaveBeenCalledWith('file', {
-    uri: 'file:///App%20Data/media/a.jpg',
+    uri: 'file:///My%20App/data/media/a.jpg',
     name: 'a.jpg',
     type: 'image/jpeg',
   });
@@ -52,7 +58,7 @@ it('appends a file to a form by URI', async () => {
 it('removes an existing file', async () => {
   await files.remove('media/a.jpg');
 
-  expect(unlink).toHaveBeenCalledWith('/App Data/media/a.jpg');
+  expect(unlink).toHaveBeenCalledWith('/My App/data/media/a.jpg');
 });
 
 describe('a missing file', () => {

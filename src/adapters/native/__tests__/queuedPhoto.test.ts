@@ -52,7 +52,7 @@ describe('a queued photo, after the documents path changes and the cache is empt
     moveContainer();
 
     const uri = await loadMediaUri(files, phone.services, photo);
-    expect(uri).toBe(`file:///new/Documents/${photo.localPath}`);
+    expect(uri).toBe(`file:///new/Documents/data/${photo.localPath}`);
   });
 
   it('is uploaded from the new path', async () => {
@@ -62,7 +62,7 @@ describe('a queued photo, after the documents path changes and the cache is empt
     moveContainer();
     await phone.sync();
 
-    const uri = `file:///new/Documents/${photo.localPath}`;
+    const uri = `file:///new/Documents/data/${photo.localPath}`;
     expect(append).toHaveBeenCalledWith('file', expect.objectContaining({ uri }));
   });
 });

@@ -1,19 +1,34 @@
+import { mkdir } from '@dr.pogodin/react-native-fs';
+import { open } from '@op-engineering/op-sqlite';
 import { openSqlDriver } from '../sqlDriver';
 
 const mockExecuteRaw = jest.fn();
-jest.mock('@op-engineering/op-sqlite', () => ({ open: () => ({ executeRaw: mockExecuteRaw }) }));
+jest.mock('@op-engineering/op-sqlite', () => ({
+  open: jest.fn(() => ({ executeRaw: mockExecuteRaw })),
+}));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  DocumentDirectoryPath: '/Documents',
+  mkdir: jest.fn(),
+}));
 
 beforeEach(() => {
   mockExecuteRaw.mockReset().mockResolvedValue({ rowsAffected: 0, rawRows: [], columnNames: [] });
 });
 
-it('opens the database with WAL and durable commits', async () => {
+it.each(['PRAGMA journal_mode = WAL', 'PRAGMA synchronous = FULL'])(
+  'runs %s on opening',
+  async pragma => {
+    await openSqlDriver('user.db');
+
+    expect(mockExecuteRaw).toHaveBeenCalledWith(pragma);
+  },
+);
+
+it('opens the database in a directory that iOS backups exclude', async () => {
   await openSqlDriver('user.db');
 
-  expect(mockExecuteRaw.mock.calls).toEqual([
-    ['PRAGMA journal_mode = WAL'],
-    ['PRAGMA synchronous = FULL'],
-  ]);
+  const [{ location }] = open.mock.lastCall;
+  expect(mkdir).toHaveBeenLastCalledWith(location, { NSURLIsExcludedFromBackupKey: true });
 });
 
 it('passes parameters separately from the statement', async () => {

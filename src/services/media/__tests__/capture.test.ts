@@ -5,8 +5,9 @@ import { capturePhoto, compressPhoto } from '../capture';
 function createCamera(getSizeBytes: (quality: number) => number) {
   return {
     takePhoto: jest.fn(),
+    removeImage: jest.fn(),
     resizeImage: jest.fn(async (uri: string, maxSidePx: number, quality: number) => ({
-      uri,
+      uri: `${uri}@${quality}`,
       width: maxSidePx,
       height: 1200,
       sizeBytes: getSizeBytes(quality),
@@ -39,6 +40,23 @@ it('refuses a photo that no quality makes small enough', async () => {
   );
 
   await expect(compression).rejects.toMatchObject({ code: 'photo_too_large' });
+});
+
+it('removes each resized copy that is too large', async () => {
+  const camera = createCamera(quality => quality * 15_000);
+
+  await compressPhoto(camera, 'file:///photo.jpg');
+
+  expect(camera.removeImage.mock.calls).toEqual([['file:///photo.jpg@80']]);
+});
+
+it("removes the camera's original", async () => {
+  const adapters = createTestAdapters();
+  const removeImage = jest.spyOn(adapters.camera, 'removeImage');
+
+  await capturePhoto(adapters, 'storage');
+
+  expect(removeImage).toHaveBeenCalledWith('file:///cache/photo.jpg');
 });
 
 it('moves the photo out of the cache, to a relative path', async () => {
