@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { AppState, StyleSheet } from 'react-native';
 import {
   Camera,
   type Code,
@@ -37,6 +37,15 @@ function convertToScans(codes: Code[]): Scan[] {
   );
 }
 
+function subscribeToAppState(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+function isAppInForeground(): boolean {
+  return AppState.currentState !== 'background';
+}
+
 export function CodeScanner({
   isActive,
   isTorchOn,
@@ -44,6 +53,9 @@ export function CodeScanner({
   onError,
 }: CodeScannerProps): ReactElement | null {
   const device = useCameraDevice('back');
+  // The system takes the camera from an app in the background, which a running camera reports as an
+  // error.
+  const isRunning = useSyncExternalStore(subscribeToAppState, isAppInForeground) && isActive;
   const codeScanner = useCodeScanner({
     codeTypes: CODE_TYPES,
     onCodeScanned: codes => {
@@ -70,9 +82,9 @@ export function CodeScanner({
     <Camera
       style={StyleSheet.absoluteFill}
       device={device}
-      isActive={isActive}
+      isActive={isRunning}
       // Switching on a torch that the device lacks is a camera error.
-      torch={isActive && isTorchOn && device.hasTorch ? 'on' : 'off'}
+      torch={isRunning && isTorchOn && device.hasTorch ? 'on' : 'off'}
       codeScanner={codeScanner}
       enableZoomGesture
       // A SurfaceView ignores the opacity and transforms of screen transitions.

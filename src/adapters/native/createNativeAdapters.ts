@@ -1,6 +1,6 @@
 import type { Adapters } from '../types';
-import { CodeScanner } from './CodeScanner';
 import { DateTimePicker } from './DateTimePicker';
+import { LazyCodeScanner } from './LazyCodeScanner';
 import { camera } from './camera';
 import { documentPicker } from './documentPicker';
 import { files } from './files';
@@ -31,7 +31,7 @@ export function createNativeAdapters(): Adapters {
     browser: systemBrowser,
     links: createLinkSource(),
     timeProvider,
-    CodeScanner,
+    CodeScanner: LazyCodeScanner,
     DateTimePicker,
   };
 }

@@ -1,4 +1,5 @@
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { Camera, useCameraDevice } from 'react-native-vision-camera';
 import { CodeScanner } from '../CodeScanner';
 
@@ -15,6 +16,32 @@ function renderScanner(device = { hasTorch: true }) {
   render(<CodeScanner isActive isTorchOn onFrame={onFrame} onError={onError} />);
   return { onFrame, onError, cameraProps: Camera.mock.lastCall?.[0] };
 }
+
+function changeAppState(state) {
+  AppState.currentState = state;
+  act(() => AppState.addEventListener.mock.lastCall[1](state));
+}
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
+
+it('stops the camera while the app is in the background', () => {
+  renderScanner();
+
+  changeAppState('background');
+
+  expect(Camera.mock.lastCall[0].isActive).toBe(false);
+});
+
+it('starts the camera again when the app resumes', () => {
+  renderScanner();
+  changeAppState('background');
+
+  changeAppState('active');
+
+  expect(Camera.mock.lastCall[0].isActive).toBe(true);
+});
 
 it("normalises iOS's name for UPC-E", () => {
   const { cameraProps, onFrame } = renderScanner();
