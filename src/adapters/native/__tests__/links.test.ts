@@ -6,39 +6,70 @@ const LINK_URL = 'shiftproof://invite?code=A';
 const addEventListener = jest.spyOn(Linking, 'addEventListener');
 const getInitialUrl = jest.spyOn(Linking, 'getInitialURL');
 
-beforeEach(() => {
-  addEventListener.mockReset().mockReturnValue({ remove: jest.fn() } as never);
-  getInitialUrl.mockResolvedValue(LINK_URL);
-});
+function emitLink() {
+  addEventListener.mock.lastCall[1]({ url: LINK_URL });
+}
 
-it('reports the launch link to the first subscriber only', async () => {
-  const links = createLinkSource();
-  const [firstListener, secondListener] = [jest.fn(), jest.fn()];
+function flushPromises() {
+  return new Promise(resolve => setImmediate(resolve));
+}
 
-  links.onOpen(firstListener);
-  links.onOpen(secondListener);
-  await Promise.resolve();
+beforeEach(() => void getInitialUrl.mockResolvedValue(null));
 
-  expect([firstListener.mock.calls, secondListener.mock.calls]).toEqual([[[LINK_URL]], []]);
-});
+describe('the launch link', () => {
+  beforeEach(() => void getInitialUrl.mockResolvedValue(LINK_URL));
 
-it('keeps the launch link when a subscriber leaves before it arrives', async () => {
-  const links = createLinkSource();
-  const listener = jest.fn();
+  it('is not reported again to a later subscriber', async () => {
+    const links = createLinkSource();
+    const unsubscribe = links.onOpen(jest.fn());
+    await flushPromises();
+    unsubscribe();
+    const listener = jest.fn();
 
-  links.onOpen(jest.fn())();
-  links.onOpen(listener);
-  await Promise.resolve();
+    links.onOpen(listener);
+    await flushPromises();
 
-  expect(listener).toHaveBeenCalledWith(LINK_URL);
+    expect(listener).not.toHaveBeenCalled();
+  });
+
+  it('is kept when a subscriber leaves before it arrives', async () => {
+    const links = createLinkSource();
+    const listener = jest.fn();
+
+    links.onOpen(jest.fn())();
+    links.onOpen(listener);
+    await flushPromises();
+
+    expect(listener.mock.calls).toEqual([[LINK_URL]]);
+  });
 });
 
 it('reports a link that arrives while the app runs', () => {
-  getInitialUrl.mockResolvedValue(null);
   const listener = jest.fn();
   createLinkSource().onOpen(listener);
 
-  addEventListener.mock.calls[0]![1]({ url: LINK_URL });
+  emitLink();
 
   expect(listener).toHaveBeenCalledWith(LINK_URL);
+});
+
+it('holds a link that arrives before any screen is mounted', () => {
+  const links = createLinkSource();
+  const listener = jest.fn();
+  emitLink();
+
+  links.onOpen(listener);
+
+  expect(listener).toHaveBeenCalledWith(LINK_URL);
+});
+
+it('reports a held link once', () => {
+  const links = createLinkSource();
+  const listener = jest.fn();
+  emitLink();
+
+  links.onOpen(listener)();
+  links.onOpen(listener);
+
+  expect(listener).toHaveBeenCalledTimes(1);
 });
