@@ -1,39 +1,98 @@
-import { render } from '@testing-library/react-native';
-import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { DateTimePicker } from '../DateTimePicker';
 
-jest.mock('react-native-modal-datetime-picker', () => jest.fn(() => null));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 
-function renderPicker(mode, value) {
-  const onConfirm = jest.fn();
-  render(
-    <DateTimePicker
-      visible
-      label="Due"
-      mode={mode}
-      value={value}
-      onConfirm={onConfirm}
-      onCancel={jest.fn()}
-    />,
-  );
-  return { onConfirm, modalProps: DateTimePickerModal.mock.lastCall[0] };
+const CHOSEN_DATE = new Date(2027, 2, 28, 23, 5);
+
+function renderPicker(mode = 'date', value = '2027-03-01') {
+  const props = { label: 'Due', mode, value, onConfirm: jest.fn(), onCancel: jest.fn() };
+  render(<DateTimePicker visible {...props} />);
+  return props;
 }
 
-it('opens a date at local noon, which daylight saving never skips', () => {
-  expect(renderPicker('date', '2027-03-28').modalProps.date).toEqual(new Date(2027, 2, 28, 12));
+function getDialogOptions() {
+  return DateTimePickerAndroid.open.mock.lastCall[0];
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+describe('on Android', () => {
+  beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
+
+  it('opens a date at local noon, which daylight saving never skips', () => {
+    renderPicker('date', '2027-03-28');
+
+    expect(getDialogOptions().value).toEqual(new Date(2027, 2, 28, 12));
+  });
+
+  it('opens a time on a fixed day without an offset change', () => {
+    renderPicker('time', '02:30');
+
+    expect(getDialogOptions().value).toEqual(new Date(2001, 0, 10, 2, 30));
+  });
+
+  it.each([
+    ['date', '2027-03-01', '2027-03-28'],
+    ['time', '09:00', '23:05'],
+  ])('confirms the local %s as a wall-clock string', (mode, value, expectedValue) => {
+    const { onConfirm } = renderPicker(mode, value);
+
+    getDialogOptions().onValueChange({}, CHOSEN_DATE);
+
+    expect(onConfirm).toHaveBeenCalledWith(expectedValue);
+  });
+
+  it('cancels when the dialog is dismissed', () => {
+    const { onCancel } = renderPicker();
+
+    getDialogOptions().onDismiss();
+
+    expect(onCancel).toHaveBeenCalled();
+  });
+
+  it('does not reset the open dialog when the form renders again', () => {
+    const props = renderPicker();
+
+    screen.rerender(<DateTimePicker visible {...props} onCancel={jest.fn()} />);
+
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+  });
+
+  it('closes the dialog when it unmounts', () => {
+    renderPicker('time', '09:00');
+
+    screen.unmount();
+
+    expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('time');
+  });
 });
 
-it('opens a time on a fixed day without an offset change', () => {
-  expect(renderPicker('time', '02:30').modalProps.date).toEqual(new Date(2001, 0, 10, 2, 30));
-});
+describe('on iOS', () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    jest.useFakeTimers();
+  });
+  afterEach(() => jest.useRealTimers());
 
-it.each([
-  ['date', '2027-03-01', '2027-03-28'],
-  ['time', '09:00', '23:05'],
-])('confirms the local %s as a wall-clock string', (mode, value, expectedValue) => {
-  const { modalProps, onConfirm } = renderPicker(mode, value);
+  it('confirms the chosen date with Done', () => {
+    const { onConfirm } = renderPicker();
 
-  modalProps.onConfirm(new Date(2027, 2, 28, 23, 5));
+    act(() => SystemPicker.mock.lastCall[0].onValueChange({}, CHOSEN_DATE));
+    fireEvent.press(screen.getByText('Done'));
 
-  expect(onConfirm).toHaveBeenCalledWith(expectedValue);
+    expect(onConfirm).toHaveBeenCalledWith('2027-03-28');
+  });
+
+  it('does not pass the deprecated onChange to the system picker', () => {
+    renderPicker();
+
+    expect(SystemPicker.mock.lastCall[0]).not.toHaveProperty('onChange');
+  });
 });
