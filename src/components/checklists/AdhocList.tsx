@@ -16,6 +16,7 @@ import { startRun } from '../../services/runs';
 import { spacing } from '../../styles/metrics';
 import { formatCount, includesSearchText, joinDetails } from '../../utils/text';
 import { EmptyState } from '../ui/EmptyState';
+import { KeyboardPaddedScrollView } from '../ui/KeyboardPaddedScrollView';
 import { ListGroupItem } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';
@@ -83,8 +84,7 @@ export function AdhocList(): ReactElement {
         data={rows}
         keyExtractor={({ template }) => template.id}
         refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        renderScrollComponent={KeyboardPaddedScrollView}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={listStyles.listContent}
         renderItem={({ item, index }) => (

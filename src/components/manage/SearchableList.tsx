@@ -5,6 +5,7 @@ import { Search } from 'react-native-feather/icons/Search';
 import { spacing } from '../../styles/metrics';
 import { includesSearchText } from '../../utils/text';
 import { EmptyState } from '../ui/EmptyState';
+import { KeyboardPaddedScrollView } from '../ui/KeyboardPaddedScrollView';
 import { ListGroupItem } from '../ui/ListGroup';
 import { MIN_SEARCHABLE_ITEM_COUNT, SearchField } from '../ui/SearchField';
 
@@ -40,8 +41,7 @@ export function SearchableList<Item>({
       <FlashList
         data={matches}
         keyExtractor={getKey}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        renderScrollComponent={KeyboardPaddedScrollView}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         renderItem={({ item, index }) => (

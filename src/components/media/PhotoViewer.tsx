@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, StatusBar, StyleSheet, View } from 'react-native';
 import { ChevronLeft } from 'react-native-feather/icons/ChevronLeft';
 import { ChevronRight } from 'react-native-feather/icons/ChevronRight';
 import { Trash2 } from 'react-native-feather/icons/Trash2';
@@ -56,6 +56,7 @@ export function PhotoViewer<Photo extends MediaSource>({
       onRequestClose={onClose}
     >
       <ColorSchemeContext value="dark">
+        <StatusBar barStyle="light-content" />
         <GestureHandlerRootView
           style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
         >

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { type RefreshControlProps, StyleSheet } from 'react-native';
 import { spacing } from '../../styles/metrics';
+import { KeyboardPaddedScrollView } from '../ui/KeyboardPaddedScrollView';
 import { Column, Row } from '../ui/Layout';
 import { ListCell } from '../ui/ListCell';
 import { ListGroupItem } from '../ui/ListGroup';
@@ -35,8 +36,7 @@ export function GroupedList<Item extends { id: string }>({
     <FlashList
       data={rows}
       keyExtractor={({ group, item }) => `${group.key}:${item.id}`}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      renderScrollComponent={KeyboardPaddedScrollView}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       refreshControl={refreshControl}

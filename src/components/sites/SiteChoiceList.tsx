@@ -12,6 +12,7 @@ import { spacing } from '../../styles/metrics';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
+import { KeyboardPaddedScrollView } from '../ui/KeyboardPaddedScrollView';
 import { Row } from '../ui/Layout';
 import { ListGroupItem } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -112,8 +113,7 @@ export function SiteChoiceList({
       keyExtractor={item => item.key}
       getItemType={item => item.kind}
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      renderScrollComponent={KeyboardPaddedScrollView}
       contentContainerStyle={styles.content}
       ListEmptyComponent={
         <EmptyState icon={Search} title="No site matches" message="Try another site or region." />

@@ -8,6 +8,7 @@ import type { TaskListState } from '../../hooks/tasks/useTaskList';
 import { spacing } from '../../styles/metrics';
 import { formatCount, joinDetails } from '../../utils/text';
 import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
+import { KeyboardPaddedScrollView } from '../ui/KeyboardPaddedScrollView';
 import { Skeleton } from '../ui/Skeleton';
 import { NoTasksState } from './NoTasksState';
 import { TaskCard } from './TaskCard';
@@ -35,8 +36,7 @@ export function TaskList({ list, onShowSite }: TaskListProps): ReactElement {
       extraData={list.commentCounts}
       keyExtractor={task => task.id}
       refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      renderScrollComponent={KeyboardPaddedScrollView}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       onEndReached={list.loadNextPage}
