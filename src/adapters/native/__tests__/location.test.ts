@@ -25,13 +25,10 @@ beforeEach(() => {
   jest.replaceProperty(Platform, 'OS', 'android');
 });
 
-it('watches with high accuracy and no distance filter', () => {
+it.each([{ enableHighAccuracy: true }, { distanceFilter: 0 }])('watches with %j', option => {
   startWatch();
 
-  expect(Geolocation.watchPosition.mock.lastCall[2]).toMatchObject({
-    enableHighAccuracy: true,
-    distanceFilter: 0,
-  });
+  expect(Geolocation.watchPosition.mock.lastCall[2]).toMatchObject(option);
 });
 
 it.each([true, false])('reports a position whose mocked flag is %s', mocked => {

@@ -28,7 +28,7 @@ jest.mock('@notifee/react-native', () => ({
 const TARGET = { destination: 'task', orgId: 'org', siteId: 'site', docId: 'task' };
 const ALERT = { id: 'alert', title: 'New task', body: 'Keep below <5 °C', target: TARGET };
 const NOTIFICATION = { id: 'alert', data: { target: JSON.stringify(TARGET) } };
-const STATUS = { title: 'On shift', body: '', startedAtMs: 1 };
+const NOTICE = { title: 'On shift', body: '', startedAtMs: 1 };
 
 function pressInBackground(notification = NOTIFICATION) {
   const [handleEvent] = notifee.onBackgroundEvent.mock.lastCall;
@@ -57,13 +57,24 @@ it('reports the same token after a restart', async () => {
   expect(onToken.mock.calls).toEqual([[expect.any(String)], onToken.mock.calls[0]]);
 });
 
-it('shows an alert with a channel, the small icon and a press action', async () => {
+it('shows an alert in the channel that it creates', async () => {
   await createPushService().showAlert(ALERT);
 
-  expect(notifee.displayNotification.mock.lastCall[0].android).toMatchObject({
-    channelId: notifee.createChannel.mock.lastCall[0].id,
-    smallIcon: 'ic_notification',
-    pressAction: { id: 'default' },
+  const [channel] = notifee.createChannel.mock.lastCall;
+  expect(notifee.displayNotification.mock.lastCall[0].android.channelId).toBe(channel.id);
+});
+
+it("shows an alert with the app's notification icon", async () => {
+  await createPushService().showAlert(ALERT);
+
+  expect(notifee.displayNotification.mock.lastCall[0].android.smallIcon).toBe('ic_notification');
+});
+
+it('makes a tap on an alert open the app', async () => {
+  await createPushService().showAlert(ALERT);
+
+  expect(notifee.displayNotification.mock.lastCall[0].android.pressAction).toEqual({
+    id: 'default',
   });
 });
 
@@ -126,11 +137,11 @@ it('keeps a reminder whose alarm is due and has not fired', async () => {
   expect(notifee.cancelTriggerNotifications.mock.calls).toEqual([[['future']]]);
 });
 
-it('starts the service once for a repeated status', async () => {
+it('starts the service once for a repeated notice', async () => {
   const push = createPushService();
 
-  await push.setOnShiftNotice(STATUS);
-  await push.setOnShiftNotice({ ...STATUS });
+  await push.setOnShiftNotice(NOTICE);
+  await push.setOnShiftNotice({ ...NOTICE });
 
   expect(notifee.displayNotification.mock.calls).toMatchObject([
     [{ android: { asForegroundService: true } }],
@@ -140,7 +151,7 @@ it('starts the service once for a repeated status', async () => {
 it('does not start the service from the background', async () => {
   AppState.currentState = 'background';
 
-  await createPushService().setOnShiftNotice(STATUS);
+  await createPushService().setOnShiftNotice(NOTICE);
 
   expect(notifee.displayNotification).not.toHaveBeenCalled();
 });
@@ -152,5 +163,13 @@ it("ends the service's task on clear", async () => {
   await push.clear();
 
   await expect(ended).resolves.toBeUndefined();
+});
+
+it('stops the service on clear', async () => {
+  const push = createPushService();
+  await push.setOnShiftNotice(NOTICE);
+
+  await push.clear();
+
   expect(notifee.stopForegroundService).toHaveBeenCalled();
 });
