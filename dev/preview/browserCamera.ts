@@ -1,5 +1,5 @@
 import type { Camera } from '../../src/adapters/types';
-import { AppError } from '../../src/utils/errors';
+import { CodedError } from '../../src/utils/errors';
 import type { SimulatedDevice } from '../standIns/simulatedDevice';
 
 const PHOTO_WIDTH = 2016;
@@ -28,7 +28,7 @@ export function createBrowserCamera(device: SimulatedDevice): Camera {
     async takePhoto() {
       const { camera } = device.getState();
       if (camera === 'broken') {
-        throw new AppError('camera_unavailable', 'simulated camera is broken');
+        throw new CodedError('camera_unavailable', 'simulated camera is broken');
       }
       if (camera === 'cancelled') {
         return null;

@@ -3,7 +3,7 @@ import {
   type AnswerTarget,
   buildRunFormRows,
   type RunFormRow,
-} from '../../src/database/queries/runForm';
+} from '../../src/database/projections/runForm';
 import { findRunDetail } from '../../src/database/queries/runs';
 import { findTemplateWithItems } from '../../src/database/queries/templateEditing';
 import { type Run, runs } from '../../src/database/schema/runs';

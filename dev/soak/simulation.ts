@@ -1,7 +1,7 @@
 import { MAX_ATTEMPT_COUNT } from '../../src/config/sync';
 import { requeueGroup } from '../../src/services/sync/queue';
 import { createTask } from '../../src/services/tasks';
-import { AppError, TransportError } from '../../src/utils/errors';
+import { CodedError, TransportError } from '../../src/utils/errors';
 import { createRandom, type Random } from '../sampleData/random';
 import { CHECKLIST_STEPS } from './checklistSteps';
 import { createDevice, type Device } from './device';
@@ -51,10 +51,10 @@ async function doWork({ random, log }: Simulation, device: Device): Promise<void
   try {
     await WORK_STEPS[name].run({ device, random, site, text: `Line ${log.length}` });
   } catch (error) {
-    if (!(error instanceof AppError || error instanceof StepSkippedError)) {
+    if (!(error instanceof CodedError || error instanceof StepSkippedError)) {
       throw error;
     }
-    log.push(`    not possible: ${error instanceof AppError ? error.code : 'nothing to act on'}`);
+    log.push(`    not possible: ${error instanceof CodedError ? error.code : 'nothing to act on'}`);
   }
   await device.recordEntries();
 }

@@ -5,7 +5,7 @@ import type { SimulatedDevice } from './simulatedDevice';
 export const SIMULATED_PUSH_TOKEN = 'simulated-installation';
 
 /** Puts `alert` in the tray, in place of any with the same id. Returns false if it is blocked. */
-export function postAlert(device: SimulatedDevice, alert: PushAlert): boolean {
+function postAlert(device: SimulatedDevice, alert: PushAlert): boolean {
   const { alerts, permissions } = device.getState();
   if (permissions.notifications !== 'granted') {
     return false;

@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js';
 import type { Adapters, Camera, SqlDriver } from '../../src/adapters/types';
-import { AppError } from '../../src/utils/errors';
+import { CodedError } from '../../src/utils/errors';
 import { createDeviceAdapters } from '../standIns/deviceAdapters';
 import { createMemoryFileStore, createMemoryTokenStore } from '../standIns/memoryStores';
 import { createSimulatedDevice, type SimulatedDevice } from '../standIns/simulatedDevice';
@@ -17,7 +17,7 @@ function createMemoryCamera(device: SimulatedDevice): Camera {
     async takePhoto() {
       const { camera } = device.getState();
       if (camera === 'broken') {
-        throw new AppError('camera_unavailable', 'simulated camera is broken');
+        throw new CodedError('camera_unavailable', 'simulated camera is broken');
       }
       return camera === 'cancelled' ? null : 'file:///cache/photo.jpg';
     },

@@ -13,6 +13,8 @@ export const MAX_EMAIL_LENGTH = 254;
 export const MAX_INVITE_COUNT = 50;
 export const RESET_CODE_LIFETIME_MINUTES = 30;
 export const MAX_IMPORT_FILE_BYTES = 1_000_000;
+export const MAX_REPORT_DAY_COUNT = 92;
+export const MAX_PAY_PERIOD_DAY_COUNT = 35;
 export const DELETION_DELAY_DAYS = 14;
 /** Android refuses more pending triggers than this. */
 export const MAX_REMINDER_COUNT = 50;

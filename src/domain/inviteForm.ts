@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MAX_EMAIL_LENGTH, MAX_INVITE_COUNT } from '../config/limits';
 import type { Schemas } from '../types/api';
 import { EMAIL_PATTERN } from './accountForms';
+import { memberAccessSchema } from './memberForms';
 
 export interface EmailList {
   /** In lower case, without duplicates. */
@@ -77,17 +78,10 @@ const emailListSchema = z
     return emailList.emails;
   });
 
-export const newInviteSchema = z
-  .object({
-    emails: emailListSchema,
-    role: z.enum(['worker', 'supervisor', 'admin']),
-    siteIds: z.array(z.string()),
-    teamIds: z.array(z.string()),
-  })
-  .refine(({ role, siteIds }) => role === 'admin' || siteIds.length > 0, {
-    path: ['siteIds'],
-    message: 'Choose at least one site',
-  });
+export const newInviteSchema = memberAccessSchema.safeExtend({
+  emails: emailListSchema,
+  teamIds: z.array(z.string()),
+});
 
 export type InviteFormValues = z.input<typeof newInviteSchema>;
 export type InviteFormOutput = z.output<typeof newInviteSchema>;

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import type { ReportPeriod } from './reportPeriod';
+import type { Period } from './period';
 import { addDaysToDate } from './siteTime';
 
 export const MAX_PACK_DAY_COUNT = 92;
 export const PACK_LIFETIME_HOURS = 48;
 
-export interface PackValues extends ReportPeriod {
+export interface PackValues extends Period {
   siteId: string;
 }
 

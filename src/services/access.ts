@@ -2,7 +2,7 @@ import type { Connection } from '../database/client';
 import { findActiveMember } from '../database/queries/organisation';
 import type { Member } from '../database/schema/organisation';
 import { isManager } from '../domain/permissions';
-import { AppError } from '../utils/errors';
+import { CodedError } from '../utils/errors';
 import type { WriteContext } from './writeContext';
 
 export async function getCaller(
@@ -11,13 +11,13 @@ export async function getCaller(
 ): Promise<Member> {
   const member = await findActiveMember(connection, orgId, userId);
   if (!member) {
-    throw new AppError('forbidden', `userId ${userId} is not a member of orgId ${orgId}`);
+    throw new CodedError('forbidden', `userId ${userId} is not a member of orgId ${orgId}`);
   }
   return member;
 }
 
 export async function requireManager(connection: Connection, context: WriteContext): Promise<void> {
   if (!isManager(await getCaller(connection, context))) {
-    throw new AppError('forbidden', `userId ${context.userId} is not a supervisor or an admin`);
+    throw new CodedError('forbidden', `userId ${context.userId} is not a supervisor or an admin`);
   }
 }

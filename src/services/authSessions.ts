@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import type { Adapters, StoredTokens, TokenStore } from '../adapters/types';
 import type { Schemas } from '../types/api';
-import { AppError, getErrorCode, isUnauthorized } from '../utils/errors';
+import { CodedError, getErrorCode, isUnauthorized } from '../utils/errors';
 import { sendRequest } from './api/transport';
 
 export type SignInRequest =
@@ -92,9 +92,9 @@ export async function checkServer(serverUrl: string): Promise<void> {
       return;
     }
   } catch (error) {
-    if (!(error instanceof AppError) || error.code === 'server_failure') {
+    if (!(error instanceof CodedError) || error.code === 'server_failure') {
       throw error;
     }
   }
-  throw new AppError('server_not_found', `no Shiftproof API answered at ${serverUrl}`);
+  throw new CodedError('server_not_found', `no Shiftproof API answered at ${serverUrl}`);
 }

@@ -4,7 +4,7 @@ import type { Connection } from '../database/client';
 import { findIncident } from '../database/queries/incidents';
 import { incidents } from '../database/schema/handovers';
 import { getIncidentTitle, type IncidentFormValues } from '../domain/incidents';
-import { AppError } from '../utils/errors';
+import { CodedError } from '../utils/errors';
 import { requireManager } from './access';
 import { deleteFormDraft } from './formDrafts';
 import type { CapturedMedia } from './media/capture';
@@ -30,7 +30,7 @@ export async function insertIncident(
 ): Promise<void> {
   if (photos.length > MAX_PHOTO_COUNT) {
     const message = `photos must have at most ${MAX_PHOTO_COUNT} items, got ${photos.length}`;
-    throw new AppError('media_limit_reached', message);
+    throw new CodedError('media_limit_reached', message);
   }
   if (await findIncident(transaction, id)) {
     return;
@@ -72,7 +72,7 @@ export function resolveIncident(
     await requireManager(transaction, context);
     const incident = await findIncident(transaction, incidentId);
     if (!incident) {
-      throw new AppError('not_found', `incident ${incidentId} is not on this device`);
+      throw new CodedError('not_found', `incident ${incidentId} is not on this device`);
     }
     await deleteFormDraft(transaction, 'incidentResolution', incidentId);
     if (incident.resolved) {

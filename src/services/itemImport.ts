@@ -2,7 +2,7 @@ import type { PickedFile } from '../adapters/types';
 import { MAX_IMPORT_FILE_BYTES } from '../config/limits';
 import type { Worksheet } from '../domain/itemImport/items';
 import type { Schemas } from '../types/api';
-import { AppError } from '../utils/errors';
+import { CodedError } from '../utils/errors';
 import type { ApiClient } from './api/client';
 
 /** Has the server read a CSV or XLSX file into rows. The server stores nothing. */
@@ -12,7 +12,7 @@ export async function readSheets(
   file: PickedFile,
 ): Promise<Worksheet[]> {
   if (file.sizeBytes !== null && file.sizeBytes > MAX_IMPORT_FILE_BYTES) {
-    throw new AppError(
+    throw new CodedError(
       'import_too_large',
       `sizeBytes must be at most ${MAX_IMPORT_FILE_BYTES}, got ${file.sizeBytes}`,
     );

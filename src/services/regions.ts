@@ -1,6 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import { type Region, regions, sites } from '../database/schema/organisation';
-import { AppError } from '../utils/errors';
+import { CodedError } from '../utils/errors';
 import { enqueueChange } from './sync/enqueue';
 import type { WriteContext } from './writeContext';
 
@@ -36,7 +36,7 @@ export function deleteRegion(context: WriteContext, region: Region): Promise<voi
       .where(and(eq(sites.orgId, context.orgId), eq(sites.regionId, region.id)))
       .get();
     if (site) {
-      throw new AppError('region_in_use', `regionId ${region.id} still has site ${site.id}`);
+      throw new CodedError('region_in_use', `regionId ${region.id} still has site ${site.id}`);
     }
     await transaction.delete(regions).where(eq(regions.id, region.id));
     await enqueueChange(transaction, context, {

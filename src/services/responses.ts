@@ -1,16 +1,15 @@
 import { eq } from 'drizzle-orm';
 import type { Connection } from '../database/client';
-import { deleteLocalValue, saveLocalValue } from '../database/queries/localValues';
-import { listMedia } from '../database/queries/media';
 import {
   type AnswerDraft,
   type AnswerDrafts,
   type AnswerTarget,
   type DraftField,
-  getAnswerDrafts,
-  getDraftsKey,
   hasInvalidNumber,
-} from '../database/queries/runForm';
+} from '../database/projections/runForm';
+import { deleteLocalValue, saveLocalValue } from '../database/queries/localValues';
+import { listMedia } from '../database/queries/media';
+import { getAnswerDrafts, getDraftsKey } from '../database/queries/runForm';
 import type { Media } from '../database/schema/media';
 import { responses } from '../database/schema/runs';
 import { parseDecimal } from '../domain/decimal';

@@ -1,8 +1,10 @@
 import { eq } from 'drizzle-orm';
 import { v4 as uuidV4 } from 'uuid';
 import type { Connection } from '../database/client';
-import { buildRunFormRows, getAnswerDrafts, listProblemIndexes } from '../database/queries/runForm';
-import { findRunDetail, type RunDetail } from '../database/queries/runs';
+import type { RunDetail } from '../database/projections/runAnswers';
+import { buildRunFormRows, listProblemIndexes } from '../database/projections/runForm';
+import { getAnswerDrafts } from '../database/queries/runForm';
+import { findRunDetail } from '../database/queries/runs';
 import type { Site } from '../database/schema/organisation';
 import { type Run, runs } from '../database/schema/runs';
 import { tasks } from '../database/schema/tasks';
@@ -12,7 +14,7 @@ import { deriveDailyRunId } from '../domain/ids';
 import { planCorrectiveTasks } from '../domain/runResults';
 import { getSiteDate } from '../domain/siteTime';
 import type { LocationFix, Schemas } from '../types/api';
-import { AppError } from '../utils/errors';
+import { CodedError } from '../utils/errors';
 import { deleteFormDraft } from './formDrafts';
 import { commitDrafts } from './responses';
 import { enqueueChange } from './sync/enqueue';
@@ -42,7 +44,7 @@ function buildLocationColumns(
 async function getRunDetail(connection: Connection, runId: string): Promise<RunDetail> {
   const detail = await findRunDetail(connection, runId);
   if (!detail) {
-    throw new AppError('not_found', `run ${runId} or its template version is not stored`);
+    throw new CodedError('not_found', `run ${runId} or its template version is not stored`);
   }
   return detail;
 }
@@ -109,7 +111,7 @@ export function startRun(context: WriteContext, input: RunStartInput): Promise<s
     }
     const templateVersionId = template.currentVersionId;
     if (templateVersionId === null) {
-      throw new AppError('not_found', `template ${template.id} has no current version`);
+      throw new CodedError('not_found', `template ${template.id} has no current version`);
     }
     const fields = { templateVersionId, schedule, forDate, startedAt: now.toISOString() };
     await transaction.insert(runs).values({

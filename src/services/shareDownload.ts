@@ -1,5 +1,5 @@
 import type { DownloadRequest, ShareSheet } from '../adapters/types';
-import { AppError } from '../utils/errors';
+import { CodedError } from '../utils/errors';
 import type { ApiClient } from './api/client';
 import { createResponseError, getRequestUrl } from './api/transport';
 
@@ -32,7 +32,7 @@ async function downloadFile(
   mimeType: string,
 ): Promise<string> {
   const response = await shareSheet.download(request).catch((error: unknown) => {
-    throw new AppError('download_failed', `${request.url} was not downloaded: ${String(error)}`);
+    throw new CodedError('download_failed', `${request.url} was not downloaded: ${String(error)}`);
   });
   const { status, contentType, errorBody } = response;
   if (status === 200 && contentType.startsWith(mimeType)) {

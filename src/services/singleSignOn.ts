@@ -2,7 +2,7 @@ import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync } from 'expo-c
 import { v4 as uuidV4 } from 'uuid';
 import type { SystemBrowser } from '../adapters/types';
 import type { Schemas } from '../types/api';
-import { AppError } from '../utils/errors';
+import { CodedError } from '../utils/errors';
 import { getQueryParameter } from '../utils/urls';
 import { sendRequest } from './api/transport';
 
@@ -18,7 +18,7 @@ async function createCodeChallenge(codeVerifier: string): Promise<string> {
 
 function readCode(returnedUrl: string | null): string {
   if (returnedUrl === null) {
-    throw new AppError('sso_cancelled', 'the browser was closed before it returned');
+    throw new CodedError('sso_cancelled', 'the browser was closed before it returned');
   }
   const code = getQueryParameter(returnedUrl, 'code');
   if (code) {
@@ -26,7 +26,7 @@ function readCode(returnedUrl: string | null): string {
   }
   const error = getQueryParameter(returnedUrl, 'error');
   const errorCode = CALLBACK_ERROR_CODES.find(knownCode => knownCode === error) ?? 'sso_failed';
-  throw new AppError(errorCode, `the callback returned error ${error}`);
+  throw new CodedError(errorCode, `the callback returned error ${error}`);
 }
 
 /**

@@ -2,14 +2,14 @@ import type { Connection } from '../database/client';
 import { findTask } from '../database/queries/tasks';
 import type { Task } from '../database/schema/tasks';
 import type { Schemas } from '../types/api';
-import { AppError } from '../utils/errors';
+import { CodedError } from '../utils/errors';
 import { enqueueChange } from './sync/enqueue';
 import type { WriteContext } from './writeContext';
 
 export async function getTask(connection: Connection, taskId: string): Promise<Task> {
   const task = await findTask(connection, taskId);
   if (!task) {
-    throw new AppError('not_found', `task ${taskId} is not on this device`);
+    throw new CodedError('not_found', `task ${taskId} is not on this device`);
   }
   return task;
 }

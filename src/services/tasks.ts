@@ -3,16 +3,17 @@ import { MAX_PHOTO_COUNT } from '../config/limits';
 import type { Connection } from '../database/client';
 import { listMedia } from '../database/queries/media';
 import { findActiveMember } from '../database/queries/organisation';
-import { canTakeTask, findTaskRecord } from '../database/queries/taskRecord';
+import { findTaskRecord } from '../database/queries/taskRecord';
 import { findTask } from '../database/queries/tasks';
 import type { Media } from '../database/schema/media';
 import { type Task, tasks } from '../database/schema/tasks';
 import { canAccessSite } from '../domain/permissions';
 import type { TaskFormValues } from '../domain/taskForm';
+import { canTakeTask } from '../domain/taskHistory';
 import { getTaskActor, planStatusMoves } from '../domain/taskStatus';
 import type { LocationFix } from '../types/api';
 import { hasFields } from '../utils/changedFields';
-import { AppError } from '../utils/errors';
+import { CodedError } from '../utils/errors';
 import { getCaller, requireManager } from './access';
 import { insertComment, type NewComment } from './comments';
 import { deleteFormDraft } from './formDrafts';
@@ -98,7 +99,7 @@ export function editTask(
       const assignee = await findActiveMember(transaction, task.orgId, changes.assigneeId);
       if (!assignee || !canAccessSite(assignee, task.siteId)) {
         const message = `assigneeId ${changes.assigneeId} has no access to siteId ${task.siteId}`;
-        throw new AppError('assignee_unavailable', message);
+        throw new CodedError('assignee_unavailable', message);
       }
     }
     if (hasFields(changes)) {
@@ -114,7 +115,7 @@ export function takeTask(context: WriteContext, taskId: string): Promise<void> {
       return;
     }
     if (!record || !canTakeTask(record, context.userId)) {
-      throw new AppError('task_already_assigned', `task ${taskId} is not unassigned or carried`);
+      throw new CodedError('task_already_assigned', `task ${taskId} is not unassigned or carried`);
     }
     await updateTask(transaction, context, record.task, { assigneeId: context.userId });
   });
@@ -123,7 +124,7 @@ export function takeTask(context: WriteContext, taskId: string): Promise<void> {
 async function checkPhotoEvidence(connection: Connection, task: Task): Promise<void> {
   if (task.source === 'corrective' && (await listMedia(connection, [task.id])).length === 0) {
     const message = `corrective task ${task.id} needs a photo before status done`;
-    throw new AppError('task_photo_required', message);
+    throw new CodedError('task_photo_required', message);
   }
 }
 
@@ -144,7 +145,7 @@ export function changeTaskStatus(
     const moves = planStatusMoves(task.status, status, actor);
     if (moves.length === 0) {
       const message = `the caller may not move task ${taskId} from ${task.status} to ${status}`;
-      throw new AppError('invalid_status_transition', message);
+      throw new CodedError('invalid_status_transition', message);
     }
     const changes: Partial<Task> = { status, statusUpdatedAt: changedAt, updatedAt: changedAt };
     const locationFix = status === 'done' ? request.locationFix : null;
@@ -180,7 +181,10 @@ export function addTaskPhoto(
     const task = await getTask(transaction, taskId);
     const photoCount = (await listMedia(transaction, [taskId])).length;
     if (photoCount >= MAX_PHOTO_COUNT) {
-      throw new AppError('media_limit_reached', `task ${taskId} already has ${photoCount} photos`);
+      throw new CodedError(
+        'media_limit_reached',
+        `task ${taskId} already has ${photoCount} photos`,
+      );
     }
     await attachMedia(transaction, context, photo, {
       siteId: task.siteId,
@@ -195,10 +199,10 @@ export function removeTaskPhoto(context: WriteContext, photo: Media): Promise<vo
   return context.database.write(async transaction => {
     const task = await getTask(transaction, photo.parentId);
     if (photo.authorId !== context.userId) {
-      throw new AppError('forbidden', `media ${photo.id} belongs to another user`);
+      throw new CodedError('forbidden', `media ${photo.id} belongs to another user`);
     }
     if (task.status === 'done') {
-      throw new AppError('evidence_locked', `media ${photo.id} is evidence of task ${task.id}`);
+      throw new CodedError('evidence_locked', `media ${photo.id} is evidence of task ${task.id}`);
     }
     await removeMedia(transaction, context, photo, getTaskLabel(task));
   });

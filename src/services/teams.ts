@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { type Team, teams } from '../database/schema/organisation';
 import { toggleValue } from '../utils/arrays';
 import { getChangedFields, hasFields } from '../utils/changedFields';
-import { AppError } from '../utils/errors';
+import { CodedError } from '../utils/errors';
 import { enqueueChange } from './sync/enqueue';
 import type { WriteContext } from './writeContext';
 
@@ -40,7 +40,7 @@ function changeTeam(
   return context.database.write(async transaction => {
     const team = await transaction.select().from(teams).where(eq(teams.id, teamId)).get();
     if (!team) {
-      throw new AppError('not_found', `teamId ${teamId} is not in the database`);
+      throw new CodedError('not_found', `teamId ${teamId} is not in the database`);
     }
     const details = change(team);
     const changes = getChangedFields<TeamDetails>(team, details);

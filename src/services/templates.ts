@@ -7,7 +7,7 @@ import { type Template, templates, templateVersions } from '../database/schema/t
 import { normalizeSettings, type TemplateSettings } from '../domain/templateForm';
 import type { Schemas, TemplateItem } from '../types/api';
 import { getChangedFields, hasFields } from '../utils/changedFields';
-import { AppError } from '../utils/errors';
+import { CodedError } from '../utils/errors';
 import { enqueueChange } from './sync/enqueue';
 import type { WriteContext } from './writeContext';
 
@@ -131,7 +131,7 @@ export function editTemplate(
   return context.database.write(async transaction => {
     const stored = await findTemplateWithItems(transaction, templateId);
     if (!stored) {
-      throw new AppError('not_found', `templateId ${templateId} is not in the database`);
+      throw new CodedError('not_found', `templateId ${templateId} is not in the database`);
     }
     if (hasFields(changes)) {
       await saveSettings(transaction, context, stored.template, changes);
@@ -163,7 +163,7 @@ export async function duplicateTemplate(
     findTemplateWithItems(connection, templateId),
   );
   if (!stored?.items) {
-    throw new AppError('not_found', `templateId ${templateId} has no items in the database`);
+    throw new CodedError('not_found', `templateId ${templateId} has no items in the database`);
   }
   const name = createCopyName(stored.template.name);
   await createTemplate(context, copyId, {

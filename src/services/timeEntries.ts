@@ -18,7 +18,7 @@ import {
   isClockOutMissed,
 } from '../domain/workSession';
 import type { LocationFix } from '../types/api';
-import { AppError } from '../utils/errors';
+import { CodedError } from '../utils/errors';
 import { insertHandover } from './handovers';
 import { enqueueChange } from './sync/enqueue';
 import type { WriteContext } from './writeContext';
@@ -54,7 +54,7 @@ function evaluateEvidence(site: Site, { locationFix, reason }: ClockEvidence): E
     return { ...location, reason: null };
   }
   if (!reason.trim()) {
-    throw new AppError('clock_reason_required', `reason is required for flags ${location.flags}`);
+    throw new CodedError('clock_reason_required', `reason is required for flags ${location.flags}`);
   }
   return { ...location, reason: reason.trim() };
 }
@@ -69,7 +69,7 @@ export function clockIn(context: WriteContext, input: ClockInInput): Promise<voi
     }
     const openSession = await findOpenWorkSession(transaction, context, input.reportedClockIn);
     if (openSession) {
-      throw new AppError('already_clocked_in', `clock-in ${openSession.clockIn.id} is open`);
+      throw new CodedError('already_clocked_in', `clock-in ${openSession.clockIn.id} is open`);
     }
     const evidence = evaluateEvidence(site, input);
     const deviceTime = context.timeProvider.now().toISOString();
@@ -102,7 +102,7 @@ function getClockOutTime({ workSession, departure }: ClockOutInput, now: Date): 
     return new Date(clockInMs + getElapsedMs(workSession.clockIn, now));
   }
   if (departure.statedTime.getTime() < clockInMs) {
-    throw new AppError(
+    throw new CodedError(
       'clock_out_before_clock_in',
       `statedTime must be at or after ${workSession.clockIn.deviceTime}`,
     );
@@ -172,7 +172,7 @@ export function clockOut(context: WriteContext, input: ClockOutInput): Promise<v
       return;
     }
     if (existingClockOut) {
-      throw new AppError('already_clocked_out', `clock-in ${clockInId} has a clock-out`);
+      throw new CodedError('already_clocked_out', `clock-in ${clockInId} has a clock-out`);
     }
     await insertClockOut(transaction, context, input);
     await insertHandover(transaction, context, {

@@ -20,7 +20,7 @@ type DeviceErrorCode =
 export type ErrorCode = Schemas['ErrorCode'] | TransportErrorCode | DeviceErrorCode;
 
 /** An expected failure. `message` is for developers; `describeError` words `code` for the user. */
-export class AppError extends Error {
+export class CodedError extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
@@ -30,7 +30,7 @@ export class AppError extends Error {
 }
 
 /** A definite refusal: a 4xx response with our API's error body. */
-export class RefusalError extends AppError {
+export class RefusalError extends CodedError {
   constructor(
     readonly status: number,
     code: Schemas['ErrorCode'],
@@ -40,7 +40,7 @@ export class RefusalError extends AppError {
   }
 }
 
-export class TransportError extends AppError {
+export class TransportError extends CodedError {
   constructor(
     code: TransportErrorCode,
     message: string,
@@ -50,7 +50,7 @@ export class TransportError extends AppError {
   }
 }
 
-/** Reads the code of an `AppError`, or of the plain copy of one that RTK Query stores. */
+/** Reads the code of an `CodedError`, or of the plain copy of one that RTK Query stores. */
 export function getErrorCode(error: unknown): string | undefined {
   const hasCode = typeof error === 'object' && error !== null && 'code' in error;
   return hasCode && typeof error.code === 'string' ? error.code : undefined;
@@ -70,7 +70,7 @@ export async function captureErrorCode(operation: () => Promise<void>): Promise<
     await operation();
     return null;
   } catch (error) {
-    if (error instanceof AppError) {
+    if (error instanceof CodedError) {
       return error.code;
     }
     console.error(error);

@@ -7,7 +7,7 @@ import {
   useCameraDevice,
   useCodeScanner,
 } from 'react-native-vision-camera';
-import { AppError } from '../../utils/errors';
+import { CodedError } from '../../utils/errors';
 import type { CodeScannerProps, Scan } from '../types';
 
 // `itf-14` and the GS1 DataBar types throw on Android. `itf` reads ITF-14 on both platforms.
@@ -67,7 +67,7 @@ export function CodeScanner({
   });
 
   const reportMissingDevice = useEffectEvent(() =>
-    onError(new AppError('camera_unavailable', 'useCameraDevice found no back camera')),
+    onError(new CodedError('camera_unavailable', 'useCameraDevice found no back camera')),
   );
   useEffect(() => {
     if (!device) {
@@ -90,7 +90,7 @@ export function CodeScanner({
       // A SurfaceView ignores the opacity and transforms of screen transitions.
       androidPreviewViewType="texture-view"
       onError={error =>
-        onError(new AppError('camera_unavailable', `${error.code}: ${error.message}`))
+        onError(new CodedError('camera_unavailable', `${error.code}: ${error.message}`))
       }
     />
   );

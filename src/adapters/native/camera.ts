@@ -1,7 +1,7 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import { unlink } from '@dr.pogodin/react-native-fs';
 import { launchCamera } from 'react-native-image-picker';
-import { AppError } from '../../utils/errors';
+import { CodedError } from '../../utils/errors';
 import type { Camera } from '../types';
 
 const ROTATION_DEGREES = 0;
@@ -23,7 +23,7 @@ export const camera: Camera = {
     }
     const uri = response.assets?.[0]?.uri;
     if (!uri) {
-      throw new AppError(
+      throw new CodedError(
         'camera_unavailable',
         `launchCamera returned no photo: errorCode=${response.errorCode}, errorMessage=${response.errorMessage}`,
       );

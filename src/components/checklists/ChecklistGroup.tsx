@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { ChecklistRow } from '../../hooks/checklists/checklistRows';
+import type { ChecklistRow } from '../../database/projections/checklistRows';
 import { useOpenChecklist } from '../../hooks/checklists/useOpenChecklist';
 import { ListGroup } from '../ui/ListGroup';
 import { ChecklistListRow } from './ChecklistListRow';

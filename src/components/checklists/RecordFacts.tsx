@@ -12,6 +12,7 @@ import { formatDuration } from '../../domain/timeFormat';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useMembers } from '../../hooks/sites/useMembers';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { MINUTE_MS } from '../../utils/durations';
 import { capitalize, formatCount, joinDetails } from '../../utils/text';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -20,7 +21,7 @@ interface RecordFactsProps {
   record: RunRecord;
 }
 
-const LATE_SYNC_MS = 15 * 60_000;
+const LATE_SYNC_MS = 15 * MINUTE_MS;
 
 function LocationRow({ run }: { run: Run }): ReactElement {
   const { getName } = useMembers();

@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { createRecordItems, type RecordItem } from '../../database/projections/recordItems';
 import type { RunRecord } from '../../database/queries/checklists';
 import { getRunSyncState } from '../../database/queries/runSync';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
-import { createRecordItems, type RecordItem } from '../../hooks/checklists/recordItems';
 import { spacing } from '../../styles/metrics';
 import { RunResultCard } from '../runs/RunResultCard';
 import { RunSyncBanner } from '../runs/RunSyncBanner';

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { MapPin } from 'react-native-feather/icons/MapPin';
 import type { Site } from '../../database/schema/organisation';
@@ -22,7 +23,7 @@ export function ClockOutLayout({
   children,
 }: ClockOutLayoutProps): ReactElement {
   const activeSiteId = useAppSelector(state => state.workspace.siteId);
-  const isDisabled = useDoubleTapGuard();
+  const isDisabled = useDoubleTapGuard(useIsFocused());
   return (
     <Screen
       header={<ScreenHeader title="Clock out" />}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { MAX_PACK_DAY_COUNT } from '../../domain/packForm';
-import { createRecentPeriod, type ReportPeriod } from '../../domain/reportPeriod';
+import { createRecentPeriod, type Period } from '../../domain/period';
 import type { PackForm } from '../../hooks/exports/usePackForm';
 import { useRecordSiteOptions } from '../../hooks/sites/useRecordSiteOptions';
 import { Chip } from '../ui/Chip';
@@ -23,7 +23,7 @@ export function PackFields({ form, today }: PackFieldsProps): ReactElement {
   const { fromDate, toDate } = useWatch({ control: form.control });
 
   // Each date's validity depends on the other, so both are validated after any change.
-  function changePeriod(changes: Partial<ReportPeriod>): void {
+  function changePeriod(changes: Partial<Period>): void {
     const period = { ...form.getValues(), ...changes };
     form.setValue('fromDate', period.fromDate);
     form.setValue('toDate', period.toDate);

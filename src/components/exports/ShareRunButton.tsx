@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Share } from 'react-native-feather/icons/Share';
+import type { RunDetail } from '../../database/projections/runAnswers';
 import { getRunSyncState } from '../../database/queries/runSync';
-import type { RunDetail } from '../../database/queries/runs';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useToast } from '../../hooks/app/useToast';
 import { useShareDownload } from '../../hooks/exports/useShareDownload';

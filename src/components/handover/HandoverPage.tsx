@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Check } from 'react-native-feather/icons/Check';
 import { findHandoverRecord, type HandoverRecord } from '../../database/queries/handovers';
@@ -41,7 +42,7 @@ function LoadedPage({
   const context = useWriteContext(handover.orgId);
   const { getName } = useMembers();
   const { showSuccess } = useToast();
-  const isDisabled = useDoubleTapGuard(delaysButton);
+  const isDisabled = useDoubleTapGuard(useIsFocused(), delaysButton);
   const isNew =
     isOnDevice &&
     handover.fromUserId !== context.userId &&

@@ -6,12 +6,13 @@ import { useNow } from '../../hooks/app/useNow';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useNextShift } from '../../hooks/home/useNextShift';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { DAY_MS } from '../../utils/durations';
 import { capitalize } from '../../utils/text';
 import { ReportIncidentButton } from './ReportIncidentButton';
 import { ShiftCardButton } from './ShiftCardButton';
 import { ShiftCardFrame } from './ShiftCardFrame';
 
-const COUNTDOWN_LIMIT_MS = 24 * 3_600_000;
+const COUNTDOWN_LIMIT_MS = DAY_MS;
 
 export function OffShiftCard(): ReactElement {
   const navigation = useNavigation();

@@ -1,27 +1,27 @@
 import { type ReactElement, useState } from 'react';
+import { MAX_REPORT_DAY_COUNT } from '../../config/limits';
 import {
   countPeriodDays,
   createRecentPeriod,
   findPeriodError,
-  MAX_REPORT_DAY_COUNT,
-  type ReportPeriod,
-} from '../../domain/reportPeriod';
+  type Period,
+} from '../../domain/period';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { DateTimeField } from '../ui/DateTimeField';
 import { Row } from '../ui/Layout';
 
 interface PeriodFormProps {
-  initialPeriod: ReportPeriod;
+  initialPeriod: Period;
   today: string;
-  onSubmit: (period: ReportPeriod) => void;
+  onSubmit: (period: Period) => void;
 }
 
 const PRESET_DAY_COUNTS = [7, 14, 30, 90];
 
 export function PeriodForm({ initialPeriod, today, onSubmit }: PeriodFormProps): ReactElement {
   const [period, setPeriod] = useState(initialPeriod);
-  const error = findPeriodError(period);
+  const error = findPeriodError(period, MAX_REPORT_DAY_COUNT);
   return (
     <>
       <Row wrap role="radiogroup" aria-label="Recent days">

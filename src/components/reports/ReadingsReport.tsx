@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Thermometer } from 'react-native-feather/icons/Thermometer';
 import { appendUnit, formatLimits } from '../../domain/answerFormat';
-import { listPeriodDates, type ReportPeriod } from '../../domain/reportPeriod';
+import { listPeriodDates, type Period } from '../../domain/period';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import type { Schemas } from '../../types/api';
@@ -16,7 +16,7 @@ import { ReadingsChart } from './ReadingsChart';
 
 interface ReadingsReportProps {
   readings: Schemas['ReadingsResponse'];
-  period: ReportPeriod;
+  period: Period;
 }
 
 function FailedReadingRow({ reading }: { reading: Schemas['FailedReading'] }): ReactElement {

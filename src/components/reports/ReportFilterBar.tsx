@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-feather/icons/Calendar';
 import { Clipboard } from 'react-native-feather/icons/Clipboard';
 import { MapPin } from 'react-native-feather/icons/MapPin';
-import { countPeriodDays, type ReportPeriod } from '../../domain/reportPeriod';
+import { countPeriodDays, type Period } from '../../domain/period';
 import { useSiteDate } from '../../hooks/checklists/useSiteDate';
 import type { ReportFilter } from '../../hooks/reports/useReportFilter';
 import { useRecordSiteOptions } from '../../hooks/sites/useRecordSiteOptions';
@@ -23,7 +23,7 @@ interface ReportFilterBarProps {
 const ALL_SITES = { value: null, label: 'All sites' };
 const ALL_TEMPLATES = { value: null, label: 'All checklists' };
 
-function describePeriod(period: ReportPeriod, today: string): string {
+function describePeriod(period: Period, today: string): string {
   const dayCount = countPeriodDays(period);
   if (dayCount === 1) {
     return formatShortDate(period.toDate);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { RunAnswer } from '../../database/queries/runs';
+import type { RunAnswer } from '../../database/projections/runAnswers';
 import { formatAnswer } from '../../domain/answerFormat';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useMembers } from '../../hooks/sites/useMembers';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { RunAnswer } from '../../database/queries/runs';
+import type { RunAnswer } from '../../database/projections/runAnswers';
 import { formatLimits } from '../../domain/answerFormat';
 import { useMembers } from '../../hooks/sites/useMembers';
 import type { TemplateItem } from '../../types/api';

@@ -5,7 +5,7 @@ import {
   type AnswerDraft,
   hasInvalidNumber,
   type RunFormRow,
-} from '../../database/queries/runForm';
+} from '../../database/projections/runForm';
 import { spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import type { TemplateItem } from '../../types/api';

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { type ScrollViewProps, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import type { AnswerDrafts, RunFormRow } from '../../database/queries/runForm';
+import type { AnswerDrafts, RunFormRow } from '../../database/projections/runForm';
 import { sizes, spacing } from '../../styles/metrics';
 import { Column } from '../ui/Layout';
 import { Typography } from '../ui/Typography';

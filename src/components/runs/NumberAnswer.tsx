@@ -1,6 +1,6 @@
 import { type ReactElement, useRef } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
-import { hasInvalidNumber } from '../../database/queries/runForm';
+import { hasInvalidNumber } from '../../database/projections/runForm';
 import { formatLimits } from '../../domain/answerFormat';
 import type { ResponseResult } from '../../domain/grading';
 import { useDraftText } from '../../hooks/runs/useDraftText';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
 import { PauseCircle } from 'react-native-feather/icons/PauseCircle';
-import type { RunForm } from '../../database/queries/runForm';
+import type { RunForm } from '../../database/projections/runForm';
 import { useAction } from '../../hooks/app/useAction';
 import { useWriteContext } from '../../hooks/app/useWriteContext';
 import { useMembers } from '../../hooks/sites/useMembers';

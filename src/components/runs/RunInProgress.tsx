@@ -8,7 +8,7 @@ import {
   listProblemIndexes,
   type RunForm,
   type RunFormRow,
-} from '../../database/queries/runForm';
+} from '../../database/projections/runForm';
 import { useRunEnding } from '../../hooks/runs/useRunEnding';
 import { formatCount } from '../../utils/text';
 import { Button } from '../ui/Button';

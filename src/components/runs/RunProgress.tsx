@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Check } from 'react-native-feather/icons/Check';
-import type { RunFormRow } from '../../database/queries/runForm';
+import type { RunFormRow } from '../../database/projections/runForm';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { ProgressBar } from '../ui/ProgressBar';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Check } from 'react-native-feather/icons/Check';
 import { PauseCircle } from 'react-native-feather/icons/PauseCircle';
 import { X } from 'react-native-feather/icons/X';
-import type { RunDetail } from '../../database/queries/runs';
+import type { RunDetail } from '../../database/projections/runAnswers';
 import { calculateScore } from '../../domain/runResults';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useMembers } from '../../hooks/sites/useMembers';

@@ -1,5 +1,5 @@
-import type { AnswerDraft, AnswerTarget } from '../../database/queries/runForm';
-import type { RunAnswer } from '../../database/queries/runs';
+import type { RunAnswer } from '../../database/projections/runAnswers';
+import type { AnswerDraft, AnswerTarget } from '../../database/projections/runForm';
 
 /** What each control of an item's card needs in order to show and change the user's answer. */
 export interface AnswerProps {

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { UserPlus } from 'react-native-feather/icons/UserPlus';
-import { canTakeTask, type TaskRecord } from '../../database/queries/taskRecord';
+import type { TaskRecord } from '../../database/queries/taskRecord';
+import { canTakeTask } from '../../domain/taskHistory';
 import { getTaskActor, listNextStatuses, planStatusMoves } from '../../domain/taskStatus';
 import { isTaskOpen } from '../../domain/tasks';
+import { useDoubleTapGuard } from '../../hooks/app/useDoubleTapGuard';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
-import { useIsNewlyShown } from '../../hooks/tasks/useIsNewlyShown';
 import { useTaskActions } from '../../hooks/tasks/useTaskActions';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
@@ -33,7 +34,7 @@ function TaskFooter({ record }: Pick<TaskDetailProps, 'record'>): ReactElement {
   const { take } = useTaskActions(task);
   const actor = getTaskActor(task, member);
   // "Mark done" is final, and it appears where "Take this task" or "Resume" was just tapped.
-  const isDoneDisabled = useIsNewlyShown(planStatusMoves(task.status, 'done', actor).length > 0);
+  const isDoneDisabled = useDoubleTapGuard(planStatusMoves(task.status, 'done', actor).length > 0);
   if (listNextStatuses(task.status, actor).length > 0) {
     return <TaskStatusBar record={record} isDoneDisabled={isDoneDisabled} />;
   }

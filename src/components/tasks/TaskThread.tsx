@@ -3,10 +3,10 @@ import type { TaskRecord } from '../../database/queries/taskRecord';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useMembers } from '../../hooks/sites/useMembers';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
-import { createThread } from '../../hooks/tasks/taskThread';
 import { Column } from '../ui/Layout';
 import { TextButton } from '../ui/TextButton';
 import { ThreadItemView } from './ThreadItemView';
+import { createThread } from './threadItems';
 
 interface TaskThreadProps {
   record: TaskRecord;

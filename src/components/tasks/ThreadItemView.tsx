@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useMembers } from '../../hooks/sites/useMembers';
-import type { ThreadItem } from '../../hooks/tasks/taskThread';
 import { radius, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Layout';
 import { Typography } from '../ui/Typography';
+import type { ThreadItem } from './threadItems';
 
 interface ThreadItemViewProps {
   item: ThreadItem;

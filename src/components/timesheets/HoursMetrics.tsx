@@ -3,6 +3,7 @@ import { Clock } from 'react-native-feather/icons/Clock';
 import { Flag } from 'react-native-feather/icons/Flag';
 import { formatHoursAndMinutes } from '../../domain/clockText';
 import type { Schemas } from '../../types/api';
+import { MINUTE_MS } from '../../utils/durations';
 import { formatCount } from '../../utils/text';
 import { Banner } from '../ui/Banner';
 import { Row } from '../ui/Layout';
@@ -27,7 +28,7 @@ export function HoursMetrics({ totals, onReviewPress }: HoursMetricsProps): Reac
         <MetricCard
           icon={Clock}
           label="Hours worked"
-          value={formatHoursAndMinutes(sumTotals('workedMinutes') * 60_000)}
+          value={formatHoursAndMinutes(sumTotals('workedMinutes') * MINUTE_MS)}
         />
         <MetricCard
           icon={Flag}

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement, ReactNode } from 'react';
 import { Clock } from 'react-native-feather/icons/Clock';
-import type { PayPeriod } from '../../domain/payPeriod';
+import type { Period } from '../../domain/period';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { useLocallyReviewedIds } from '../../hooks/timesheets/useLocallyReviewedIds';
 import { useReviewRefetch } from '../../hooks/timesheets/useReviewRefetch';
@@ -15,7 +15,7 @@ interface PersonHoursListProps {
   userId: string;
   siteId: string | null;
   /** Null while the chosen period is invalid. */
-  period: PayPeriod | null;
+  period: Period | null;
   filters: ReactNode;
 }
 

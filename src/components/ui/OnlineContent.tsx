@@ -3,6 +3,7 @@ import { CloudOff } from 'react-native-feather/icons/CloudOff';
 import { formatDuration } from '../../domain/timeFormat';
 import { useNow } from '../../hooks/app/useNow';
 import { getVisibleData, type OnlineQuery } from '../../store/api/onlineQuery';
+import { MINUTE_MS } from '../../utils/durations';
 import { describeError } from '../../utils/errorMessages';
 import { getErrorCode } from '../../utils/errors';
 import { Banner } from './Banner';
@@ -16,8 +17,6 @@ interface OnlineContentProps<Data> {
   compact?: boolean;
   children: (data: Data) => ReactNode;
 }
-
-const MINUTE_MS = 60_000;
 
 function describeAge(ageMs: number): string {
   return ageMs < MINUTE_MS ? 'a moment ago' : `${formatDuration(ageMs)} ago`;

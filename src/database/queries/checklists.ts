@@ -1,17 +1,13 @@
 import { and, between, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
-import { calculateScore, combineResults, type RunScore } from '../../domain/runResults';
-import { groupBy } from '../../utils/arrays';
+import { createRecentPeriod } from '../../domain/period';
 import type { Connection } from '../client';
+import type { RunDetail } from '../projections/runAnswers';
+import { createRunOverviews, type RunOverview } from '../projections/runOverviews';
 import { type AuditEvent, auditEvents } from '../schema/audit';
-import { type ItemResponse, responses, type Run, runs } from '../schema/runs';
+import { responses, runs } from '../schema/runs';
 import type { Task } from '../schema/tasks';
-import {
-  type Template,
-  templates,
-  type TemplateVersion,
-  templateVersions,
-} from '../schema/templates';
-import { findRunDetail, listTemplateVersions, type RunDetail } from './runs';
+import { type Template, templates, templateVersions } from '../schema/templates';
+import { findRunDetail, listTemplateVersions } from './runs';
 import { listCorrectiveTasks } from './tasks';
 
 /** A template with the size of its current version. */
@@ -20,20 +16,9 @@ export interface Checklist {
   itemCount: number;
 }
 
-/** What a list shows about a run. */
-export interface RunOverview {
-  run: Run;
-  name: string;
-  itemCount: number;
-  answeredCount: number;
-  score: RunScore;
-}
-
-/** Runs with just enough of their answers to score them, from SQLite or from the server. */
-export interface RunListing {
-  runs: Run[];
-  results: Pick<ItemResponse, 'runId' | 'itemId' | 'templateVersionId' | 'result'>[];
-  templateVersions: TemplateVersion[];
+export interface RecentRuns {
+  dayCount: number;
+  overviews: RunOverview[];
 }
 
 /** Everything that the read-only record of a run shows. */
@@ -41,39 +26,6 @@ export interface RunRecord extends RunDetail {
   /** The events of the run and its answers. */
   auditEvents: AuditEvent[];
   correctiveTasks: Task[];
-}
-
-/** Leaves out a run whose template version has not been pulled yet. */
-export function createRunOverviews(listing: RunListing): RunOverview[] {
-  const versionsById = new Map(listing.templateVersions.map(version => [version.id, version]));
-  const itemsByKey = new Map(
-    listing.templateVersions.flatMap(({ id, items }) =>
-      items.map(item => [`${id}:${item.id}`, item]),
-    ),
-  );
-  const resultsByRunId = groupBy(listing.results, ({ runId }) => runId);
-
-  return listing.runs.flatMap(run => {
-    const version = versionsById.get(run.templateVersionId);
-    if (!version) {
-      return [];
-    }
-    const answers = (resultsByRunId.get(run.id) ?? []).flatMap(response => {
-      const item = itemsByKey.get(`${response.templateVersionId}:${response.itemId}`);
-      return item ? [{ item, result: response.result, note: null }] : [];
-    });
-    const answersByItemId = groupBy(answers, ({ item }) => item.id);
-    const answeredItems = version.items.filter(
-      ({ id }) => combineResults(answersByItemId.get(id) ?? []) !== null,
-    );
-    return {
-      run,
-      name: version.name,
-      itemCount: version.items.length,
-      answeredCount: answeredItems.length,
-      score: calculateScore(answers),
-    };
-  });
 }
 
 /** Sorted by name. Inactive templates are included, because earlier days may have needed them. */
@@ -123,6 +75,17 @@ export function listRunOverviews(
     connection,
     and(eq(runs.siteId, siteId), between(runs.forDate, fromDate, toDate)),
   );
+}
+
+/** `dayCount` includes `today`. */
+export async function readRecentRuns(
+  connection: Connection,
+  siteId: string,
+  today: string,
+  dayCount: number,
+): Promise<RecentRuns> {
+  const { fromDate } = createRecentPeriod(today, dayCount);
+  return { dayCount, overviews: await listRunOverviews(connection, siteId, fromDate, today) };
 }
 
 /** Newest first. */

@@ -2,6 +2,8 @@ import { and, between, desc, eq, getTableColumns, gte, inArray, max, ne, sql } f
 import { compareTasks } from '../../domain/tasks';
 import { groupBy } from '../../utils/arrays';
 import type { Connection } from '../client';
+import { joinAnswers, type RunAnswer } from '../projections/runAnswers';
+import type { RunOverview } from '../projections/runOverviews';
 import {
   type Acknowledgement,
   acknowledgements,
@@ -11,9 +13,8 @@ import {
 import { type ItemResponse, responses, runs } from '../schema/runs';
 import { type Task, tasks } from '../schema/tasks';
 import type { TemplateVersion } from '../schema/templates';
-import type { RunOverview } from './checklists';
 import { type IncidentOverview, listIncidentsById, listUnresolvedIncidents } from './incidents';
-import { joinAnswers, listTemplateVersions, type RunAnswer } from './runs';
+import { listTemplateVersions } from './runs';
 
 /** What a list shows about a handover. */
 export interface HandoverOverview extends Handover {

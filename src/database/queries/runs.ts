@@ -1,24 +1,9 @@
 import { eq, getTableColumns, inArray, sql } from 'drizzle-orm';
-import type { TemplateItem } from '../../types/api';
-import { groupBy } from '../../utils/arrays';
 import type { Connection } from '../client';
-import type { Media } from '../schema/media';
-import { type ItemResponse, responses, type Run, runs } from '../schema/runs';
+import { joinAnswers, type RunDetail } from '../projections/runAnswers';
+import { type ItemResponse, responses, runs } from '../schema/runs';
 import { type TemplateVersion, templateVersions } from '../schema/templates';
 import { listMedia } from './media';
-
-/** A response with its evidence, and its item as its author's template version defined it. */
-export interface RunAnswer extends ItemResponse {
-  item: TemplateItem;
-  media: Media[];
-}
-
-export interface RunDetail {
-  run: Run;
-  /** The version that the run names. */
-  version: TemplateVersion;
-  answers: RunAnswer[];
-}
 
 const RESPONSE_JSON_ARGUMENTS = Object.entries(getTableColumns(responses))
   .map(([key, { name, dataType }]) => `'${key}', ${dataType === 'json' ? 'json' : ''}("${name}")`)
@@ -34,22 +19,6 @@ async function listResponses(connection: Connection, runId: string): Promise<Ite
     .where(eq(responses.runId, runId))
     .get();
   return JSON.parse(row?.json ?? '[]') as ItemResponse[];
-}
-
-/** Leaves out a response whose template version has not been pulled yet. */
-export function joinAnswers(
-  runResponses: readonly ItemResponse[],
-  versions: readonly TemplateVersion[],
-  responseMedia: readonly Media[],
-): RunAnswer[] {
-  const itemsByKey = new Map(
-    versions.flatMap(version => version.items.map(item => [`${version.id}:${item.id}`, item])),
-  );
-  const mediaByResponseId = groupBy(responseMedia, ({ parentId }) => parentId);
-  return runResponses.flatMap(response => {
-    const item = itemsByKey.get(`${response.templateVersionId}:${response.itemId}`);
-    return item ? [{ ...response, item, media: mediaByResponseId.get(response.id) ?? [] }] : [];
-  });
 }
 
 export async function findRunDetail(

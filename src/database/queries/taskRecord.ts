@@ -1,6 +1,4 @@
 import { and, eq, like } from 'drizzle-orm';
-import { isTaskCarried } from '../../domain/taskStatus';
-import { isTaskOpen } from '../../domain/tasks';
 import type { Connection } from '../client';
 import { type AuditEvent, auditEvents } from '../schema/audit';
 import { type Handover, handovers } from '../schema/handovers';
@@ -8,6 +6,7 @@ import type { Media } from '../schema/media';
 import { outbox, type OutboxEntry } from '../schema/sync';
 import { comments, type Task, type TaskComment } from '../schema/tasks';
 import { listMedia } from './media';
+import { isStreamLoaded } from './streams';
 import { findTask } from './tasks';
 
 export interface TaskRecord {
@@ -19,23 +18,6 @@ export interface TaskRecord {
   handovers: Handover[];
   /** This device's changes to the task that the server has not applied, oldest first. */
   unsentEntries: OutboxEntry[];
-}
-
-/** An event's device time may be wrong, but the event cannot have happened after it arrived. */
-export function getEventTime({ deviceTime, serverTime }: AuditEvent): string {
-  return Date.parse(deviceTime) < Date.parse(serverTime) ? deviceTime : serverTime;
-}
-
-/** A worker may take an open task that is unassigned, or that a handover carried over. */
-export function canTakeTask(record: TaskRecord, userId: string): boolean {
-  const { task } = record;
-  if (!isTaskOpen(task) || task.assigneeId === userId) {
-    return false;
-  }
-  const reassignments = record.auditEvents.filter(({ action }) => action === 'reassigned');
-  const reassignedAt = reassignments.map(getEventTime).sort().pop() ?? null;
-  const carriedTimes = record.handovers.map(({ createdAt }) => createdAt);
-  return task.assigneeId === null || isTaskCarried(carriedTimes, reassignedAt);
 }
 
 export async function findTaskRecord(
@@ -62,4 +44,17 @@ export async function findTaskRecord(
       .where(eq(outbox.docId, taskId))
       .orderBy(outbox.sequence),
   };
+}
+
+/** No pull updates a task that this device created for a site that it does not sync. */
+export async function findCurrentTaskRecord(
+  connection: Connection,
+  taskId: string,
+  activeSiteId: string,
+): Promise<TaskRecord | null> {
+  const record = await findTaskRecord(connection, taskId);
+  if (!record || record.task.siteId === activeSiteId || record.unsentEntries.length > 0) {
+    return record;
+  }
+  return (await isStreamLoaded(connection, record.task.siteId)) ? record : null;
 }

@@ -1,22 +1,16 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useEffect, useState } from 'react';
 
-const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 500;
 
 /**
- * Returns true while the second tap of a double tap on the previous screen could still arrive:
- * after each return to this screen and, with `guardsFirstFocus`, after it opens.
+ * Returns true while a control that has just appeared could receive the second tap of a double tap:
+ * after `isShown` turns true and, with `guardsFirstRender`, after the first render.
  */
-export function useDoubleTapGuard(guardsFirstFocus = false): boolean {
-  const [isGuarding, setIsGuarding] = useState(guardsFirstFocus);
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setTimeout(() => setIsGuarding(false), DOUBLE_TAP_MS);
-      return () => {
-        clearTimeout(timer);
-        setIsGuarding(true);
-      };
-    }, []),
-  );
-  return isGuarding;
+export function useDoubleTapGuard(isShown: boolean, guardsFirstRender = false): boolean {
+  const [wasShown, setWasShown] = useState(isShown && !guardsFirstRender);
+  useEffect(() => {
+    const timer = setTimeout(() => setWasShown(isShown), isShown ? DOUBLE_TAP_MS : 0);
+    return () => clearTimeout(timer);
+  }, [isShown]);
+  return isShown && !wasShown;
 }

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { MINUTE_MS } from '../../utils/durations';
 import { useAdapters } from './useAdapters';
 
-const MINUTE_MS = 60_000;
 const POLL_INTERVAL_MS = 1000;
 
 const listeners = new Set<() => void>();

@@ -1,29 +1,20 @@
 import { useMemo, useState } from 'react';
-import type { Connection } from '../../database/client';
-import {
-  type Checklist,
-  createRunOverviews,
-  listRunOverviews,
-  type RunOverview,
-} from '../../database/queries/checklists';
-import type { Site } from '../../database/schema/organisation';
+import { HISTORY_WINDOW_MS } from '../../config/sync';
+import { createHistoryDays, type HistoryDay } from '../../database/projections/checklistRows';
+import { createRunOverviews } from '../../database/projections/runOverviews';
+import { readRecentRuns, type RecentRuns } from '../../database/queries/checklists';
 import { getPastSiteDate } from '../../domain/clockHistory';
 import { addDaysToDate } from '../../domain/siteTime';
 import { HISTORY_PAGE_DAY_COUNT, runHistoryApi } from '../../store/api/runHistoryApi';
+import { DAY_MS } from '../../utils/durations';
 import { useAdapters } from '../app/useAdapters';
 import { useLiveQuery } from '../app/useLiveQuery';
 import { useWorkspace } from '../sites/useWorkspace';
-import { type ChecklistRow, createDayRows, createRunRow } from './checklistRows';
 import { useChecklists } from './useChecklists';
 import { useSiteDate } from './useSiteDate';
 
 /** The device keeps this many days of runs, today included. */
-const LOCAL_DAY_COUNT = 30;
-
-export interface HistoryDay {
-  date: string;
-  rows: ChecklistRow[];
-}
+const LOCAL_DAY_COUNT = HISTORY_WINDOW_MS / DAY_MS;
 
 export interface ChecklistHistory {
   /** Newest first, without days that have no rows. Undefined while loading. */
@@ -37,53 +28,14 @@ export interface ChecklistHistory {
   loadNextPage: () => void;
 }
 
-interface LocalHistory {
-  dayCount: number;
-  overviews: RunOverview[];
-}
-
-async function readLocalHistory(
-  connection: Connection,
-  siteId: string,
-  today: string,
-  dayCount: number,
-): Promise<LocalHistory> {
-  const fromDate = addDaysToDate(today, 1 - dayCount);
-  return { dayCount, overviews: await listRunOverviews(connection, siteId, fromDate, today) };
-}
-
 /** Keeps the loaded days on screen while a longer period is being read. */
-function useLocalHistory(
-  siteId: string,
-  today: string,
-  dayCount: number,
-): LocalHistory | undefined {
-  const history = useLiveQuery(readLocalHistory, siteId, today, dayCount);
+function useRecentRuns(siteId: string, today: string, dayCount: number): RecentRuns | undefined {
+  const history = useLiveQuery(readRecentRuns, siteId, today, dayCount);
   const [lastHistory, setLastHistory] = useState(history);
   if (history && history !== lastHistory) {
     setLastHistory(history);
   }
   return history ?? lastHistory;
-}
-
-/** Today shows only the runs that have ended, since the rest can still be done. */
-function createHistoryDays(
-  site: Site,
-  dates: string[],
-  checklists: Checklist[],
-  overviews: RunOverview[],
-  now: Date,
-): HistoryDay[] {
-  const days = dates.map((date, index) => {
-    if (index > 0) {
-      return { date, rows: createDayRows(site, date, checklists, overviews, now).reverse() };
-    }
-    const endedOverviews = overviews.filter(
-      ({ run }) => run.forDate === date && run.status !== 'in_progress',
-    );
-    return { date, rows: endedOverviews.map(createRunRow) };
-  });
-  return days.filter(day => day.rows.length > 0);
 }
 
 /** Pages through the active site's runs and missed checklists: SQLite first, then the server. */
@@ -94,7 +46,7 @@ export function useChecklistHistory(): ChecklistHistory {
   const checklists = useChecklists();
   const [localDayCount, setLocalDayCount] = useState(HISTORY_PAGE_DAY_COUNT);
   const [isServerRequested, setIsServerRequested] = useState(false);
-  const local = useLocalHistory(site.id, today, localDayCount);
+  const local = useRecentRuns(site.id, today, localDayCount);
   const server = runHistoryApi.useListRunHistoryInfiniteQuery(
     { orgId: org.id, siteId: site.id, toDate: addDaysToDate(today, -LOCAL_DAY_COUNT) },
     { skip: !isServerRequested },

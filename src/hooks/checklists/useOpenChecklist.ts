@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ChecklistRow } from '../../database/projections/checklistRows';
 import { startRun } from '../../services/runs';
 import { useAction } from '../app/useAction';
 import { useWriteContext } from '../app/useWriteContext';
 import { useWorkspace } from '../sites/useWorkspace';
-import type { ChecklistRow } from './checklistRows';
 
 /** Returns a function that starts or continues a row's run, or shows its record once it is done. */
 export function useOpenChecklist(): (row: ChecklistRow) => Promise<void> {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
+import { joinAnswers } from '../../database/projections/runAnswers';
 import { findRunRecord, type RunRecord } from '../../database/queries/checklists';
-import { joinAnswers } from '../../database/queries/runs';
 import { compareTasks } from '../../domain/tasks';
 import { runHistoryApi } from '../../store/api/runHistoryApi';
 import type { Schemas } from '../../types/api';

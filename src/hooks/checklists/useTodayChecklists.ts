@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
+import { type ChecklistRow, createDayRows } from '../../database/projections/checklistRows';
 import { listRunOverviews } from '../../database/queries/checklists';
 import { useLiveQuery } from '../app/useLiveQuery';
 import { useNow } from '../app/useNow';
 import { useWorkspace } from '../sites/useWorkspace';
-import { type ChecklistRow, createDayRows } from './checklistRows';
 import { useChecklists } from './useChecklists';
 import { useSiteDate } from './useSiteDate';
 

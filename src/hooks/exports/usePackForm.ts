@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { v4 as uuidV4 } from 'uuid';
 import { createPackSchema, type PackValues } from '../../domain/packForm';
-import { createRecentPeriod } from '../../domain/reportPeriod';
+import { createRecentPeriod } from '../../domain/period';
 import { getSiteDate } from '../../domain/siteTime';
 import { exportsApi } from '../../store/api/exportsApi';
 import { useNow } from '../app/useNow';

@@ -1,16 +1,13 @@
 import { useMemo } from 'react';
 import { HISTORY_WINDOW_MS } from '../../config/sync';
-import {
-  listChecklists,
-  listRunOverviews,
-  type RunOverview,
-} from '../../database/queries/checklists';
+import { type ChecklistRow, createDayRows } from '../../database/projections/checklistRows';
+import type { RunOverview } from '../../database/projections/runOverviews';
+import { listChecklists, listRunOverviews } from '../../database/queries/checklists';
 import type { Handover } from '../../database/schema/handovers';
 import { getPastSiteDate } from '../../domain/clockHistory';
 import { addDaysToDate } from '../../domain/siteTime';
 import { useLiveQuery } from '../app/useLiveQuery';
 import { useNow } from '../app/useNow';
-import { type ChecklistRow, createDayRows } from '../checklists/checklistRows';
 import { useChecklists } from '../checklists/useChecklists';
 import { useWorkspace } from '../sites/useWorkspace';
 

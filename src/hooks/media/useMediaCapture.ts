@@ -5,7 +5,7 @@ import {
   type SignatureImage,
   storeSignature,
 } from '../../services/media/capture';
-import { AppError } from '../../utils/errors';
+import { CodedError } from '../../utils/errors';
 import { useAdapters } from '../app/useAdapters';
 import { useUserServices } from '../app/useUserServices';
 
@@ -24,7 +24,7 @@ export function useMediaCapture(): MediaCapture {
         const status = await adapters.permissions.request('camera');
         if (status !== 'granted') {
           const code = status === 'unavailable' ? 'camera_unavailable' : 'camera_denied';
-          throw new AppError(code, `camera permission is ${status}`);
+          throw new CodedError(code, `camera permission is ${status}`);
         }
         return capturePhoto(adapters, storageName);
       },

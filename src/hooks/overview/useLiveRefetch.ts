@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
+import { MINUTE_MS } from '../../utils/durations';
 import { useUserServices } from '../app/useUserServices';
 import { useWorkspace } from '../sites/useWorkspace';
 
 // A large organisation emits events continuously, so they share one request per interval.
 const EVENT_DELAY_MS = 3000;
 // People become late and checklists overdue without any event.
-const POLL_INTERVAL_MS = 60_000;
+const POLL_INTERVAL_MS = MINUTE_MS;
 
 /** Calls `refetch` when the screen gains focus and, while it has focus, when data may be stale. */
 export function useLiveRefetch(refetch: () => unknown): void {

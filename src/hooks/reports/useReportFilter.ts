@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { listReportTemplates, type ReportTemplate } from '../../database/queries/reports';
+import { createRecentPeriod, type Period } from '../../domain/period';
 import { canViewTemplate } from '../../domain/permissions';
-import { createRecentPeriod, type ReportPeriod } from '../../domain/reportPeriod';
 import type { ReportQuery } from '../../store/api/reportsApi';
 import { useLiveQuery } from '../app/useLiveQuery';
 import { useSiteDate } from '../checklists/useSiteDate';
@@ -13,7 +13,7 @@ export interface ReportFilter {
   templates: ReportTemplate[] | undefined;
   setSiteIds: (siteIds: string[]) => void;
   setTemplateId: (templateId: string | null) => void;
-  setPeriod: (period: ReportPeriod) => void;
+  setPeriod: (period: Period) => void;
 }
 
 const DEFAULT_DAY_COUNT = 14;

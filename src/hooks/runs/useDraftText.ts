@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import type { AnswerTarget, DraftField } from '../../database/queries/runForm';
+import type { AnswerTarget, DraftField } from '../../database/projections/runForm';
 import { saveDraft } from '../../services/responses';
 import { useCommitDrafts } from './useCommitDrafts';
 import { useRunWriter } from './useRunWriter';

@@ -1,23 +1,19 @@
 import { useState } from 'react';
-import {
-  getMonthPeriod,
-  getPeriodError,
-  getWeekPeriod,
-  type PayPeriod,
-  type PayPeriodKind,
-} from '../../domain/payPeriod';
+import { MAX_PAY_PERIOD_DAY_COUNT } from '../../config/limits';
+import { getMonthPeriod, getWeekPeriod, type PayPeriodKind } from '../../domain/payPeriod';
+import { findPeriodError, type Period } from '../../domain/period';
 import { getSiteDate } from '../../domain/siteTime';
 import { useNow } from '../app/useNow';
 import { useWorkspace } from '../sites/useWorkspace';
 
 export interface PayPeriodSelection {
   kind: PayPeriodKind;
-  period: PayPeriod;
+  period: Period;
   /** Why a custom period cannot be shown. */
   error: string | undefined;
   hasNext: boolean;
   setKind: (kind: PayPeriodKind) => void;
-  setPeriod: (period: PayPeriod) => void;
+  setPeriod: (period: Period) => void;
 }
 
 /** Starts on the current week at the active site. */
@@ -34,6 +30,6 @@ export function usePayPeriod(): PayPeriodSelection {
     }
   }
 
-  const error = getPeriodError(period);
+  const error = findPeriodError(period, MAX_PAY_PERIOD_DAY_COUNT);
   return { kind, period, error, hasNext: period.toDate < today, setKind: changeKind, setPeriod };
 }

@@ -1,7 +1,7 @@
 import { v4 as uuidV4 } from 'uuid';
 import type { Adapters, Camera, TemporaryImage } from '../../adapters/types';
 import type { Media } from '../../database/schema/media';
-import { AppError } from '../../utils/errors';
+import { CodedError } from '../../utils/errors';
 import { getMediaPath } from './paths';
 
 /** A file in the data directory that has no record yet. It is JSON, so a draft can hold it. */
@@ -30,7 +30,10 @@ export async function compressPhoto(camera: Camera, uri: string): Promise<Tempor
     }
     await camera.removeImage(image.uri);
   }
-  throw new AppError('photo_too_large', `photo exceeds ${MAX_PHOTO_BYTES} bytes at every quality`);
+  throw new CodedError(
+    'photo_too_large',
+    `photo exceeds ${MAX_PHOTO_BYTES} bytes at every quality`,
+  );
 }
 
 function createCapturedMedia(

@@ -4,7 +4,7 @@ import { findLocalValue } from '../../database/queries/localValues';
 import { listUnsentUploads } from '../../database/queries/outbox';
 import { type MediaUpload, mediaUploads } from '../../database/schema/media';
 import type { Schemas } from '../../types/api';
-import { AppError, RefusalError, TransportError } from '../../utils/errors';
+import { CodedError, RefusalError, TransportError } from '../../utils/errors';
 import { requestValidated, runIndependentSteps, type SyncContext } from '../sync/context';
 import { LAST_SERVER_CONTACT_KEY } from '../sync/enqueue';
 import { isAuthRefusal } from '../sync/push';
@@ -12,7 +12,7 @@ import { MEDIA_MIME_TYPES } from './paths';
 
 async function sendFile(context: SyncContext, upload: MediaUpload): Promise<void> {
   if ((await context.files.getUri(upload.localPath)) === null) {
-    throw new AppError('invalid_media_file', `file ${upload.localPath} does not exist`);
+    throw new CodedError('invalid_media_file', `file ${upload.localPath} does not exist`);
   }
   const data = new FormData();
   data.append('id', upload.mediaId);
@@ -52,7 +52,7 @@ async function uploadFile(
   try {
     await sendFile(context, upload);
   } catch (error) {
-    if (!(error instanceof AppError) || (error instanceof RefusalError && isAuthRefusal(error))) {
+    if (!(error instanceof CodedError) || (error instanceof RefusalError && isAuthRefusal(error))) {
       throw error;
     }
     if (!(error instanceof TransportError)) {

@@ -1,5 +1,6 @@
 import { saveLocalValue } from '../../database/queries/localValues';
 import { listEntrySummaries } from '../../database/queries/outbox';
+import { LAST_SYNC_KEY } from '../../database/queries/syncStatus';
 import type { OutboxEntry } from '../../database/schema/sync';
 import { getStreamId, type StreamAddress } from '../../database/syncedTables';
 import type { Schemas } from '../../types/api';
@@ -17,8 +18,6 @@ import { pruneHistory } from './prune';
 import { pullStream } from './pull';
 import { createOutboxDrain } from './push';
 import { listUnsentSites, markSitesLoaded, updateSubscriptions } from './subscriptions';
-
-export const LAST_SYNC_KEY = 'lastSyncedAt';
 
 export interface CycleOptions {
   getActiveSite(): StreamAddress | null;

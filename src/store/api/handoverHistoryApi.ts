@@ -1,4 +1,4 @@
-import { createRunOverviews } from '../../database/queries/checklists';
+import { createRunOverviews } from '../../database/projections/runOverviews';
 import {
   createFailedChecks,
   type HandoverRecord,

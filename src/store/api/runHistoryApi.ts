@@ -1,4 +1,4 @@
-import type { RunListing } from '../../database/queries/checklists';
+import type { RunListing } from '../../database/projections/runOverviews';
 import { addDaysToDate } from '../../domain/siteTime';
 import type { Schemas } from '../../types/api';
 import { serverApi } from './serverApi';

@@ -2,14 +2,14 @@ import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
 import { sendRequest } from '../../services/api/transport';
 import type { UserServicesRegistry } from '../../services/userServices';
-import { AppError, type ErrorCode } from '../../utils/errors';
+import { CodedError, type ErrorCode } from '../../utils/errors';
 import type { AccountState } from '../slices/account';
 
 export interface StoreDependencies {
   userServicesRegistry: UserServicesRegistry;
 }
 
-/** The serialisable copy of an `AppError`. `describeError` accepts it. */
+/** The serialisable copy of an `CodedError`. `describeError` accepts it. */
 export interface QueryError {
   code: ErrorCode;
   message: string;
@@ -26,7 +26,7 @@ const sendQuery: BaseQueryFn<AxiosRequestConfig, unknown, QueryError> = async (c
     const { apiClient } = await userServicesRegistry.open(serverUrl, me.id);
     return { data: await apiClient.request(config) };
   } catch (error) {
-    if (error instanceof AppError) {
+    if (error instanceof CodedError) {
       return { error: { code: error.code, message: error.message } };
     }
     throw error;

@@ -1,4 +1,4 @@
-import type { PayPeriod } from '../../domain/payPeriod';
+import type { Period } from '../../domain/period';
 import type { Schemas } from '../../types/api';
 import { serverApi } from './serverApi';
 
@@ -8,7 +8,7 @@ interface SiteFilter {
   siteId: string | null;
 }
 
-export type TimesheetRequest = SiteFilter & PayPeriod;
+export type TimesheetRequest = SiteFilter & Period;
 
 export const timesheetApi = serverApi.injectEndpoints({
   endpoints: build => ({

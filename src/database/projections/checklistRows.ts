@@ -1,8 +1,9 @@
-import type { Checklist, RunOverview } from '../../database/queries/checklists';
-import type { Site } from '../../database/schema/organisation';
 import { deriveDailyRunId } from '../../domain/ids';
 import { findOccurrence, type OccurrenceState } from '../../domain/schedule';
 import type { Schemas } from '../../types/api';
+import type { Checklist } from '../queries/checklists';
+import type { Site } from '../schema/organisation';
+import type { RunOverview } from './runOverviews';
 
 /** `inProgress` and `abandoned` describe a run that no schedule asks for. */
 export type ChecklistState = OccurrenceState | 'inProgress' | 'abandoned';
@@ -20,6 +21,11 @@ export interface ChecklistRow {
   /** Null for a run that no schedule asks for. */
   checklist: Checklist | null;
   overview: RunOverview | null;
+}
+
+export interface HistoryDay {
+  date: string;
+  rows: ChecklistRow[];
 }
 
 const STATES_BY_RUN_STATUS: Record<Schemas['RunStatus'], ChecklistState> = {
@@ -75,4 +81,24 @@ export function createDayRows(
     }
   }
   return [...rowsByRunId.values()].sort((a, b) => Date.parse(a.sortTime) - Date.parse(b.sortTime));
+}
+
+/** `dates` starts with today, which shows only the runs that have ended: the rest can still be done. */
+export function createHistoryDays(
+  site: Site,
+  dates: string[],
+  checklists: Checklist[],
+  overviews: RunOverview[],
+  now: Date,
+): HistoryDay[] {
+  const days = dates.map((date, index) => {
+    if (index > 0) {
+      return { date, rows: createDayRows(site, date, checklists, overviews, now).reverse() };
+    }
+    const endedOverviews = overviews.filter(
+      ({ run }) => run.forDate === date && run.status !== 'in_progress',
+    );
+    return { date, rows: endedOverviews.map(createRunRow) };
+  });
+  return days.filter(day => day.rows.length > 0);
 }

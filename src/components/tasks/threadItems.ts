@@ -1,7 +1,8 @@
-import { getEventTime, type TaskRecord } from '../../database/queries/taskRecord';
+import type { TaskRecord } from '../../database/queries/taskRecord';
 import type { OutboxEntry } from '../../database/schema/sync';
 import type { Task } from '../../database/schema/tasks';
 import type { TaskFormValues } from '../../domain/taskForm';
+import { getEventTime } from '../../domain/taskHistory';
 import { PRIORITY_BADGES } from '../../domain/tasks';
 import type { TimeFormat } from '../../domain/timeFormat';
 

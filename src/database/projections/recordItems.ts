@@ -1,10 +1,10 @@
-import type { RunRecord } from '../../database/queries/checklists';
-import type { RunAnswer } from '../../database/queries/runs';
-import type { AuditEvent } from '../../database/schema/audit';
 import type { ResponseResult } from '../../domain/grading';
 import { combineResults } from '../../domain/runResults';
 import type { TemplateItem } from '../../types/api';
 import { groupBy } from '../../utils/arrays';
+import type { RunRecord } from '../queries/checklists';
+import type { AuditEvent } from '../schema/audit';
+import type { RunAnswer } from './runAnswers';
 
 const OTHER_VERSION_SECTION = 'From another version of this checklist';
 
