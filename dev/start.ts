@@ -71,7 +71,7 @@ async function startDevelopment(): Promise<void> {
   try {
     await processes.waitForUrl(`${serverUrl}/health`);
     await processes.waitForUrl(mailUrl);
-    await loadIfEmpty(databaseUrl, () => loadSampleData({ serverUrl, mailUrl }));
+    await loadIfEmpty(databaseUrl, () => loadSampleData({ serverUrl, databaseUrl, mailUrl }));
     await processes.waitForUrl(previewUrl);
     printSummary();
   } catch (error) {

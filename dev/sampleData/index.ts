@@ -1,4 +1,3 @@
-import type { Account } from '../api/account';
 import { loadAttendance } from './attendance';
 import { loadCorrectiveFixes } from './correctiveTasks';
 import { loadHandovers } from './handovers';
@@ -6,6 +5,7 @@ import { loadIncidents } from './incidents';
 import { createHarbourFoods, createLanternCoffee } from './organisations';
 import type { SampleServices } from './people';
 import { loadRuns } from './runs';
+import { backdateServerTimes } from './serverTimes';
 import { loadShifts } from './shifts';
 import type { SampleSite } from './sites';
 import { loadTasks } from './tasks';
@@ -20,21 +20,21 @@ async function loadStoreHistory(site: SampleSite, templates: SampleTemplate[]): 
   await loadHandovers(site, clockOuts, openTasks, incidents);
 }
 
-async function loadCafe(services: SampleServices, supervisor: Account, now: string): Promise<void> {
-  const { sites, templates } = await createLanternCoffee(services, supervisor, now);
-  for (const site of sites) {
-    const shifts = await loadShifts(site);
-    await loadAttendance(site, shifts);
-    await loadCorrectiveFixes(site, await loadRuns(site, shifts, templates));
-  }
+async function loadCafeHistory(site: SampleSite, templates: SampleTemplate[]): Promise<void> {
+  const shifts = await loadShifts(site);
+  await loadAttendance(site, shifts);
+  await loadCorrectiveFixes(site, await loadRuns(site, shifts, templates));
 }
 
-/** Fills a server that has none of the test logins yet, through its public API alone. */
+/** Fills a server that has none of the test logins yet. Its public API creates every record. */
 export async function loadSampleData(services: SampleServices): Promise<void> {
   const now = new Date().toISOString();
-  const { sites, templates, dana } = await createHarbourFoods(services, now);
+  const retailer = await createHarbourFoods(services, now);
+  const cafe = await createLanternCoffee(services, retailer.dana, now);
   await Promise.all([
-    ...sites.map(site => loadStoreHistory(site, templates)),
-    loadCafe(services, dana, now),
+    ...retailer.sites.map(site => loadStoreHistory(site, retailer.templates)),
+    ...cafe.sites.map(site => loadCafeHistory(site, cafe.templates)),
   ]);
+  await backdateServerTimes(services.databaseUrl, retailer.orgId);
+  await backdateServerTimes(services.databaseUrl, cafe.orgId);
 }

@@ -15,6 +15,7 @@ import { loadTemplates, type SampleTemplate } from './templates';
 
 /** An organisation that is set up and staffed, with no history yet. */
 export interface StaffedOrg {
+  orgId: string;
   sites: SampleSite[];
   templates: SampleTemplate[];
 }
@@ -70,7 +71,8 @@ export async function createHarbourFoods(
   ]);
   await loadTeams(org, sites, now);
   const siteIds = sites.map(({ siteId }) => siteId);
-  return { sites, templates: await loadTemplates(org, STORE_CHECKLISTS, siteIds, now), dana };
+  const templates = await loadTemplates(org, STORE_CHECKLISTS, siteIds, now);
+  return { orgId: org.orgId, sites, templates, dana };
 }
 
 /** A second organisation, whose one café is supervised by somebody who already has an account. */
@@ -94,5 +96,6 @@ export async function createLanternCoffee(
     ['Nina Costa', 'Leo Grant', 'Hana Sato'],
     now,
   );
-  return { sites: [site], templates: await loadTemplates(org, CAFE_CHECKLISTS, siteIds, now) };
+  const templates = await loadTemplates(org, CAFE_CHECKLISTS, siteIds, now);
+  return { orgId: org.orgId, sites: [site], templates };
 }

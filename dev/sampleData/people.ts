@@ -5,6 +5,7 @@ import { SAMPLE_PASSWORD } from './logins';
 
 export interface SampleServices {
   serverUrl: string;
+  databaseUrl: string;
   /** The address of the maildev inbox that receives the invites. */
   mailUrl: string;
 }

@@ -46,7 +46,11 @@ export default async function startEnvironment() {
   const serverUrl = getLoopbackUrl(options.apiPort);
   const mailUrl = getLoopbackUrl(options.inboxPort);
   const sampleDataPort = await getPort({ host: '127.0.0.1' });
-  const sampleDataServer = createSampleDataServer({ serverUrl, mailUrl });
+  const sampleDataServer = createSampleDataServer({
+    serverUrl,
+    mailUrl,
+    databaseUrl: options.databaseUrl,
+  });
   sampleDataServer.listen(sampleDataPort, '127.0.0.1');
 
   process.env.E2E_PREVIEW_URL = options.previewUrl;
