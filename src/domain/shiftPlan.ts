@@ -1,3 +1,4 @@
+import { groupBy } from '../utils/arrays';
 import {
   addDaysToDate,
   getIsoWeekday,
@@ -18,11 +19,14 @@ interface PlannedShift extends ShiftAssignment {
   cancelled: boolean;
 }
 
-/** A shift on the site's wall clock. An end at or before the start falls on the next date. */
-export interface WallClockHours {
-  date: string;
+export interface ShiftTimes {
   startTime: string;
   endTime: string;
+}
+
+/** A shift on the site's wall clock. An end at or before the start falls on the next date. */
+export interface WallClockHours extends ShiftTimes {
+  date: string;
 }
 
 /** Returns the Monday of the week that holds `date`. */
@@ -57,6 +61,22 @@ export function convertToWallClock(shift: ShiftHours, timeZone: string): WallClo
 
 export function getShiftDurationMs(shift: ShiftHours): number {
   return Date.parse(shift.scheduledEnd) - Date.parse(shift.scheduledStart);
+}
+
+export function sumShiftDurationsMs(shifts: readonly ShiftHours[]): number {
+  return shifts.reduce((sum, shift) => sum + getShiftDurationMs(shift), 0);
+}
+
+/** Returns each distinct pair of start and end times in `shifts`, the most frequent first. */
+export function rankShiftTimes(shifts: readonly ShiftHours[], timeZone: string): ShiftTimes[] {
+  const groups = groupBy(
+    shifts.map(shift => convertToWallClock(shift, timeZone)),
+    ({ startTime, endTime }) => `${startTime} ${endTime}`,
+  );
+  return [...groups.values()]
+    .sort((first, second) => second.length - first.length)
+    .flatMap(group => group.slice(0, 1))
+    .map(({ startTime, endTime }) => ({ startTime, endTime }));
 }
 
 /** Returns another shift of the same person that shares time with `shift`. */

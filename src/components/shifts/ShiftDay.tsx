@@ -1,22 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
 import { Plus } from 'react-native-feather/icons/Plus';
 import { User } from 'react-native-feather/icons/User';
+import { sumShiftDurationsMs } from '../../domain/shiftPlan';
+import { formatDuration } from '../../domain/timeFormat';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import type { ShiftPlanDay } from '../../hooks/shifts/useShiftPlan';
 import { useMembers } from '../../hooks/sites/useMembers';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { spacing } from '../../styles/metrics';
+import { formatCount, joinDetails } from '../../utils/text';
 import { UNASSIGNED_LABEL } from '../tasks/AssigneeSheet';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
+import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
-import { Column, Row } from '../ui/Layout';
+import { Row } from '../ui/Layout';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
-import { TextButton } from '../ui/TextButton';
 import { Typography } from '../ui/Typography';
 import { describeShiftHours } from './shiftText';
 
@@ -40,28 +43,30 @@ export function ShiftDay({ day, isToday }: ShiftDayProps): ReactElement {
   const { getName } = useMembers();
   const timeFormat = useTimeFormat();
   const dateText = timeFormat.formatDate(day.date);
+  const activeShifts = day.shifts.filter(shift => !shift.cancelled);
+  const totalText = joinDetails(
+    formatCount(activeShifts.length, 'shift'),
+    formatDuration(sumShiftDurationsMs(activeShifts)),
+  );
   return (
-    <Column gap="none" style={styles.day}>
-      <Row>
-        <Row grow wrap>
-          <Typography role="heading" variant="rowTitle">
-            {dateText}
-          </Typography>
-          {isToday && <Badge label="Today" tone="primary" />}
-        </Row>
-        <TextButton
-          label="Add"
-          icon={Plus}
-          accessibilityLabel={`Add a shift on ${dateText}`}
-          onPress={() => navigation.navigate('ShiftEditor', { date: day.date })}
-        />
-      </Row>
+    <View style={styles.day}>
       <ListGroup>
-        {day.shifts.length === 0 && (
-          <Typography color="textMuted" style={styles.noShifts}>
-            No shifts
-          </Typography>
-        )}
+        <Row style={styles.heading}>
+          <Row grow wrap style={styles.headingText}>
+            <Typography role="heading" variant="rowTitle" color={isToday ? 'primary' : 'text'}>
+              {isToday ? `Today, ${dateText}` : dateText}
+            </Typography>
+            <Typography variant="detail" color="textMuted">
+              {activeShifts.length > 0 ? totalText : 'No shifts'}
+            </Typography>
+          </Row>
+          <IconButton
+            icon={Plus}
+            color="primary"
+            label={`Add a shift on ${dateText}`}
+            onPress={() => navigation.navigate('ShiftEditor', { date: day.date })}
+          />
+        </Row>
         {day.shifts.map(shift => (
           <ListRow
             key={shift.id}
@@ -82,11 +87,12 @@ export function ShiftDay({ day, isToday }: ShiftDayProps): ReactElement {
           />
         ))}
       </ListGroup>
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   day: { paddingBottom: spacing.sm },
-  noShifts: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  heading: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  headingText: { rowGap: 0, paddingVertical: spacing.sm },
 });

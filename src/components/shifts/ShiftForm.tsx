@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
+import { Clock } from 'react-native-feather/icons/Clock';
 import { Moon } from 'react-native-feather/icons/Moon';
 import { RotateCcw } from 'react-native-feather/icons/RotateCcw';
 import { Slash } from 'react-native-feather/icons/Slash';
@@ -22,6 +23,7 @@ import { FieldRow } from '../ui/FieldRow';
 import { PickerField } from '../ui/PickerField';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { UsualTimesField } from './UsualTimesField';
 
 interface ShiftFormProps {
   /** Without one, the form creates a shift on `date`. */
@@ -44,7 +46,7 @@ function OverlapWarning({ shift }: { shift: Shift }): ReactElement {
 }
 
 export function ShiftForm({ shift, date }: ShiftFormProps): ReactElement {
-  const { site } = useWorkspace();
+  const { site, member } = useWorkspace();
   const { getName } = useMembers();
   const [openSheet, setOpenSheet] = useState<'person' | 'cancel' | null>(null);
   const form = useShiftForm(shift, date);
@@ -81,6 +83,7 @@ export function ShiftForm({ shift, date }: ShiftFormProps): ReactElement {
         disabled={disabled}
         onChange={newDate => changeValues({ date: newDate })}
       />
+      {!disabled && <UsualTimesField date={date} value={values} onChange={changeValues} />}
       <FieldRow>
         <DateTimeField
           label="Starts"
@@ -95,14 +98,17 @@ export function ShiftForm({ shift, date }: ShiftFormProps): ReactElement {
           mode="time"
           value={values.endTime}
           initialValue={values.endTime}
-          hint={`${formatDuration(form.durationMs)} at ${site.name}`}
           error={form.endTimeError}
           disabled={disabled}
           onChange={endTime => changeValues({ endTime })}
         />
       </FieldRow>
-      {isOvernight(values) && !form.endTimeError && (
-        <Banner icon={Moon} message="This shift ends the next day." />
+      {!form.endTimeError && (
+        <Banner
+          icon={isOvernight(values) ? Moon : Clock}
+          title={formatDuration(form.durationMs)}
+          message={`at ${site.name}${isOvernight(values) ? ', ending the next day' : ''}`}
+        />
       )}
       {form.overlappingShift && <OverlapWarning shift={form.overlappingShift} />}
       {shift && !disabled && (
@@ -125,7 +131,7 @@ export function ShiftForm({ shift, date }: ShiftFormProps): ReactElement {
         visible={openSheet === 'cancel'}
         title="Cancel this shift?"
         message={
-          shift?.userId
+          shift?.userId && shift.userId !== member.userId
             ? `${getName(shift.userId)} will be told that it is cancelled.`
             : 'It will show as cancelled in the plan.'
         }

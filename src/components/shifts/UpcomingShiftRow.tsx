@@ -15,9 +15,9 @@ export function UpcomingShiftRow({ shift, site }: UpcomingShift): ReactElement {
     <ListRow
       icon={Calendar}
       tone={shift.cancelled ? 'neutral' : 'primary'}
-      title={joinDetails(capitalize(timeFormat.formatDay(date)), site.name)}
+      title={capitalize(timeFormat.formatDay(date))}
       titleColor={shift.cancelled ? 'textMuted' : 'text'}
-      subtitle={describeShiftHours(shift, site.timezone, timeFormat)}
+      subtitle={joinDetails(describeShiftHours(shift, site.timezone, timeFormat), site.name)}
       accessory={shift.cancelled && <Badge label="Cancelled" tone="danger" />}
     />
   );

@@ -3,7 +3,7 @@ import { Calendar } from 'react-native-feather/icons/Calendar';
 import { Clock } from 'react-native-feather/icons/Clock';
 import { Copy } from 'react-native-feather/icons/Copy';
 import { formatHoursAndMinutes } from '../../domain/clockText';
-import { getShiftDurationMs } from '../../domain/shiftPlan';
+import { sumShiftDurationsMs } from '../../domain/shiftPlan';
 import type { ShiftPlan } from '../../hooks/shifts/useShiftPlan';
 import { TeamFilter } from '../sites/TeamFilter';
 import { Chip } from '../ui/Chip';
@@ -18,26 +18,27 @@ interface WeekSummaryProps {
 export function WeekSummary({ plan }: WeekSummaryProps): ReactElement {
   const [isConfirmingCopy, setIsConfirmingCopy] = useState(false);
   const shifts = (plan.days ?? []).flatMap(day => day.shifts).filter(shift => !shift.cancelled);
-  const totalMs = shifts.reduce((sum, shift) => sum + getShiftDurationMs(shift), 0);
   return (
     <Column>
       <Row gap="md" align="stretch">
         <MetricCard label="Shifts" value={String(shifts.length)} icon={Calendar} />
         <MetricCard
           label="Hours planned"
-          value={formatHoursAndMinutes(totalMs)}
+          value={formatHoursAndMinutes(sumShiftDurationsMs(shifts))}
           icon={Clock}
           tone="success"
         />
       </Row>
-      <Row wrap>
-        {plan.canShowEarlierWeek && (
-          <Chip label="Copy last week" icon={Copy} onPress={() => setIsConfirmingCopy(true)} />
-        )}
-        {plan.teams.length > 0 && (
-          <TeamFilter teams={plan.teams} team={plan.team} onChange={plan.selectTeam} />
-        )}
-      </Row>
+      {(plan.canCopyWeek || plan.teams.length > 0) && (
+        <Row wrap>
+          {plan.canCopyWeek && (
+            <Chip label="Copy last week" icon={Copy} onPress={() => setIsConfirmingCopy(true)} />
+          )}
+          {plan.teams.length > 0 && (
+            <TeamFilter teams={plan.teams} team={plan.team} onChange={plan.selectTeam} />
+          )}
+        </Row>
+      )}
       <ConfirmSheet
         visible={isConfirmingCopy}
         title="Copy last week?"

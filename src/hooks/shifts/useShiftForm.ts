@@ -86,7 +86,9 @@ export function useShiftForm(storedShift: Shift | undefined, date: string): Shif
     changeValues: changes => setValues({ ...values, ...changes }),
     durationMs,
     endTimeError: isEmpty ? 'Choose an end time that differs from the start' : undefined,
-    overlappingShift: findOverlap({ ...assignment, id, cancelled: false }, nearbyShifts),
+    overlappingShift: isEmpty
+      ? undefined
+      : findOverlap({ ...assignment, id, cancelled: false }, nearbyShifts),
     guard,
     save,
     setCancelled,

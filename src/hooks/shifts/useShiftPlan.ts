@@ -15,6 +15,7 @@ import { useToast } from '../app/useToast';
 import { useWriteContext } from '../app/useWriteContext';
 import { useMembers } from '../sites/useMembers';
 import { useWorkspace } from '../sites/useWorkspace';
+import { useActiveSiteShifts } from './useActiveSiteShifts';
 import { useShiftsAround } from './useShiftsAround';
 
 export interface ShiftPlanDay {
@@ -32,6 +33,8 @@ export interface ShiftPlan {
   teams: Team[];
   team: Team | undefined;
   selectTeam: (teamId: string | null) => void;
+  /** False when the week before has no shifts. */
+  canCopyWeek: boolean;
   copyWeek: Action<[]>;
 }
 
@@ -48,6 +51,11 @@ export function useShiftPlan(): ShiftPlan {
   const today = getSiteDate(useNow(), site.timezone);
   const weekStart = addDaysToDate(getWeekStart(today), weekOffset * DAYS_PER_WEEK);
   const allShifts = useShiftsAround(weekStart, DAYS_PER_WEEK);
+  const lastWeekShifts = useActiveSiteShifts(
+    addDaysToDate(weekStart, -DAYS_PER_WEEK),
+    DAYS_PER_WEEK,
+  );
+  const canShowEarlierWeek = weekOffset > -MAX_PAST_WEEK_COUNT;
   const teams = useLiveQuery(listTeams, org.id);
   const team = teams?.find(({ id }) => id === teamId);
 
@@ -80,12 +88,13 @@ export function useShiftPlan(): ShiftPlan {
   return {
     today,
     weekStart,
-    canShowEarlierWeek: weekOffset > -MAX_PAST_WEEK_COUNT,
+    canShowEarlierWeek,
     moveWeek: weekCount => setWeekOffset(weekOffset + weekCount),
     days,
     teams: teams ?? [],
     team,
     selectTeam,
+    canCopyWeek: canShowEarlierWeek && lastWeekShifts.length > 0,
     copyWeek,
   };
 }

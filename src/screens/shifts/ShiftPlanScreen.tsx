@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { ChevronLeft } from 'react-native-feather/icons/ChevronLeft';
 import { ChevronRight } from 'react-native-feather/icons/ChevronRight';
+import { ChevronUp } from 'react-native-feather/icons/ChevronUp';
 import { Plus } from 'react-native-feather/icons/Plus';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { ShiftDay } from '../../components/shifts/ShiftDay';
@@ -13,6 +14,7 @@ import { Column, Row } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Skeleton } from '../../components/ui/Skeleton';
+import { TextButton } from '../../components/ui/TextButton';
 import { Typography } from '../../components/ui/Typography';
 import { isManager } from '../../domain/permissions';
 import { DAYS_PER_WEEK, getWeekStart } from '../../domain/shiftPlan';
@@ -34,6 +36,9 @@ export function ShiftPlanScreen({ navigation }: ScreenProps<'ShiftPlan'>): React
   const plan = useShiftPlan();
   const { today, weekStart, days } = plan;
   const isThisWeek = weekStart === getWeekStart(today);
+  const [showsEarlierDays, setShowsEarlierDays] = useState(false);
+  // This week opens on today, which would otherwise be off the screen from midweek on.
+  const hidesEarlierDays = isThisWeek && today > weekStart && !showsEarlierDays;
 
   if (!isManager(member)) {
     return <UnavailableScreen title="Shifts" />;
@@ -94,16 +99,23 @@ export function ShiftPlanScreen({ navigation }: ScreenProps<'ShiftPlan'>): React
   return (
     <Screen header={header} footer={addButton} scrollable={false}>
       <FlashList
-        data={days}
+        data={hidesEarlierDays ? days.filter(day => day.date >= today) : days}
         keyExtractor={day => day.date}
         renderItem={({ item }) => <ShiftDay day={item} isToday={item.date === today} />}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <View style={styles.summary}>
+          <Column gap="xs" style={!hidesEarlierDays && styles.summary}>
             <WeekSummary plan={plan} />
-          </View>
+            {hidesEarlierDays && (
+              <TextButton
+                label="Show earlier days"
+                icon={ChevronUp}
+                onPress={() => setShowsEarlierDays(true)}
+              />
+            )}
+          </Column>
         }
       />
     </Screen>
@@ -112,5 +124,5 @@ export function ShiftPlanScreen({ navigation }: ScreenProps<'ShiftPlan'>): React
 
 const styles = StyleSheet.create({
   content: { padding: spacing.lg },
-  summary: { paddingBottom: spacing.sm },
+  summary: { paddingBottom: spacing.md },
 });

@@ -47,6 +47,49 @@ it('queues a new shift for the chosen person', async () => {
   ]);
 });
 
+it('sets both times from one of the usual times', async () => {
+  const { database } = await renderNewShift();
+
+  await userEvent.press(await screen.findByRole('radio', { name: '10:00 – 18:00' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Save shift' }));
+
+  await screen.findByText('Shift saved');
+  expect(await listPayloads(database)).toMatchObject([
+    { scheduledStart: '2027-02-02T10:00:00.000Z', scheduledEnd: '2027-02-02T18:00:00.000Z' },
+  ]);
+});
+
+describe('on the Wednesday after a shift', () => {
+  beforeEach(async () => {
+    await renderScreen(ShiftPlanScreen, {
+      role: 'supervisor',
+      device: { clockOffsetMs: getClockOffsetMs('2027-02-03T08:00:00Z') },
+      seed: seedTuesdayShift,
+    });
+    await screen.findByText('Today, Wed 3 Feb');
+  });
+
+  it('starts the plan at today', () => {
+    expect(screen.queryByText('Tue 2 Feb')).toBeNull();
+  });
+
+  it('shows the earlier days on request', async () => {
+    await userEvent.press(screen.getByRole('button', { name: 'Show earlier days' }));
+
+    expect(await screen.findByText('Maya Osei')).toBeOnTheScreen();
+  });
+
+  it('offers no copy of a week without shifts', () => {
+    expect(screen.queryByRole('button', { name: 'Copy last week' })).toBeNull();
+  });
+
+  it('offers a copy of this week in the next one', async () => {
+    await userEvent.press(screen.getByRole('button', { name: 'Next week' }));
+
+    expect(await screen.findByRole('button', { name: 'Copy last week' })).toBeOnTheScreen();
+  });
+});
+
 it('warns when the person already has a shift at that time', async () => {
   await renderNewShift();
 
@@ -93,5 +136,5 @@ it('keeps the plan from a worker', async () => {
 it("lists a worker's next shift", async () => {
   await renderScreen(UpcomingShiftsScreen, { device, seed: seedTuesdayShift });
 
-  expect(await screen.findByText('10:00 – 18:00 · 8 h')).toBeOnTheScreen();
+  expect(await screen.findByText('10:00 – 18:00 · 8 h · Canal Street')).toBeOnTheScreen();
 });
