@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
 import type { LeaveGuard } from '../../hooks/app/useLeaveGuard';
 import type { OnlineSubmit } from '../../hooks/app/useOnlineSubmit';
+import { spacing } from '../../styles/metrics';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { DiscardChangesSheet } from '../ui/DiscardChangesSheet';
@@ -40,7 +42,7 @@ export function AccountFormScreen({
         </>
       }
     >
-      <Column gap="xs">
+      <Column gap="xs" style={styles.introduction}>
         <Typography role="heading" variant="title">
           {heading}
         </Typography>
@@ -53,3 +55,7 @@ export function AccountFormScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  introduction: { paddingVertical: spacing.sm },
+});

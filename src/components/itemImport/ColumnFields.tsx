@@ -71,7 +71,7 @@ export function ColumnFields({ rows, options, onChange }: ColumnFieldsProps): Re
   return (
     <>
       <SelectField
-        label="Headings"
+        label="Row with the headings"
         options={headerOptions}
         value={headerRowNumber}
         onChange={rowNumber => onChange({ ...options, ...createLayout(rows, rowNumber) })}

@@ -1,6 +1,8 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
+import { Info } from 'react-native-feather/icons/Info';
 import { Plus } from 'react-native-feather/icons/Plus';
+import { RotateCcw } from 'react-native-feather/icons/RotateCcw';
 import { MAX_TEMPLATE_ITEM_COUNT } from '../../config/limits';
 import { detectLayout } from '../../domain/itemImport/columns';
 import { convertSheet, type ImportOptions, type Worksheet } from '../../domain/itemImport/items';
@@ -86,7 +88,9 @@ export function ImportPreview({
         header={header}
         footer={<Button label="Confirm columns" arrow onPress={() => setTab('items')} />}
       >
-        {errorBanner}
+        {errorBanner || (
+          <Banner icon={Info} message="Check what each column of your sheet means." />
+        )}
         {sheetField}
         <ColumnFields rows={sheet.rows} options={options} onChange={setOptions} />
       </Screen>
@@ -97,12 +101,15 @@ export function ImportPreview({
       header={header}
       scrollable={false}
       footer={
-        <Button
-          label={isReady ? `Add ${formatCount(items.length, 'item')}` : 'Add items'}
-          icon={Plus}
-          disabled={!isReady}
-          onPress={() => onImport(items)}
-        />
+        isReady ? (
+          <Button
+            label={`Add ${formatCount(items.length, 'item')}`}
+            icon={Plus}
+            onPress={() => onImport(items)}
+          />
+        ) : (
+          <Button label="Import again" icon={RotateCcw} onPress={onBack} />
+        )
       }
     >
       <TemplateItemList
@@ -112,10 +119,17 @@ export function ImportPreview({
             {errorBanner}
             {problems.length > 0 && !importError && <ImportProblems problems={problems} />}
             {isReady && (
-              <Banner message="You can edit these after adding them. Nothing is saved until you save the template." />
+              <Banner
+                icon={Info}
+                message="You can edit these after adding them. Nothing is saved until you save the template."
+              />
             )}
             {items.length + problems.length === 0 && !importError && (
-              <Banner tone="warning" message="There are no items below the headings." />
+              <Banner
+                tone="warning"
+                icon={AlertCircle}
+                message="There are no items below the headings."
+              />
             )}
           </Column>
         }

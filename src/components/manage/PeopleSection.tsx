@@ -36,9 +36,7 @@ export function PeopleSection(): ReactElement {
           icon={UserPlus}
           title="Invites"
           subtitle={
-            isAdmin(member)
-              ? 'Add people, and see who has yet to join'
-              : 'Add workers to your sites'
+            isAdmin(member) ? 'Add people and track who joins' : 'Add workers to your sites'
           }
           onPress={() => navigation.navigate('Invites')}
         />

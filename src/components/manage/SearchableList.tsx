@@ -14,6 +14,8 @@ interface SearchableListProps<Item> {
   searchLabel: string;
   /** The number of items from which the search field shows. */
   minSearchableCount?: number;
+  /** Scrolls with the rows. */
+  header?: ReactElement;
   getKey: (item: Item) => string;
   getSearchText: (item: Item) => string;
   renderRow: (item: Item) => ReactElement;
@@ -24,6 +26,7 @@ export function SearchableList<Item>({
   items,
   searchLabel,
   minSearchableCount = MIN_SEARCHABLE_ITEM_COUNT,
+  header,
   getKey,
   getSearchText,
   renderRow,
@@ -49,6 +52,7 @@ export function SearchableList<Item>({
             {renderRow(item)}
           </ListGroupItem>
         )}
+        ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyState icon={Search} title="Nothing matches" message="Try a different name." />
         }

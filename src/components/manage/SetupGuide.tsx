@@ -24,7 +24,6 @@ export function SetupGuide(): ReactElement | null {
       title: 'Add a site',
       subtitle: 'Where your team clocks in',
       isDone: true,
-      open: () => navigation.navigate('Sites'),
     },
     {
       icon: Clipboard,

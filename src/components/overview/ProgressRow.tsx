@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChevronRight } from 'react-native-feather/icons/ChevronRight';
-import type { Tone } from '../../styles/colors';
+import type { ColorName, Tone } from '../../styles/colors';
 import { spacing } from '../../styles/metrics';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
@@ -12,6 +12,7 @@ import { Typography } from '../ui/Typography';
 interface ProgressRowProps {
   title: string;
   subtitle: string;
+  subtitleColor?: ColorName;
   progress: { text: string; fraction: number; tone: Tone } | null;
   onPress: () => void;
 }
@@ -20,6 +21,7 @@ interface ProgressRowProps {
 export function ProgressRow({
   title,
   subtitle,
+  subtitleColor = 'textMuted',
   progress,
   onPress,
 }: ProgressRowProps): ReactElement {
@@ -39,7 +41,7 @@ export function ProgressRow({
         {progress && (
           <ProgressBar label={title} fraction={progress.fraction} tone={progress.tone} />
         )}
-        <Typography variant="detail" color="textMuted">
+        <Typography variant="detail" color={subtitleColor}>
           {subtitle}
         </Typography>
       </View>

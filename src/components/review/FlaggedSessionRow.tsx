@@ -5,9 +5,9 @@ import { formatSessionTimes, type WorkSessionRecord } from '../../domain/timeRev
 import { useMembers } from '../../hooks/sites/useMembers';
 import { useRecordSite } from '../../hooks/sites/useRecordSite';
 import { capitalize, joinDetails } from '../../utils/text';
-import { RecordRow } from '../timesheets/RecordRow';
 import { renderSessionBadges } from '../timesheets/sessionBadges';
 import { Avatar } from '../ui/Avatar';
+import { RecordRow } from '../ui/RecordRow';
 
 interface FlaggedSessionRowProps {
   workSession: WorkSessionRecord;

@@ -6,9 +6,9 @@ import { useMembers } from '../../hooks/sites/useMembers';
 import { useRecordSite } from '../../hooks/sites/useRecordSite';
 import type { Schemas } from '../../types/api';
 import { joinDetails } from '../../utils/text';
-import { RecordRow } from '../timesheets/RecordRow';
 import { Badge } from '../ui/Badge';
 import { IconTile } from '../ui/IconTile';
+import { RecordRow } from '../ui/RecordRow';
 
 interface OpenIncidentRowProps {
   incident: Schemas['IncidentDocument'];

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Region } from '../../database/schema/organisation';
 import { useAction } from '../../hooks/app/useAction';
@@ -22,6 +23,7 @@ export function DeleteRegionSheet({
   siteCount,
   onClose,
 }: DeleteRegionSheetProps): ReactElement {
+  const navigation = useNavigation();
   const context = useWriteContext(region.orgId);
   const { showSuccess } = useToast();
   const deletion = useAction(async () => {
@@ -30,6 +32,11 @@ export function DeleteRegionSheet({
     onClose();
   });
 
+  function openSites(): void {
+    onClose();
+    navigation.navigate('Sites');
+  }
+
   if (siteCount > 0) {
     const title = `${region.name} still has ${formatCount(siteCount, 'site')}`;
     return (
@@ -37,7 +44,7 @@ export function DeleteRegionSheet({
         <Typography variant="input" color="textMuted">
           {describeErrorCode('region_in_use')}
         </Typography>
-        <Button label="OK" variant="secondary" onPress={onClose} />
+        <Button label="Open sites" arrow onPress={openSites} />
       </Sheet>
     );
   }

@@ -65,13 +65,11 @@ export function SiteChoiceList({
     switch (item.kind) {
       case 'org':
         return (
-          <Row style={styles.org}>
+          <Row justify="space-between" wrap style={styles.org}>
             <Typography role="heading" variant="heading" style={styles.orgName}>
               {item.org.orgName}
             </Typography>
-            <Row>
-              <Badge label={ROLE_LABELS[item.org.role]} />
-            </Row>
+            <Badge label={ROLE_LABELS[item.org.role]} />
           </Row>
         );
       case 'notice':
@@ -125,6 +123,6 @@ export function SiteChoiceList({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   org: { paddingTop: spacing.xl, paddingBottom: spacing.sm },
-  orgName: { flex: 1 },
+  orgName: { flexShrink: 1 },
   region: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { ArrowDown } from 'react-native-feather/icons/ArrowDown';
 import { ArrowUp } from 'react-native-feather/icons/ArrowUp';
 import { Copy } from 'react-native-feather/icons/Copy';
-import { Download } from 'react-native-feather/icons/Download';
+import { FilePlus } from 'react-native-feather/icons/FilePlus';
 import { List } from 'react-native-feather/icons/List';
 import { Trash2 } from 'react-native-feather/icons/Trash2';
 import { v4 as uuidV4 } from 'uuid';
@@ -117,7 +117,7 @@ export function EditableItemList({
         <Button
           label="Import items"
           variant="secondary"
-          icon={Download}
+          icon={FilePlus}
           compact
           onPress={onImport}
         />

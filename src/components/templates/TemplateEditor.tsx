@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Download } from 'react-native-feather/icons/Download';
+import { FilePlus } from 'react-native-feather/icons/FilePlus';
 import { Plus } from 'react-native-feather/icons/Plus';
 import { v4 as uuidV4 } from 'uuid';
 import { MAX_TEMPLATE_ITEM_COUNT } from '../../config/limits';
@@ -78,10 +78,10 @@ export function TemplateEditor({
         <Button
           variant="secondary"
           disabled={items.length >= MAX_TEMPLATE_ITEM_COUNT}
-          style={styles.fill}
+          style={styles.footerButton}
           {...addProps}
         />
-        <Button label="Save template" style={styles.fill} {...saveProps} />
+        <Button label="Save template" style={styles.footerButton} {...saveProps} />
       </Row>
     );
   }
@@ -91,7 +91,7 @@ export function TemplateEditor({
       title={template?.name ?? 'New template'}
       trailing={
         tab === 'items' && items.length > 0 ? (
-          <IconButton icon={Download} label="Import items" onPress={openImportForm} />
+          <IconButton icon={FilePlus} label="Import items" onPress={openImportForm} />
         ) : (
           template && <DuplicateTemplateButton template={template} />
         )
@@ -163,4 +163,5 @@ export function TemplateEditor({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  footerButton: { flexGrow: 1, flexShrink: 1 },
 });

@@ -11,8 +11,8 @@ import { createThemedStyles } from '../../styles/theme';
 import type { Schemas } from '../../types/api';
 import { joinDetails } from '../../utils/text';
 import { Badge } from '../ui/Badge';
+import { RecordRow } from '../ui/RecordRow';
 import { Typography } from '../ui/Typography';
-import { RecordRow } from './RecordRow';
 import { renderSessionBadges } from './sessionBadges';
 
 type TimesheetSession = Schemas['TimesheetSession'];

@@ -4,6 +4,7 @@ import { Clock } from 'react-native-feather/icons/Clock';
 import type { Period } from '../../domain/period';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { useLocallyReviewedIds } from '../../hooks/timesheets/useLocallyReviewedIds';
+import { useReviewFilter } from '../../hooks/timesheets/useReviewFilter';
 import { useReviewRefetch } from '../../hooks/timesheets/useReviewRefetch';
 import { timesheetApi } from '../../store/api/timesheetApi';
 import { EmptyState } from '../ui/EmptyState';
@@ -32,6 +33,7 @@ export function PersonHoursList({
   useReviewRefetch(query);
   const workSessions = query.currentData?.workSessions ?? [];
   const reviewedIds = useLocallyReviewedIds(workSessions);
+  const reviewFilter = useReviewFilter(workSessions, workSession => workSession.needsReview);
 
   return (
     <OnlineList
@@ -39,7 +41,7 @@ export function PersonHoursList({
       filters={filters}
       renderSummary={({ total }) =>
         workSessions.length > 0 ? (
-          <HoursMetrics totals={[total]} />
+          <HoursMetrics totals={[total]} reviewFilter={reviewFilter} />
         ) : (
           <EmptyState
             compact
@@ -49,7 +51,7 @@ export function PersonHoursList({
           />
         )
       }
-      items={workSessions}
+      items={reviewFilter.items}
       getKey={({ clockIn }) => clockIn.id}
       renderRow={workSession => (
         <HoursRow

@@ -7,7 +7,7 @@ import type { Schemas } from '../../types/api';
 import { formatCount, joinDetails } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
-import { RecordRow } from './RecordRow';
+import { RecordRow } from '../ui/RecordRow';
 
 interface PersonTotalRowProps {
   total: Schemas['PersonTotal'];

@@ -57,7 +57,10 @@ function findOnlySite(orgs: OrgChoice[]): Site | undefined {
   return orgs.every(org => org.isLoaded) && sites.length === 1 ? sites[0] : undefined;
 }
 
-/** Lists the user's sites, in `onlyOrgId` if given. A single site is entered without asking. */
+/**
+ * Lists the user's sites, in `onlyOrgId` if given, with the active organisation first. A single
+ * site is entered without asking.
+ */
 export function useSitePicker(onlyOrgId?: string): SitePicker {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -65,7 +68,12 @@ export function useSitePicker(onlyOrgId?: string): SitePicker {
   const activeSiteId = useContext(WorkspaceContext)?.site.id;
   const selectedOrgId = useAppSelector(state => state.workspace.orgId);
   const { isOnline, lastErrorCode } = useSyncStatus();
-  const orgs = useOrgChoices()?.filter(org => !onlyOrgId || org.orgId === onlyOrgId);
+  const orgs = useOrgChoices()
+    ?.filter(org => !onlyOrgId || org.orgId === onlyOrgId)
+    .sort(
+      (first, second) =>
+        Number(second.orgId === selectedOrgId) - Number(first.orgId === selectedOrgId),
+    );
   const onlySite = orgs && findOnlySite(orgs);
   const siteToEnter = isFocused && onlySite?.id !== activeSiteId ? onlySite : undefined;
 

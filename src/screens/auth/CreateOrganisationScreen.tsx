@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { Briefcase } from 'react-native-feather/icons/Briefcase';
 import { AccountFormScreen } from '../../components/auth/AccountFormScreen';
+import { ConnectionNotice } from '../../components/members/ConnectionNotice';
 import { FormTextField } from '../../components/ui/FormTextField';
+import { MAX_NAME_LENGTH } from '../../config/limits';
 import { orgCreationSchema } from '../../domain/accountForms';
 import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
 import { useNewId } from '../../hooks/app/useNewId';
@@ -38,13 +40,16 @@ export function CreateOrganisationScreen(): ReactElement {
       submission={submission}
       guard={guard}
     >
+      <ConnectionNotice message="Creating an organisation needs a connection." />
       <FormTextField
         control={form.control}
         name="name"
         label="Organisation name"
         hint="Your team sees this in their invites and in the app."
         icon={Briefcase}
+        autoFocus
         autoCapitalize="words"
+        maxLength={MAX_NAME_LENGTH}
         enterKeyHint="go"
         onSubmitEditing={submission.submit}
       />

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { AccountFormScreen } from '../../components/auth/AccountFormScreen';
 import { NEW_PASSWORD_FIELD, PASSWORD_FIELD } from '../../components/auth/fieldPresets';
+import { ConnectionNotice } from '../../components/members/ConnectionNotice';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { firstPasswordSchema, passwordChangeSchema } from '../../domain/accountForms';
 import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
@@ -56,6 +57,7 @@ export function EditPasswordScreen(): ReactElement {
       submission={submission}
       guard={guard}
     >
+      <ConnectionNotice message="Saving a password needs a connection." />
       {hasPassword && (
         <FormTextField
           {...PASSWORD_FIELD}

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useForm } from 'react-hook-form';
 import { AccountFormScreen } from '../../components/auth/AccountFormScreen';
 import { CodeField } from '../../components/auth/CodeField';
@@ -28,12 +28,21 @@ export function FindInviteScreen({ navigation, route }: ScreenProps<'AcceptInvit
     INVITE_CODE_ERROR_FIELDS,
   );
 
+  // A link fills in both fields, so the form is needed only if the lookup fails.
+  const isFromLink = route.params !== undefined;
+  const submitLink = useEffectEvent(submission.submit);
+  useEffect(() => {
+    if (isFromLink) {
+      submitLink();
+    }
+  }, [isFromLink]);
+
   return (
     <AccountFormScreen
       title="Use an invite"
       heading="Join your team"
       description={
-        route.params
+        isFromLink
           ? 'These details came from your invite link.'
           : 'Enter the email that your invite was sent to, and the code inside it.'
       }

@@ -48,7 +48,7 @@ export function InviteAccountScreen({
       description={
         hasAccount
           ? 'You already have an account. Enter its password to join.'
-          : 'Add your name and choose a password to join.'
+          : 'Add your name and a password to join.'
       }
       submitLabel="Join"
       submission={submission}

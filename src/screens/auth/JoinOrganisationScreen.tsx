@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { AccountFormScreen } from '../../components/auth/AccountFormScreen';
 import { CodeField } from '../../components/auth/CodeField';
 import { INVITE_CODE_ERROR_FIELDS } from '../../components/auth/fieldPresets';
+import { ConnectionNotice } from '../../components/members/ConnectionNotice';
 import { inviteAcceptanceSchema } from '../../domain/accountForms';
 import { useLeaveGuard } from '../../hooks/app/useLeaveGuard';
 import { useOnlineSubmit } from '../../hooks/app/useOnlineSubmit';
@@ -58,6 +59,7 @@ export function JoinOrganisationScreen({
       submission={submission}
       guard={guard}
     >
+      <ConnectionNotice message="Joining needs a connection." />
       <CodeField control={form.control} label="Invite code" onSubmitEditing={submission.submit} />
     </AccountFormScreen>
   );

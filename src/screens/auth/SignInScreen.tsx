@@ -64,26 +64,28 @@ export function SignInScreen(): ReactElement {
         <Column>
           <Button label="Sign in" arrow loading={isSubmitting} onPress={submit} />
           <SingleSignOnButton />
-          <Row justify="center" wrap>
-            <Typography color="textMuted">{formatServerUrl(serverUrl)}</Typography>
-            <TextButton label="Change server" onPress={() => navigation.navigate('ChangeServer')} />
-          </Row>
         </Column>
       </Column>
-      <Row gap="xs" justify="center" wrap>
-        <Typography color="textMuted">New here?</Typography>
-        <TextButton label="Use an invite" onPress={() => navigation.navigate('AcceptInvite')} />
-        {canRegister && (
-          <>
-            <Typography color="textMuted">or</Typography>
-            <TextButton
-              label="create an account"
-              accessibilityLabel="Create an account"
-              onPress={() => navigation.navigate('Register')}
-            />
-          </>
-        )}
-      </Row>
+      <Column gap="none">
+        <Row gap="xs" justify="center" wrap>
+          <Typography color="textMuted">New here?</Typography>
+          <TextButton label="Use an invite" onPress={() => navigation.navigate('AcceptInvite')} />
+          {canRegister && (
+            <>
+              <Typography color="textMuted">or</Typography>
+              <TextButton
+                label="create an account"
+                accessibilityLabel="Create an account"
+                onPress={() => navigation.navigate('Register')}
+              />
+            </>
+          )}
+        </Row>
+        <Row justify="center" wrap>
+          <Typography color="textMuted">{formatServerUrl(serverUrl)}</Typography>
+          <TextButton label="Change server" onPress={() => navigation.navigate('ChangeServer')} />
+        </Row>
+      </Column>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
 import { Info } from 'react-native-feather/icons/Info';
 import { PackFields } from '../../components/exports/PackFields';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
+import { ConnectionNotice } from '../../components/members/ConnectionNotice';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
@@ -28,6 +29,7 @@ export function NewPackScreen({ navigation }: ScreenProps<'NewPack'>): ReactElem
   );
   return (
     <Screen header={<ScreenHeader title={TITLE} leading="close" />} footer={footer}>
+      <ConnectionNotice message="Creating a pack needs a connection." />
       <PackFields form={form} today={today} />
       <Banner
         icon={Info}

@@ -1,18 +1,18 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Mail } from 'react-native-feather/icons/Mail';
 import { UserPlus } from 'react-native-feather/icons/UserPlus';
 import { InviteList } from '../../components/invites/InviteList';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { Button } from '../../components/ui/Button';
-import { Column } from '../../components/ui/Layout';
+import { EmptyState } from '../../components/ui/EmptyState';
 import { OnlineContent } from '../../components/ui/OnlineContent';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { isManager } from '../../domain/permissions';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { useListInvitesQuery } from '../../store/api/inviteApi';
-import { spacing } from '../../styles/metrics';
+import { getVisibleData } from '../../store/api/onlineQuery';
 
 // Mail is sent and invites are accepted with no event to this phone.
 const POLL_INTERVAL_MS = 5000;
@@ -24,6 +24,7 @@ export function InvitesScreen(): ReactElement {
     skip: !isManager(member),
     pollingInterval: useIsFocused() ? POLL_INTERVAL_MS : 0,
   });
+  const invites = getVisibleData(query) ?? [];
 
   if (!isManager(member)) {
     return <UnavailableScreen title="Invites" />;
@@ -38,15 +39,21 @@ export function InvitesScreen(): ReactElement {
           onPress={() => navigation.navigate('NewInvite')}
         />
       }
-      scrollable={false}
+      scrollable={invites.length === 0}
     >
-      <Column gap="lg" style={styles.content}>
-        <OnlineContent query={query}>{invites => <InviteList invites={invites} />}</OnlineContent>
-      </Column>
+      {invites.length > 0 ? (
+        <InviteList query={query} invites={invites} />
+      ) : (
+        <OnlineContent query={query}>
+          {() => (
+            <EmptyState
+              icon={Mail}
+              title="No invites waiting"
+              message="People you invite appear here until they join."
+            />
+          )}
+        </OnlineContent>
+      )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1, padding: spacing.lg },
-});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { Users } from 'react-native-feather/icons/Users';
 import { AccountFormScreen } from '../../components/auth/AccountFormScreen';
+import { ConnectionNotice } from '../../components/members/ConnectionNotice';
 import { RoleField } from '../../components/members/RoleField';
 import { SitesField } from '../../components/members/SitesField';
 import { FormTextField } from '../../components/ui/FormTextField';
@@ -29,6 +30,7 @@ export function NewInviteScreen(): ReactElement {
       submission={submission}
       guard={guard}
     >
+      <ConnectionNotice message="Sending an invite needs a connection." />
       <FormTextField
         control={form.control}
         name="emails"

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { GroupedList } from '../../components/overview/GroupedList';
 import { OverviewRecordRow } from '../../components/overview/OverviewRecordRow';
 import { TruncationNotice } from '../../components/overview/TruncationNotice';
@@ -7,6 +8,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { OnlineContent } from '../../components/ui/OnlineContent';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { isManager } from '../../domain/permissions';
 import { useRefreshControl } from '../../hooks/app/useRefreshControl';
 import { useOverviewRecords } from '../../hooks/overview/useOverview';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
@@ -16,7 +18,7 @@ import { groupBy } from '../../utils/arrays';
 
 export function OverviewRecordsScreen({ route }: ScreenProps<'OverviewRecords'>): ReactElement {
   const { title, icon, emptyMessage } = FIGURE_STYLES[route.params.figure];
-  const { sites } = useWorkspace();
+  const { member, sites } = useWorkspace();
   const query = useOverviewRecords(route.params);
   const refreshControl = useRefreshControl(query.refetch);
   const recordsBySiteId = groupBy(getVisibleData(query)?.records ?? [], record => record.siteId);
@@ -29,6 +31,9 @@ export function OverviewRecordsScreen({ route }: ScreenProps<'OverviewRecords'>)
     }))
     .sort((first, second) => second.items.length - first.items.length);
 
+  if (!isManager(member)) {
+    return <UnavailableScreen title={title} />;
+  }
   return (
     <Screen scrollable={false} header={<ScreenHeader title={title} />}>
       <GroupedList

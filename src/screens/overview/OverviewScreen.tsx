@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { Search } from 'react-native-feather/icons/Search';
+import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { FigureBoard } from '../../components/overview/FigureBoard';
 import { GroupedList } from '../../components/overview/GroupedList';
 import { SiteProgressRow } from '../../components/overview/SiteProgressRow';
@@ -14,6 +15,7 @@ import {
   type SiteOverview,
   sumFigures,
 } from '../../domain/overview';
+import { isManager } from '../../domain/permissions';
 import { useRefreshControl } from '../../hooks/app/useRefreshControl';
 import { useOverview } from '../../hooks/overview/useOverview';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
@@ -27,7 +29,7 @@ function describeRegionProgress(sites: SiteOverview[]): string {
 }
 
 export function OverviewScreen(): ReactElement {
-  const { regions } = useWorkspace();
+  const { member, regions } = useWorkspace();
   const query = useOverview();
   const refreshControl = useRefreshControl(query.refetch);
   const [searchText, setSearchText] = useState('');
@@ -49,6 +51,9 @@ export function OverviewScreen(): ReactElement {
     items: region.sites,
   }));
 
+  if (!isManager(member)) {
+    return <UnavailableScreen title="All sites" />;
+  }
   return (
     <Screen
       scrollable={false}

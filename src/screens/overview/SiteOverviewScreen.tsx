@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { BarChart2 } from 'react-native-feather/icons/BarChart2';
 import { Flag } from 'react-native-feather/icons/Flag';
+import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { FigureBoard } from '../../components/overview/FigureBoard';
 import { GroupedList } from '../../components/overview/GroupedList';
 import { OverviewRecordRow } from '../../components/overview/OverviewRecordRow';
@@ -12,6 +13,7 @@ import { OnlineContent } from '../../components/ui/OnlineContent';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { calculateFigures, type Figure } from '../../domain/overview';
+import { isManager } from '../../domain/permissions';
 import { useRefreshControl } from '../../hooks/app/useRefreshControl';
 import { useOverviewRecords } from '../../hooks/overview/useOverview';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
@@ -36,7 +38,8 @@ export function SiteOverviewScreen({
   route,
 }: ScreenProps<'SiteOverview'>): ReactElement {
   const { siteId } = route.params;
-  const site = useWorkspace().sites.find(({ id }) => id === siteId);
+  const { member, sites } = useWorkspace();
+  const title = sites.find(({ id }) => id === siteId)?.name ?? 'Site';
   const query = useOverviewRecords({ siteId });
   const refreshControl = useRefreshControl(query.refetch);
   const recordsByFigure = groupBy(getVisibleData(query)?.records ?? [], record => record.figure);
@@ -48,8 +51,11 @@ export function SiteOverviewScreen({
     items: recordsByFigure.get(figure) ?? [],
   }));
 
+  if (!isManager(member)) {
+    return <UnavailableScreen title={title} />;
+  }
   return (
-    <Screen scrollable={false} header={<ScreenHeader title={site?.name ?? 'Site'} />}>
+    <Screen scrollable={false} header={<ScreenHeader title={title} />}>
       <GroupedList
         groups={groups}
         refreshControl={refreshControl}
@@ -68,8 +74,8 @@ export function SiteOverviewScreen({
           <ListGroup>
             <ListRow
               icon={Flag}
-              title="Review"
-              subtitle="Flagged time and failed checks"
+              title="Review queue"
+              subtitle="Time, failed checks and incidents"
               onPress={() => navigation.navigate('ReviewQueue', { siteId })}
             />
             <ListRow

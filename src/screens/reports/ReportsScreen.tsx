@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { type ReactElement, useState } from 'react';
 import { Thermometer } from 'react-native-feather/icons/Thermometer';
+import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { FailuresReport } from '../../components/reports/FailuresReport';
 import { ReadingsReport } from '../../components/reports/ReadingsReport';
 import { ReportFilterBar } from '../../components/reports/ReportFilterBar';
@@ -11,9 +12,11 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { SelectField } from '../../components/ui/SelectField';
+import { isManager } from '../../domain/permissions';
 import { useRefreshControl } from '../../hooks/app/useRefreshControl';
 import { useNumberItem } from '../../hooks/reports/useNumberItem';
 import { useReportFilter } from '../../hooks/reports/useReportFilter';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { reportsApi } from '../../store/api/reportsApi';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -26,6 +29,7 @@ const SEGMENTS: { value: Segment; label: string }[] = [
 ];
 
 export function ReportsScreen({ route }: ScreenProps<'Reports'>): ReactElement {
+  const { member } = useWorkspace();
   const [segment, setSegment] = useState<Segment>('trends');
   const filter = useReportFilter(route.params?.siteId);
   const { request } = filter;
@@ -44,6 +48,9 @@ export function ReportsScreen({ route }: ScreenProps<'Reports'>): ReactElement {
   // A new filter starts with no day selected, because the same index is then another date.
   const filterKey = JSON.stringify([request, item?.value]);
 
+  if (!isManager(member)) {
+    return <UnavailableScreen title="Reports" />;
+  }
   return (
     <Screen
       refreshControl={refreshControl}

@@ -9,6 +9,7 @@ import { DeleteRegionSheet } from '../../components/sites/DeleteRegionSheet';
 import { RegionSheet } from '../../components/sites/RegionSheet';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { Column, Row } from '../../components/ui/Layout';
 import { ListRow } from '../../components/ui/ListRow';
 import { MenuButton } from '../../components/ui/MenuButton';
 import { Screen } from '../../components/ui/Screen';
@@ -41,14 +42,18 @@ export function RegionsScreen(): ReactElement {
       },
     ];
     return (
-      <ListRow
-        icon={Layers}
-        title={region.name}
-        subtitle={siteCount > 0 ? formatCount(siteCount, 'site') : 'No sites yet'}
-        trailing={
-          <MenuButton title={region.name} label={`Actions for ${region.name}`} actions={actions} />
-        }
-      />
+      <Row gap="none">
+        <Column grow>
+          <ListRow
+            icon={Layers}
+            title={region.name}
+            subtitle={siteCount > 0 ? formatCount(siteCount, 'site') : 'No sites yet'}
+            trailing={null}
+            onPress={() => setSheet({ kind: 'edit', region })}
+          />
+        </Column>
+        <MenuButton title={region.name} label={`Actions for ${region.name}`} actions={actions} />
+      </Row>
     );
   }
 

@@ -8,8 +8,13 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { MIN_SEARCHABLE_ITEM_COUNT, SearchField } from '../../components/ui/SearchField';
-import { useSitePicker } from '../../hooks/sites/useSitePicker';
+import { type OrgChoice, useSitePicker } from '../../hooks/sites/useSitePicker';
 import type { ScreenProps } from '../../types/navigation';
+
+function getTitle(orgs: OrgChoice[] | undefined): string {
+  const isSettingUp = orgs?.every(org => org.role === 'admin' && org.sites.length === 0);
+  return isSettingUp ? 'Get started' : 'Choose a site';
+}
 
 export function SitePickerScreen({ navigation, route }: ScreenProps<'SitePicker'>): ReactElement {
   const { orgs, activeSiteId, isEnteringSite, selectSite } = useSitePicker(route.params?.orgId);
@@ -20,7 +25,7 @@ export function SitePickerScreen({ navigation, route }: ScreenProps<'SitePicker'
 
   const header = (
     <ScreenHeader
-      title={orgs?.length === 0 ? 'Get started' : 'Choose a site'}
+      title={getTitle(orgs)}
       leading={isInitialScreen ? 'none' : 'back'}
       trailing={
         isInitialScreen &&

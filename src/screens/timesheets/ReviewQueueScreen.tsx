@@ -54,8 +54,13 @@ function renderRow(item: QueueItem): ReactElement {
 export function ReviewQueueScreen({ route }: ScreenProps<'ReviewQueue'>): ReactElement {
   const { member } = useWorkspace();
   const [siteId, setSiteId] = useState(route.params?.siteId ?? null);
-  const [segment, setSegment] = useState<QueueSegment>('time');
   const { query, segments } = useReviewQueue(siteId);
+  const [chosenSegment, setSegment] = useState<QueueSegment | null>(null);
+  // The first result chooses the list once, so clearing its last item does not switch lists.
+  if (chosenSegment === null && query.currentData) {
+    setSegment(SEGMENTS.find(value => segments[value].count > 0) ?? 'time');
+  }
+  const segment = chosenSegment ?? 'time';
   const { items, count } = segments[segment];
   const { emptyTitle, description } = WORDING[segment];
   const options = SEGMENTS.map(value => ({

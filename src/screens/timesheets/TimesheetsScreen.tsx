@@ -16,6 +16,7 @@ import { isManager } from '../../domain/permissions';
 import { useShareDownload } from '../../hooks/exports/useShareDownload';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { usePayPeriod } from '../../hooks/timesheets/usePayPeriod';
+import { useReviewFilter } from '../../hooks/timesheets/useReviewFilter';
 import { useReviewRefetch } from '../../hooks/timesheets/useReviewRefetch';
 import { timesheetApi } from '../../store/api/timesheetApi';
 import type { ScreenProps } from '../../types/navigation';
@@ -30,6 +31,7 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>): Rea
   useReviewRefetch(query);
   const { share, isSharing } = useShareDownload();
   const people = query.currentData?.people ?? [];
+  const reviewFilter = useReviewFilter(people, total => total.needsReviewCount > 0);
 
   function exportCsv(): Promise<void> {
     const scopeName = sites.find(({ id }) => id === siteId)?.name ?? org.name;
@@ -68,12 +70,7 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>): Rea
         }
         renderSummary={() =>
           people.length > 0 ? (
-            <HoursMetrics
-              totals={people}
-              onReviewPress={() =>
-                navigation.navigate('ReviewQueue', { siteId: siteId ?? undefined })
-              }
-            />
+            <HoursMetrics totals={people} reviewFilter={reviewFilter} />
           ) : (
             <EmptyState
               compact
@@ -83,7 +80,7 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>): Rea
             />
           )
         }
-        items={people}
+        items={reviewFilter.items}
         getKey={({ userId }) => userId}
         renderRow={total => (
           <PersonTotalRow

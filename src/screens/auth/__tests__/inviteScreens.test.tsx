@@ -55,6 +55,21 @@ it.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+it('looks up the invite of a link without a tap', async () => {
+  server.respond('/invites/lookup', {
+    body: { orgId: ORG_ID, orgName: 'Harbour Foods', role: 'worker', hasAccount: false },
+  });
+
+  await renderScreen(FindInviteScreen, {
+    role: null,
+    serverUrl: server.url,
+    params: { email: EMAIL, code: CODE },
+    routes: ['InviteAccount'],
+  });
+
+  expect(await screen.findByText('Route: InviteAccount')).toBeOnTheScreen();
+});
+
 it('registers a new user with the code', async () => {
   await renderInviteAccount(false);
 

@@ -37,6 +37,17 @@ describe('with a server', () => {
     expect(screen.getByText('“Delivery”')).toBeVisible();
   });
 
+  it('opens on the first list that has something to review', async () => {
+    const emptyLists = { workSessions: [], workSessionCount: 0, failedChecks: [], incidents: [] };
+    server.respond('/review-queue', {
+      body: { ...emptyLists, failedCheckCount: 0, incidentCount: 1 },
+    });
+
+    await renderScreen(ReviewQueueScreen, { role: 'supervisor', serverUrl: server.url });
+
+    expect(await screen.findByRole('tab', { name: /^Incidents/, selected: true })).toBeVisible();
+  });
+
   it('leaves out an entry whose review has not synced yet', async () => {
     await renderScreen(ReviewQueueScreen, {
       role: 'supervisor',
@@ -60,6 +71,22 @@ describe('with a server', () => {
     await database.write(transaction => transaction.update(outbox).set({ state: 'failed' }));
 
     expect(await screen.findByText('Outside the zone, 500 m away')).toBeVisible();
+  });
+
+  it('narrows the timesheet to the people that To review counts', async () => {
+    const counts = { workedMinutes: 485, dayCount: 1, openCount: 0, correctedCount: 0 };
+    const people = [
+      { userId: USER_ID, needsReviewCount: 0, ...counts },
+      { userId: COLLEAGUE_ID, needsReviewCount: 2, ...counts },
+    ];
+    server.respond('/timesheets', { body: { people } });
+    await renderScreen(TimesheetsScreen, { role: 'supervisor', serverUrl: server.url });
+    await screen.findByText('Maya Osei');
+
+    fireEvent.press(screen.getByRole('button', { name: 'To review: 2' }));
+
+    expect(await screen.findByText('Jon Park')).toBeVisible();
+    expect(screen.queryByText('Maya Osei')).toBeNull();
   });
 
   it('says that an open session is not counted', async () => {

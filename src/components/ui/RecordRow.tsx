@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChevronRight } from 'react-native-feather/icons/ChevronRight';
 import { spacing } from '../../styles/metrics';
-import { Icon } from '../ui/Icon';
-import { Column, Row } from '../ui/Layout';
-import { Touchable } from '../ui/Touchable';
-import { Typography } from '../ui/Typography';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
 
 interface RecordRowProps {
   leading: ReactNode;
