@@ -50,94 +50,94 @@ const ITEMS: ItemInput[] = [
 ];
 
 test.describe.serial('first shift', () => {
-  let ownerPage: Page;
+  let adminPage: Page;
   let supervisorPage: Page;
 
   test.beforeAll(async ({ browser }) => {
-    ownerPage = await launchPhone(browser);
+    adminPage = await launchPhone(browser);
     supervisorPage = await launchPhone(browser);
   });
 
   test.afterAll(async () => {
-    await ownerPage.context().close();
+    await adminPage.context().close();
     await supervisorPage.context().close();
   });
 
   test('a new user registers and has no organisation', async () => {
-    await getButton(ownerPage, 'Create an account').click();
-    await getField(ownerPage, 'Your name').fill('Priya Shah');
-    await getField(ownerPage, 'Email').fill(createEmailAddress());
-    await getField(ownerPage, 'Password').fill(TEST_PASSWORD);
-    await getButton(ownerPage, 'Create account').click();
+    await getButton(adminPage, 'Create an account').click();
+    await getField(adminPage, 'Your name').fill('Priya Shah');
+    await getField(adminPage, 'Email').fill(createEmailAddress());
+    await getField(adminPage, 'Password').fill(TEST_PASSWORD);
+    await getButton(adminPage, 'Create account').click();
 
-    await expect(getText(ownerPage, 'Ask your admin for an invite')).toBeVisible();
+    await expect(getText(adminPage, 'Ask your admin for an invite')).toBeVisible();
   });
 
   test('she creates an organisation and is asked for a site', async () => {
-    await getButton(ownerPage, 'Create organisation').click();
-    await getField(ownerPage, 'Organisation name').fill('Harbour Foods');
-    await getButton(ownerPage, 'Create organisation').click();
+    await getButton(adminPage, 'Create organisation').click();
+    await getField(adminPage, 'Organisation name').fill('Harbour Foods');
+    await getButton(adminPage, 'Create organisation').click();
 
-    await expect(getButton(ownerPage, 'Add a site')).toBeVisible();
+    await expect(getButton(adminPage, 'Add a site')).toBeVisible();
   });
 
   test('her first site becomes the active one', async () => {
-    await getButton(ownerPage, 'Add a site').click();
-    await submitSiteForm(ownerPage, { name: 'Canal Street' });
+    await getButton(adminPage, 'Add a site').click();
+    await submitSiteForm(adminPage, { name: 'Canal Street' });
 
-    await expect(getSiteButton(ownerPage, 'Canal Street')).toBeVisible();
+    await expect(getSiteButton(adminPage, 'Canal Street')).toBeVisible();
   });
 
   test('her 12-item checklist is due on Home', async () => {
-    await createTemplateThroughScreens(ownerPage, { name: CHECKLIST_NAME, items: ITEMS });
-    await openTab(ownerPage, 'Home');
+    await createTemplateThroughScreens(adminPage, { name: CHECKLIST_NAME, items: ITEMS });
+    await openTab(adminPage, 'Home');
 
-    await expect(getButton(ownerPage, /Opening checks.*12 items/)).toBeVisible();
+    await expect(getButton(adminPage, /Opening checks.*12 items/)).toBeVisible();
   });
 
   test('she clocks in', async () => {
-    await clockIn(ownerPage);
+    await clockIn(adminPage);
 
-    await expect(getText(ownerPage, /^Clocked in at .*inside zone/)).toBeVisible();
+    await expect(getText(adminPage, /^Clocked in at .*inside zone/)).toBeVisible();
   });
 
   test('offline, she completes the checklist and sees its corrective task', async () => {
-    await goOffline(ownerPage);
-    await openChecklist(ownerPage, CHECKLIST_NAME);
+    await goOffline(adminPage);
+    await openChecklist(adminPage, CHECKLIST_NAME);
     for (const label of PASSING_LABELS) {
-      await chooseAnswer(ownerPage, label, 'Pass');
+      await chooseAnswer(adminPage, label, 'Pass');
     }
-    await typeAnswer(ownerPage, 'Dairy fridge temperature', '9,5');
-    await takePhoto(ownerPage, 'Dairy fridge temperature');
-    await typeAnswer(ownerPage, 'Freezer temperature', '-20');
-    await takePhoto(ownerPage, 'Shop floor');
-    await scanCode(ownerPage, 'Fire extinguisher tag', { value: 'FE-12', format: 'qr' });
-    await typeAnswer(ownerPage, 'Delivery notes', 'Two cages of bread');
-    await signItem(ownerPage, 'Opener sign-off');
-    await completeChecklist(ownerPage);
+    await typeAnswer(adminPage, 'Dairy fridge temperature', '9,5');
+    await takePhoto(adminPage, 'Dairy fridge temperature');
+    await typeAnswer(adminPage, 'Freezer temperature', '-20');
+    await takePhoto(adminPage, 'Shop floor');
+    await scanCode(adminPage, 'Fire extinguisher tag', { value: 'FE-12', format: 'qr' });
+    await typeAnswer(adminPage, 'Delivery notes', 'Two cages of bread');
+    await signItem(adminPage, 'Opener sign-off');
+    await completeChecklist(adminPage);
 
-    await expect(getText(ownerPage, 'Fix: Dairy fridge temperature')).toBeVisible();
+    await expect(getText(adminPage, 'Fix: Dairy fridge temperature')).toBeVisible();
   });
 
   test('her work is still waiting after a restart', async () => {
-    await restartApp(ownerPage);
+    await restartApp(adminPage);
 
-    await waitForBadge(ownerPage, /^Sync queue: .*\d+ waiting/);
-    await expect(getButton(ownerPage, /Opening checks.*by you/)).toBeVisible();
+    await waitForBadge(adminPage, /^Sync queue: .*\d+ waiting/);
+    await expect(getButton(adminPage, /Opening checks.*by you/)).toBeVisible();
   });
 
   test('it syncs when she reconnects', async () => {
-    await updateDevice(ownerPage, { isOnline: true });
+    await updateDevice(adminPage, { isOnline: true });
 
-    await expect(getButton(ownerPage, 'Sync queue: Synced')).toBeVisible();
+    await expect(getButton(adminPage, 'Sync queue: Synced')).toBeVisible();
   });
 
   test('an invited supervisor joins with the mailed code', async () => {
     const email = createEmailAddress();
-    await openNewInvite(ownerPage);
-    await getField(ownerPage, 'Emails').fill(email);
-    await ownerPage.getByRole('radio', { name: /^Supervisor/ }).click();
-    await getButton(ownerPage, 'Send invite').click();
+    await openNewInvite(adminPage);
+    await getField(adminPage, 'Emails').fill(email);
+    await adminPage.getByRole('radio', { name: /^Supervisor/ }).click();
+    await getButton(adminPage, 'Send invite').click();
 
     await enterInviteCode(
       supervisorPage,

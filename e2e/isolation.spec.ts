@@ -1,30 +1,14 @@
-import { type Account, createEntry, pushEntries, requestAs } from '../dev/api/account';
+import { type Account, requestAs } from '../dev/api/account';
 import { expect, test } from './support/fixtures';
-import { createTenant, type Tenant } from './support/tenant';
-
-const TASK_TITLE = 'Count the safe';
-
-async function createTask({ admin, orgId, siteId }: Tenant) {
-  const entry = createEntry('tasks', {
-    action: 'create',
-    title: TASK_TITLE,
-    description: '',
-    source: 'manual',
-    priority: 'high',
-    assigneeId: null,
-    dueAt: null,
-    createdAt: new Date().toISOString(),
-  });
-  await pushEntries(admin, { orgId, siteId }, [entry]);
-  return entry.docId;
-}
+import { pushTask } from './support/taskSteps';
+import { createTenant } from './support/tenant';
 
 function getTask(account: Account, taskId: string) {
   return requestAs(account, { url: `/tasks/${taskId}` });
 }
 
 test('acceptance 10: a task of another organisation is denied', async ({ tenant }) => {
-  const taskId = await createTask(await createTenant('Northfield Pharmacy'));
+  const taskId = await pushTask(await createTenant('Northfield Pharmacy'));
 
   await expect(getTask(tenant.admin, taskId)).rejects.toMatchObject({
     code: 'forbidden',
@@ -33,7 +17,10 @@ test('acceptance 10: a task of another organisation is denied', async ({ tenant 
 });
 
 test("a task of the user's own organisation is returned by id", async ({ tenant }) => {
-  const taskId = await createTask(tenant);
+  const taskId = await pushTask(tenant, { title: 'Count the safe' });
 
-  expect(await getTask(tenant.admin, taskId)).toMatchObject({ id: taskId, title: TASK_TITLE });
+  expect(await getTask(tenant.admin, taskId)).toMatchObject({
+    id: taskId,
+    title: 'Count the safe',
+  });
 });

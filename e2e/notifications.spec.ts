@@ -34,22 +34,22 @@ test('acceptance 11: an assignment reaches the worker, and a tap opens Task deta
 }) => {
   const worker = await addMember(tenant, WORKER);
   const supervisor = await addMember(tenant, { displayName: 'Dana Lee', role: 'supervisor' });
-  const workerPhone = await openPhone({
+  const workerPage = await openPhone({
     account: worker,
     site: tenant,
     device: { showsBanners: true },
   });
-  await waitUntilSynced(workerPhone);
-  const eventTypes = await recordSocketEvents(workerPhone);
-  const supervisorPhone = await openPhone({ account: supervisor, site: tenant });
+  await waitUntilSynced(workerPage);
+  const eventTypes = await recordSocketEvents(workerPage);
+  const supervisorPage = await openPhone({ account: supervisor, site: tenant });
 
-  await createTask(supervisorPhone, { title: TITLE, assigneeName: worker.displayName });
+  await createTask(supervisorPage, { title: TITLE, assigneeName: worker.displayName });
 
   await getButton(
-    workerPhone,
+    workerPage,
     `Alert: Dana Lee assigned you a task. ${TITLE} · Canal Street`,
   ).click();
-  await expectTaskDetail(workerPhone, TITLE);
+  await expectTaskDetail(workerPage, TITLE);
   // Only the Celery worker sends this event.
   await expect.poll(() => eventTypes).toContain('notification.created');
 });

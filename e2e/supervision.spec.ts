@@ -41,13 +41,13 @@ const EXPECTED_MINUTES = { 'Maya Osei': 7 * 60 + 30 + NIGHT_MINUTES, 'Jon Park':
 let tenant: Tenant;
 let worker: Account;
 let colleague: Account;
-let supervisorPhone: Page;
-let workerPhone: Page;
+let supervisorPage: Page;
+let workerPage: Page;
 const uncaughtErrors: Error[] = [];
 
 function setPhoneTime(date: string, time: string, distanceM: number) {
   const clockOffsetMs = getInstant(date, time).getTime() - Date.now();
-  return updateDevice(workerPhone, { clockOffsetMs, position: createPosition(distanceM) });
+  return updateDevice(workerPage, { clockOffsetMs, position: createPosition(distanceM) });
 }
 
 async function pullClockIns() {
@@ -80,44 +80,44 @@ test.beforeAll(async ({ browser }) => {
   worker = await addMember(tenant, { displayName: 'Maya Osei', role: 'worker' });
   colleague = await addMember(tenant, { displayName: 'Jon Park', role: 'worker' });
   await pushColleagueNight();
-  supervisorPhone = await launchPhone(browser, { account: supervisor, site: tenant });
-  supervisorPhone.on('pageerror', error => uncaughtErrors.push(error));
-  workerPhone = await launchPhone(browser, { account: worker, site: tenant });
+  supervisorPage = await launchPhone(browser, { account: supervisor, site: tenant });
+  supervisorPage.on('pageerror', error => uncaughtErrors.push(error));
+  workerPage = await launchPhone(browser, { account: worker, site: tenant });
 });
 
 test.afterAll(async () => {
-  await supervisorPhone.context().close();
-  await workerPhone.context().close();
+  await supervisorPage.context().close();
+  await workerPage.context().close();
 });
 
 test('a supervisor plans a week, and the worker gets their own shifts', async () => {
-  await openShiftPlan(supervisorPhone);
-  await getButton(supervisorPhone, 'Next week').click();
+  await openShiftPlan(supervisorPage);
+  await getButton(supervisorPage, 'Next week').click();
 
-  await addShift(supervisorPhone, { person: 'Maya Osei', startTime: '09:00', endTime: '17:00' });
-  await addShift(supervisorPhone, { person: 'Jon Park', startTime: '22:00', endTime: '06:00' });
+  await addShift(supervisorPage, { person: 'Maya Osei', startTime: '09:00', endTime: '17:00' });
+  await addShift(supervisorPage, { person: 'Jon Park', startTime: '22:00', endTime: '06:00' });
 
   await expect.poll(() => pullDocuments(tenant.admin, tenant, 'shifts')).toHaveLength(2);
   expect(await pullDocuments(worker, tenant, 'shifts')).toMatchObject([{ userId: worker.userId }]);
 });
 
 test('the worker clocks in outside the zone with a reason', async () => {
-  await goOffline(workerPhone);
+  await goOffline(workerPage);
   await setPhoneTime(FRIDAY, '09:00', 500);
 
-  await clockIn(workerPhone, 'Collecting stock');
+  await clockIn(workerPage, 'Collecting stock');
 
-  await expect(getText(workerPhone, /outside zone$/)).toBeVisible();
+  await expect(getText(workerPage, /outside zone$/)).toBeVisible();
 });
 
 test('the worker forgets to clock out of the next shift, and the server flags it', async () => {
   await setPhoneTime(FRIDAY, '17:00', 20);
-  await clockOut(workerPhone);
+  await clockOut(workerPage);
   await setPhoneTime(SATURDAY, '22:00', 20);
-  await clockIn(workerPhone);
+  await clockIn(workerPage);
 
-  await updateDevice(workerPhone, { clockOffsetMs: 0, isOnline: true });
-  await waitForBadge(workerPhone, 'Synced');
+  await updateDevice(workerPage, { clockOffsetMs: 0, isOnline: true });
+  await waitForBadge(workerPage, 'Synced');
 
   await expect
     .poll(async () => (await pullClockIns()).flatMap(({ flags }) => flags))
@@ -125,42 +125,42 @@ test('the worker forgets to clock out of the next shift, and the server flags it
 });
 
 test('the review queue shows both, with cause, distance and reason', async () => {
-  await restartApp(supervisorPhone);
+  await restartApp(supervisorPage);
 
-  await openManageScreen(supervisorPhone, 'Review queue');
+  await openManageScreen(supervisorPage, 'Review queue');
 
   await expect(
-    getButton(supervisorPhone, /Outside the zone, 500 m away.*Collecting stock/),
+    getButton(supervisorPage, /Outside the zone, 500 m away.*Collecting stock/),
   ).toBeVisible();
-  await expect(getButton(supervisorPhone, /Missed clock-out/)).toBeVisible();
+  await expect(getButton(supervisorPage, /Missed clock-out/)).toBeVisible();
 });
 
 test('correcting the start of the shift outside the zone takes it off the queue', async () => {
-  await getButton(supervisorPhone, /Outside the zone/).click();
+  await getButton(supervisorPage, /Outside the zone/).click();
 
-  await correctTimes(supervisorPhone, { 'Start time': '09:30' }, 'Arrived at half past');
+  await correctTimes(supervisorPage, { 'Start time': '09:30' }, 'Arrived at half past');
 
-  await expect(getButton(supervisorPhone, /Missed clock-out/)).toBeVisible();
-  await expect(getButton(supervisorPhone, /Outside the zone/)).toBeHidden();
+  await expect(getButton(supervisorPage, /Missed clock-out/)).toBeVisible();
+  await expect(getButton(supervisorPage, /Outside the zone/)).toBeHidden();
 });
 
 test('offline, the queue keeps its rows and says that they may be stale', async () => {
-  await getButton(supervisorPhone, /Missed clock-out/).click();
-  await updateDevice(supervisorPhone, { isOnline: false });
+  await getButton(supervisorPage, /Missed clock-out/).click();
+  await updateDevice(supervisorPage, { isOnline: false });
 
-  await getButton(supervisorPhone, 'Back').click();
+  await getButton(supervisorPage, 'Back').click();
 
-  await expect(getText(supervisorPhone, 'You are offline.')).toBeVisible();
-  await expect(getButton(supervisorPhone, /Missed clock-out/)).toBeVisible();
-  await updateDevice(supervisorPhone, { isOnline: true });
+  await expect(getText(supervisorPage, 'You are offline.')).toBeVisible();
+  await expect(getButton(supervisorPage, /Missed clock-out/)).toBeVisible();
+  await updateDevice(supervisorPage, { isOnline: true });
 });
 
 test('giving the forgotten shift an end empties the queue', async () => {
-  await getButton(supervisorPhone, /Missed clock-out/).click();
+  await getButton(supervisorPage, /Missed clock-out/).click();
 
-  await correctTimes(supervisorPhone, { 'End date': SUNDAY, 'End time': '06:00' }, 'Left with Jon');
+  await correctTimes(supervisorPage, { 'End date': SUNDAY, 'End time': '06:00' }, 'Left with Jon');
 
-  await expect(getText(supervisorPhone, 'No flagged time')).toBeVisible();
+  await expect(getText(supervisorPage, 'No flagged time')).toBeVisible();
 });
 
 test('removing the reviewed rows raised no error', () => {
@@ -168,27 +168,27 @@ test('removing the reviewed rows raised no error', () => {
 });
 
 test('the correction ends the shift on the phone of the worker', async () => {
-  await expect(getText(workerPhone, /^Off shift$/)).toBeVisible();
+  await expect(getText(workerPage, /^Off shift$/)).toBeVisible();
 });
 
 test('the worker sees the corrected shifts in My hours', async () => {
-  await getButton(workerPhone, /^My hours/).click();
+  await getButton(workerPage, /^My hours/).click();
 
-  await chooseCustomPeriod(workerPhone, MONDAY, SUNDAY);
+  await chooseCustomPeriod(workerPage, MONDAY, SUNDAY);
 
-  await expect(getButton(workerPhone, /7 h 30 min.*Corrected/)).toBeVisible();
+  await expect(getButton(workerPage, /7 h 30 min.*Corrected/)).toBeVisible();
   await expect(
-    getButton(workerPhone, new RegExp(`${NIGHT_MINUTES / 60} h.*Missed clock-out.*Corrected`)),
+    getButton(workerPage, new RegExp(`${NIGHT_MINUTES / 60} h.*Missed clock-out.*Corrected`)),
   ).toBeVisible();
 });
 
 test('the exported totals match a separate calculation across the clock change', async () => {
-  await restartApp(supervisorPhone);
-  await openManageScreen(supervisorPhone, 'Timesheets');
-  await chooseCustomPeriod(supervisorPhone, MONDAY, SUNDAY);
-  const download = supervisorPhone.waitForEvent('download');
+  await restartApp(supervisorPage);
+  await openManageScreen(supervisorPage, 'Timesheets');
+  await chooseCustomPeriod(supervisorPage, MONDAY, SUNDAY);
+  const download = supervisorPage.waitForEvent('download');
 
-  await getButton(supervisorPhone, 'Export for payroll').click();
+  await getButton(supervisorPage, 'Export for payroll').click();
 
   const text = await readFile(await (await download).path(), 'utf8');
   const rows = parse<{ Person: string; Minutes: string }>(text, { bom: true, columns: true });

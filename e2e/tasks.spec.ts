@@ -37,15 +37,24 @@ async function openOnTwoPhones(
   return { adminPage, workerPage };
 }
 
-test('acceptance 8: a corrective task is not done without a photo', async ({
-  tenant,
-  openPhone,
-}) => {
+/** Opens a corrective task on the phone of a worker, who takes it. */
+async function takeCorrectiveTask(
+  tenant: Tenant,
+  openPhone: (options: PhoneOptions) => Promise<Page>,
+) {
   const worker = await addMember(tenant, { displayName: 'Maya Osei', role: 'worker' });
   await pushCriticalFailure(tenant, worker, 'Fire exit is clear');
   const page = await openPhone({ account: worker, site: tenant });
   await openTask(page, 'Fix: Fire exit is clear');
   await getButton(page, 'Take this task').click();
+  return { page, worker };
+}
+
+test('acceptance 8: a corrective task is not done without a photo', async ({
+  tenant,
+  openPhone,
+}) => {
+  const { page, worker } = await takeCorrectiveTask(tenant, openPhone);
 
   await getButton(page, 'Mark done').click();
 
@@ -54,12 +63,15 @@ test('acceptance 8: a corrective task is not done without a photo', async ({
   await expect
     .poll(() => pullTask(tenant))
     .toMatchObject({ status: 'open', assigneeId: worker.userId });
+});
 
-  await test.step('with a photo, the task is done', async () => {
-    await addTaskPhoto(page);
-    await getButton(page, 'Mark done').click();
-    await expect.poll(() => pullTask(tenant)).toMatchObject({ status: 'done' });
-  });
+test('a corrective task with a photo can be marked done', async ({ tenant, openPhone }) => {
+  const { page } = await takeCorrectiveTask(tenant, openPhone);
+  await addTaskPhoto(page);
+
+  await getButton(page, 'Mark done').click();
+
+  await expect.poll(() => pullTask(tenant)).toMatchObject({ status: 'done' });
 });
 
 test('an old offline change never reopens a done task', async ({ tenant, openPhone }) => {
