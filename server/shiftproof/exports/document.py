@@ -67,9 +67,12 @@ class Document(FPDF):
         self.draw_lines([page_label], MARGIN + text_width + 8, CONTENT_BOTTOM + 6)
 
     def apply_style(self, text: Text) -> None:
-        self.set_font(text.style.family, "B" if text.style.is_bold else "", text.style.size_pt)
+        emphasis = "B" if text.style.is_bold else ""
+        is_shaped = needs_shaping(text.content)
+        family = self.font_set.load_base_font(text.style.family, emphasis, is_shaped)
+        self.set_font(family, emphasis, text.style.size_pt)
         self.set_text_color(text.style.color)
-        self.set_text_shaping(needs_shaping(text.content))
+        self.set_text_shaping(is_shaped)
 
     def wrap_text(self, text: Text, width: float) -> list[Text]:
         """Return `text` as lines that fit `width`, ready for `draw_lines`."""

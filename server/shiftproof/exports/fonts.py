@@ -13,11 +13,14 @@ TEXT_FAMILY = "text"
 MONOSPACE_FAMILY = "monospace"
 
 # FiraGO covers Latin, Greek, Cyrillic, Arabic, Hebrew, Devanagari, Georgian and Thai.
-BASE_FONTS = [
-    (TEXT_FAMILY, "", "figo"),
-    (TEXT_FAMILY, "B", "figbo"),
-    (MONOSPACE_FAMILY, "", "cascadia"),
-]
+BASE_FONTS = {
+    (TEXT_FAMILY, ""): "figo",
+    (TEXT_FAMILY, "B"): "figbo",
+    (MONOSPACE_FAMILY, ""): "cascadia",
+}
+LAYOUT_TABLE_TAGS = (b"GDEF", b"GPOS", b"GSUB")
+COPYRIGHT_NAME_ID = 0
+POSTSCRIPT_NAME_ID = 6
 # Family to package and file. A document loads only those that its text needs.
 FALLBACK_FONTS = {
     "bengali": ("fontpkg_hind_siliguri", "files/HindSiliguri-Regular.ttf"),
@@ -58,6 +61,19 @@ def needs_shaping(text: str) -> bool:
     )
 
 
+@cache
+def create_unshaped_font(font_name: str) -> bytes:
+    """Return the font without what only shaping uses, which fpdf2 would parse for each PDF."""
+    face = uharfbuzz.Face(pymupdf_fonts.myfont(font_name))
+    options = uharfbuzz.SubsetInput()
+    options.unicode_set.update({point for point in face.unicodes if not needs_shaping(chr(point))})
+    options.drop_table_tag_set.update({int.from_bytes(tag) for tag in LAYOUT_TABLE_TAGS})
+    # Without its family name, which fpdf2 prefers, the font's name differs from the original's.
+    options.name_id_set.clear()
+    options.name_id_set.update({COPYRIGHT_NAME_ID, POSTSCRIPT_NAME_ID})
+    return bytes(uharfbuzz.subset(face, options).blob.data)
+
+
 def is_invisible(character: str) -> bool:
     return (
         unicodedata.category(character) in INVISIBLE_CATEGORIES
@@ -66,16 +82,25 @@ def is_invisible(character: str) -> bool:
 
 
 class FontSet:
-    """Registers the fonts of one PDF."""
+    """Registers each font of one PDF when its text first needs it."""
 
     def __init__(self, pdf: FPDF, temporary_directory: Path) -> None:
         self.pdf = pdf
+        self.temporary_directory = temporary_directory
+        self.base_fonts: set[tuple[str, str]] = set()
         self.fallback_families: list[str] = []
-        for family, style, font_name in BASE_FONTS:
+
+    def load_base_font(self, family: str, emphasis: str, is_shaped: bool) -> str:
+        """Return the family under which the font is registered."""
+        registered_family = f"shaped_{family}" if is_shaped else family
+        if (registered_family, emphasis) not in self.base_fonts:
+            read_font = pymupdf_fonts.myfont if is_shaped else create_unshaped_font
             # The package holds its fonts as bytes, and fpdf2 reads only files.
-            path = temporary_directory / f"{font_name}.ttf"
-            path.write_bytes(pymupdf_fonts.myfont(font_name))
-            pdf.add_font(family, style, path)
+            path = self.temporary_directory / f"{registered_family}{emphasis}.ttf"
+            path.write_bytes(read_font(BASE_FONTS[family, emphasis]))
+            self.pdf.add_font(registered_family, emphasis, path)
+            self.base_fonts.add((registered_family, emphasis))
+        return registered_family
 
     def load_fallback(self, character: str) -> bool:
         """Return whether a fallback font covers `character`."""

@@ -31,6 +31,7 @@ DELIMITERS = ("\t", ";", ",")
 # Text never holds this ASCII unit separator, so it reads a file as one column.
 NO_DELIMITER = "\x1f"
 ZERO_PADDED_FORMAT = re.compile(r"0{2,}")
+SHEET_DATA_TAG = re.compile(rb"<(\w+:)?sheetData\b")
 
 Cell = str | float
 
@@ -80,9 +81,12 @@ def read_csv(content: bytes) -> Sheet:
         text = content.decode("utf-8-sig")
     except UnicodeDecodeError as error:
         raise ApiError(422, ErrorCode.IMPORT_NOT_UTF8, "file is not UTF-8 text") from error
-    delimiter = max(
-        (NO_DELIMITER, *DELIMITERS), key=lambda candidate: count_split_records(text, candidate)
-    )
+    split_counts = {NO_DELIMITER: 0} | {
+        candidate: count_split_records(text, candidate)
+        for candidate in DELIMITERS
+        if candidate in text
+    }
+    delimiter = max(split_counts, key=lambda candidate: split_counts[candidate])
     records, malformed_row_number = parse_csv(text, delimiter)
     return Sheet(
         name="",
@@ -113,8 +117,10 @@ class RowConverter:
     character_count: int = 0
 
     def convert_row(self, row: Sequence[WorksheetCell | MergedCell]) -> list[Cell]:
-        cells = [convert_cell(cell) for cell in row]
-        self.cell_count += max(len(cells), 1)
+        self.cell_count += max(len(row), 1)
+        # A formatted blank cell in the last column makes a row 16,384 cells long.
+        filled_indexes = [index for index, cell in enumerate(row) if cell.value is not None]
+        cells = [convert_cell(cell) for cell in row[: max(filled_indexes, default=-1) + 1]]
         self.character_count += sum(len(cell) for cell in cells if isinstance(cell, str))
         if self.cell_count > MAX_CELL_COUNT:
             raise create_size_error(f"a workbook must span at most {MAX_CELL_COUNT} cells")
@@ -123,6 +129,17 @@ class RowConverter:
                 f"a workbook must have at most {MAX_CHARACTER_COUNT} characters"
             )
         return cells
+
+
+def prepare_part(name: str, content: bytes) -> bytes:
+    """Spare openpyxl from parsing megabytes of XML before a limit can apply."""
+    # defusedxml refuses an entity in any encoding, but only after it has read all of its text.
+    if name.endswith(".xml") and b"<!ENTITY" in content:
+        raise ValueError(f"{name} must declare no XML entity")
+    if "worksheets/" in name:
+        # On loading, openpyxl parses a sheet up to its dimension, or all of one that has none.
+        return SHEET_DATA_TAG.sub(rb'<\1dimension ref="A1"/>\g<0>', content, count=1)
+    return content
 
 
 def decompress_archive(content: bytes) -> BytesIO:
@@ -139,7 +156,8 @@ def decompress_archive(content: bytes) -> BytesIO:
             if member.compress_type not in (ZIP_STORED, ZIP_DEFLATED):
                 raise ValueError(f"compress_type must be deflate, got {member.compress_type}")
             with archive.open(member) as member_file:
-                stored_archive.writestr(member.filename, member_file.read(member.file_size))
+                part = prepare_part(member.filename, member_file.read(member.file_size))
+            stored_archive.writestr(member.filename, part)
     return output
 
 

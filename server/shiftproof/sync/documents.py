@@ -165,7 +165,9 @@ def merge_documents(document_sets: Sequence[EncodedDocuments]) -> EncodedDocumen
     }
 
 
-def encode_response(response: ApiModel, documents: EncodedDocuments) -> bytes:
-    """Serialize `response` with `documents` as the value of its `documents` field."""
+def encode_response(
+    response: ApiModel, documents: EncodedDocuments, **encoded_fields: orjson.Fragment
+) -> bytes:
+    """Serialize `response` with `documents` and `encoded_fields` in place of those fields."""
     arrays = {name: orjson.Fragment(f"[{objects}]") for name, objects in documents.items()}
-    return orjson.dumps(response.model_dump(mode="json") | {"documents": arrays})
+    return orjson.dumps(response.model_dump(mode="json") | {"documents": arrays} | encoded_fields)

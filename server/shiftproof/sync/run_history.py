@@ -1,9 +1,12 @@
 """Reads runs that a device does not hold, through the same read filters as a pull."""
 
+from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
+import orjson
+from pydantic.alias_generators import to_camel
+from sqlalchemy import ColumnElement, Text, cast, func, select
 from sqlalchemy.orm import Session
 
 from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
@@ -27,6 +30,25 @@ def require_site(session: Session, caller: Caller, site_id: UUID) -> None:
         raise ForbiddenError(f"site_id {site_id} is not in org_id {caller.org_id}")
 
 
+def read_results(
+    session: Session, run_filters: Sequence[ColumnElement[bool]]
+) -> tuple[str, Sequence[UUID]]:
+    """Return the runs' `AnswerResult`s as a JSON array, and their template version ids."""
+    columns = [
+        getattr(ItemResponse, name).label(to_camel(name)) for name in AnswerResult.model_fields
+    ]
+    results = (
+        select(*columns).join(Run, Run.id == ItemResponse.run_id).where(*run_filters).subquery()
+    )
+    results_json, version_ids = session.execute(
+        select(
+            cast(func.array_to_json(func.array_agg(results.table_valued())), Text),
+            func.array_agg(results.c.templateVersionId.distinct()),
+        )
+    ).one()
+    return results_json or "[]", version_ids or []
+
+
 def read_run_history(
     session: Session, caller: Caller, site_id: UUID, from_date: date, to_date: date
 ) -> bytes:
@@ -39,25 +61,13 @@ def read_run_history(
 
     run_filters = (Run.site_id == site_id, Run.for_date.between(from_date, to_date))
     runs = session.execute(select(Run.id, Run.template_version_id).where(*run_filters)).all()
-    results = session.execute(
-        select(
-            ItemResponse.run_id,
-            ItemResponse.item_id,
-            ItemResponse.template_version_id,
-            ItemResponse.result,
-        )
-        .join(Run, Run.id == ItemResponse.run_id)
-        .where(*run_filters)
-    ).all()
-    version_ids = {run.template_version_id for run in runs}
-    version_ids |= {result.template_version_id for result in results}
+    results_json, answered_version_ids = read_results(session, run_filters)
+    version_ids = {*answered_version_ids, *(run.template_version_id for run in runs)}
     documents = read_documents(
         session, caller, site_id, {Run: [run.id for run in runs], TemplateVersion: version_ids}
     )
-    response = RunHistoryResponse(
-        documents=DocumentSet(), results=[AnswerResult.model_validate(row) for row in results]
-    )
-    return encode_response(response, documents)
+    response = RunHistoryResponse(documents=DocumentSet(), results=[])
+    return encode_response(response, documents, results=orjson.Fragment(results_json))
 
 
 def load_run(session: Session, run_id: UUID) -> Run:

@@ -154,6 +154,14 @@ def test_shaped_script_is_covered_by_a_font(run, note):
     assert "[U+" not in export_text(run, run.create_answer(0, 3, note=note))
 
 
+def test_fonts_of_shaped_and_unshaped_text_have_different_names(run):
+    apply_entries(run.member, [run.create_start(), run.create_answer(0, 3, note="محمد")])
+
+    fonts = read_pdf(request_run_pdf(run.member, run)).pages[0]["/Resources"]["/Font"]
+
+    assert len({font["/BaseFont"] for font in fonts.values()}) == len(fonts) == 3
+
+
 def test_uncovered_character_is_printed_as_its_code_point(run):
     assert "Ice [U+1F9CA]" in export_text(run, run.create_answer(0, 3, note="Ice 🧊\x07\ufe0f"))
 
