@@ -1,7 +1,7 @@
-"""Engine and session construction, and the errors that mean an outage."""
+"""Engine and session construction, named locks, and the errors that mean an outage."""
 
 import psycopg
-from sqlalchemy import create_engine, exc
+from sqlalchemy import create_engine, exc, func, select
 from sqlalchemy.orm import Session, sessionmaker
 
 POOL_SIZE = 10
@@ -45,3 +45,8 @@ def create_session_factory(database_url: str) -> sessionmaker[Session]:
     )
     # A push applies its whole batch in memory and flushes once, so autoflush is off.
     return sessionmaker(engine, autoflush=False, expire_on_commit=False)
+
+
+def acquire_transaction_lock(session: Session, lock_name: str) -> None:
+    """Wait for the advisory lock `lock_name`, and hold it until the transaction ends."""
+    session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(lock_name, 0))))

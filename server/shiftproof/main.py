@@ -8,6 +8,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
 from shiftproof.database import MAX_CONNECTION_COUNT, create_session_factory
+from shiftproof.log_redaction import install_query_redaction
 from shiftproof.logs import configure_logging, redirect_uvicorn_logs
 from shiftproof.routers import (
     auth,
@@ -85,6 +86,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         settings = Settings()
         configure_logging(settings.log_level)
         redirect_uvicorn_logs()
+    install_query_redaction()
     app = create_api()
     app.state.settings = settings
     app.state.session_factory = create_session_factory(settings.database_url)

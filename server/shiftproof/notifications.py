@@ -11,24 +11,24 @@ from functools import cache
 from uuid import UUID, uuid4
 
 from sqlalchemy import (
-    ColumnElement,
     CompoundSelect,
     DateTime,
     Select,
-    and_,
-    any_,
     bindparam,
-    exists,
     or_,
     select,
     union,
 )
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy.orm import Session
 
 from shiftproof.bulk_inserts import insert_records
-from shiftproof.domain.enums import NotificationKind, Role, TimeEntryType
+from shiftproof.domain.enums import NotificationKind, Role
 from shiftproof.domain.work_sessions import MAX_SHIFT_OFFSET, MAX_WORK_SESSION_DURATION
-from shiftproof.models.attendance import Shift, TimeEntry, TimeReview
+from shiftproof.models.attendance import Shift, TimeEntry
+from shiftproof.models.conditions import (
+    create_open_clock_in_condition,
+    create_site_access_condition,
+)
 from shiftproof.models.notifications import Notification
 from shiftproof.models.organisation import Membership, Site
 
@@ -82,29 +82,15 @@ class SiteMembers:
     incoming_ids: set[UUID]
 
 
-def create_site_access_condition() -> ColumnElement[bool]:
-    """The SQL form of `Caller.can_access_site`, for joining `Membership` and `Site`."""
-    return and_(
-        Membership.org_id == Site.org_id,
-        Membership.active,
-        or_(Membership.role == Role.ADMIN, Site.id == any_(Membership.site_ids)),
-    )
-
-
 @cache
 def select_site_members() -> Select[UUID, Role, bool, bool]:
     site_id = bindparam("site_id", type_=Site.id.type)
     now = bindparam("now", type_=DateTime(timezone=True))
-    clock_out = aliased(TimeEntry)
     incoming_ids: CompoundSelect[UUID | None] = union(
         select(TimeEntry.user_id).where(
             TimeEntry.site_id == site_id,
-            TimeEntry.type == TimeEntryType.IN,
             TimeEntry.device_time > now - MAX_WORK_SESSION_DURATION,
-            ~exists().where(clock_out.clock_in_id == TimeEntry.id),
-            ~exists().where(
-                TimeReview.clock_in_id == TimeEntry.id, TimeReview.corrected_end.is_not(None)
-            ),
+            create_open_clock_in_condition(),
         ),
         select(Shift.user_id).where(
             Shift.site_id == site_id,

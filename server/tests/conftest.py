@@ -11,6 +11,7 @@ from fastapi.testclient import TestClient
 
 from shiftproof.main import create_app
 from shiftproof.settings import JobSettings, Settings
+from tests.support.accounts import create_email_address
 from tests.support.database import create_temporary_database
 from tests.support.loopback import LOOPBACK_ADDRESS, find_free_port
 from tests.support.mail import Inbox
@@ -62,6 +63,11 @@ def tenant(client):
 @pytest.fixture
 def other_tenant(client):
     return create_tenant(client)
+
+
+@pytest.fixture
+def email():
+    return create_email_address()
 
 
 @pytest.fixture

@@ -75,7 +75,10 @@ def test_last_page_holds_the_oldest_row(tenant, old_ids):
     page = request_page(tenant.worker, "incidents", offset=offset).json()
 
     assert [row["id"] for row in page["documents"]["incidents"]] == [old_ids["incidents"]]
-    assert page["nextOffset"] is None
+
+
+def test_last_page_has_no_next_offset(tenant, old_ids):
+    assert request_page(tenant.worker, "incidents").json()["nextOffset"] is None
 
 
 @pytest.mark.parametrize("collection", ["handovers", "incidents"])

@@ -19,11 +19,6 @@ def delete_earlier_mail(session):
 
 
 @pytest.fixture
-def email():
-    return create_email_address()
-
-
-@pytest.fixture
 def code(tenant, email):
     return create_invite_code(tenant.admin, email)
 

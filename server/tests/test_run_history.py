@@ -4,9 +4,10 @@ from uuid import uuid4
 import pytest
 
 from shiftproof.domain.enums import Role
+from tests.support.entries import create_media_entry
 from tests.support.runs import prepare_run
 from tests.support.statements import count_statements
-from tests.support.sync import apply_entries, create_entry
+from tests.support.sync import apply_entries
 from tests.support.templates import create_item, create_template
 from tests.support.tenants import SITE_LAT, SITE_LNG, create_member
 
@@ -23,21 +24,12 @@ def template(tenant):
 def failed_run(tenant, template):
     """A completed run whose critical answer was changed from pass to fail, with a photo."""
     run = prepare_run(tenant.worker, template, FIRST_NOON)
-    photo = {
-        "action": "create",
-        "kind": "photo",
-        "parentCollection": "responses",
-        "parentId": run.get_response_id(0),
-        "width": 800,
-        "height": 600,
-        "capturedAt": FIRST_NOON,
-    }
     entries = [
         run.create_start(),
         run.create_answer(0, True),
         run.create_answer(0, False),
         run.create_answer(1, True),
-        create_entry("media", photo),
+        create_media_entry("responses", run.get_response_id(0), capturedAt=FIRST_NOON),
         run.create_completion(locationFix=LOCATION_FIX),
     ]
     apply_entries(tenant.worker, entries)
@@ -67,11 +59,16 @@ def test_history_includes_both_dates_and_nothing_beyond(tenant, template):
     assert sorted(run["forDate"] for run in runs) == ["2026-03-02", "2026-03-11"]
 
 
-def test_history_holds_what_a_score_needs(tenant, template, failed_run):
-    history = request_history(tenant.supervisor).json()
+def test_history_holds_each_answers_result(tenant, failed_run):
+    results = request_history(tenant.supervisor).json()["results"]
 
-    assert sorted(answer["result"] for answer in history["results"]) == ["fail", "pass"]
-    assert history["documents"]["templateVersions"][0]["id"] == template.version_id
+    assert sorted(answer["result"] for answer in results) == ["fail", "pass"]
+
+
+def test_history_holds_the_template_version(tenant, template, failed_run):
+    versions = request_history(tenant.supervisor).json()["documents"]["templateVersions"]
+
+    assert [version["id"] for version in versions] == [template.version_id]
 
 
 def test_history_omits_another_sites_runs(tenant, failed_run):

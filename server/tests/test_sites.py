@@ -136,11 +136,11 @@ def test_region_is_deleted_after_its_site_leaves_in_the_same_batch(tenant, sessi
     assert session.get(Region, region_id) is None
 
 
-def test_only_an_admin_renames_a_region(tenant):
+@pytest.mark.parametrize(("role", "expected"), [("supervisor", "forbidden"), ("admin", "applied")])
+def test_only_an_admin_renames_a_region(tenant, role, expected):
     entry = create_edit_entry("regions", push_region(tenant.admin), name="South")
 
-    assert push_entries(tenant.supervisor, [entry]) == ["forbidden"]
-    assert push_entries(tenant.admin, [entry]) == ["applied"]
+    assert push_entries(getattr(tenant, role), [entry]) == [expected]
 
 
 def test_admin_renames_the_organisation(tenant, session):

@@ -30,7 +30,7 @@ def get_attendance_end(work_session: WorkSession, now: datetime) -> datetime:
     return work_session.start + MAX_SHIFT_OFFSET
 
 
-def find_first_session(
+def find_first_work_session(
     shift: Shift, work_sessions: Iterable[WorkSession], now: datetime
 ) -> WorkSession | None:
     """Return the earliest of `work_sessions` that overlaps the scheduled hours of `shift`."""

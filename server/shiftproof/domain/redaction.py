@@ -6,24 +6,26 @@ from uuid import UUID
 
 from pydantic.alias_generators import to_snake
 
+from shiftproof.schemas.base import MAX_NAME_LENGTH, MAX_PARAGRAPH_LENGTH, MAX_TITLE_LENGTH
+
 FORMER_MEMBER_NAME = "Former member"
 MIN_NAME_LETTER_COUNT = 4
 # The columns and JSON keys that hold typed text, with the length that their schemas allow.
 FREE_TEXT_LIMITS = {
-    "name": 100,
-    "section": 100,
-    "unit": 100,
-    "title": 200,
-    "label": 200,
-    "abandon_reason": 2000,
-    "body": 2000,
-    "description": 2000,
-    "expected_code": 2000,
-    "guidance": 2000,
-    "note": 2000,
-    "reason": 2000,
-    "resolution_note": 2000,
-    "value": 2000,
+    "name": MAX_NAME_LENGTH,
+    "section": MAX_NAME_LENGTH,
+    "unit": MAX_NAME_LENGTH,
+    "title": MAX_TITLE_LENGTH,
+    "label": MAX_TITLE_LENGTH,
+    "abandon_reason": MAX_PARAGRAPH_LENGTH,
+    "body": MAX_PARAGRAPH_LENGTH,
+    "description": MAX_PARAGRAPH_LENGTH,
+    "expected_code": MAX_PARAGRAPH_LENGTH,
+    "guidance": MAX_PARAGRAPH_LENGTH,
+    "note": MAX_PARAGRAPH_LENGTH,
+    "reason": MAX_PARAGRAPH_LENGTH,
+    "resolution_note": MAX_PARAGRAPH_LENGTH,
+    "value": MAX_PARAGRAPH_LENGTH,
 }
 
 

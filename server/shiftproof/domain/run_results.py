@@ -10,11 +10,11 @@ from uuid import UUID
 from shiftproof.domain.enums import ResponseResult, TaskPriority
 from shiftproof.domain.grading import can_fail
 from shiftproof.domain.ids import derive_corrective_task_id
+from shiftproof.schemas.base import MAX_TITLE_LENGTH
 from shiftproof.schemas.templates import TemplateItem
 
 RESULT_PRECEDENCE = (ResponseResult.FAIL, ResponseResult.PASS, ResponseResult.NA)
 CORRECTIVE_TASK_DUE_AFTER = timedelta(hours=24)
-MAX_TITLE_LENGTH = 200
 
 
 @dataclass(frozen=True)

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from shiftproof.domain.work_sessions import WorkSession, get_session_order
+from shiftproof.domain.work_sessions import WorkSession, get_work_session_sort_key
 
 MINUTE = timedelta(minutes=1)
 
@@ -21,14 +21,14 @@ def truncate_to_minute(instant: datetime) -> datetime:
     return instant.replace(second=0, microsecond=0)
 
 
-def count_time(work_sessions: Iterable[WorkSession]) -> dict[UUID, CountedTime]:
+def calculate_counted_times(work_sessions: Iterable[WorkSession]) -> dict[UUID, CountedTime]:
     """Return the elapsed time of each session by clock-in id.
 
     Seconds are dropped from both ends, so that the times on a timesheet add up to its totals.
     """
     counted_until: dict[UUID, datetime] = {}
     counted_times = {}
-    for work_session in sorted(work_sessions, key=get_session_order):
+    for work_session in sorted(work_sessions, key=get_work_session_sort_key):
         clock_in = work_session.clock_in
         if work_session.end is None:
             counted_times[clock_in.id] = CountedTime(0, 0)

@@ -66,7 +66,7 @@ class WorkSession:
         return self.start < end and start < (self.end or self.start)
 
 
-def get_session_order(work_session: WorkSession) -> tuple[datetime, UUID]:
+def get_work_session_sort_key(work_session: WorkSession) -> tuple[datetime, UUID]:
     """The sort key for earliest first."""
     return work_session.start, work_session.clock_in.id
 

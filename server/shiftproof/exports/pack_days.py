@@ -3,9 +3,10 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 
 from shiftproof.domain.enums import RunStatus, Schedule
+from shiftproof.domain.periods import list_dates
 from shiftproof.domain.schedule import Occurrence, find_occurrence
 from shiftproof.exports.records import SiteRecords
 from shiftproof.exports.run_record import RunRecord
@@ -54,5 +55,5 @@ def list_days(
     runs_by_date = defaultdict(list)
     for record in records.runs:
         runs_by_date[record.run.for_date].append(record)
-    days = [from_date + timedelta(days=index) for index in range((to_date - from_date).days + 1)]
+    days = list_dates(from_date, to_date)
     return {day: list_day_entries(records, templates, day, runs_by_date[day]) for day in days}

@@ -8,13 +8,12 @@ from functools import cached_property
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select, union_all
+from sqlalchemy import ColumnElement, and_, select, union_all
 from sqlalchemy.orm import Session
 
 from shiftproof.domain.clock_history import get_time_zone_at
 from shiftproof.domain.enums import MediaKind
 from shiftproof.domain.redaction import FORMER_MEMBER_NAME
-from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.exports import wording
 from shiftproof.exports.run_record import Answer, Fix, RunRecord, create_item_records
 from shiftproof.models.audit import AuditEvent
@@ -26,9 +25,6 @@ from shiftproof.models.templates import TemplateVersion
 from shiftproof.schemas.sync import DocumentSet
 from shiftproof.services.tenancy import Caller
 from shiftproof.sync.documents import EncodedDocuments, read_documents
-
-MAX_PHOTO_COUNT = 1000
-MAX_ANSWER_COUNT = 15_000
 
 Value = TypeVar("Value")
 
@@ -62,27 +58,8 @@ def group_by_id(
     return groups
 
 
-def create_period_filter(site_id: UUID, from_date: date, to_date: date) -> ColumnElement[bool]:
+def create_period_condition(site_id: UUID, from_date: date, to_date: date) -> ColumnElement[bool]:
     return and_(Run.site_id == site_id, Run.for_date.between(from_date, to_date))
-
-
-def require_exportable_size(session: Session, run_filter: ColumnElement[bool]) -> None:
-    """A PDF is built in memory, so its content is limited."""
-    run_ids = select(Run.id).where(run_filter)
-    response_ids = select(ItemResponse.id).where(ItemResponse.run_id.in_(run_ids))
-    parent_ids = union_all(response_ids, select(Task.id).where(Task.source_run_id.in_(run_ids)))
-    photo_count = session.execute(
-        select(func.count()).where(Media.parent_id.in_(parent_ids), Media.kind == MediaKind.PHOTO)
-    ).scalar_one()
-    answer_count = session.execute(
-        select(func.count()).select_from(response_ids.subquery())
-    ).scalar_one()
-    if photo_count > MAX_PHOTO_COUNT or answer_count > MAX_ANSWER_COUNT:
-        message = (
-            f"an export holds at most {MAX_PHOTO_COUNT} photos and {MAX_ANSWER_COUNT} answers, "
-            f"got {photo_count} and {answer_count}"
-        )
-        raise ApiError(422, ErrorCode.EXPORT_TOO_LARGE, message)
 
 
 def parse_documents(documents: EncodedDocuments) -> DocumentSet:
@@ -91,9 +68,9 @@ def parse_documents(documents: EncodedDocuments) -> DocumentSet:
 
 
 def read_run_documents(
-    session: Session, caller: Caller, site_id: UUID, run_filter: ColumnElement[bool]
+    session: Session, caller: Caller, site_id: UUID, run_condition: ColumnElement[bool]
 ) -> DocumentSet:
-    run_ids = select(Run.id).where(run_filter)
+    run_ids = select(Run.id).where(run_condition)
     response_ids = select(ItemResponse.id).where(ItemResponse.run_id.in_(run_ids))
     task_ids = select(Task.id).where(Task.source_run_id.in_(run_ids))
     id_queries = {
@@ -156,10 +133,10 @@ def create_run_records(documents: DocumentSet) -> list[RunRecord]:
 
 
 def load_site_records(
-    session: Session, caller: Caller, site_id: UUID, run_filter: ColumnElement[bool]
+    session: Session, caller: Caller, site_id: UUID, run_condition: ColumnElement[bool]
 ) -> SiteRecords:
     read_at = datetime.now(UTC)
-    documents = read_run_documents(session, caller, site_id, run_filter)
+    documents = read_run_documents(session, caller, site_id, run_condition)
     members = session.execute(
         select(Membership.user_id, Membership.display_name).filter_by(org_id=caller.org_id)
     )

@@ -6,21 +6,13 @@ from dataclasses import dataclass
 from sqlalchemy.orm import Session
 
 from shiftproof.exports import styles, wording
-from shiftproof.exports.cover import (
-    describe_origin,
-    write_cover,
-    write_reading_notes,
-    write_title_band,
-)
+from shiftproof.exports.cover import write_cover
 from shiftproof.exports.document import Document, Text, open_document
+from shiftproof.exports.front_matter import describe_origin, write_reading_notes, write_title_band
+from shiftproof.exports.limits import require_exportable_size
 from shiftproof.exports.pack_days import list_days
 from shiftproof.exports.pack_tables import RecordLinks, write_day_table, write_failure_table
-from shiftproof.exports.records import (
-    SiteRecords,
-    create_period_filter,
-    load_site_records,
-    require_exportable_size,
-)
+from shiftproof.exports.records import SiteRecords, create_period_condition, load_site_records
 from shiftproof.exports.run_section import write_run
 from shiftproof.models.exports import InspectionPack
 from shiftproof.models.runs import Run
@@ -102,8 +94,8 @@ def render_pack(
     report_progress: Callable[[int], None],
 ) -> RenderedPdf:
     """`report_progress` receives a rising percentage. It may raise to stop the rendering."""
-    run_filter = create_period_filter(pack.site_id, pack.from_date, pack.to_date)
-    records = load_site_records(session, caller, pack.site_id, run_filter)
+    run_condition = create_period_condition(pack.site_id, pack.from_date, pack.to_date)
+    records = load_site_records(session, caller, pack.site_id, run_condition)
     templates = load_published_templates(session, caller.org_id)
     days = list_days(records, templates, pack.from_date, pack.to_date)
     period = wording.format_period(pack.from_date, pack.to_date)

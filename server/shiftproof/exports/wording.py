@@ -102,7 +102,7 @@ def format_answer(item: TemplateItem, value: AnswerValue, result: ResponseResult
 
 
 def describe_sync(device_time: datetime, server_time: datetime) -> list[Text]:
-    """Return a notice when the server's time does not bear out the device's."""
+    """Return a notice when the server's time is far from the device's."""
     if is_late_sync(device_time, server_time):
         return [Text(f"Synced {format_duration(server_time - device_time)} later", styles.NOTICE)]
     if device_time - server_time > MAX_CLOCK_SKEW:

@@ -5,11 +5,11 @@ from typing import Any
 from celery import Celery
 from celery.beat import Scheduler, SchedulingError
 from kombu.transport.sqlalchemy import Transport
-from sqlalchemy import func, make_url, select, text
+from sqlalchemy import make_url, text
 from sqlalchemy.exc import OperationalError, PendingRollbackError
 from sqlalchemy.orm import Session
 
-from shiftproof.database import CONNECTION_TIMEOUTS
+from shiftproof.database import CONNECTION_TIMEOUTS, acquire_transaction_lock
 from shiftproof.settings import JobSettings
 
 BROKER_SETUP_LOCK_NAME = "shiftproof.broker_setup"
@@ -48,7 +48,7 @@ def get_broker_options(settings: JobSettings) -> dict[str, Any]:
 
 def create_broker_tables(session: Session, celery: Celery) -> None:
     """Kombu creates them on first use, which fails when two processes start together."""
-    session.execute(select(func.pg_advisory_xact_lock(func.hashtext(BROKER_SETUP_LOCK_NAME))))
+    acquire_transaction_lock(session, BROKER_SETUP_LOCK_NAME)
     with celery.connection_for_write() as connection:
         channel: Any = connection.default_channel
         channel.queue_declare(celery.conf.task_default_queue)

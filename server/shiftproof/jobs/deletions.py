@@ -22,9 +22,11 @@ from shiftproof.models.organisation import Membership, Site
 from shiftproof.services.admins import find_successor, list_dependent_orgs, lock_admins
 from shiftproof.services.deletion import accounts, files, names
 from shiftproof.services.deletion.records import redact_stream
+from shiftproof.services.deletion.requests import DELETION_DELAY, MAX_DELETION_DELAY
 from shiftproof.services.inspection_packs import delete_org_exports
-from shiftproof.services.members import change_access, end_membership, find_membership
-from shiftproof.services.profile import DELETION_DELAY, MAX_DELETION_DELAY, list_org_ids
+from shiftproof.services.members import change_access, end_membership
+from shiftproof.services.tenancy import find_membership
+from shiftproof.services.users import list_org_ids
 from shiftproof.settings import JobSettings
 from shiftproof.streams import StreamWriter, write_stream
 
@@ -34,7 +36,7 @@ LEASE_DURATION = timedelta(minutes=10)
 RESEND_DELAY = timedelta(days=2)
 
 
-def is_overdue(user: User, now: datetime) -> bool:
+def is_deletion_overdue(user: User, now: datetime) -> bool:
     requested_at = user.deletion_requested_at
     return requested_at is not None and requested_at <= now - MAX_DELETION_DELAY
 
@@ -48,7 +50,7 @@ def close_due_accounts(session: Session) -> None:
     for user_id in session.scalars(due_users.with_only_columns(User.id)).all():
         user = session.scalar(due_users.filter_by(id=user_id).with_for_update(key_share=True))
         lock_admins(session, list_org_ids(session, user_id))
-        if user and (is_overdue(user, now) or not list_dependent_orgs(session, user_id)):
+        if user and (is_deletion_overdue(user, now) or not list_dependent_orgs(session, user_id)):
             accounts.close_account(session, user)
         session.commit()
 

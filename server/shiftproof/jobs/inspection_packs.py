@@ -14,7 +14,7 @@ from shiftproof.jobs.pending_rows import claim_rows
 from shiftproof.models.exports import InspectionPack
 from shiftproof.models.organisation import Membership
 from shiftproof.services.inspection_packs import PACK_LIFETIME, get_pack_path
-from shiftproof.services.media_files import sync_parents
+from shiftproof.services.media_files import fsync_parent_directories
 from shiftproof.services.tenancy import Caller, create_caller
 from shiftproof.settings import JobSettings
 
@@ -56,7 +56,7 @@ def store_pack(settings: JobSettings, pack: InspectionPack, pdf: RenderedPdf) ->
         file.write(pdf.content)
         file.flush()
         os.fsync(file.fileno())
-    sync_parents(settings, path)
+    fsync_parent_directories(settings, path)
     pack.status = PackStatus.READY
     pack.progress_percent = 100
     pack.page_count = pdf.page_count

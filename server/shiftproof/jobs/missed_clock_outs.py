@@ -8,21 +8,21 @@ from sqlalchemy.orm import Session
 from shiftproof.domain.enums import NotificationKind, TimeEntryFlag
 from shiftproof.domain.work_sessions import MAX_WORK_SESSION_DURATION
 from shiftproof.models.attendance import TimeEntry
+from shiftproof.models.conditions import create_open_clock_in_condition
 from shiftproof.notifications import Audience, NotificationEvent
-from shiftproof.services.work_sessions import create_open_condition
 from shiftproof.settings import JobSettings
 from shiftproof.streams import StreamWriter, write_stream
 
 # Bounds the search. Earlier runs have checked the clock-ins that arrived before this.
-LOOKBACK = timedelta(days=14)
+CLOCK_IN_LOOKBACK = timedelta(days=14)
 
 
 def create_missed_condition(now: datetime) -> ColumnElement[bool]:
     return and_(
-        TimeEntry.server_time > now - LOOKBACK,
+        TimeEntry.server_time > now - CLOCK_IN_LOOKBACK,
         TimeEntry.device_time < now - MAX_WORK_SESSION_DURATION,
         ~TimeEntry.flags.contains([TimeEntryFlag.MISSED_CLOCK_OUT.value]),
-        create_open_condition(),
+        create_open_clock_in_condition(),
     )
 
 

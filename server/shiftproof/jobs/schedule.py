@@ -10,6 +10,7 @@ from threading import Lock
 
 from sqlalchemy.orm import Session
 
+from shiftproof.jobs.assignment_mail import mail_unseen_assignments
 from shiftproof.jobs.broker import purge_broker_messages
 from shiftproof.jobs.credentials import purge_expired_credentials
 from shiftproof.jobs.deletions import delete_due_accounts
@@ -17,11 +18,7 @@ from shiftproof.jobs.inspection_packs import build_queued_packs, purge_expired_p
 from shiftproof.jobs.mail import send_pending_mail
 from shiftproof.jobs.media_files import purge_removed_media_files
 from shiftproof.jobs.missed_clock_outs import flag_missed_clock_outs
-from shiftproof.jobs.notifications import (
-    deliver_notifications,
-    mail_unseen_assignments,
-    purge_notifications,
-)
+from shiftproof.jobs.notifications import deliver_notifications, purge_notifications
 from shiftproof.jobs.overdue_checklists import report_overdue_checklists
 from shiftproof.jobs.unassignments import unassign_departed_members
 from shiftproof.settings import JobSettings

@@ -12,7 +12,8 @@ from shiftproof.jobs.pending_rows import claim_rows
 from shiftproof.models.attendance import Shift
 from shiftproof.models.departures import PendingUnassignment
 from shiftproof.models.tasks import Task
-from shiftproof.services.members import find_membership, has_site, save_changes
+from shiftproof.services.audit import save_audited_changes
+from shiftproof.services.tenancy import find_membership, has_site_access
 from shiftproof.settings import JobSettings
 from shiftproof.streams import StreamWriter, write_stream
 
@@ -25,7 +26,7 @@ def unassign_work(writer: StreamWriter, user_id: UUID, since: datetime) -> None:
         Task.status.not_in(FINAL_STATUSES),
     )
     for task in writer.session.scalars(tasks).all():
-        save_changes(writer, task, {"assignee_id": None}, None, AuditAction.REASSIGNED)
+        save_audited_changes(writer, task, {"assignee_id": None}, None, AuditAction.REASSIGNED)
         writer.publish("task.updated", task.id)
     shifts = select(Shift).where(
         Shift.site_id == writer.stream_id,
@@ -34,7 +35,7 @@ def unassign_work(writer: StreamWriter, user_id: UUID, since: datetime) -> None:
         ~Shift.cancelled,
     )
     for shift in writer.session.scalars(shifts).all():
-        save_changes(writer, shift, {"user_id": None}, None)
+        save_audited_changes(writer, shift, {"user_id": None}, None)
 
 
 def unassign_departed_members(session: Session, _settings: JobSettings) -> None:
@@ -42,6 +43,6 @@ def unassign_departed_members(session: Session, _settings: JobSettings) -> None:
         with write_stream(session, pending.org_id, pending.site_id) as writer:
             membership = find_membership(session, pending.org_id, pending.user_id)
             # A member who has regained the site keeps their work.
-            if membership and not has_site(membership, pending.site_id):
+            if membership and not has_site_access(membership, pending.site_id):
                 unassign_work(writer, pending.user_id, pending.created_at)
         session.delete(pending)

@@ -6,9 +6,9 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 from fastapi.responses import FileResponse
 
-from shiftproof.exports.records import create_period_filter, require_exportable_size
+from shiftproof.exports.limits import require_exportable_size
+from shiftproof.exports.records import create_period_condition
 from shiftproof.exports.rendering import render_run
-from shiftproof.models.organisation import Site
 from shiftproof.routers.dependencies import (
     CallerDependency,
     ClaimsDependency,
@@ -17,8 +17,9 @@ from shiftproof.routers.dependencies import (
 )
 from shiftproof.schemas.exports import PackRequest, PackResponse
 from shiftproof.services import inspection_packs
+from shiftproof.services.managed_sites import load_managed_sites
 from shiftproof.services.tenancy import load_caller
-from shiftproof.sync.run_history import load_run, require_site
+from shiftproof.sync.run_history import load_run
 
 router = APIRouter(tags=["exports"])
 
@@ -42,11 +43,10 @@ def create_pack(
     session: SessionDependency, caller: CallerDependency, request: PackRequest
 ) -> PackResponse:
     """Queue a pack of up to 92 days. Poll the list for its progress."""
-    caller.require_manager()
-    require_site(session, caller, request.site_id)
-    inspection_packs.validate_period(session.get_one(Site, request.site_id), request)
+    [site] = load_managed_sites(session, caller, [request.site_id])
+    inspection_packs.validate_pack_period(site, request)
     require_exportable_size(
-        session, create_period_filter(request.site_id, request.from_date, request.to_date)
+        session, create_period_condition(request.site_id, request.from_date, request.to_date)
     )
     return PackResponse.model_validate(inspection_packs.queue_pack(session, caller, request))
 

@@ -5,7 +5,7 @@ from pathlib import Path
 from fastapi import APIRouter
 from fastapi.responses import FileResponse
 
-from shiftproof.services.invite_management import INVITE_PAGE_PATH
+from shiftproof.services.invite_mail import INVITE_PAGE_PATH
 
 PAGE_FILE = Path(__file__).with_name("invite_page.html")
 PAGE_HEADERS = {

@@ -21,7 +21,7 @@ from shiftproof.schemas.invites import (
     InviteSummary,
 )
 from shiftproof.services import invite_management, invites
-from shiftproof.services.users import describe_user
+from shiftproof.services.profile import describe_user
 
 router = APIRouter(prefix="/invites", tags=["invites"])
 

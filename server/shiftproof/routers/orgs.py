@@ -5,7 +5,8 @@ from fastapi import APIRouter
 from shiftproof.routers.dependencies import SessionDependency, SettingsDependency, UserDependency
 from shiftproof.schemas.accounts import Me, OrgCreationRequest
 from shiftproof.services import orgs
-from shiftproof.services.users import describe_user, require_open_registration
+from shiftproof.services.profile import describe_user
+from shiftproof.services.users import require_open_registration
 
 router = APIRouter(prefix="/orgs", tags=["orgs"])
 

@@ -17,7 +17,7 @@ from shiftproof.schemas.accounts import (
     SignInResponse,
 )
 from shiftproof.services import auth_sessions, invites, password_changes
-from shiftproof.services.users import describe_user
+from shiftproof.services.profile import describe_user
 
 router = APIRouter(prefix="/auth/password", tags=["auth"])
 
@@ -43,7 +43,7 @@ def reset_password(
     request: PasswordResetRequest,
 ) -> SignInResponse:
     with limiter.limit_failures("reset_code", request.email):
-        reset = password_changes.find_password_reset(session, settings, request.email, request.code)
+        reset = password_changes.load_password_reset(session, settings, request.email, request.code)
     invites.check_invite_code(limiter, request.email, request.invite_code)
     user = password_changes.reset_password(session, settings, reset, request.password)
     return invites.join_and_sign_in(session, settings, user, request.invite_code)

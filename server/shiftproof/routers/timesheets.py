@@ -8,11 +8,8 @@ from fastapi import APIRouter, Depends, Query, Response
 
 from shiftproof.routers.dependencies import CallerDependency, SessionDependency
 from shiftproof.schemas.base import SiteDate
-from shiftproof.schemas.timesheets import (
-    PersonHoursResponse,
-    ReviewQueueResponse,
-    TimesheetResponse,
-)
+from shiftproof.schemas.review_queue import ReviewQueueResponse
+from shiftproof.schemas.timesheets import PersonHoursResponse, TimesheetResponse
 from shiftproof.services.review_queue import read_review_queue
 from shiftproof.services.timesheet_csv import encode_timesheet_csv
 from shiftproof.services.timesheets import (

@@ -13,7 +13,6 @@ from fastapi.websockets import WebSocketState
 from shiftproof.database import OPERATIONAL_ERRORS
 from shiftproof.errors import ApiError
 from shiftproof.routers.dependencies import SettingsDependency, reserve_database_connection
-from shiftproof.routers.log_redaction import install_query_redaction
 from shiftproof.schemas.sync import RealtimeEvent
 from shiftproof.services.tenancy import Caller, load_callers
 from shiftproof.services.tokens import TokenClaims, decode_token
@@ -26,7 +25,6 @@ LISTENER_TIMEOUT_SECONDS = 5
 
 @asynccontextmanager
 async def run_event_hub(app: FastAPI) -> AsyncIterator[dict[str, EventHub]]:
-    install_query_redaction()
     hub = EventHub(app.state.settings.database_url)
     listener = asyncio.create_task(hub.run_listener())
     yield {"event_hub": hub}

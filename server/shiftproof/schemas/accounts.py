@@ -28,7 +28,7 @@ NewPassword = Annotated[
 
 
 class AuthOptions(ApiModel):
-    """The ways in that this server offers."""
+    """The sign-in methods that this server offers."""
 
     registration_open: bool
     sso_provider_name: str | None = Field(description="Null when there is no provider.")

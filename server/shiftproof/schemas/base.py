@@ -48,9 +48,12 @@ def format_instant(instant: datetime) -> str:
     return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
+MAX_NAME_LENGTH = 100
+MAX_TITLE_LENGTH = 200
+MAX_PARAGRAPH_LENGTH = 2000
 MIN_INSTANT = datetime(1970, 1, 1, tzinfo=UTC)
 
-NULL_CHARACTER_FILTER = BeforeValidator(remove_unstorable_characters)
+UNSTORABLE_CHARACTER_FILTER = BeforeValidator(remove_unstorable_characters)
 
 Instant = Annotated[
     AwareDatetime,
@@ -67,21 +70,23 @@ IdList = Annotated[list[UUID], Field(max_length=1000)]
 
 Name = Annotated[
     str,
-    StringConstraints(strip_whitespace=True, min_length=1, max_length=100),
-    NULL_CHARACTER_FILTER,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH),
+    UNSTORABLE_CHARACTER_FILTER,
 ]
 Title = Annotated[
     str,
-    StringConstraints(strip_whitespace=True, min_length=1, max_length=200),
-    NULL_CHARACTER_FILTER,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_TITLE_LENGTH),
+    UNSTORABLE_CHARACTER_FILTER,
 ]
 Paragraph = Annotated[
     str,
-    StringConstraints(strip_whitespace=True, min_length=1, max_length=2000),
-    NULL_CHARACTER_FILTER,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_PARAGRAPH_LENGTH),
+    UNSTORABLE_CHARACTER_FILTER,
 ]
 OptionalParagraph = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=2000), NULL_CHARACTER_FILTER
+    str,
+    StringConstraints(strip_whitespace=True, max_length=MAX_PARAGRAPH_LENGTH),
+    UNSTORABLE_CHARACTER_FILTER,
 ]
 
 

@@ -1,14 +1,10 @@
 """Requests and responses of the reports."""
 
-from datetime import date, timedelta
-from typing import Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import Field
 
 from shiftproof.schemas.base import ApiModel, IdList, Instant, SiteDate
-
-MAX_REPORT_DAY_COUNT = 92
 
 
 class ReportRequest(ApiModel):
@@ -16,22 +12,6 @@ class ReportRequest(ApiModel):
     template_id: UUID | None = Field(description="Null for all templates.")
     from_date: SiteDate
     to_date: SiteDate
-
-    @property
-    def day_count(self) -> int:
-        return (self.to_date - self.from_date).days + 1
-
-    @model_validator(mode="after")
-    def check_period(self) -> Self:
-        if not 1 <= self.day_count <= MAX_REPORT_DAY_COUNT:
-            raise ValueError(
-                f"fromDate to toDate must span 1 to {MAX_REPORT_DAY_COUNT} days, "
-                f"got {self.day_count}"
-            )
-        return self
-
-    def list_dates(self) -> list[date]:
-        return [self.from_date + timedelta(days=offset) for offset in range(self.day_count)]
 
 
 class ReadingsRequest(ReportRequest):

@@ -1,14 +1,12 @@
-"""The responses of the timesheet and review queue routes."""
+"""The responses of the timesheet routes."""
 
 from datetime import date
 from uuid import UUID
 
 from pydantic import Field
 
-from shiftproof.domain.enums import TaskStatus
 from shiftproof.schemas.attendance import TimeEntryDocument, TimeReviewDocument
 from shiftproof.schemas.base import ApiModel, Instant
-from shiftproof.schemas.handovers import IncidentDocument
 
 
 class WorkSessionRecord(ApiModel):
@@ -42,31 +40,3 @@ class TimesheetResponse(ApiModel):
 class PersonHoursResponse(ApiModel):
     total: PersonTotal
     work_sessions: list[TimesheetSession] = Field(description="Earliest first.")
-
-
-class CorrectiveTaskState(ApiModel):
-    id: UUID
-    status: TaskStatus
-    assignee_id: UUID | None
-    due_at: Instant | None
-
-
-class FailedCheck(ApiModel):
-    run_id: UUID
-    item_id: UUID
-    site_id: UUID
-    checklist_name: str
-    item_label: str
-    answered_at: Instant
-    task: CorrectiveTaskState | None
-
-
-class ReviewQueueResponse(ApiModel):
-    """Each list is limited in length. Its count is not."""
-
-    work_sessions: list[WorkSessionRecord]
-    work_session_count: int
-    failed_checks: list[FailedCheck]
-    failed_check_count: int
-    incidents: list[IncidentDocument]
-    incident_count: int

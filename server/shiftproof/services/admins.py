@@ -3,9 +3,10 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.orm import Session, aliased
 
+from shiftproof.database import acquire_transaction_lock
 from shiftproof.domain.enums import Role
 from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.models.accounts import User
@@ -15,8 +16,7 @@ from shiftproof.models.organisation import Membership, Org
 def lock_admins(session: Session, org_ids: Iterable[UUID]) -> None:
     """Serialise the loss of admins until commit. A deletion request holds no stream lock."""
     for org_id in sorted(org_ids):
-        lock_key = func.hashtextextended(f"admins:{org_id}", 0)
-        session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+        acquire_transaction_lock(session, f"admins:{org_id}")
 
 
 def create_other_admin_condition(user_id: UUID) -> ColumnElement[bool]:

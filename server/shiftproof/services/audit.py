@@ -54,3 +54,21 @@ def record_audit_event(
             server_time=datetime.now(UTC),
         )
     )
+
+
+def save_audited_changes(
+    writer: StreamWriter,
+    row: SyncedRow,
+    changes: dict[str, object],
+    actor_id: UUID | None,
+    action: AuditAction = AuditAction.EDITED,
+) -> None:
+    """Set the attributes that `changes` names, and append their audit event."""
+    before = {name: getattr(row, name) for name in changes}
+    for name, value in changes.items():
+        setattr(row, name, value)
+    writer.save(row)
+    now = datetime.now(UTC)
+    record_audit_event(
+        writer, row, action, actor_id=actor_id, device_time=now, before=before, after=changes
+    )

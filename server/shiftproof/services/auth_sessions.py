@@ -10,9 +10,9 @@ from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.models.accounts import AuthSession, User
 from shiftproof.schemas.accounts import LoginRequest, SignInResponse, TokenPair
 from shiftproof.services.passwords import verify_password
+from shiftproof.services.profile import describe_user
 from shiftproof.services.tenancy import create_revoked_error
 from shiftproof.services.tokens import TokenClaims, decode_token, encode_token
-from shiftproof.services.users import describe_user
 from shiftproof.settings import Settings
 from shiftproof.streams import notify_access_change
 

@@ -11,6 +11,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from shiftproof.domain.enums import PackStatus
+from shiftproof.domain.periods import validate_period
 from shiftproof.domain.site_time import get_site_date
 from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
 from shiftproof.models.exports import InspectionPack
@@ -33,11 +34,10 @@ def get_pack_path(settings: Settings, pack: InspectionPack) -> Path:
     return get_export_directory(settings, pack.org_id) / f"{pack.id}.pdf"
 
 
-def validate_period(site: Site, request: PackRequest) -> None:
-    day_count = (request.to_date - request.from_date).days + 1
-    if not 1 <= day_count <= MAX_DAY_COUNT:
-        message = f"fromDate to toDate must span 1 to {MAX_DAY_COUNT} days, got {day_count}"
-        raise ApiError(422, ErrorCode.INVALID_PACK_PERIOD, message)
+def validate_pack_period(site: Site, request: PackRequest) -> None:
+    validate_period(
+        request.from_date, request.to_date, MAX_DAY_COUNT, ErrorCode.INVALID_PACK_PERIOD
+    )
     today = get_site_date(datetime.now(UTC), site.timezone, site.day_start)
     if request.to_date > today:
         message = f"toDate must be {today} or earlier, got {request.to_date}"

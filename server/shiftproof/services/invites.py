@@ -13,16 +13,16 @@ from shiftproof.models.invites import Invite
 from shiftproof.models.organisation import Membership, Org, Team
 from shiftproof.schemas.accounts import SignInResponse
 from shiftproof.schemas.invites import InviteLookupRequest, InviteLookupResponse
-from shiftproof.services.audit import record_audit_event
+from shiftproof.services.audit import record_audit_event, save_audited_changes
 from shiftproof.services.auth_sessions import start_auth_session
-from shiftproof.services.members import find_membership, save_changes
 from shiftproof.services.one_time_codes import hash_code
 from shiftproof.services.rate_limits import RateLimiter
+from shiftproof.services.tenancy import find_membership
 from shiftproof.settings import Settings
 from shiftproof.streams import StreamWriter, write_stream
 
 
-def get_invite(session: Session, settings: Settings, email: str | None, code: str) -> Invite:
+def load_invite(session: Session, settings: Settings, email: str | None, code: str) -> Invite:
     invite = session.scalar(
         select(Invite).where(Invite.code_hash == hash_code(settings, code), Invite.email == email)
     )
@@ -35,7 +35,7 @@ def check_invite_code(limiter: RateLimiter, email: str | None, code: str | None)
     """Refuse a wrong `code` under the rate limit. This commits, so call it before any write."""
     if code is not None:
         with limiter.limit_failures("invite_code", email):
-            get_invite(limiter.session, limiter.settings, email, code)
+            load_invite(limiter.session, limiter.settings, email, code)
 
 
 def require_usable_invite(invite: Invite) -> None:
@@ -51,7 +51,7 @@ def look_up_invite(
     session: Session, settings: Settings, request: InviteLookupRequest
 ) -> InviteLookupResponse:
     """Describe an invite. The code proves that the caller reads the mail of that address."""
-    invite = get_invite(session, settings, request.email, request.code)
+    invite = load_invite(session, settings, request.email, request.code)
     require_usable_invite(invite)
     return InviteLookupResponse(
         org_id=invite.org_id,
@@ -68,7 +68,7 @@ def join_teams(writer: StreamWriter, user: User, invite: Invite) -> None:
     )
     for team in teams:
         if user.id not in team.member_ids:
-            save_changes(
+            save_audited_changes(
                 writer, team, {"member_ids": [*team.member_ids, user.id]}, invite.created_by
             )
 
@@ -103,15 +103,13 @@ def accept_invite(session: Session, settings: Settings, user: User, code: str) -
     session.flush()
     # The lock on the user serialises their acceptances, also of different codes.
     session.refresh(user, with_for_update={"key_share": True})
-    org_id = get_invite(session, settings, user.email, code).org_id
+    org_id = load_invite(session, settings, user.email, code).org_id
     with write_stream(session, org_id, None) as writer:
         # Removing the inviter locks the stream and then the invite, so the order here is the same.
-        invite = get_invite(session, settings, user.email, code)
+        invite = load_invite(session, settings, user.email, code)
         session.refresh(invite, with_for_update=True)
-        is_member = exists().where(
-            Membership.org_id == org_id, Membership.user_id == user.id, Membership.active
-        )
-        if invite.accepted_by == user.id and session.scalar(select(is_member)):
+        membership = find_membership(session, org_id, user.id)
+        if invite.accepted_by == user.id and membership and membership.active:
             return invite
         require_usable_invite(invite)
         grant_membership(writer, user, invite)

@@ -48,7 +48,7 @@ def validate_image(content: bytes) -> None:
         raise ApiError(422, ErrorCode.INVALID_MEDIA_FILE, message) from error
 
 
-def sync_directory(directory: Path) -> None:
+def fsync_directory(directory: Path) -> None:
     descriptor = os.open(directory, os.O_RDONLY)
     try:
         os.fsync(descriptor)
@@ -56,9 +56,9 @@ def sync_directory(directory: Path) -> None:
         os.close(descriptor)
 
 
-def sync_parents(settings: Settings, path: Path) -> None:
+def fsync_parent_directories(settings: Settings, path: Path) -> None:
     for relative_directory in path.relative_to(settings.media_directory).parents:
-        sync_directory(settings.media_directory / relative_directory)
+        fsync_directory(settings.media_directory / relative_directory)
 
 
 def create_conflict_error(media: Media) -> ApiError:
@@ -80,4 +80,4 @@ def store_file(settings: Settings, media: Media, content: bytes) -> None:
         except FileExistsError as error:
             if path.read_bytes() != content:
                 raise create_conflict_error(media) from error
-    sync_parents(settings, path)
+    fsync_parent_directories(settings, path)

@@ -6,62 +6,18 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from shiftproof.domain.enums import AuditAction, Role
+from shiftproof.domain.enums import Role
 from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
-from shiftproof.models.base import SyncedRow
 from shiftproof.models.departures import PendingUnassignment
-from shiftproof.models.invites import Invite
 from shiftproof.models.organisation import Membership, Site, Team
 from shiftproof.schemas.members import MemberAccess
 from shiftproof.services.admins import require_other_admin
-from shiftproof.services.audit import record_audit_event
-from shiftproof.services.invite_management import revoke_matching_invites
-from shiftproof.services.tenancy import Caller, create_caller
+from shiftproof.services.audit import save_audited_changes
+from shiftproof.services.invite_management import (
+    revoke_unauthorized_invites,
+)
+from shiftproof.services.tenancy import Caller, find_membership, has_site_access
 from shiftproof.streams import StreamWriter, write_stream
-
-
-def find_membership(session: Session, org_id: UUID, user_id: UUID) -> Membership | None:
-    query = select(Membership).filter_by(org_id=org_id, user_id=user_id)
-    return session.scalar(query.execution_options(populate_existing=True))
-
-
-def has_site(membership: Membership, site_id: UUID) -> bool:
-    return membership.active and create_caller(membership).can_access_site(site_id)
-
-
-def save_changes(
-    writer: StreamWriter,
-    row: SyncedRow,
-    changes: dict[str, object],
-    actor_id: UUID | None,
-    action: AuditAction = AuditAction.EDITED,
-) -> None:
-    """Set the attributes that `changes` names, and append their audit event."""
-    before = {name: getattr(row, name) for name in changes}
-    for name, value in changes.items():
-        setattr(row, name, value)
-    writer.save(row)
-    now = datetime.now(UTC)
-    record_audit_event(
-        writer, row, action, actor_id=actor_id, device_time=now, before=before, after=changes
-    )
-
-
-def can_send_invite(membership: Membership, invite: Invite) -> bool:
-    if not membership.active or membership.role is Role.WORKER:
-        return False
-    has_own_sites = bool(invite.site_ids) and set(invite.site_ids) <= set(membership.site_ids)
-    return membership.role is Role.ADMIN or (invite.role is Role.WORKER and has_own_sites)
-
-
-def revoke_unauthorized_invites(session: Session, membership: Membership) -> None:
-    invites = select(Invite).filter_by(
-        org_id=membership.org_id, created_by=membership.user_id, accepted_at=None, revoked_at=None
-    )
-    invite_ids = [
-        invite.id for invite in session.scalars(invites) if not can_send_invite(membership, invite)
-    ]
-    revoke_matching_invites(session, Invite.id.in_(invite_ids), Invite.accepted_at.is_(None))
 
 
 def change_access(
@@ -70,15 +26,15 @@ def change_access(
     """Apply `changes`, and withdraw what the member's earlier access had given them."""
     session, user_id = writer.session, membership.user_id
     sites = session.scalars(select(Site).filter_by(org_id=writer.org_id)).all()
-    earlier_sites = [site for site in sites if has_site(membership, site.id)]
+    earlier_sites = [site for site in sites if has_site_access(membership, site.id)]
     membership.access_version += 1
-    save_changes(writer, membership, changes, actor_id)
+    save_audited_changes(writer, membership, changes, actor_id)
     revoke_unauthorized_invites(session, membership)
     now = datetime.now(UTC)
     for site in earlier_sites:
-        is_lost = not has_site(membership, site.id)
+        is_lost = not has_site_access(membership, site.id)
         if site.supervisor_id == user_id and (is_lost or membership.role is Role.WORKER):
-            save_changes(writer, site, {"supervisor_id": None}, actor_id)
+            save_audited_changes(writer, site, {"supervisor_id": None}, actor_id)
         if is_lost:
             session.add(
                 PendingUnassignment(
@@ -94,7 +50,7 @@ def end_membership(writer: StreamWriter, membership: Membership, actor_id: UUID 
     )
     for team in writer.session.scalars(teams).all():
         member_ids = [user_id for user_id in team.member_ids if user_id != membership.user_id]
-        save_changes(writer, team, {"member_ids": member_ids}, actor_id)
+        save_audited_changes(writer, team, {"member_ids": member_ids}, actor_id)
 
 
 def load_managed_member(session: Session, caller: Caller, user_id: UUID) -> Membership:

@@ -9,12 +9,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, aliased
 
 from shiftproof.domain.enums import NotificationKind, Role
+from shiftproof.models.conditions import create_site_access_condition
 from shiftproof.models.handovers import Incident
 from shiftproof.models.notifications import MutedKind, Notification
 from shiftproof.models.organisation import Membership, Site
 from shiftproof.models.tasks import Task
 from shiftproof.models.templates import Template
-from shiftproof.notifications import create_site_access_condition
 from shiftproof.schemas.notifications import (
     NotificationItem,
     NotificationReceipts,
@@ -25,7 +25,7 @@ MAX_LISTED_COUNT = 100
 MAX_SUBJECT_LENGTH = 200
 
 
-def select_readable(*columns: Any) -> Select[*tuple[Any, ...]]:
+def select_readable_notifications(*columns: Any) -> Select[*tuple[Any, ...]]:
     """Select from the notifications that their recipient may still read, joined to `Site`."""
     return (
         select(*columns)
@@ -53,7 +53,7 @@ def list_user_notifications(session: Session, user_id: UUID) -> list[Notificatio
     """Return the newest notifications, from every organisation."""
     actor = aliased(Membership)
     subject = func.coalesce(Task.title, Template.name, Incident.description)
-    query = select_readable(
+    query = select_readable_notifications(
         Notification.id,
         Notification.org_id,
         Notification.site_id,

@@ -20,12 +20,11 @@ from pydantic import TypeAdapter
 
 from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.schemas.accounts import EmailAddress
-from shiftproof.schemas.base import Name
+from shiftproof.schemas.base import MAX_NAME_LENGTH, Name
 from shiftproof.settings import Settings
 
 CALLBACK_PATH = "/auth/oidc/callback"
 PROVIDER_TIMEOUT_SECONDS = 8
-MAX_NAME_LENGTH = 100
 # Authlib raises the last three when the provider's metadata or a response is malformed.
 PROVIDER_ERRORS = (
     httpx2.HTTPError,

@@ -46,7 +46,7 @@ def request_password_reset(session: Session, settings: Settings, email: str) -> 
     session.commit()
 
 
-def find_password_reset(
+def load_password_reset(
     session: Session, settings: Settings, email: str, code: str
 ) -> PasswordReset:
     reset = session.scalar(

@@ -1,33 +1,16 @@
-"""The user's name, and their request for deletion. `shiftproof.jobs.deletions` carries it out."""
-
-from datetime import UTC, datetime, timedelta
-from uuid import UUID
+"""Describing and renaming the signed-in user."""
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.models.accounts import User
-from shiftproof.models.organisation import Membership
-from shiftproof.schemas.members import BlockingOrg, DeletionStatus
-from shiftproof.services.admins import list_dependent_orgs, lock_admins
-from shiftproof.services.members import find_membership, save_changes
+from shiftproof.models.organisation import Membership, Org, Team
+from shiftproof.schemas.accounts import Me, OwnMembership
+from shiftproof.services.audit import save_audited_changes
+from shiftproof.services.tenancy import create_caller, find_membership
+from shiftproof.services.users import list_org_ids, lock_user
+from shiftproof.services.work_sessions import find_open_clock_in, list_open_clock_ins
 from shiftproof.streams import write_stream
-
-DELETION_DELAY = timedelta(days=14)
-# A last admin's deletion waits no longer than this, so that it finishes within 30 days.
-MAX_DELETION_DELAY = timedelta(days=27)
-
-
-def list_org_ids(session: Session, user_id: UUID) -> list[UUID]:
-    """Includes the organisations that removed the user, whose records still name them."""
-    return list(session.scalars(select(Membership.org_id).filter_by(user_id=user_id)))
-
-
-def lock_user(session: Session, user: User) -> None:
-    session.refresh(user, with_for_update={"key_share": True})
-    if user.deleted_at is not None:
-        raise ApiError(401, ErrorCode.ACCOUNT_DELETED, f"user_id {user.id} is deleted")
 
 
 def rename_user(session: Session, user: User, display_name: str) -> None:
@@ -42,32 +25,41 @@ def rename_user(session: Session, user: User, display_name: str) -> None:
             membership = find_membership(session, org_id, user.id)
             if membership and membership.display_name != user.display_name:
                 # The deletion job reads the earlier name from the audit event.
-                save_changes(writer, membership, {"display_name": user.display_name}, user.id)
+                save_audited_changes(
+                    writer, membership, {"display_name": user.display_name}, user.id
+                )
         session.commit()
 
 
-def describe_deletion(session: Session, user: User) -> DeletionStatus:
-    requested_at = user.deletion_requested_at
-    return DeletionStatus(
-        due_at=requested_at + DELETION_DELAY if requested_at else None,
-        blocking_orgs=[
-            BlockingOrg.model_validate(org) for org in list_dependent_orgs(session, user.id)
+def describe_user(session: Session, user: User) -> Me:
+    memberships = session.execute(
+        select(Membership, Org.name)
+        .join(Org, Org.id == Membership.org_id)
+        .where(Membership.user_id == user.id, Membership.active)
+        .order_by(Org.name)
+    ).all()
+    teams = session.scalars(
+        select(Team).where(
+            Team.org_id.in_([membership.org_id for membership, _ in memberships]),
+            Team.member_ids.contains([user.id]),
+        )
+    ).all()
+    open_clock_ins = list_open_clock_ins(session, user.id)
+    return Me(
+        id=user.id,
+        display_name=user.display_name,
+        email=user.email,
+        has_password=user.password_hash is not None,
+        deletion_requested_at=user.deletion_requested_at,
+        memberships=[
+            OwnMembership(
+                org_id=membership.org_id,
+                org_name=org_name,
+                role=membership.role,
+                site_ids=membership.site_ids,
+                team_ids=[team.id for team in teams if team.org_id == membership.org_id],
+                open_clock_in=find_open_clock_in(create_caller(membership), open_clock_ins),
+            )
+            for membership, org_name in memberships
         ],
     )
-
-
-def request_deletion(session: Session, user: User) -> None:
-    """A repeated request keeps the first one's date."""
-    lock_user(session, user)
-    lock_admins(session, list_org_ids(session, user.id))
-    if orgs := list_dependent_orgs(session, user.id):
-        message = f"user_id {user.id} is the last admin of org_id {orgs[0].id}"
-        raise ApiError(409, ErrorCode.LAST_ADMIN, message)
-    user.deletion_requested_at = user.deletion_requested_at or datetime.now(UTC)
-    session.commit()
-
-
-def cancel_deletion(session: Session, user: User) -> None:
-    lock_user(session, user)
-    user.deletion_requested_at = None
-    session.commit()

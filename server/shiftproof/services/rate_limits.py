@@ -17,7 +17,7 @@ from shiftproof.models.credentials import RateLimitCounter
 from shiftproof.services.one_time_codes import hash_secret
 from shiftproof.settings import Settings
 
-WINDOW = timedelta(minutes=5)
+WINDOW_DURATION = timedelta(minutes=5)
 # An account allows this many times more failures from all addresses than from one, so one
 # address cannot lock its owner out of another network.
 ALL_ADDRESSES_FACTOR = 5
@@ -80,7 +80,7 @@ class RateLimiter:
         """Return each key's new count and the end of its window."""
         now = datetime.now(UTC)
         keys_by_hash = {hash_secret(self.settings, key): key for key in keys}
-        new_window = {"attempt_count": max(increment, 0), "expires_at": now + WINDOW}
+        new_window = {"attempt_count": max(increment, 0), "expires_at": now + WINDOW_DURATION}
         has_expired = RateLimitCounter.expires_at <= now
         rows = self.session.execute(
             insert(RateLimitCounter)

@@ -17,7 +17,7 @@ from shiftproof.models.organisation import Site
 from shiftproof.models.runs import ItemResponse, Run
 from shiftproof.models.tasks import Task
 from shiftproof.models.templates import TemplateVersion
-from shiftproof.schemas.timesheets import FailedCheck, ReviewQueueResponse
+from shiftproof.schemas.review_queue import FailedCheck, ReviewQueueResponse
 from shiftproof.services.managed_sites import load_managed_sites, omit_archived_sites
 from shiftproof.services.overview.open_issues import (
     INCIDENT_ORDER,

@@ -111,3 +111,12 @@ def load_callers(session: Session, claims: TokenClaims) -> dict[UUID, Caller]:
         select(Membership).where(Membership.user_id == user.id, Membership.active)
     )
     return {membership.org_id: create_caller(membership) for membership in memberships}
+
+
+def find_membership(session: Session, org_id: UUID, user_id: UUID) -> Membership | None:
+    query = select(Membership).filter_by(org_id=org_id, user_id=user_id)
+    return session.scalar(query.execution_options(populate_existing=True))
+
+
+def has_site_access(membership: Membership, site_id: UUID) -> bool:
+    return membership.active and create_caller(membership).can_access_site(site_id)

@@ -10,10 +10,11 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from shiftproof.domain.clock_history import get_time_zone_at
+from shiftproof.domain.periods import validate_period
 from shiftproof.domain.site_time import MIDNIGHT, get_site_date, get_site_instant
-from shiftproof.domain.timesheets import CountedTime, count_time
+from shiftproof.domain.timesheets import CountedTime, calculate_counted_times
 from shiftproof.domain.work_sessions import WorkSession
-from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
+from shiftproof.errors import ForbiddenError
 from shiftproof.models.organisation import Membership, Site
 from shiftproof.schemas.timesheets import (
     PersonHoursResponse,
@@ -53,14 +54,7 @@ class Timesheet:
     display_names: dict[UUID, str]
 
 
-def check_period(timesheet_filter: TimesheetFilter) -> None:
-    day_count = (timesheet_filter.to_date - timesheet_filter.from_date).days + 1
-    if not 1 <= day_count <= MAX_PERIOD_DAY_COUNT:
-        message = f"fromDate to toDate must span 1 to {MAX_PERIOD_DAY_COUNT} days, got {day_count}"
-        raise ApiError(422, ErrorCode.INVALID_REQUEST, message)
-
-
-def select_readable_sites(
+def filter_readable_sites(
     caller: Caller, org_sites: Sequence[Site], site_id: UUID | None, user_id: UUID | None
 ) -> dict[UUID, Site]:
     """Members read their own hours also at a site that they have since lost."""
@@ -78,10 +72,10 @@ def select_readable_sites(
 def load_timesheet(
     session: Session, caller: Caller, timesheet_filter: TimesheetFilter, user_id: UUID | None = None
 ) -> Timesheet:
-    check_period(timesheet_filter)
     from_date, to_date = timesheet_filter.from_date, timesheet_filter.to_date
+    validate_period(from_date, to_date, MAX_PERIOD_DAY_COUNT)
     org_sites = session.scalars(select(Site).where(Site.org_id == caller.org_id)).all()
-    sites = select_readable_sites(caller, org_sites, timesheet_filter.site_id, user_id)
+    sites = filter_readable_sites(caller, org_sites, timesheet_filter.site_id, user_id)
     members = session.scalars(select(Membership).where(Membership.org_id == caller.org_id)).all()
     display_names = {member.user_id: member.display_name for member in members}
     if user_id and user_id not in display_names:
@@ -97,7 +91,7 @@ def load_timesheet(
     other_site_ids = [site.id for site in org_sites if site.id not in sites]
     user_ids = list({work_session.clock_in.user_id for work_session in work_sessions})
     other_sessions = list_work_sessions(session, other_site_ids, start, end, user_ids)
-    counted_times = count_time([*work_sessions, *other_sessions])
+    counted_times = calculate_counted_times([*work_sessions, *other_sessions])
 
     lines: defaultdict[UUID, list[TimesheetLine]] = defaultdict(list)
     for work_session in work_sessions:

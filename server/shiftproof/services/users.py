@@ -1,6 +1,7 @@
-"""Creating and describing users."""
+"""Creating, verifying and locking users."""
 
 from datetime import UTC, datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
@@ -8,11 +9,8 @@ from sqlalchemy.orm import Session
 
 from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.models.accounts import User
-from shiftproof.models.organisation import Membership, Org, Team
-from shiftproof.schemas.accounts import Me, OwnMembership
+from shiftproof.models.organisation import Membership
 from shiftproof.services.mail import queue_mail
-from shiftproof.services.tenancy import create_caller
-from shiftproof.services.work_sessions import find_open_clock_in, list_open_clock_ins
 from shiftproof.settings import Settings
 
 CANCELLATION_MAIL_LIFETIME = timedelta(days=7)
@@ -62,35 +60,12 @@ def claim_account(session: Session, user: User) -> None:
     user.email_verified = True
 
 
-def describe_user(session: Session, user: User) -> Me:
-    memberships = session.execute(
-        select(Membership, Org.name)
-        .join(Org, Org.id == Membership.org_id)
-        .where(Membership.user_id == user.id, Membership.active)
-        .order_by(Org.name)
-    ).all()
-    teams = session.scalars(
-        select(Team).where(
-            Team.org_id.in_([membership.org_id for membership, _ in memberships]),
-            Team.member_ids.contains([user.id]),
-        )
-    ).all()
-    open_clock_ins = list_open_clock_ins(session, user.id)
-    return Me(
-        id=user.id,
-        display_name=user.display_name,
-        email=user.email,
-        has_password=user.password_hash is not None,
-        deletion_requested_at=user.deletion_requested_at,
-        memberships=[
-            OwnMembership(
-                org_id=membership.org_id,
-                org_name=org_name,
-                role=membership.role,
-                site_ids=membership.site_ids,
-                team_ids=[team.id for team in teams if team.org_id == membership.org_id],
-                open_clock_in=find_open_clock_in(create_caller(membership), open_clock_ins),
-            )
-            for membership, org_name in memberships
-        ],
-    )
+def list_org_ids(session: Session, user_id: UUID) -> list[UUID]:
+    """Includes the organisations that removed the user, whose records still name them."""
+    return list(session.scalars(select(Membership.org_id).filter_by(user_id=user_id)))
+
+
+def lock_user(session: Session, user: User) -> None:
+    session.refresh(user, with_for_update={"key_share": True})
+    if user.deleted_at is not None:
+        raise ApiError(401, ErrorCode.ACCOUNT_DELETED, f"user_id {user.id} is deleted")

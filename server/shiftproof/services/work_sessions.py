@@ -12,35 +12,27 @@ from sqlalchemy import (
     DateTime,
     Row,
     Select,
-    and_,
     bindparam,
-    exists,
     func,
     select,
     union,
 )
 from sqlalchemy.orm import Session, aliased
 
+from shiftproof.database import acquire_transaction_lock
 from shiftproof.domain.enums import TimeEntryType
-from shiftproof.domain.work_sessions import WorkSession, get_session_order, pair_time_entries
+from shiftproof.domain.work_sessions import (
+    WorkSession,
+    get_work_session_sort_key,
+    pair_time_entries,
+)
 from shiftproof.models.attendance import TimeEntry, TimeReview
+from shiftproof.models.conditions import create_open_clock_in_condition
 from shiftproof.schemas.attendance import TimeEntryDocument
 from shiftproof.services.tenancy import Caller
 
 SiteIds = Sequence[UUID] | Select[Any]
 ClockInIds = Sequence[UUID] | Select[Any] | CompoundSelect[Any]
-
-
-def create_open_condition() -> ColumnElement[bool]:
-    """Match the `TimeEntry` rows that are clock-ins with neither a clock-out nor a correction."""
-    clock_out = aliased(TimeEntry)
-    return and_(
-        TimeEntry.type == TimeEntryType.IN,
-        ~exists().where(clock_out.clock_in_id == TimeEntry.id),
-        ~exists().where(
-            TimeReview.clock_in_id == TimeEntry.id, TimeReview.corrected_end.is_not(None)
-        ),
-    )
 
 
 def create_unended_condition(since: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
@@ -72,7 +64,7 @@ def select_session_rows(clock_in_ids: ClockInIds) -> Select[TimeEntry, TimeEntry
 def pair_session_rows(rows: Sequence[Row[TimeEntry, TimeEntry, TimeReview]]) -> list[WorkSession]:
     time_entries = {entry for row in rows for entry in row[:2] if entry}
     reviews = {review for _, _, review in rows if review}
-    return sorted(pair_time_entries(list(time_entries), reviews), key=get_session_order)
+    return sorted(pair_time_entries(list(time_entries), reviews), key=get_work_session_sort_key)
 
 
 def load_work_sessions(session: Session, clock_in_ids: ClockInIds) -> list[WorkSession]:
@@ -123,8 +115,7 @@ def list_work_sessions(
 
 def lock_work_sessions(session: Session, caller: Caller) -> None:
     """Serialise the caller's clock events until commit: a stream lock covers only one site."""
-    lock_key = func.hashtextextended(f"work_sessions:{caller.org_id}:{caller.user_id}", 0)
-    session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    acquire_transaction_lock(session, f"work_sessions:{caller.org_id}:{caller.user_id}")
 
 
 @cache
@@ -149,7 +140,7 @@ def list_open_clock_ins(session: Session, user_id: UUID) -> Sequence[TimeEntry]:
     """Return the clock-ins of the user's open sessions, in every organisation, newest first."""
     return session.scalars(
         select(TimeEntry)
-        .where(TimeEntry.user_id == user_id, create_open_condition())
+        .where(TimeEntry.user_id == user_id, create_open_clock_in_condition())
         .order_by(TimeEntry.device_time.desc())
     ).all()
 

@@ -13,7 +13,7 @@ from shiftproof.models.organisation import Membership, Site
 from shiftproof.notifications import Audience, NotificationEvent
 from shiftproof.schemas.base import MIN_INSTANT, Entry
 from shiftproof.services.audit import record_audit_event
-from shiftproof.services.tenancy import Caller, create_caller
+from shiftproof.services.tenancy import Caller, has_site_access
 from shiftproof.streams import StreamWriter
 from shiftproof.sync.cache import RowCache
 
@@ -45,8 +45,7 @@ class PushContext:
 
     def can_be_assigned(self, user_id: UUID) -> bool:
         """Return whether `user_id` has access to the stream's site. A stranger raises 403."""
-        member = self.get_member(user_id)
-        return member.active and create_caller(member).can_access_site(self.writer.stream_id)
+        return has_site_access(self.get_member(user_id), self.writer.stream_id)
 
     def check_assignee(self, user_id: UUID | None) -> None:
         if user_id and not self.can_be_assigned(user_id):

@@ -1,11 +1,6 @@
 import pytest
 
-from tests.support.accounts import create_email_address, register_user
-
-
-@pytest.fixture
-def email():
-    return create_email_address()
+from tests.support.accounts import register_user
 
 
 @pytest.fixture

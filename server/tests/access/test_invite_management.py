@@ -92,11 +92,11 @@ def test_request_takes_1_to_50_addresses(tenant, email_count, expected_status):
 
 
 def test_statement_count_does_not_grow_with_addresses(app, tenant):
-    def count_for(email_count):
+    def count_invite_statements(email_count):
         emails = [create_email_address() for _ in range(email_count)]
         return count_statements(app, lambda: send_invite(tenant.admin, emails=emails))
 
-    assert count_for(20) == count_for(1)
+    assert count_invite_statements(20) == count_invite_statements(1)
 
 
 def test_new_member_joins_the_chosen_team(client, session, tenant, email):

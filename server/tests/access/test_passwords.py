@@ -59,11 +59,20 @@ def test_unknown_email_gets_no_mail(client, email):
     assert list_pending_mail(client, email) == []
 
 
-def test_reset_replaces_the_password(client, email, code):
-    reset_password(client, email, code.lower())
+def test_reset_sets_the_new_password(client, email, code):
+    reset_password(client, email, code)
+
+    assert sign_in(client, email, password=NEW_PASSWORD).status_code == 200
+
+
+def test_reset_ends_the_old_password(client, email, code):
+    reset_password(client, email, code)
 
     assert sign_in(client, email).status_code == 401
-    assert sign_in(client, email, password=NEW_PASSWORD).status_code == 200
+
+
+def test_code_ignores_case(client, email, code):
+    assert reset_password(client, email, code.lower()).status_code == 200
 
 
 def test_reset_leaves_only_its_own_auth_session(client, email, tokens, code):
@@ -110,8 +119,13 @@ def test_later_request_leaves_the_code_usable(client, email, code):
     assert reset_password(client, email, code).status_code == 200
 
 
-def test_overlong_password_leaves_the_code_usable(client, email, code):
+def test_reset_refuses_an_overlong_password(client, email, code):
     assert reset_password(client, email, code, password="é" * 37).status_code == 422
+
+
+def test_overlong_password_leaves_the_code_usable(client, email, code):
+    reset_password(client, email, code, password="é" * 37)
+
     assert reset_password(client, email, code).status_code == 200
 
 
@@ -166,6 +180,13 @@ def test_reset_cancels_the_deletion_of_an_unverified_account(client, email, toke
     me = reset_password(client, email, code).json()["me"]
 
     assert me["deletionRequestedAt"] is None
+
+
+def test_owner_is_told_of_the_cancelled_deletion(client, email, tokens, code):
+    client.post("/me/deletion", headers=create_auth_headers(tokens))
+
+    reset_password(client, email, code)
+
     assert "cancelled that request" in list_pending_mail(client, email)[-1].body
 
 

@@ -33,15 +33,16 @@ def fail_sign_in(client, email, attempt_count=FAILURE_LIMIT):
 
 
 @pytest.fixture
-def store_client(app, settings, monkeypatch):
-    """A client at an address of its own, whose allowance is 3."""
+def limited_client(app, settings, monkeypatch):
+    """A client at an address of its own, whose `rate_limit_per_address` is 3."""
     monkeypatch.setattr(settings, "rate_limit_per_address", 3)
     return connect_from_new_address(app)
 
 
 @pytest.mark.usefixtures("tokens")
 def test_sign_in_is_refused_after_10_failures(client, email):
-    assert fail_sign_in(client, email)[-1].status_code == 401
+    fail_sign_in(client, email)
+
     assert get_refusal(sign_in(client, email)) == (429, "rate_limited")
 
 
@@ -98,20 +99,20 @@ def test_locked_account_does_not_lock_a_colleague(client, email):
     assert sign_in(client, email).status_code == 200
 
 
-def test_successful_sign_ins_are_not_counted(tokens, store_client):
-    responses = [sign_in(store_client, tokens["me"]["email"]) for _ in range(FAILURE_LIMIT + 1)]
+def test_successful_sign_ins_are_not_counted(tokens, limited_client):
+    responses = [sign_in(limited_client, tokens["me"]["email"]) for _ in range(FAILURE_LIMIT + 1)]
 
     assert {response.status_code for response in responses} == {200}
 
 
-def test_address_is_limited_across_accounts(store_client):
-    statuses = [sign_in(store_client, create_email_address()).status_code for _ in range(4)]
+def test_address_is_limited_across_accounts(limited_client):
+    statuses = [sign_in(limited_client, create_email_address()).status_code for _ in range(4)]
 
     assert statuses == [401, 401, 401, 429]
 
 
-def test_registration_is_limited_per_address(store_client):
-    assert [register_user(store_client).status_code for _ in range(4)] == [201, 201, 201, 429]
+def test_registration_is_limited_per_address(limited_client):
+    assert [register_user(limited_client).status_code for _ in range(4)] == [201, 201, 201, 429]
 
 
 def test_reset_mail_is_limited_per_recipient(client, email):

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from shiftproof.exports import records
+from shiftproof.exports import limits
 from tests.support.exports import (
     attach_photo,
     build_pack,
@@ -40,7 +40,7 @@ def test_invalid_period_is_refused(tenant, period):
 
 
 def test_period_with_too_many_photos_is_refused(monkeypatch, tenant, run):
-    monkeypatch.setattr(records, "MAX_PHOTO_COUNT", 0)
+    monkeypatch.setattr(limits, "MAX_PHOTO_COUNT", 0)
     apply_entries(run.member, [run.create_start(), run.create_answer(0, 3)])
     attach_photo(run.member, "responses", run.get_response_id(0))
 

@@ -6,7 +6,7 @@ from string import Template
 from uuid import uuid4
 
 from tests.support.accounts import PASSWORD, create_email_address
-from tests.support.exports import encode_photo
+from tests.support.media import encode_image
 
 
 @dataclass
@@ -45,7 +45,7 @@ READINGS = REPORT | {"templateId": "$template_id", "itemId": "$item_id"}
 BOTH_SITES = {"siteIds": ["$caller_site_id", "$site_id"]}
 INVITE = {"id": "$new_id", "emails": ["$new_email"], "role": "worker"}
 PUSH = {"userId": "$caller_id", "orgId": "$caller_org_id", "deviceTime": "2026-03-02T12:00:00Z"}
-PHOTO = {"file": ("photo.jpg", encode_photo())}
+PHOTO = {"file": ("photo.jpg", encode_image())}
 
 # Each names a record of the owner's site, so every outsider is refused.
 SITE_CASES = [
@@ -84,11 +84,11 @@ SITE_CASES = [
     Case("POST /invites/{invite_id}/resend"),
     Case("DELETE /invites/{invite_id}", path={"invite_id": "$spare_invite_id"}),
     Case(
-        "PUT /members/{userId}",
-        path={"userId": "$user_id"},
+        "PUT /members/{user_id}",
+        path={"user_id": "$user_id"},
         body={"role": "worker", "siteIds": ["$caller_site_id"]},
     ),
-    Case("DELETE /members/{userId}", path={"userId": "$spare_user_id"}),
+    Case("DELETE /members/{user_id}", path={"user_id": "$spare_user_id"}),
 ]
 
 # Each names the owner's organisation or an organisation-wide record, so a foreigner is refused.
@@ -102,8 +102,8 @@ ORG_CASES = [
     Case("POST /reports/failures", body=REPORT | {"templateId": "$template_id"}),
     Case("POST /reports/readings", body=READINGS),
     Case(
-        "PUT /members/{userId}",
-        path={"userId": "$own_worker_id"},
+        "PUT /members/{user_id}",
+        path={"user_id": "$own_worker_id"},
         body={"role": "worker"} | BOTH_SITES,
     ),
 ]

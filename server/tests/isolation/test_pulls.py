@@ -56,8 +56,11 @@ def test_worker_pulls_only_their_own_hours(collection, owner, worker_records):
     assert pull_ids(owner.colleague, collection) == set()
 
 
-def test_coordinates_are_hidden_from_a_colleague(owner, record_ids):
+def test_coordinates_are_shown_to_a_supervisor(owner, record_ids):
     assert LATITUDE_TEXT in read_shared_routes(owner.supervisor, record_ids)
+
+
+def test_coordinates_are_hidden_from_a_colleague(owner, record_ids):
     assert LATITUDE_TEXT not in read_shared_routes(owner.colleague, record_ids)
 
 

@@ -12,7 +12,8 @@ from tests.support.entries import (
     create_team_entry,
     push_task,
 )
-from tests.support.exports import attach_photo, encode_photo
+from tests.support.exports import attach_photo
+from tests.support.media import encode_image
 from tests.support.runs import prepare_run
 from tests.support.sync import (
     apply_entries,
@@ -74,7 +75,7 @@ def test_replayed_entry_id_returns_no_document_of_another_organisation(tenant, o
 
 
 def test_reused_id_of_deleted_media_does_not_serve_its_file(tenant, other_tenant):
-    media_id = attach_photo(tenant.worker, "tasks", push_task(tenant.admin), encode_photo())
+    media_id = attach_photo(tenant.worker, "tasks", push_task(tenant.admin), encode_image())
     apply_entries(tenant.worker, [create_entry("media", None, media_id)])
     entry = create_media_entry("tasks", push_task(other_tenant.admin))
 

@@ -1,7 +1,6 @@
 """One attempt for each action in the roles table."""
 
 from dataclasses import dataclass
-from datetime import UTC, datetime
 from uuid import uuid4
 
 from shiftproof.domain.enums import Role
@@ -11,6 +10,8 @@ from tests.support.entries import (
     create_handover_entry,
     create_incident_entry,
     create_move,
+    create_region_entry,
+    create_resolution,
     create_shift_entry,
     create_site_entry,
     create_task_edit,
@@ -20,7 +21,7 @@ from tests.support.entries import (
 )
 from tests.support.members import remove_member, update_member
 from tests.support.runs import prepare_run
-from tests.support.sync import apply_entries, create_edit_entry, create_entry, send_push
+from tests.support.sync import apply_entries, create_edit_entry, send_push
 from tests.support.templates import create_item, create_template, create_template_entry
 from tests.support.tenants import MemberClient, create_member, create_site
 from tests.support.time_entries import create_work_session
@@ -180,8 +181,7 @@ class Attempt:
     def resolve_incident(self):
         incident = create_incident_entry()
         apply_entries(self.colleague, [incident])
-        payload = {"action": "resolve", "note": None, "resolvedAt": datetime.now(UTC)}
-        return self._push(create_entry("incidents", payload, incident["docId"]))
+        return self._push(create_resolution(incident["docId"]))
 
     def create_template(self):
         return self._push(create_template_entry(self.actor))
@@ -221,8 +221,7 @@ class Attempt:
         return self._push(create_edit_entry("sites", self.actor.site_id, archived=True))
 
     def create_region(self):
-        payload = {"action": "create", "name": "North", "updatedAt": datetime.now(UTC)}
-        return self._push(create_entry("regions", payload))
+        return self._push(create_region_entry())
 
     def rename_organisation(self):
         return self._push(create_edit_entry("orgs", self.actor.org_id, name="Quay Foods"))

@@ -109,18 +109,18 @@ def test_admin_awaiting_deletion_does_not_count_as_the_remaining_one(tenant, sec
 
 
 @pytest.mark.parametrize(
-    "leave",
+    "send_departure",
     [
         pytest.param(lambda admin, _other: update_member(admin, admin), id="demote_self"),
         pytest.param(remove_member, id="remove_other"),
         pytest.param(lambda admin, _other: admin.post("/me/deletion"), id="request_deletion"),
     ],
 )
-def test_one_of_two_concurrent_admin_departures_succeeds(tenant, second_admin, leave):
+def test_one_of_two_concurrent_admin_departures_succeeds(tenant, second_admin, send_departure):
     admins = [tenant.admin, second_admin]
 
     with ThreadPoolExecutor() as executor:
-        responses = list(executor.map(leave, admins, reversed(admins)))
+        responses = list(executor.map(send_departure, admins, reversed(admins)))
 
     assert sorted(response.is_success for response in responses) == [False, True]
 
@@ -222,3 +222,14 @@ def test_demoted_admin_loses_an_invite_that_names_no_site(client, tenant):
     update_member(tenant.admin, admin, "supervisor")
 
     assert tenant.admin.get("/invites").json() == []
+
+
+def test_supervisor_who_loses_a_site_loses_only_its_invites(client, tenant, email):
+    site_ids = [tenant.site_id, tenant.other_site_id]
+    supervisor = create_member(client, tenant.org_id, site_ids, Role.SUPERVISOR)
+    send_invite(supervisor, email)
+    send_invite(supervisor, siteIds=site_ids)
+
+    update_member(tenant.admin, supervisor, "supervisor")
+
+    assert [invite["email"] for invite in tenant.admin.get("/invites").json()] == [email]

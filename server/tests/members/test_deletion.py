@@ -56,7 +56,7 @@ PHOTO = encode_image()
 
 
 @dataclass
-class Leaver:
+class DepartingUser:
     member: MemberClient
     name: str
     email: str
@@ -67,7 +67,7 @@ class Leaver:
 @dataclass
 class Deletion:
     tenant: Tenant
-    leaver: Leaver
+    departing_user: DepartingUser
     # The page that a colleague's device pulls after the deletion.
     colleague_page: dict
 
@@ -100,7 +100,7 @@ def push_work_session(member):
     apply_entries(member, [clock_in, clock_out])
 
 
-def create_leaver(client, tenant):
+def create_departing_user(client, tenant):
     """A supervisor of both sites, with records of every kind and mentions by colleagues."""
     name = f"Zoë O'Q{uuid4().hex[:8]}"
     site_ids = [tenant.site_id, tenant.other_site_id]
@@ -119,22 +119,22 @@ def create_leaver(client, tenant):
     supervisor_edit = create_edit_entry("sites", tenant.site_id, supervisorId=member.user_id)
     apply_entries(tenant.admin, [create_team_entry([member.user_id]), supervisor_edit])
     assert send_invite(member).is_success
-    return Leaver(member, name, email, push_signed_run(tenant, member, name), photo_id)
+    return DepartingUser(member, name, email, push_signed_run(tenant, member, name), photo_id)
 
 
 @pytest.fixture
-def leaver(client, tenant):
-    return create_leaver(client, tenant)
+def departing_user(client, tenant):
+    return create_departing_user(client, tenant)
 
 
 @pytest.fixture(scope="module")
 def deletion(client):
     """One finished deletion, shared by the tests that only read its result."""
     tenant = create_tenant(client)
-    leaver = create_leaver(client, tenant)
+    departing_user = create_departing_user(client, tenant)
     cursor = pull_page(tenant.colleague)["cursor"]
-    delete_account(leaver.member)
-    return Deletion(tenant, leaver, pull_page(tenant.colleague, cursor))
+    delete_account(departing_user.member)
+    return Deletion(tenant, departing_user, pull_page(tenant.colleague, cursor))
 
 
 def list_stored_files(settings, org_id):
@@ -142,39 +142,39 @@ def list_stored_files(settings, org_id):
     return [path.read_bytes() for path in paths if path.is_file()]
 
 
-def test_no_table_holds_personal_data(tenant, session, leaver):
+def test_no_table_holds_personal_data(tenant, session, departing_user):
     coordinates = [str(LOCATION_FIX["lat"]), str(LOCATION_FIX["lng"])]
-    texts = [*leaver.name.split()[1:], leaver.email, REASON, *coordinates]
+    texts = [*departing_user.name.split()[1:], departing_user.email, REASON, *coordinates]
     assert all(find_tables_containing(session, text, tenant.org_id) for text in texts)
 
-    delete_account(leaver.member)
+    delete_account(departing_user.member)
 
     tables = {text: find_tables_containing(session, text, tenant.org_id) for text in texts}
     assert tables == {text: [] for text in texts}
 
 
 def test_user_id_remains_only_on_the_empty_user_row(session, deletion):
-    user_id = str(deletion.leaver.member.user_id)
+    user_id = str(deletion.departing_user.member.user_id)
 
     assert find_tables_containing(session, user_id, deletion.tenant.org_id) == ["users"]
 
 
-def test_media_store_keeps_the_photo_and_no_signature(tenant, settings, leaver):
+def test_media_store_keeps_the_photo_and_no_signature(tenant, settings, departing_user):
     assert len(list_stored_files(settings, tenant.org_id)) == 3
 
-    delete_account(leaver.member)
+    delete_account(departing_user.member)
 
     assert list_stored_files(settings, tenant.org_id) == [PHOTO]
 
 
 def test_photo_is_still_served(deletion):
-    assert deletion.tenant.admin.get(f"/media/{deletion.leaver.photo_id}").content == PHOTO
+    assert deletion.tenant.admin.get(f"/media/{deletion.departing_user.photo_id}").content == PHOTO
 
 
 def test_colleagues_receive_the_signatures_deletion(deletion):
     deleted_ids = [row["id"] for row in deletion.colleague_page["deletions"]]
 
-    assert deleted_ids == [deletion.leaver.signature_id]
+    assert deleted_ids == [deletion.departing_user.signature_id]
 
 
 def test_colleagues_receive_their_text_without_the_name(deletion):
@@ -198,13 +198,13 @@ def sum_worked_minutes(reader):
     return sum(person["workedMinutes"] for person in people)
 
 
-def test_attendance_totals_are_unchanged(tenant, leaver):
+def test_attendance_totals_are_unchanged(tenant, departing_user):
     """The two people's sessions overlap each other, and two of the worker's overlap as well."""
     apply_entries(tenant.worker, create_work_session(8, 16))
     apply_entries(tenant.worker, create_work_session(7, 10))
     minutes_before = sum_worked_minutes(tenant.admin)
 
-    delete_account(leaver.member)
+    delete_account(departing_user.member)
     delete_account(tenant.worker)
 
     assert sum_worked_minutes(tenant.admin) == minutes_before == (8 + 4 + 9) * 60
@@ -233,25 +233,27 @@ def test_site_keeps_its_centre(session, deletion):
     assert session.get(Site, deletion.tenant.site_id).lat == SITE_LAT
 
 
-def test_organisation_that_removed_the_user_is_covered(tenant, session, leaver):
-    remove_member(tenant.admin, leaver.member)
+def test_organisation_that_removed_the_user_is_covered(tenant, session, departing_user):
+    remove_member(tenant.admin, departing_user.member)
 
-    delete_account(leaver.member)
+    delete_account(departing_user.member)
 
-    assert find_tables_containing(session, leaver.name, tenant.org_id) == []
+    assert find_tables_containing(session, departing_user.name, tenant.org_id) == []
 
 
-def test_interrupted_deletion_resumes(client, tenant, session, leaver, monkeypatch):
+def test_interrupted_deletion_resumes(client, tenant, session, departing_user, monkeypatch):
     with monkeypatch.context() as patch:
         patch.setattr(deletions.files, "remove_author_files", raise_disk_error)
         with pytest.raises(OSError, match="disk"):
-            delete_account(leaver.member)
+            delete_account(departing_user.member)
     session.execute(update(PendingDeletion).values(next_attempt_at=datetime.now(UTC)))
     session.commit()
 
     run_job(client, deletions.delete_due_accounts)
 
-    assert find_tables_containing(session, str(leaver.member.user_id), tenant.org_id) == ["users"]
+    assert find_tables_containing(session, str(departing_user.member.user_id), tenant.org_id) == [
+        "users"
+    ]
 
 
 def raise_disk_error(*_arguments):

@@ -4,7 +4,7 @@ from uuid import uuid4
 
 from shiftproof.domain.enums import Role
 from shiftproof.jobs.deletions import delete_due_accounts
-from shiftproof.services.profile import MAX_DELETION_DELAY
+from shiftproof.services.deletion.requests import MAX_DELETION_DELAY
 from tests.support.accounts import get_refusal
 from tests.support.members import (
     delete_account,

@@ -7,12 +7,8 @@ import pytest
 import time_machine
 from sqlalchemy import select
 
-from shiftproof.jobs.notifications import (
-    deliver_batch,
-    deliver_notifications,
-    mail_unseen_assignments,
-    purge_notifications,
-)
+from shiftproof.jobs.assignment_mail import mail_unseen_assignments
+from shiftproof.jobs.notifications import deliver_batch, deliver_notifications, purge_notifications
 from shiftproof.models.accounts import User
 from shiftproof.models.mail import PendingMail
 from shiftproof.models.notifications import Notification

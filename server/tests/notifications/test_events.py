@@ -6,6 +6,7 @@ from shiftproof.domain.enums import Role
 from tests.support.entries import (
     create_comment_entry,
     create_completion_moves,
+    create_handover_entry,
     create_incident_entry,
     create_move,
     create_task_edit,
@@ -16,7 +17,12 @@ from tests.support.entries import (
 from tests.support.notifications import assign_task, list_kinds, list_notifications, plan_shift
 from tests.support.runs import prepare_run
 from tests.support.statements import count_statements
-from tests.support.sync import apply_entries, create_entry, pull_documents, push_entries
+from tests.support.sync import (
+    apply_entries,
+    create_edit_entry,
+    pull_documents,
+    push_entries,
+)
 from tests.support.templates import create_item, create_template
 from tests.support.tenants import create_member
 from tests.support.time_entries import create_clock_in, create_clock_out
@@ -30,23 +36,13 @@ def template(tenant):
 def edit_shift(tenant, changes):
     shift = plan_shift(tenant.worker)
     apply_entries(tenant.supervisor, [shift])
-    payload = {"action": "edit", "changes": changes, "updatedAt": datetime.now(UTC)}
-    apply_entries(tenant.supervisor, [create_entry("shifts", payload, shift["docId"])])
+    apply_entries(tenant.supervisor, [create_edit_entry("shifts", shift["docId"], **changes)])
 
 
-def hand_over(member):
-    now = datetime.now(UTC)
+def push_handover(member):
     clock_in = create_clock_in(deviceTime=get_past_time(hours=8))
-    clock_out = create_clock_out(clock_in, deviceTime=now)
-    payload = {
-        "action": "create",
-        "fromTimeEntryId": clock_out["docId"],
-        "note": "Quiet",
-        "carriedTaskIds": [],
-        "incidentIds": [],
-        "createdAt": now,
-    }
-    apply_entries(member, [clock_in, clock_out, create_entry("handovers", payload)])
+    clock_out = create_clock_out(clock_in, deviceTime=datetime.now(UTC))
+    apply_entries(member, [clock_in, clock_out, create_handover_entry(clock_out)])
 
 
 def create_flagged_clock_in():
@@ -176,26 +172,36 @@ def test_worker_who_loses_a_shift_is_told_their_own_hours(tenant):
 def test_handover_notifies_the_next_shift(tenant):
     apply_entries(tenant.supervisor, [plan_shift(tenant.colleague, timedelta(hours=1))])
 
-    hand_over(tenant.worker)
+    push_handover(tenant.worker)
 
     assert list_kinds(tenant.colleague)[0] == "handover_waiting"
 
 
-def test_handover_notifies_only_those_on_shift(tenant):
+def test_handover_notifies_those_on_shift(tenant):
     apply_entries(tenant.colleague, [create_clock_in(deviceTime=get_past_time(hours=1))])
 
-    hand_over(tenant.worker)
+    push_handover(tenant.worker)
 
     assert list_kinds(tenant.colleague) == ["handover_waiting"]
+
+
+def test_handover_notifies_nobody_off_shift(tenant):
+    push_handover(tenant.worker)
+
     assert list_kinds(tenant.supervisor) == []
 
 
-def test_serious_incident_notifies_only_the_sites_supervisors(client, tenant):
+def test_serious_incident_notifies_the_sites_supervisor(tenant):
+    apply_entries(tenant.worker, [create_incident_entry()])
+
+    assert list_kinds(tenant.supervisor) == ["serious_incident"]
+
+
+def test_serious_incident_notifies_nobody_else(client, tenant):
     other_supervisor = create_member(client, tenant.org_id, [tenant.other_site_id], Role.SUPERVISOR)
 
     apply_entries(tenant.worker, [create_incident_entry()])
 
-    assert list_kinds(tenant.supervisor) == ["serious_incident"]
     assert list_kinds(other_supervisor) == list_kinds(tenant.colleague) == []
 
 

@@ -27,7 +27,7 @@ def check_checklists_at(session, time_of_day):
         report_overdue_checklists(session, None)
 
 
-def clock_in(member, hours_ago):
+def push_clock_in(member, hours_ago):
     apply_entries(member, [create_clock_in(deviceTime=get_past_time(hours=hours_ago))])
 
 
@@ -66,7 +66,7 @@ def test_completed_checklist_is_not_reported(session, tenant, template):
 
 
 def test_flag_of_a_17_hour_session_reaches_the_next_pull(session, settings, tenant):
-    clock_in(tenant.worker, hours_ago=17)
+    push_clock_in(tenant.worker, hours_ago=17)
     cursor = pull_page(tenant.worker)["cursor"]
 
     flag_missed_clock_outs(session, settings)
@@ -76,7 +76,7 @@ def test_flag_of_a_17_hour_session_reaches_the_next_pull(session, settings, tena
 
 
 def test_missed_clock_out_notifies_the_supervisor_once(session, settings, tenant):
-    clock_in(tenant.worker, hours_ago=17)
+    push_clock_in(tenant.worker, hours_ago=17)
 
     flag_missed_clock_outs(session, settings)
     flag_missed_clock_outs(session, settings)
@@ -85,7 +85,7 @@ def test_missed_clock_out_notifies_the_supervisor_once(session, settings, tenant
 
 
 def test_15_hour_session_is_not_flagged(session, settings, tenant):
-    clock_in(tenant.worker, hours_ago=15)
+    push_clock_in(tenant.worker, hours_ago=15)
 
     flag_missed_clock_outs(session, settings)
 

@@ -14,7 +14,7 @@ from tests.overview.support import (
 from tests.support.rows import RowFactory, store_rows
 from tests.support.runs import prepare_run
 from tests.support.statements import count_statements
-from tests.support.sync import apply_entries, create_entry
+from tests.support.sync import apply_entries, create_edit_entry
 from tests.support.templates import create_item, create_version_entry
 from tests.support.tenants import create_site
 
@@ -48,8 +48,7 @@ def test_completion_counts_missed_days_since_the_template_was_created(tenant):
 
 
 def create_dated_edit(collection, doc_id, days_ago, **changes):
-    payload = {"action": "edit", "changes": changes, "updatedAt": NOW - timedelta(days=days_ago)}
-    return create_entry(collection, payload, doc_id)
+    return create_edit_entry(collection, doc_id, NOW - timedelta(days=days_ago), **changes)
 
 
 def test_restored_site_missed_nothing_while_it_was_archived(tenant):
@@ -116,8 +115,8 @@ def test_overdue_checklist_lowers_todays_completion(tenant):
 
 def test_deactivated_template_keeps_its_earlier_missed_days(tenant):
     template = publish_template(tenant)
-    edit = {"action": "edit", "changes": {"active": False}, "updatedAt": NOW - timedelta(days=1)}
-    apply_entries(tenant.admin, [create_entry("templates", edit, template.id)])
+
+    apply_entries(tenant.admin, [create_dated_edit("templates", template.id, 1, active=False)])
 
     assert list_daily_values(tenant.supervisor, "missedCount") == [0, 0, 0, 1, 1, 0, 0]
 
@@ -177,12 +176,21 @@ def test_item_fails_once_if_any_colleague_fails_it(tenant):
     assert get_total(tenant.supervisor, "passCount", "failCount") == (0, 1)
 
 
-def test_abandoned_run_counts_its_failure_but_has_no_score(tenant):
+def abandon_failed_run(tenant):
     run = prepare_run(tenant.worker, publish_template(tenant))
     entries = [run.create_start(), run.create_answer(0, False), run.create_abandonment()]
     apply_entries(tenant.worker, entries)
 
+
+def test_abandoned_run_has_no_score(tenant):
+    abandon_failed_run(tenant)
+
     assert get_total(tenant.supervisor, "scorePercent") == (None,)
+
+
+def test_abandoned_run_counts_its_failure(tenant):
+    abandon_failed_run(tenant)
+
     assert get_report(tenant.supervisor, "failures")["items"][0]["failCount"] == 1
 
 
@@ -240,16 +248,28 @@ def test_readings_of_one_day_are_summarised_across_sites(tenant, fridge_template
     assert (day["lowest"], day["mean"], day["highest"], day["failCount"]) == (2, 4.5, 7, 1)
 
 
-def test_readings_keep_the_limits_of_their_version(tenant, fridge_template):
-    failed_run = complete_run(tenant.worker, fridge_template, 6, days_ago=1)
+@pytest.fixture
+def readings_across_versions(tenant, fridge_template):
+    """The report of a reading of 6 yesterday, and of another after the limit rose from 5 to 8."""
+    complete_run(tenant.worker, fridge_template, 6, days_ago=1)
     version = create_version_entry(fridge_template.id, [fridge_template.items[0] | {"max": 8}])
     apply_entries(tenant.admin, [version])
     complete_run(tenant.worker, replace(fridge_template, version_id=version["docId"]), 6)
+    return get_report(tenant.supervisor, "readings", **select_item(fridge_template))
 
-    report = get_report(tenant.supervisor, "readings", **select_item(fridge_template))
 
-    assert [day["limits"]["max"] for day in report["days"]] == [5, 8]
-    assert [reading["runId"] for reading in report["failedReadings"]] == [str(failed_run.run_id)]
+def test_readings_keep_the_limits_of_their_version(readings_across_versions):
+    assert [day["limits"]["max"] for day in readings_across_versions["days"]] == [5, 8]
+
+
+def test_reading_stays_failed_when_its_limit_rises(
+    tenant, fridge_template, readings_across_versions
+):
+    failed_run = prepare_run(tenant.worker, fridge_template, NOW - timedelta(days=1))
+
+    run_ids = [reading["runId"] for reading in readings_across_versions["failedReadings"]]
+
+    assert run_ids == [str(failed_run.run_id)]
 
 
 @pytest.mark.parametrize(

@@ -9,7 +9,7 @@ from shiftproof.jobs.deletions import delete_due_accounts
 from shiftproof.models.accounts import User
 from shiftproof.models.base import Base
 from shiftproof.models.organisation import Membership
-from shiftproof.services.profile import DELETION_DELAY
+from shiftproof.services.deletion.requests import DELETION_DELAY
 from shiftproof.streams import write_stream
 from tests.support.sync import pull_documents
 

@@ -2,8 +2,7 @@
 
 from datetime import UTC, datetime, timedelta
 
-from tests.support.entries import push_task
-from tests.support.sync import create_entry
+from tests.support.entries import create_shift_entry, push_task
 
 
 def list_notifications(member):
@@ -30,13 +29,6 @@ def send_receipts(member, seen_ids=(), read_ids=()):
 
 
 def plan_shift(member, start_offset=timedelta(days=1)):
-    now = datetime.now(UTC)
-    payload = {
-        "action": "create",
-        "userId": member.user_id,
-        "scheduledStart": now + start_offset,
-        "scheduledEnd": now + start_offset + timedelta(hours=8),
-        "cancelled": False,
-        "updatedAt": now,
-    }
-    return create_entry("shifts", payload)
+    start = datetime.now(UTC) + start_offset
+    end = start + timedelta(hours=8)
+    return create_shift_entry(member.user_id, scheduledStart=start, scheduledEnd=end)

@@ -20,7 +20,8 @@ from tests.support.entries import (
     create_team_entry,
     push_region,
 )
-from tests.support.exports import attach_photo, build_pack, encode_photo
+from tests.support.exports import attach_photo, build_pack
+from tests.support.media import encode_image
 from tests.support.runs import prepare_run
 from tests.support.sync import apply_entries, create_entry
 from tests.support.templates import create_item, create_template
@@ -170,7 +171,7 @@ def populate_site(records):
         "handover_id": records.push_handover(),
         "old_handover_id": records.push_handover(createdAt=old_time),
         "acknowledgement_id": records.push_acknowledgement(),
-        "media_id": attach_photo(member, "tasks", task_id, encode_photo()),
+        "media_id": attach_photo(member, "tasks", task_id, encode_image()),
         "pack_id": build_pack(admin, fromDate=period["fromDate"], toDate=period["fromDate"]),
         "invite_id": push_invite(admin, create_email_address())[0],
         "notification_id": member.get("/notifications").json()["notifications"][0]["id"],

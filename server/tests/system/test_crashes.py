@@ -207,11 +207,10 @@ def test_every_log_line_is_json(deployment, client, name):
     assert all(json.loads(line)["message"] for line in lines)
 
 
-def test_log_has_the_request_id_and_no_query_string(api, tenant):
+@pytest.mark.parametrize("parameter", ["token=", "orgId="])
+def test_log_has_no_query_string(api, tenant, parameter):
     with open_socket(tenant.worker):
         request_id = tenant.worker.get("/sync/pull").headers["X-Request-ID"]
-
     wait_until(lambda: request_id in api.read_log(), "the request is logged")
 
-    assert "token=" not in api.read_log()
-    assert "orgId=" not in api.read_log()
+    assert parameter not in api.read_log()

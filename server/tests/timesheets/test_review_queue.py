@@ -43,13 +43,13 @@ def test_unreviewed_session_stays_after_30_days(tenant):
     assert get_review_queue(tenant.supervisor)["workSessionCount"] == 1
 
 
-def test_queue_covers_exactly_the_callers_sites(tenant, other_tenant):
+@pytest.mark.parametrize(("role", "expected_count"), [("admin", 2), ("supervisor", 1)])
+def test_queue_covers_exactly_the_callers_sites(tenant, other_tenant, role, expected_count):
     push_flagged_clock_in(replace(tenant.admin, site_id=tenant.other_site_id))
     push_flagged_clock_in(tenant.worker)
     push_flagged_clock_in(other_tenant.worker)
 
-    assert get_review_queue(tenant.admin)["workSessionCount"] == 2
-    assert get_review_queue(tenant.supervisor)["workSessionCount"] == 1
+    assert get_review_queue(getattr(tenant, role))["workSessionCount"] == expected_count
 
 
 def test_shortened_list_keeps_its_full_count(tenant, monkeypatch):
@@ -102,15 +102,21 @@ def test_overview_counts_every_list_of_the_queue(tenant):
     assert tenant.supervisor.get("/overview").json()["reviewCount"] == 3
 
 
-def test_archived_site_keeps_only_its_time_in_the_queue(client, tenant):
-    site_id = create_site(client, tenant.org_id, archived=True)
-    store_one_of_each(replace(tenant.admin, site_id=site_id))
+@pytest.fixture
+def archived_site_admin(client, tenant):
+    return replace(tenant.admin, site_id=create_site(client, tenant.org_id, archived=True))
 
-    queue = get_review_queue(tenant.admin)
 
-    assert (queue["workSessionCount"], queue["failedCheckCount"], queue["incidentCount"]) == (
-        1,
-        0,
-        0,
-    )
-    assert tenant.admin.get("/overview").json()["reviewCount"] == 1
+def test_archived_site_keeps_only_its_time_in_the_queue(archived_site_admin):
+    store_one_of_each(archived_site_admin)
+
+    queue = get_review_queue(archived_site_admin)
+
+    counts = [queue[name] for name in ("workSessionCount", "failedCheckCount", "incidentCount")]
+    assert counts == [1, 0, 0]
+
+
+def test_overview_counts_only_the_time_of_an_archived_site(archived_site_admin):
+    store_one_of_each(archived_site_admin)
+
+    assert archived_site_admin.get("/overview").json()["reviewCount"] == 1

@@ -168,12 +168,13 @@ def test_latest_correction_stands_whatever_the_order_of_arrival(tenant):
     assert list_minutes(tenant.supervisor) == [180]
 
 
-def test_correction_moves_a_session_to_its_corrected_date(tenant):
+@pytest.mark.parametrize(("day", "expected_minutes"), [("2026-06-02", [480]), ("2026-06-20", [])])
+def test_correction_moves_a_session_to_its_corrected_date(tenant, day, expected_minutes):
     clock_in = store_session(tenant.worker, "20T09:00", "20T17:00")
+
     apply_entries(tenant.supervisor, [create_timed_correction(clock_in, "02T09:00", "02T17:00")])
 
-    assert list_minutes(tenant.supervisor) == [480]
-    assert list_minutes(tenant.supervisor, fromDate="2026-06-20", toDate="2026-06-20") == []
+    assert list_minutes(tenant.supervisor, fromDate=day, toDate=day) == expected_minutes
 
 
 def test_clock_in_that_a_correction_cancelled_is_not_a_day_worked(tenant):

@@ -1,0 +1,1 @@
+"""The deletion of a user's personal data."""

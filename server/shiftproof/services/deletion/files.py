@@ -10,7 +10,11 @@ from shiftproof.domain.enums import MediaKind
 from shiftproof.domain.ids import derive_former_member_id
 from shiftproof.models.media import Media
 from shiftproof.models.runs import ItemResponse
-from shiftproof.services.media_files import get_author_directory, get_media_path, sync_parents
+from shiftproof.services.media_files import (
+    fsync_parent_directories,
+    get_author_directory,
+    get_media_path,
+)
 from shiftproof.settings import Settings
 from shiftproof.streams import StreamWriter
 
@@ -49,7 +53,7 @@ def link_photos(writer: StreamWriter, settings: Settings, user_id: UUID) -> None
         for path in stored_paths:
             with suppress(FileExistsError):
                 (directory / path.name).hardlink_to(path)
-        sync_parents(settings, directory / stored_paths[0].name)
+        fsync_parent_directories(settings, directory / stored_paths[0].name)
 
 
 def remove_author_files(settings: Settings, org_id: UUID, user_id: UUID) -> None:

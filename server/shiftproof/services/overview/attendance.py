@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 
 from shiftproof.domain.attendance import (
     Punctuality,
-    find_first_session,
+    find_first_work_session,
     get_punctuality,
     is_on_shift,
 )
@@ -83,7 +83,7 @@ def list_attendance(session: Session, sites: Sequence[Site], now: datetime) -> l
         if shift.user_id is None:
             continue
         own_sessions = sessions_by_site_and_user[shift.site_id, shift.user_id]
-        arrival = find_first_session(shift, own_sessions, now)
+        arrival = find_first_work_session(shift, own_sessions, now)
         punctuality = get_punctuality(shift, arrival.start if arrival else None, now)
         if punctuality is not Punctuality.ON_TIME:
             figure: AttendanceFigure = "late" if punctuality is Punctuality.LATE else "absent"

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.orm import Session
 
+from shiftproof.domain.periods import validate_period
 from shiftproof.models.organisation import Site
 from shiftproof.models.runs import Run
 from shiftproof.models.templates import TemplateVersion
@@ -17,6 +18,8 @@ from shiftproof.services.managed_sites import (
 )
 from shiftproof.services.tenancy import Caller
 
+MAX_REPORT_DAY_COUNT = 92
+
 
 @dataclass(frozen=True)
 class ReportScope:
@@ -25,6 +28,7 @@ class ReportScope:
 
 
 def load_report_scope(session: Session, caller: Caller, request: ReportRequest) -> ReportScope:
+    validate_period(request.from_date, request.to_date, MAX_REPORT_DAY_COUNT)
     sites = load_managed_sites(session, caller, request.site_ids)
     run_condition = and_(
         Run.site_id.in_([site.id for site in sites]),

@@ -8,8 +8,9 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from shiftproof.domain.completion import OccurrenceCounts, count_occurrences
 from shiftproof.domain.enums import ResponseResult, RunStatus, Schedule
+from shiftproof.domain.occurrence_counts import OccurrenceCounts, count_occurrences
+from shiftproof.domain.periods import list_dates
 from shiftproof.domain.run_results import calculate_percent
 from shiftproof.domain.schedule import OccurrenceState
 from shiftproof.models.runs import Run
@@ -71,7 +72,7 @@ def read_trends(
     session: Session, caller: Caller, request: ReportRequest, now: datetime
 ) -> TrendsResponse:
     scope = load_report_scope(session, caller, request)
-    dates = request.list_dates()
+    dates = list_dates(request.from_date, request.to_date)
     completed_site_ids = load_completed_site_ids(session, scope)
     occurrences: OccurrenceCounts = Counter()
     for template in load_published_templates(session, caller.org_id, request.template_id):

@@ -13,11 +13,6 @@ from tests.support.accounts import (
 )
 
 
-@pytest.fixture
-def tokens(client):
-    return register_user(client).json()
-
-
 def refresh_tokens(client, tokens):
     return client.post("/auth/refresh", json={"refreshToken": tokens["refreshToken"]})
 

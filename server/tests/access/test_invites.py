@@ -10,7 +10,6 @@ from shiftproof.models.accounts import User
 from shiftproof.models.organisation import Membership
 from tests.support.accounts import (
     create_auth_headers,
-    create_email_address,
     create_invite_code,
     get_refusal,
     list_pending_mail,
@@ -22,18 +21,8 @@ from tests.support.sync import pull_documents
 
 
 @pytest.fixture
-def email():
-    return create_email_address()
-
-
-@pytest.fixture
 def code(tenant, email):
     return create_invite_code(tenant.admin, email)
-
-
-@pytest.fixture
-def tokens(client, email):
-    return register_user(client, email=email).json()
 
 
 def accept_invite(client, tokens, code):
@@ -107,7 +96,8 @@ def test_repeated_request_queues_one_mail(client, tenant, email):
     invite = {"id": uuid4(), "email": email}
     send_invite(tenant.admin, **invite)
 
-    assert send_invite(tenant.admin, **invite).status_code == 201
+    send_invite(tenant.admin, **invite).raise_for_status()
+
     assert len(list_pending_mail(client, email)) == 1
 
 
@@ -230,12 +220,12 @@ def test_removed_member_cannot_reuse_the_code(client, session, tokens, code):
 def test_removed_member_cannot_return_with_an_earlier_invite(
     client, session, tenant, email, tokens
 ):
-    spare_code = create_invite_code(tenant.admin, email, role="admin")
+    unused_code = create_invite_code(tenant.admin, email, role="admin")
     code = create_invite_code(tenant.supervisor, email)
     accept_invite(client, tokens, code)
     remove_member(session, tokens)
 
-    assert get_refusal(accept_invite(client, tokens, spare_code)) == (410, "invite_used")
+    assert get_refusal(accept_invite(client, tokens, unused_code)) == (410, "invite_used")
 
 
 def test_removed_member_returns_with_a_new_invite(client, session, tenant, email, tokens, code):
