@@ -19,6 +19,7 @@ export function patchReactNativeWeb(): void {
   Dimensions.addEventListener('change', updateFontScale);
 
   const style = document.createElement('style');
-  style.textContent = 'input, textarea { outline: none; }';
+  // On a phone, a multiline input grows with its text.
+  style.textContent = 'input, textarea { outline: none; } textarea { field-sizing: content; }';
   document.head.append(style);
 }

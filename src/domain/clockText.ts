@@ -4,12 +4,12 @@ import { getSiteDate } from './siteTime';
 import { formatDuration, type TimeFormat } from './timeFormat';
 import type { ClockLocation, ShiftHours } from './workSession';
 
-/** Returns "42 m", "1.3 km" or "26 km". */
+/** Returns "42 m", "1.3 km" or "26 km", with a no-break space. */
 export function formatDistance(distanceM: number): string {
   if (Math.round(distanceM) < 1000) {
-    return `${Math.round(distanceM)} m`;
+    return `${Math.round(distanceM)}\u00a0m`;
   }
-  return `${(distanceM / 1000).toFixed(distanceM < 10_000 ? 1 : 0)} km`;
+  return `${(distanceM / 1000).toFixed(distanceM < 10_000 ? 1 : 0)}\u00a0km`;
 }
 
 /** Returns "8:04". */

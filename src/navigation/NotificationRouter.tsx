@@ -31,7 +31,11 @@ function openTarget(navigation: Navigation, { destination, docId }: Notification
     case 'notifications':
       return navigation.navigate('Notifications');
     case 'checklists':
-      return navigation.navigate('Tabs', { screen: 'Checklists' }, { pop: true });
+      return navigation.navigate(
+        'Tabs',
+        { screen: 'Checklists', params: { segment: 'today' } },
+        { pop: true },
+      );
     case 'home':
       return navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
   }

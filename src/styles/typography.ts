@@ -13,6 +13,9 @@ export const fonts = {
   bold: 'Inter_700Bold',
 };
 
+/** The most that text grows with the phone's text size setting. */
+export const MAX_FONT_SCALE = 2;
+
 export const textStyles = StyleSheet.create({
   display: { fontFamily: fonts.bold, fontSize: 36, lineHeight: 44, letterSpacing: -0.7 },
   title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.5 },

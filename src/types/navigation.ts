@@ -4,7 +4,7 @@ import type { Schemas } from './api';
 
 export type TabParams = {
   Home: undefined;
-  Checklists: undefined;
+  Checklists: { segment: 'today' | 'adhoc' | 'history' } | undefined;
   Tasks: { segment: 'mine' | 'site' | 'overdue' } | undefined;
   Handover: { segment: 'handovers' | 'incidents' } | undefined;
   Manage: undefined;

@@ -14,6 +14,15 @@ export function joinDetails(...details: (string | false | null | undefined)[]): 
   return details.filter(Boolean).join(' · ');
 }
 
+const MAX_LISTED_NAME_COUNT = 3;
+
+/** Returns "A, B" or "A, B, C and 2 more". */
+export function summarizeNames(names: string[]): string {
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  const otherCount = names.length - MAX_LISTED_NAME_COUNT;
+  return otherCount > 0 ? `${listedNames} and ${otherCount} more` : listedNames;
+}
+
 function removeCaseAndAccents(text: string): string {
   return text
     .normalize('NFD')

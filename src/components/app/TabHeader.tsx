@@ -18,7 +18,7 @@ interface TabHeaderProps {
   children?: ReactNode;
 }
 
-const MAX_FONT_SCALE = 1.3;
+const MAX_HEADER_FONT_SCALE = 1.3;
 
 export function TabHeader({ children }: TabHeaderProps): ReactElement {
   const navigation = useNavigation();
@@ -34,7 +34,7 @@ export function TabHeader({ children }: TabHeaderProps): ReactElement {
           variant="caption"
           color="textMuted"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         >
           {org.name}
         </Typography>
@@ -42,7 +42,7 @@ export function TabHeader({ children }: TabHeaderProps): ReactElement {
           <Typography
             variant="button"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             style={styles.siteName}
           >
             {site.name}
@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
   },

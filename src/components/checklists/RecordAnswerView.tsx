@@ -13,10 +13,11 @@ import { createThemedStyles } from '../../styles/theme';
 import type { TemplateItem } from '../../types/api';
 import { joinDetails } from '../../utils/text';
 import { PhotoStrip } from '../media/PhotoStrip';
+import { filterPhotos } from '../media/filterPhotos';
 import { SignatureImageView } from '../runs/SignatureImageView';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
-import { Icon } from '../ui/Icon';
+import { IconText } from '../ui/IconText';
 import { Column, Row } from '../ui/Layout';
 import { Typography } from '../ui/Typography';
 
@@ -47,7 +48,7 @@ export function RecordAnswerView({
   const { formatDayAndTime } = useTimeFormat();
   const authorName = useMembers().getName(answer.userId);
   const { item, media } = answer;
-  const photos = media.filter(({ kind }) => kind === 'photo');
+  const photos = filterPhotos(media);
   const signatures = media.filter(({ kind }) => kind === 'signature');
   const context = joinDetails(
     item.label !== shownItem.label && `Asked as “${item.label}”`,
@@ -94,15 +95,15 @@ export function RecordAnswerView({
         </Typography>
       </Row>
       {answer.changes.map(change => (
-        <Row key={change.id} style={styles.change}>
-          <Icon source={RotateCcw} size={14} color="warning" />
-          <Typography variant="detail" color="warning" style={styles.shrink}>
-            {joinDetails(
-              `Changed from ${formatEarlierAnswer(item, change)}`,
-              formatDayAndTime(change.deviceTime),
-            )}
-          </Typography>
-        </Row>
+        <IconText
+          key={change.id}
+          icon={RotateCcw}
+          color="warning"
+          text={joinDetails(
+            `Changed from ${formatEarlierAnswer(item, change)}`,
+            formatDayAndTime(change.deviceTime),
+          )}
+        />
       ))}
     </Column>
   );
@@ -112,6 +113,5 @@ const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     shrink: { flexShrink: 1, maxWidth: '100%' },
     note: { padding: spacing.md, borderRadius: radius.tile, backgroundColor: colors.neutralTint },
-    change: { gap: spacing.md, paddingLeft: spacing.xs },
   }),
 );

@@ -36,7 +36,8 @@ export function TodayChecklists(): ReactElement {
   }
   const action = {
     label: `${today.doneCount} of ${today.totalCount} done`,
-    onPress: () => navigation.navigate('Tabs', { screen: 'Checklists' }),
+    onPress: () =>
+      navigation.navigate('Tabs', { screen: 'Checklists', params: { segment: 'today' } }),
   };
   return (
     <Section title={TITLE} action={action}>

@@ -3,7 +3,11 @@ import { Calendar } from 'react-native-feather/icons/Calendar';
 import { MapPin } from 'react-native-feather/icons/MapPin';
 import { Repeat } from 'react-native-feather/icons/Repeat';
 import { findShiftForClockIn } from '../../database/queries/attendance';
-import { describeShiftTiming, formatShiftDayAndHours } from '../../domain/clockText';
+import {
+  describeShiftTiming,
+  formatDistance,
+  formatShiftDayAndHours,
+} from '../../domain/clockText';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useNow } from '../../hooks/app/useNow';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
@@ -24,7 +28,11 @@ export function ClockInDetails(): ReactElement {
   const [handover] = useWaitingHandovers(site.id);
   return (
     <ListGroup>
-      <ListRow icon={MapPin} title={site.name} subtitle={`Zone radius ${site.radiusM} m`} />
+      <ListRow
+        icon={MapPin}
+        title={site.name}
+        subtitle={`Zone radius ${formatDistance(site.radiusM)}`}
+      />
       {shift && (
         <ListRow
           icon={Calendar}

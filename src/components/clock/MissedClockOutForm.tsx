@@ -10,6 +10,7 @@ import type { HandoverForm } from '../../hooks/clock/useHandoverForm';
 import { UnfinishedChecklistsBanner } from '../handover/UnfinishedChecklistsBanner';
 import { Banner } from '../ui/Banner';
 import { DateTimeField } from '../ui/DateTimeField';
+import { FieldRow } from '../ui/FieldRow';
 import { Section } from '../ui/Section';
 import { ClockOutLayout } from './ClockOutLayout';
 import { HandoverFields } from './HandoverFields';
@@ -59,22 +60,24 @@ export function MissedClockOutForm({
         message="That is over 16 hours ago, so your supervisor will review this shift."
       />
       <Section title="When did you leave?">
-        <DateTimeField
-          label="Date"
-          mode="date"
-          value={date}
-          initialValue={date}
-          onChange={setDate}
-        />
-        <DateTimeField
-          label="Time"
-          mode="time"
-          value={timeOfDay}
-          initialValue={getSiteTimeOfDay(suggestedTime, site.timezone)}
-          onChange={setTimeOfDay}
-          hint={duration ? `That makes this shift ${duration}` : undefined}
-          error={isSubmitted || statedTime ? error : undefined}
-        />
+        <FieldRow>
+          <DateTimeField
+            label="Date"
+            mode="date"
+            value={date}
+            initialValue={date}
+            onChange={setDate}
+          />
+          <DateTimeField
+            label="Time"
+            mode="time"
+            value={timeOfDay}
+            initialValue={getSiteTimeOfDay(suggestedTime, site.timezone)}
+            onChange={setTimeOfDay}
+            hint={duration ? `That makes this shift ${duration}` : undefined}
+            error={isSubmitted || statedTime ? error : undefined}
+          />
+        </FieldRow>
       </Section>
       <UnfinishedChecklistsBanner />
       <HandoverFields form={handover} />

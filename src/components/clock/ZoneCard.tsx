@@ -3,7 +3,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Crosshair } from 'react-native-feather/icons/Crosshair';
 import { Flag } from 'react-native-feather/icons/Flag';
 import { RefreshCw } from 'react-native-feather/icons/RefreshCw';
-import { describeGeofence } from '../../domain/clockText';
+import { describeGeofence, formatDistance } from '../../domain/clockText';
+import { useIsNarrowLayout } from '../../hooks/app/useIsNarrowLayout';
 import type { SiteLocation } from '../../hooks/clock/useSiteLocation';
 import { spacing } from '../../styles/metrics';
 import { useColors } from '../../styles/theme';
@@ -45,16 +46,18 @@ function LocationDetail({ location }: Pick<ZoneCardProps, 'location'>): ReactEle
   if (locationFix.mocked) {
     return <Badge tone="warning" icon={Flag} label="Simulated location, will be reviewed" />;
   }
-  const accuracyM = Math.max(1, Math.round(locationFix.accuracyM));
-  return <Badge tone="success" icon={Crosshair} label={`Location accurate to ${accuracyM} m`} />;
+  const accuracy = formatDistance(Math.max(1, locationFix.accuracyM));
+  return <Badge tone="success" icon={Crosshair} label={`Location accurate to ${accuracy}`} />;
 }
 
 /** The distance to the site, or the progress of the search for it. */
 export function ZoneCard({ radiusM, location }: ZoneCardProps): ReactElement {
   const hasNoFix = location.status === 'no_fix';
+  // With little room, the diagram would push the required reason out of view.
+  const showsDiagram = !(useIsNarrowLayout() && location.isReasonRequired);
   return (
     <Card style={[styles.card, hasNoFix && styles.cardWithRetry]}>
-      <ZoneDiagram radiusM={radiusM} geofence={location.geofence} />
+      {showsDiagram && <ZoneDiagram radiusM={radiusM} geofence={location.geofence} />}
       <Typography variant="title" align="center" style={styles.headline}>
         {getHeadline(location)}
       </Typography>

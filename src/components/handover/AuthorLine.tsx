@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Avatar } from '../ui/Avatar';
-import { Column, Row } from '../ui/Layout';
-import { Typography } from '../ui/Typography';
+import { CardHeading } from '../ui/CardHeading';
 
 interface AuthorLineProps {
   name: string;
@@ -11,15 +10,11 @@ interface AuthorLineProps {
 
 export function AuthorLine({ name, detail, trailing }: AuthorLineProps): ReactElement {
   return (
-    <Row gap="md">
-      <Avatar name={name} />
-      <Column gap="none" grow>
-        <Typography variant="rowTitle">{name}</Typography>
-        <Typography variant="detail" color="textMuted">
-          {detail}
-        </Typography>
-      </Column>
-      {trailing}
-    </Row>
+    <CardHeading
+      leading={<Avatar name={name} />}
+      title={name}
+      detail={detail}
+      trailing={trailing}
+    />
   );
 }

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Edit2 } from 'react-native-feather/icons/Edit2';
 import { Trash2 } from 'react-native-feather/icons/Trash2';
+import { spacing } from '../../styles/metrics';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { IconButton } from '../ui/IconButton';
 
@@ -40,5 +41,6 @@ export function DraftActions({ noun, title, onEdit, onRemove }: DraftActionsProp
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row' },
+  // The touch targets extend into the row's padding, which leaves the text more width.
+  actions: { flexDirection: 'row', marginHorizontal: -spacing.md, marginVertical: -spacing.xs },
 });

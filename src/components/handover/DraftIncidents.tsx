@@ -73,7 +73,7 @@ export function DraftIncidents({
               incident.photos.length > 0 && formatCount(incident.photos.length, 'photo'),
               'sent when you clock out',
             )}
-            trailing={
+            accessory={
               <DraftActions
                 noun="incident"
                 title={getIncidentTitle(incident)}

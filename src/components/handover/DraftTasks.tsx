@@ -37,8 +37,8 @@ export function DraftTasks({
 
   function describeTask(task: Task): string {
     return joinDetails(
-      PRIORITY_BADGES[task.priority].label,
       describeTaskTiming(task, now, timeFormat),
+      `${PRIORITY_BADGES[task.priority].label.toLowerCase()} priority`,
       task.assigneeId !== null && task.assigneeId !== clockIn.userId && getName(task.assigneeId),
     );
   }
@@ -80,10 +80,10 @@ export function DraftTasks({
               title={title}
               subtitle={joinDetails(
                 'New',
-                PRIORITY_BADGES[priority].label,
-                dueAt && `Due ${timeFormat.formatDayAndTime(dueAt)}`,
+                dueAt && `due ${timeFormat.formatDayAndTime(dueAt)}`,
+                `${PRIORITY_BADGES[priority].label.toLowerCase()} priority`,
               )}
-              trailing={
+              accessory={
                 <DraftActions
                   noun="task"
                   title={title}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
 import { Check } from 'react-native-feather/icons/Check';
 import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
@@ -11,7 +10,7 @@ import { useMembers } from '../../hooks/sites/useMembers';
 import { capitalize, formatCount } from '../../utils/text';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
+import { IconText } from '../ui/IconText';
 import { Row } from '../ui/Layout';
 import { Typography } from '../ui/Typography';
 import { AuthorLine } from './AuthorLine';
@@ -61,20 +60,11 @@ export function HandoverCard({ handover, isWaiting }: HandoverCardProps): ReactE
           )}
         </Row>
       )}
-      <Row>
-        <Icon
-          source={isAcknowledged ? Check : Clock}
-          size={16}
-          color={isAcknowledged ? 'success' : 'textMuted'}
-        />
-        <Typography variant="detail" color="textMuted" style={styles.acknowledgements}>
-          {describeAcknowledgements(handover.acknowledgedBy.map(getName))}
-        </Typography>
-      </Row>
+      <IconText
+        icon={isAcknowledged ? Check : Clock}
+        iconColor={isAcknowledged ? 'success' : 'textMuted'}
+        text={describeAcknowledgements(handover.acknowledgedBy.map(getName))}
+      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  acknowledgements: { flex: 1 },
-});

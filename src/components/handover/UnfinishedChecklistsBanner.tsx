@@ -3,10 +3,8 @@ import { Clipboard } from 'react-native-feather/icons/Clipboard';
 import { useTodayChecklists } from '../../hooks/checklists/useTodayChecklists';
 import { useUnfinishedRuns } from '../../hooks/checklists/useUnfinishedRuns';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
-import { formatCount } from '../../utils/text';
+import { formatCount, summarizeNames } from '../../utils/text';
 import { Banner } from '../ui/Banner';
-
-const MAX_NAME_COUNT = 3;
 
 /** Names today's open checklists and the user's unfinished runs. It never blocks a clock-out. */
 export function UnfinishedChecklistsBanner(): ReactElement | null {
@@ -18,14 +16,12 @@ export function UnfinishedChecklistsBanner(): ReactElement | null {
   if (names.length === 0) {
     return null;
   }
-  const listedNames = names.slice(0, MAX_NAME_COUNT).join(', ');
-  const otherCount = names.length - MAX_NAME_COUNT;
   return (
     <Banner
       tone="warning"
       icon={Clipboard}
       title={`${formatCount(names.length, 'checklist')} not finished:`}
-      message={otherCount > 0 ? `${listedNames} and ${otherCount} more` : listedNames}
+      message={summarizeNames(names)}
     />
   );
 }

@@ -5,10 +5,10 @@ import { listOpenTasks } from '../../database/queries/tasks';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { useIsStreamLoaded } from '../../hooks/sync/useIsStreamLoaded';
+import { formatCount } from '../../utils/text';
 import { TaskRow } from '../tasks/TaskRow';
-import { Card } from '../ui/Card';
-import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { Skeleton } from '../ui/Skeleton';
 
@@ -20,12 +20,12 @@ export function MyTasks(): ReactElement {
   const navigation = useNavigation();
   const { site, member } = useWorkspace();
   const isLoaded = useIsStreamLoaded(site.id);
-  const tasks = useLiveQuery(listOpenTasks, site.id)?.filter(
-    task => task.assigneeId === member.userId,
-  );
+  const siteTasks = useLiveQuery(listOpenTasks, site.id);
+  const tasks = siteTasks?.filter(task => task.assigneeId === member.userId);
+  const unassignedCount = siteTasks?.filter(task => task.assigneeId === null).length ?? 0;
 
-  function openTasks(): void {
-    navigation.navigate('Tabs', { screen: 'Tasks', params: { segment: 'mine' } });
+  function openTasks(segment: 'mine' | 'site'): void {
+    navigation.navigate('Tabs', { screen: 'Tasks', params: { segment } });
   }
 
   if (!tasks || (tasks.length === 0 && !isLoaded)) {
@@ -38,20 +38,24 @@ export function MyTasks(): ReactElement {
   if (tasks.length === 0) {
     return (
       <Section title={TITLE}>
-        <Card>
-          <EmptyState
-            compact
+        <ListGroup>
+          <ListRow
             icon={CheckCircle}
             tone="success"
-            title="No open tasks"
-            message="Tasks assigned to you appear here."
+            title="Nothing assigned to you"
+            subtitle={
+              unassignedCount > 0
+                ? `${formatCount(unassignedCount, 'unassigned task')} at this site`
+                : 'Tasks assigned to you appear here'
+            }
+            onPress={unassignedCount > 0 ? () => openTasks('site') : undefined}
           />
-        </Card>
+        </ListGroup>
       </Section>
     );
   }
   return (
-    <Section title={TITLE} action={{ label: 'See all', onPress: openTasks }}>
+    <Section title={TITLE} action={{ label: 'See all', onPress: () => openTasks('mine') }}>
       <ListGroup>
         {tasks.slice(0, MAX_ROW_COUNT).map(task => (
           <TaskRow key={task.id} task={task} />

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowLayout } from '../../hooks/app/useIsNarrowLayout';
 import { lightColors } from '../../styles/colors';
 import { radius, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
@@ -32,12 +33,13 @@ export function ShiftCardFrame({
 }: ShiftCardFrameProps): ReactElement {
   const styles = useStyles();
   const { label, color } = STATUSES[status];
+  const sentenceVariant = useIsNarrowLayout() ? 'heading' : 'title';
   return (
     <Column style={styles.card}>
       <Row justify="space-between" wrap>
         <Row gap="xs" style={styles.pill}>
           <View style={[styles.dot, { backgroundColor: color }]} />
-          <Typography variant="badge" style={{ color }}>
+          <Typography variant="badge" maxFontSizeMultiplier={1.5} style={{ color }}>
             {label}
           </Typography>
         </Row>
@@ -49,7 +51,7 @@ export function ShiftCardFrame({
       </Row>
       <Column gap={status === 'on' ? 'none' : 'xs'}>
         <Typography
-          variant={status === 'on' ? 'display' : 'title'}
+          variant={status === 'on' ? 'display' : sentenceVariant}
           color="onShiftCard"
           maxFontSizeMultiplier={1.4}
         >

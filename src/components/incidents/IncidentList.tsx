@@ -52,7 +52,10 @@ export function IncidentList({ localIncidents }: IncidentListProps): ReactElemen
 
   if (!incidents?.length) {
     return (
-      <ScrollView refreshControl={refreshControl} contentContainerStyle={listStyles.scrollContent}>
+      <ScrollView
+        refreshControl={refreshControl}
+        contentContainerStyle={[listStyles.scrollContent, styles.content]}
+      >
         {isLoaded === false && <Skeleton />}
         {isLoaded && incidents && (
           <EmptyState

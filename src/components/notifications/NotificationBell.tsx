@@ -25,7 +25,12 @@ export function NotificationBell(): ReactElement {
       <Icon source={Bell} size={22} color="text" />
       {unreadCount > 0 && (
         <View style={styles.count}>
-          <Typography variant="badge" color="surface" maxFontSizeMultiplier={1}>
+          <Typography
+            variant="badge"
+            color="surface"
+            maxFontSizeMultiplier={1}
+            style={styles.countText}
+          >
             {unreadCount > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : unreadCount}
           </Typography>
         </View>
@@ -46,15 +51,16 @@ const useStyles = createThemedStyles(colors =>
     },
     count: {
       position: 'absolute',
-      top: spacing.xs,
-      left: sizes.touchTarget / 2,
-      minWidth: 20,
+      top: 2,
+      left: sizes.touchTarget / 2 + 1,
+      minWidth: 18,
       alignItems: 'center',
-      paddingHorizontal: 3,
+      paddingHorizontal: 2,
       borderRadius: radius.pill,
       borderWidth: 2,
       borderColor: colors.surface,
       backgroundColor: colors.danger,
     },
+    countText: { fontSize: 10, lineHeight: 14 },
   }),
 );

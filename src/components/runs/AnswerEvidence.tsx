@@ -6,6 +6,7 @@ import { useDraftText } from '../../hooks/runs/useDraftText';
 import { useRunWriter } from '../../hooks/runs/useRunWriter';
 import { addAnswerMedia, removeAnswerMedia } from '../../services/responses';
 import { PhotoStrip } from '../media/PhotoStrip';
+import { filterPhotos } from '../media/filterPhotos';
 import { Field } from '../ui/Field';
 import { TextButton } from '../ui/TextButton';
 import { TextField } from '../ui/TextField';
@@ -39,7 +40,7 @@ export function AnswerEvidence({
     <>
       <Field label="Photos" hideLabel error={error}>
         <PhotoStrip
-          photos={answer?.media.filter(({ kind }) => kind === 'photo') ?? []}
+          photos={filterPhotos(answer?.media)}
           otherPhotoCount={colleaguePhotoCount}
           onAdd={photo => write(context => addAnswerMedia(context, target, photo))}
           onRemove={photo => write(context => removeAnswerMedia(context, target, photo))}

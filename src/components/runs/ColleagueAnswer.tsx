@@ -8,6 +8,7 @@ import { radius, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { joinDetails } from '../../utils/text';
 import { PhotoStrip } from '../media/PhotoStrip';
+import { filterPhotos } from '../media/filterPhotos';
 import { Avatar } from '../ui/Avatar';
 import { Column, Row } from '../ui/Layout';
 import { Typography } from '../ui/Typography';
@@ -21,7 +22,7 @@ export function ColleagueAnswer({ answer }: ColleagueAnswerProps): ReactElement 
   const styles = useStyles();
   const name = useMembers().getName(answer.userId);
   const { formatTime } = useTimeFormat();
-  const photos = answer.media.filter(({ kind }) => kind === 'photo');
+  const photos = filterPhotos(answer.media);
   const signature = answer.media.find(({ kind }) => kind === 'signature');
   if (answer.result === null && answer.note === null && photos.length === 0) {
     return null;

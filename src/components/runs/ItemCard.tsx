@@ -9,6 +9,7 @@ import {
 import { spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import type { TemplateItem } from '../../types/api';
+import { filterPhotos } from '../media/filterPhotos';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
@@ -62,11 +63,9 @@ export const ItemCard = memo(function ItemCard({
   const error = showsProblems ? describeAnswerProblem(row, draft) : undefined;
   const showsNoteError = showsProblems && isNoteRequired && !draft?.noteText?.trim();
   const hasEvidence =
-    Boolean(draft?.noteText ?? answer?.note) || answer?.media.some(({ kind }) => kind === 'photo');
+    Boolean(draft?.noteText ?? answer?.note) || filterPhotos(answer?.media).length > 0;
   const isEvidenceExpected = item.kind === 'photo' || answer?.result === 'fail' || isNoteRequired;
-  const colleaguePhotos = colleagueAnswers
-    .flatMap(other => other.media)
-    .filter(({ kind }) => kind === 'photo');
+  const colleaguePhotos = filterPhotos(colleagueAnswers.flatMap(other => other.media));
   const answerProps = { target, answer, draft };
 
   return (

@@ -42,16 +42,17 @@ export function NumberAnswer({ target, answer, draft, error }: AnswerProps): Rea
       ref={inputRef}
       label={target.item.label}
       hideLabel
+      placeholder="Reading"
       unit={target.item.unit}
       hint={describeLimits(target.item, answer?.result ?? null)}
       error={isMistyped ? INVALID_NUMBER_MESSAGE : error}
       returnKeyType="done"
       onChangeText={handleChangeText}
-      style={styles.input}
+      style={text.value !== '' && styles.reading}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  input: { fontFamily: fonts.semibold, fontSize: 20 },
+  reading: { fontFamily: fonts.semibold, fontSize: 20 },
 });

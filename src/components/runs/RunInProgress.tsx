@@ -66,7 +66,13 @@ export function RunInProgress({ form, drafts }: RunInProgressProps): ReactElemen
       footer={
         <>
           {problemCount > 0 && (
-            <Typography variant="label" color="danger" align="center" aria-live="polite">
+            <Typography
+              variant="label"
+              color="danger"
+              align="center"
+              maxFontSizeMultiplier={1.4}
+              aria-live="polite"
+            >
               {formatCount(problemCount, 'item needs', 'items need')} your attention
             </Typography>
           )}

@@ -75,6 +75,7 @@ export function SignaturePad({
       <Button
         label="Clear"
         variant="secondary"
+        disabled={strokes.length === 0}
         onPress={() => setStrokes([])}
         style={styles.narrowButton}
       />

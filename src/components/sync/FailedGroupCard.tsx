@@ -5,6 +5,7 @@ import type { QueueGroup } from '../../services/sync/queue';
 import { formatCount, joinDetails } from '../../utils/text';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { CardHeading } from '../ui/CardHeading';
 import { IconTile } from '../ui/IconTile';
 import { Column, Row } from '../ui/Layout';
 import { Typography } from '../ui/Typography';
@@ -26,15 +27,11 @@ export function FailedGroupCard({
   const context = useQueueItemContext(group);
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon={COLLECTION_ICONS[group.collection]} tone="danger" />
-        <Column grow gap="none">
-          <Typography variant="rowTitle">{group.label}</Typography>
-          <Typography variant="detail" color="textMuted">
-            {joinDetails(formatGroupSize(group), context)}
-          </Typography>
-        </Column>
-      </Row>
+      <CardHeading
+        leading={<IconTile icon={COLLECTION_ICONS[group.collection]} tone="danger" />}
+        title={group.label}
+        detail={joinDetails(formatGroupSize(group), context)}
+      />
       <Column gap="xs">
         <Typography color="danger">{describeFailure(failureCode)}</Typography>
         {group.heldBackCount > 0 && (

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import type { SyncStatus } from '../../hooks/sync/useSyncStatus';
 import { Card } from '../ui/Card';
+import { CardHeading } from '../ui/CardHeading';
 import { EmptyState } from '../ui/EmptyState';
 import { IconTile } from '../ui/IconTile';
-import { Column, Row } from '../ui/Layout';
 import { Typography } from '../ui/Typography';
 import { summarizeSyncStatus } from './syncSummary';
 
@@ -22,17 +22,11 @@ export function SyncStatusCard({ status }: SyncStatusProps): ReactElement {
   const lastSyncText = useLastSyncText(status);
   return (
     <Card>
-      <Row gap="md">
-        <IconTile icon={icon} tone={tone} />
-        <Column grow gap="none">
-          <Typography role="heading" variant="rowTitle">
-            {title}
-          </Typography>
-          <Typography variant="detail" color="textMuted">
-            {lastSyncText}
-          </Typography>
-        </Column>
-      </Row>
+      <CardHeading
+        leading={<IconTile icon={icon} tone={tone} />}
+        title={title}
+        detail={lastSyncText}
+      />
       <Typography color="textMuted">{message}</Typography>
     </Card>
   );

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { User } from 'react-native-feather/icons/User';
 import type { Task } from '../../database/schema/tasks';
 import { describeTaskTiming, isTaskOverdue } from '../../domain/tasks';
@@ -7,6 +8,7 @@ import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useMembers } from '../../hooks/sites/useMembers';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { useTaskActions } from '../../hooks/tasks/useTaskActions';
+import { spacing } from '../../styles/metrics';
 import { joinDetails } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
@@ -44,6 +46,7 @@ export function AssigneeRow({ task, canAssign }: AssigneeRowProps): ReactElement
             <TextButton
               label={task.assigneeId ? 'Reassign' : 'Assign'}
               onPress={() => setIsAssigning(true)}
+              style={styles.action}
             />
           )
         }
@@ -58,3 +61,8 @@ export function AssigneeRow({ task, canAssign }: AssigneeRowProps): ReactElement
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target extends into the row's padding without making the row taller.
+  action: { marginVertical: -spacing.md },
+});

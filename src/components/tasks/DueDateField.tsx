@@ -5,6 +5,7 @@ import { useNow } from '../../hooks/app/useNow';
 import { Chip } from '../ui/Chip';
 import { DateTimeField } from '../ui/DateTimeField';
 import { Field } from '../ui/Field';
+import { FieldRow } from '../ui/FieldRow';
 import { Column, Row } from '../ui/Layout';
 
 interface DueDateFieldProps {
@@ -40,30 +41,26 @@ export function DueDateField({ timeZone, value, onChange }: DueDateFieldProps): 
             />
           ))}
         </Row>
-        <Row align="flex-start">
-          <Column grow>
-            <DateTimeField
-              mode="date"
-              label="Due date"
-              hideLabel
-              placeholder="Date"
-              value={dueAt && date}
-              initialValue={date}
-              onChange={newDate => changeDueAt(newDate, timeOfDay)}
-            />
-          </Column>
-          <Column grow>
-            <DateTimeField
-              mode="time"
-              label="Due time"
-              hideLabel
-              placeholder="Time"
-              value={dueAt && timeOfDay}
-              initialValue={timeOfDay}
-              onChange={newTimeOfDay => changeDueAt(date, newTimeOfDay)}
-            />
-          </Column>
-        </Row>
+        <FieldRow>
+          <DateTimeField
+            mode="date"
+            label="Due date"
+            hideLabel
+            placeholder="Date"
+            value={dueAt && date}
+            initialValue={date}
+            onChange={newDate => changeDueAt(newDate, timeOfDay)}
+          />
+          <DateTimeField
+            mode="time"
+            label="Due time"
+            hideLabel
+            placeholder="Time"
+            value={dueAt && timeOfDay}
+            initialValue={timeOfDay}
+            onChange={newTimeOfDay => changeDueAt(date, newTimeOfDay)}
+          />
+        </FieldRow>
       </Column>
     </Field>
   );

@@ -6,6 +6,7 @@ import { Flag } from 'react-native-feather/icons/Flag';
 import type { Task } from '../../database/schema/tasks';
 import {
   describeTaskTiming,
+  isTaskOpen,
   isTaskOverdue,
   PRIORITY_BADGES,
   STATUS_BADGES,
@@ -18,9 +19,10 @@ import { joinDetails } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
+import { IconText } from '../ui/IconText';
 import { Row } from '../ui/Layout';
 import { Typography } from '../ui/Typography';
+import { UNASSIGNED_LABEL } from './AssigneeSheet';
 
 interface TaskCardProps {
   task: Task;
@@ -33,7 +35,6 @@ export function TaskCard({ task, detail }: TaskCardProps): ReactElement {
   const now = useNow();
   const timeFormat = useTimeFormat();
   const { getName } = useMembers();
-  const timingColor = isTaskOverdue(task, now) ? 'danger' : 'textMuted';
   return (
     <Card
       style={styles.card}
@@ -45,19 +46,22 @@ export function TaskCard({ task, detail }: TaskCardProps): ReactElement {
           <Badge {...STATUS_BADGES[task.status]} />
         </Row>
         {task.assigneeId && <Avatar name={getName(task.assigneeId)} size={28} />}
+        {!task.assigneeId && isTaskOpen(task) && (
+          <Typography variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
+            {UNASSIGNED_LABEL}
+          </Typography>
+        )}
       </Row>
       <Typography variant="rowTitle">{task.title}</Typography>
-      <Row>
-        <Icon source={Clock} size={14} color={timingColor} />
-        <Typography variant="detail" color={timingColor} style={styles.timing}>
-          {joinDetails(describeTaskTiming(task, now, timeFormat), detail)}
-        </Typography>
-      </Row>
+      <IconText
+        icon={Clock}
+        text={joinDetails(describeTaskTiming(task, now, timeFormat), detail)}
+        color={isTaskOverdue(task, now) ? 'danger' : 'textMuted'}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  timing: { flex: 1 },
 });

@@ -65,7 +65,7 @@ export function TaskDetail({ record, isOnDevice }: TaskDetailProps): ReactElemen
       <TaskFacts record={record} canAssign={canManage} />
       {task.sourceRunId !== null && <FailedCheck runId={task.sourceRunId} task={task} />}
       <TaskPhotos record={record} isEditable={isEditable} />
-      <Section title="Comments">
+      <Section title="Activity">
         <TaskThread record={record} />
         {isOnDevice && <CommentBox task={task} />}
       </Section>

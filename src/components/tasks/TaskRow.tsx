@@ -26,8 +26,8 @@ export function TaskRow({ task }: TaskRowProps): ReactElement {
     <ListRow
       title={task.title}
       subtitle={joinDetails(
-        task.source !== 'manual' && SOURCE_LABELS[task.source],
         describeTaskTiming(task, now, timeFormat),
+        task.source !== 'manual' && SOURCE_LABELS[task.source].toLowerCase(),
       )}
       subtitleColor={isTaskOverdue(task, now) ? 'danger' : 'textMuted'}
       accessory={<Badge {...PRIORITY_BADGES[task.priority]} />}

@@ -1,11 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Activity } from 'react-native-feather/icons/Activity';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useMembers } from '../../hooks/sites/useMembers';
 import { radius, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
+import { fonts } from '../../styles/typography';
+import { capitalize } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Typography } from '../ui/Typography';
 import type { ThreadItem } from './threadItems';
@@ -16,31 +20,48 @@ interface ThreadItemViewProps {
 
 const AVATAR_SIZE = 36;
 
-export function ThreadItemView({ item }: ThreadItemViewProps): ReactElement {
-  const styles = useStyles();
-  const { getName } = useMembers();
+const DELIVERY_NOTES = {
+  queued: { text: 'not sent yet', color: 'warning' },
+  failed: { text: 'not accepted, see the Sync queue', color: 'danger' },
+} as const;
+
+/** Continues a line of text with the item's time, and with its delivery unless it has been sent. */
+function Timestamp({ item: { createdAt, delivery } }: ThreadItemViewProps): ReactElement {
   const { formatDayAndTime } = useTimeFormat();
-  const authorName = item.authorId ? getName(item.authorId) : 'Shiftproof';
-  const isComment = item.kind === 'comment';
-  const byline = (
-    <Typography variant="detail" color="textMuted" style={!isComment && styles.fill}>
-      <Typography variant="badge">{authorName}</Typography>
-      {!isComment && ` ${item.text}`} · {formatDayAndTime(item.createdAt)}
-      {item.delivery !== 'sent' && (
-        <Typography variant="detail" color={item.delivery === 'failed' ? 'danger' : 'warning'}>
-          {item.delivery === 'failed' ? ' · not accepted, see the Sync queue' : ' · not sent yet'}
+  const note = delivery !== 'sent' && DELIVERY_NOTES[delivery];
+  return (
+    <Typography variant="caption" color="textMuted">
+      {capitalize(formatDayAndTime(createdAt))}
+      {note && (
+        <Typography variant="caption" color={note.color}>
+          {` · ${note.text}`}
         </Typography>
       )}
     </Typography>
   );
+}
 
-  if (!isComment) {
+export function ThreadItemView({ item }: ThreadItemViewProps): ReactElement {
+  const styles = useStyles();
+  const { getName } = useMembers();
+  const authorName = item.authorId ? getName(item.authorId) : 'Shiftproof';
+  const author = (
+    <Typography variant="detail" style={styles.author}>
+      {authorName}
+    </Typography>
+  );
+
+  if (item.kind === 'event') {
     return (
-      <Row gap="md">
-        <View style={styles.gutter}>
-          <View style={styles.dot} />
+      <Row gap="md" align="flex-start">
+        <View style={styles.eventIcon}>
+          <Icon source={Activity} size={16} color="textMuted" />
         </View>
-        {byline}
+        <Typography variant="detail" color="textMuted" style={styles.fill}>
+          {author} {item.text}
+          {'\n'}
+          <Timestamp item={item} />
+        </Typography>
       </Row>
     );
   }
@@ -48,7 +69,9 @@ export function ThreadItemView({ item }: ThreadItemViewProps): ReactElement {
     <Row gap="md" align="flex-start">
       <Avatar name={authorName} size={AVATAR_SIZE} />
       <Card style={[styles.fill, styles.comment]}>
-        {byline}
+        <Typography variant="detail" color="textMuted">
+          {author} · <Timestamp item={item} />
+        </Typography>
         <Typography selectable>{item.text}</Typography>
       </Card>
     </Row>
@@ -58,13 +81,15 @@ export function ThreadItemView({ item }: ThreadItemViewProps): ReactElement {
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     fill: { flex: 1 },
+    author: { fontFamily: fonts.semibold },
     comment: { gap: 2, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-    gutter: { width: AVATAR_SIZE, alignItems: 'center' },
-    dot: {
-      width: spacing.sm,
-      height: spacing.sm,
+    eventIcon: {
+      width: AVATAR_SIZE,
+      height: AVATAR_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
       borderRadius: radius.pill,
-      backgroundColor: colors.primaryContainer,
+      backgroundColor: colors.neutralTint,
     },
   }),
 );

@@ -4,8 +4,8 @@ import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
 import { useAnnouncement } from '../../hooks/app/useAnnouncement';
 import { radius, sizes, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
-import { Icon } from './Icon';
-import { Column, Row } from './Layout';
+import { IconText } from './IconText';
+import { Column } from './Layout';
 import { Typography } from './Typography';
 
 export interface FieldProps {
@@ -30,14 +30,9 @@ export function Field({
       {!hideLabel && <Typography variant="label">{label}</Typography>}
       {children}
       {error ? (
-        <Row gap="xs" align="flex-start" role="alert">
-          <View style={styles.errorIcon}>
-            <Icon source={AlertCircle} size={14} color="danger" />
-          </View>
-          <Typography variant="detail" color="danger" style={styles.error}>
-            {error}
-          </Typography>
-        </Row>
+        <View role="alert">
+          <IconText icon={AlertCircle} text={error} color="danger" />
+        </View>
       ) : null}
       {hint && !error ? (
         <Typography variant="detail" color="textMuted">
@@ -47,11 +42,6 @@ export function Field({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  errorIcon: { paddingTop: 2 },
-  error: { flex: 1 },
-});
 
 /** The outlined box that text fields and pickers share. */
 export const useFieldBoxStyles = createThemedStyles(colors =>

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { toggleValue } from '../../utils/arrays';
+import { summarizeNames } from '../../utils/text';
 import { Button } from './Button';
 import { type Option, OptionList } from './OptionList';
 import { PickerField, type PickerFieldProps } from './PickerField';
@@ -9,14 +10,6 @@ interface MultiSelectFieldProps extends Omit<PickerFieldProps, 'valueText' | 'on
   options: readonly Option<string>[];
   values: string[];
   onChange: (values: string[]) => void;
-}
-
-const MAX_NAMED_VALUE_COUNT = 3;
-
-function summarizeLabels(labels: string[]): string {
-  const namedLabels = labels.slice(0, MAX_NAMED_VALUE_COUNT).join(', ');
-  const otherCount = labels.length - MAX_NAMED_VALUE_COUNT;
-  return otherCount > 0 ? `${namedLabels} and ${otherCount} more` : namedLabels;
 }
 
 export function MultiSelectField({
@@ -30,7 +23,7 @@ export function MultiSelectField({
   return (
     <>
       <PickerField
-        valueText={summarizeLabels(selectedOptions.map(option => option.label))}
+        valueText={summarizeNames(selectedOptions.map(option => option.label))}
         onPress={() => setIsOpen(true)}
         {...fieldProps}
       />

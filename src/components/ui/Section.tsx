@@ -28,5 +28,5 @@ export function Section({ title, action, children }: SectionProps): ReactElement
 const styles = StyleSheet.create({
   title: { flex: 1 },
   // The touch target extends into the surrounding gaps without making the row taller.
-  action: { marginVertical: -spacing.md, maxWidth: '50%' },
+  action: { marginVertical: -spacing.md, maxWidth: '50%', justifyContent: 'flex-end' },
 });

@@ -5,7 +5,7 @@ import { Eye } from 'react-native-feather/icons/Eye';
 import { EyeOff } from 'react-native-feather/icons/EyeOff';
 import { sizes, spacing } from '../../styles/metrics';
 import { createThemedStyles, useColors } from '../../styles/theme';
-import { fonts } from '../../styles/typography';
+import { fonts, MAX_FONT_SCALE } from '../../styles/typography';
 import { Field, type FieldProps, useFieldBoxStyles } from './Field';
 import { Icon, type IconSource } from './Icon';
 import { IconButton } from './IconButton';
@@ -61,7 +61,7 @@ export function TextField({
         <Input
           aria-label={label}
           accessibilityHint={error ?? hint}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           secureTextEntry={secureTextEntry && !isRevealed}
           {...(secureTextEntry && PASSWORD_PROPS)}

@@ -35,7 +35,7 @@ export function ToastHost(): ReactElement | null {
   }
   const isError = toast.kind === 'error';
   return (
-    <View style={[styles.host, !isError && styles.betweenHeaderButtons, { top: insets.top }]}>
+    <View style={[styles.host, { top: insets.top }]}>
       <View role={isError ? 'alert' : 'status'} style={[styles.toast, isError && styles.error]}>
         <Icon source={isError ? AlertCircle : CheckCircle} size={18} color="surface" />
         <Typography
@@ -58,10 +58,10 @@ const useStyles = createThemedStyles(colors =>
       left: 0,
       right: 0,
       paddingTop: spacing.xs,
-      paddingHorizontal: spacing.lg,
+      // The header's buttons stay in view on both sides.
+      paddingHorizontal: sizes.touchTarget + spacing.xs,
       pointerEvents: 'none',
     },
-    betweenHeaderButtons: { paddingHorizontal: sizes.touchTarget + spacing.xs },
     toast: {
       minHeight: sizes.touchTarget,
       flexDirection: 'row',
@@ -74,7 +74,7 @@ const useStyles = createThemedStyles(colors =>
       backgroundColor: colors.text,
       boxShadow: `0 4px 12px ${fixedColors.shadow}`,
     },
-    error: { paddingVertical: spacing.md, backgroundColor: colors.danger },
+    error: { paddingVertical: spacing.sm, backgroundColor: colors.danger },
     message: { flexShrink: 1 },
   }),
 );

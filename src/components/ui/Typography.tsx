@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../../styles/colors';
 import { useColors } from '../../styles/theme';
-import { textStyles, type TextVariant } from '../../styles/typography';
+import { MAX_FONT_SCALE, textStyles, type TextVariant } from '../../styles/typography';
 
 interface TypographyProps extends TextProps {
   variant?: TextVariant;
@@ -11,7 +11,7 @@ interface TypographyProps extends TextProps {
 }
 
 // Headings and buttons grow less than body text, so that words fit a line and footers stay short.
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+const VARIANT_FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
   display: 1.4,
   title: 1.5,
   heading: 1.7,
@@ -28,7 +28,7 @@ export function Typography({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={VARIANT_FONT_SCALE_LIMITS[variant] ?? MAX_FONT_SCALE}
       style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

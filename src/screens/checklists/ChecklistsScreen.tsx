@@ -1,10 +1,12 @@
-import { type ReactElement, useState } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
 import { TabHeader } from '../../components/app/TabHeader';
 import { AdhocList } from '../../components/checklists/AdhocList';
 import { HistoryList } from '../../components/checklists/HistoryList';
 import { TodayList } from '../../components/checklists/TodayList';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import type { TabParams } from '../../types/navigation';
 
 const SEGMENTS = [
   { value: 'today', label: 'Today' },
@@ -12,13 +14,19 @@ const SEGMENTS = [
   { value: 'history', label: 'History' },
 ] as const;
 
-type Segment = (typeof SEGMENTS)[number]['value'];
-
-export function ChecklistsScreen(): ReactElement {
-  const [segment, setSegment] = useState<Segment>('today');
+export function ChecklistsScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabParams, 'Checklists'>): ReactElement {
+  const segment = route.params?.segment ?? 'today';
   const header = (
     <TabHeader>
-      <SegmentedControl label="Show" options={SEGMENTS} value={segment} onChange={setSegment} />
+      <SegmentedControl
+        label="Show"
+        options={SEGMENTS}
+        value={segment}
+        onChange={value => navigation.setParams({ segment: value })}
+      />
     </TabHeader>
   );
   return (

@@ -19,6 +19,12 @@ async function renderSegment(name, seed) {
   return rendered;
 }
 
+it('opens on the segment that its route names', async () => {
+  await renderScreen(ChecklistsScreen, { params: { segment: 'history' } });
+
+  expect(await screen.findByRole('tab', { name: 'History' })).toBeSelected();
+});
+
 describe('Today', () => {
   it('lists a run left unfinished on an earlier day', async () => {
     await renderSegment('Today', async context =>

@@ -102,6 +102,16 @@ it("lists only the user's tasks, by priority", async () => {
   expect(titles.map(title => title.props.children)).toEqual(['Task C', 'Task A']);
 });
 
+it("leads a user without tasks to the site's unassigned ones", async () => {
+  await renderHome(CLOCK_IN_TIME, context =>
+    seedTask(context, { title: 'Task A', priority: 'low', assigneeId: null }),
+  );
+
+  expect(
+    await screen.findByRole('button', { name: /1 unassigned task at this site/ }),
+  ).toBeVisible();
+});
+
 it('shows a skeleton for each list during the first pull', async () => {
   await renderHome(CLOCK_IN_TIME, ({ database }) =>
     database.write(async transaction => transaction.update(streamCursors).set({ isLoaded: false })),
