@@ -2,7 +2,7 @@ import { inviteExistingAccount } from '../dev/api/invites';
 import { getSiteButton } from './support/accountSteps';
 import { INBOX_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { confirmSheet } from './support/peopleSteps';
+import { confirmSheet } from './support/formSteps';
 import { getButton, getField, openTab } from './support/phone';
 import { createSite, createTenant } from './support/tenant';
 

@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { openInspectionPacks, shareFile } from './support/exportSteps';
+import { shareFile } from './support/exportSteps';
 import { expect, test } from './support/fixtures';
 import { completeDeliveryCheck, createOldSite, getPastDate } from './support/historySteps';
+import { openManageScreen } from './support/manageSteps';
 import { getButton } from './support/phone';
 import { addMember } from './support/tenant';
 
@@ -11,7 +12,7 @@ test('a supervisor creates an inspection pack and shares it', async ({ tenant, o
   await completeDeliveryCheck(site, supervisor, 1);
   const page = await openPhone({ account: supervisor, site });
 
-  await openInspectionPacks(page);
+  await openManageScreen(page, 'Inspection packs');
   await getButton(page, 'New pack').click();
   await page.getByRole('radio', { name: '7 days' }).click();
   await getButton(page, 'Create pack').click();

@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 import type { NotificationTarget } from '../src/adapters/types';
 import { PREVIEW_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { assignTask, openNotifications, waitUntilSynced } from './support/notificationSteps';
+import { openNotifications } from './support/notificationSteps';
 import { getButton, restartApp } from './support/phone';
-import { createTask, expectTaskDetail } from './support/taskSteps';
+import { waitUntilSynced } from './support/syncSteps';
+import { createTask, expectTaskDetail, pushTask } from './support/taskSteps';
 import { addMember, createSite } from './support/tenant';
 
 const TITLE = 'Restock till rolls';
@@ -63,7 +64,10 @@ test('a tap that starts the app opens an unpulled task once, at its site', async
   const page = await openPhone({ account: worker, site: tenant });
   await waitUntilSynced(page);
   await page.goto('about:blank');
-  const docId = await assignTask({ ...tenant, siteId }, worker.userId, { title: TITLE });
+  const docId = await pushTask(
+    { ...tenant, siteId },
+    { assigneeId: worker.userId, priority: 'high', title: TITLE },
+  );
 
   await startAppByTap(page, { destination: 'task', orgId: tenant.orgId, siteId, docId });
 
@@ -84,7 +88,7 @@ test('with no registration or permission, the bell still leads to the task', asy
   });
   await waitUntilSynced(page);
 
-  await assignTask(tenant, worker.userId, { title: TITLE });
+  await pushTask(tenant, { assigneeId: worker.userId, priority: 'high', title: TITLE });
 
   await expect(getButton(page, 'Notifications, 1 unread')).toBeVisible();
   await openNotifications(page);

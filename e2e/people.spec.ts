@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import initSqlJs from 'sql.js';
 import { getSiteButton } from './support/accountSteps';
 import { expect, test } from './support/fixtures';
-import { confirmSheet, openPeople } from './support/peopleSteps';
+import { confirmSheet } from './support/formSteps';
+import { openManageScreen } from './support/manageSteps';
 import { getButton, getText } from './support/phone';
 import { addMember } from './support/tenant';
 
@@ -37,7 +38,7 @@ test("a removed member's phone drops the organisation's data and says so", async
   expect(await countOrgRows(workerPage, tenant.orgId)).toBeGreaterThan(0);
   const adminPage = await openPhone({ account: tenant.admin, site: tenant });
 
-  await openPeople(adminPage);
+  await openManageScreen(adminPage, 'People');
   await getButton(adminPage, /Maya Osei/).click();
   await getButton(adminPage, 'Remove from organisation').click();
   await confirmSheet(adminPage, 'Remove');
@@ -51,7 +52,7 @@ test('a promoted worker gets the Manage tab', async ({ tenant, openPhone }) => {
   const workerPage = await openPhone({ account: worker, site: tenant });
   const adminPage = await openPhone({ account: tenant.admin, site: tenant });
 
-  await openPeople(adminPage);
+  await openManageScreen(adminPage, 'People');
   await getButton(adminPage, /Maya Osei/).click();
   await adminPage.getByRole('radio', { name: /^Supervisor/ }).click();
   await getButton(adminPage, 'Save changes').click();

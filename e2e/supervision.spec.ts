@@ -7,11 +7,12 @@ import { type Account, createEntry, pullDocuments, pushEntries } from '../dev/ap
 import { createPosition } from '../dev/standIns/simulatedDevice';
 import { clockIn, clockOut } from './support/clockSteps';
 import { expect, test } from './support/fixtures';
+import { openManageScreen } from './support/manageSteps';
 import { getButton, getText, launchPhone, restartApp, updateDevice } from './support/phone';
-import { addShift, openShiftPlan } from './support/shiftSteps';
+import { addShift } from './support/shiftSteps';
 import { goOffline, waitForBadge } from './support/syncSteps';
 import { addMember, createTenant, type Tenant } from './support/tenant';
-import { chooseCustomPeriod, correctTimes, openManageScreen } from './support/timesheetSteps';
+import { chooseCustomPeriod, correctTimes } from './support/timesheetSteps';
 
 const TIME_ZONE = 'Europe/London';
 
@@ -91,7 +92,7 @@ test.afterAll(async () => {
 });
 
 test('a supervisor plans a week, and the worker gets their own shifts', async () => {
-  await openShiftPlan(supervisorPage);
+  await openManageScreen(supervisorPage, 'Shifts');
   await getButton(supervisorPage, 'Next week').click();
 
   await addShift(supervisorPage, { person: 'Maya Osei', startTime: '09:00', endTime: '17:00' });

@@ -3,7 +3,7 @@ import { createItem, createTemplate } from '../dev/api/templates';
 import { clockIn } from './support/clockSteps';
 import { SERVER_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
-import { getButton, getText, restartApp, updateDevice } from './support/phone';
+import { getButton, getText, restartApp, signInDirectly, updateDevice } from './support/phone';
 import { completeChecklist, openChecklist, takePhoto } from './support/runSteps';
 import { clockInElsewhere, goOffline, openSyncQueue, waitForBadge } from './support/syncSteps';
 
@@ -46,11 +46,7 @@ test('a change made elsewhere is announced by the socket and appears', async ({
 }) => {
   const page = await openPhone();
   const socketPromise = page.waitForEvent('websocket', socket => socket.url().includes('/ws?'));
-  const { admin, orgId, siteId } = tenant;
-  await page.evaluate(({ login, site }) => window.preview.signIn(login, site), {
-    login: { email: admin.email, password: admin.password },
-    site: { orgId, siteId },
-  });
+  await signInDirectly(page, tenant.admin, tenant);
   const framePromise = (await socketPromise).waitForEvent('framereceived');
   await waitForBadge(page, 'Synced');
 

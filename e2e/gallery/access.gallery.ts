@@ -5,7 +5,6 @@ import {
   getSiteButton,
   inviteWorker,
   openInvitePage,
-  openInvites,
   openProvider,
   readAppLink,
   signIn,
@@ -13,6 +12,7 @@ import {
 } from '../support/accountSteps';
 import { INBOX_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { openManageScreen } from '../support/manageSteps';
 import { getButton, getField, getText, updateDevice } from '../support/phone';
 import { captureScreen } from '../support/screenshots';
 import { createEmailAddress } from '../support/tenant';
@@ -23,7 +23,7 @@ test('invites', async ({ tenant, openPhone }) => {
     createEntry('teams', { action: 'create', name: 'Bakery', memberIds: [], updatedAt }),
   ]);
   const page = await openPhone({ account: tenant.admin, site: tenant });
-  await openInvites(page);
+  await openManageScreen(page, 'Invites');
   await expect(getText(page, 'No invites waiting')).toBeVisible();
   await captureScreen(page, 'access-invites-empty');
 

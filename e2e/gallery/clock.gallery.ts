@@ -1,14 +1,13 @@
-import { createEntry, pushEntries } from '../../dev/api/account';
+import { pushEntries } from '../../dev/api/account';
 import { createItem, createTemplate } from '../../dev/api/templates';
 import { createPosition } from '../../dev/standIns/simulatedDevice';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/durations';
 import { clockIn, openClockIn, openClockOut } from '../support/clockSteps';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getText, updateDevice } from '../support/phone';
 import { captureScreen } from '../support/screenshots';
+import { createShiftEntry } from '../support/shiftSteps';
 import type { Tenant } from '../support/tenant';
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 async function createDailyTemplates(tenant: Tenant) {
   const { admin, orgId, siteId } = tenant;
@@ -21,28 +20,14 @@ async function createDailyTemplates(tenant: Tenant) {
       ...template,
       siteIds: [siteId],
       items: [createItem(), createItem()],
-      createdAt: new Date(Date.now() - 24 * HOUR_MS).toISOString(),
+      createdAt: new Date(Date.now() - DAY_MS).toISOString(),
     });
   }
 }
 
-function pushShift(tenant: Tenant) {
-  const startMs = Date.now() + 5 * MINUTE_MS;
-  return pushEntries(tenant.admin, tenant, [
-    createEntry('shifts', {
-      action: 'create',
-      userId: tenant.admin.userId,
-      scheduledStart: new Date(startMs).toISOString(),
-      scheduledEnd: new Date(startMs + 8 * HOUR_MS).toISOString(),
-      cancelled: false,
-      updatedAt: new Date().toISOString(),
-    }),
-  ]);
-}
-
 test('a shift from clock-in to clock-out', async ({ tenant, openPhone }) => {
   await createDailyTemplates(tenant);
-  await pushShift(tenant);
+  await pushEntries(tenant.admin, tenant, [createShiftEntry(tenant.admin.userId, 5 * MINUTE_MS)]);
   const page = await openPhone({ account: tenant.admin, site: tenant });
   await expect(getText(page, 'Closing checks')).toBeVisible();
   await captureScreen(page, 'home-off-shift');

@@ -1,7 +1,9 @@
-import { openInspectionPacks, shareFile } from '../support/exportSteps';
+import { shareFile } from '../support/exportSteps';
 import { test } from '../support/fixtures';
+import { fillPickers } from '../support/formSteps';
 import { getPastDate, openHistory } from '../support/historySteps';
-import { getButton, getField, getText, updateDevice } from '../support/phone';
+import { openManageScreen } from '../support/manageSteps';
+import { getButton, getText, updateDevice } from '../support/phone';
 import { ensureSampleData, signInAsSampleSupervisor } from '../support/sampleData';
 import { captureScreen } from '../support/screenshots';
 import { createSite } from '../support/tenant';
@@ -13,7 +15,7 @@ test('the PDFs of the sample data', async ({ openPhone }) => {
   await ensureSampleData();
   const page = await openPhone();
   await signInAsSampleSupervisor(page, 'Canal Street');
-  await openInspectionPacks(page);
+  await openManageScreen(page, 'Inspection packs');
   await getText(page, 'Be ready for an inspector').waitFor();
   await captureScreen(page, 'exports-empty');
   await getButton(page, 'New pack').click();
@@ -50,7 +52,7 @@ test('every state of a pack', async ({ tenant, openPhone }) => {
     progressPercent: 62,
   }));
   await page.route('**/inspection-packs?*', route => route.fulfill({ json: packs }));
-  await openInspectionPacks(page);
+  await openManageScreen(page, 'Inspection packs');
   await page.getByRole('progressbar', { name: 'Building the pack' }).waitFor();
   await captureScreen(page, 'exports-states');
   await updateDevice(page, { isOnline: false });
@@ -59,8 +61,6 @@ test('every state of a pack', async ({ tenant, openPhone }) => {
 
   await getButton(page, 'New pack').click();
   await getButton(page, 'Create pack').click();
-  await getButton(page, /First day/).click();
-  await getField(page, 'Picker value').fill(getPastDate(200));
-  await getButton(page, 'Set').click();
+  await fillPickers(page, { 'First day': getPastDate(200) });
   await captureScreen(page, 'exports-new-invalid');
 });

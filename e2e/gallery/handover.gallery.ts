@@ -1,5 +1,6 @@
 import { createEntry, pushEntries } from '../../dev/api/account';
 import { createItem, createTemplate } from '../../dev/api/templates';
+import { DAY_MS } from '../../src/utils/durations';
 import { clockIn, openClockIn, openClockOut, submitClockOut } from '../support/clockSteps';
 import { expect, test } from '../support/fixtures';
 import { addHandoverTask, fillIncident, logHandoverIncident } from '../support/handoverSteps';
@@ -8,7 +9,6 @@ import { captureScreen } from '../support/screenshots';
 import { pushTask } from '../support/taskSteps';
 import { addMember } from '../support/tenant';
 
-const DAY_MS = 24 * 3_600_000;
 const NOTE = 'Bread delivery is late, expect it at 07:30. Till 2 printer jams, so use till 1.';
 
 test('a handover from one shift to the next', async ({ tenant, openPhone }) => {
@@ -43,6 +43,9 @@ test('a handover from one shift to the next', async ({ tenant, openPhone }) => {
   await getField(jonPage, 'Note for next shift').fill(NOTE);
   await jonPage.getByRole('checkbox', { name: 'Restock till rolls' }).click();
   await captureScreen(jonPage, 'handover-clock-out');
+  await getButton(jonPage, 'Add a task for next shift').click();
+  await captureScreen(jonPage, 'handover-task-form');
+  await getButton(jonPage, 'Close').click();
   await addHandoverTask(jonPage, 'Call the plumber');
   await logHandoverIncident(
     jonPage,

@@ -1,8 +1,9 @@
 import { createItem, createTemplate } from '../../dev/api/templates';
 import { getSiteButton } from '../support/accountSteps';
 import { test } from '../support/fixtures';
+import { confirmSheet } from '../support/formSteps';
 import { openManageScreen } from '../support/manageSteps';
-import { confirmSheet, openPeople, removeMember } from '../support/peopleSteps';
+import { removeMember } from '../support/peopleSteps';
 import { getButton, getField, getText, updateDevice } from '../support/phone';
 import { captureScreen } from '../support/screenshots';
 import { addMember, createSite } from '../support/tenant';
@@ -30,7 +31,7 @@ test('people and teams', async ({ tenant, openPhone }) => {
   await getButton(page, /^Bakery/).waitFor();
   await getButton(page, 'Back').click();
 
-  await openPeople(page);
+  await openManageScreen(page, 'People');
   await captureScreen(page, 'people-list');
   await getButton(page, /Priya Shah/).click();
   await getButton(page, 'Leave organisation').click();

@@ -1,7 +1,8 @@
 import { expect, test } from '../support/fixtures';
+import { openManageScreen } from '../support/manageSteps';
 import { getButton, getText, openTab } from '../support/phone';
 import { captureScreen } from '../support/screenshots';
-import { addShift, copyIntoNextWeek, fillShiftForm, openShiftPlan } from '../support/shiftSteps';
+import { addShift, copyIntoNextWeek, fillShiftForm } from '../support/shiftSteps';
 import { addMember } from '../support/tenant';
 
 const LONG_NAME = 'Alexandria Montgomery-Featherstonehaugh';
@@ -9,7 +10,7 @@ const LONG_NAME = 'Alexandria Montgomery-Featherstonehaugh';
 test('shift plan', async ({ tenant, openPhone }) => {
   await addMember(tenant, { displayName: LONG_NAME, role: 'worker' });
   const page = await openPhone({ account: tenant.admin, site: tenant });
-  await openShiftPlan(page);
+  await openManageScreen(page, 'Shifts');
   await getButton(page, 'Next week').click();
   await captureScreen(page, 'shifts-empty');
 

@@ -1,20 +1,21 @@
 import { SAMPLE_PASSWORD } from '../../dev/sampleData/logins';
 import { clockIn } from '../support/clockSteps';
 import { expect, test } from '../support/fixtures';
-import { waitUntilSynced } from '../support/notificationSteps';
-import { getButton, getText, openTab } from '../support/phone';
+import { openNotifications } from '../support/notificationSteps';
+import { getButton, getText, openTab, signInDirectly } from '../support/phone';
 import { chooseAnswer, openChecklist, takePhoto, typeAnswer } from '../support/runSteps';
-import { ensureSampleData } from '../support/sampleData';
+import { ensureSampleData, signInAsSampleSupervisor } from '../support/sampleData';
 import { captureScreen } from '../support/screenshots';
+import { waitUntilSynced } from '../support/syncSteps';
 import { openTask } from '../support/taskSteps';
 
 const JON_LOGIN = { email: 'jon@example.com', password: SAMPLE_PASSWORD };
 
-// docs/images/screens.png shows these screens and `overview-manage`.
+// docs/images/screens.png shows the light variant of each screen in this file.
 test("a worker's shift on the sample data", async ({ openPhone }) => {
   await ensureSampleData();
   const page = await openPhone();
-  await page.evaluate(login => window.preview.signIn(login), JON_LOGIN);
+  await signInDirectly(page, JON_LOGIN);
   await waitUntilSynced(page);
   await getText(page, /^(On|Off) shift$/).waitFor();
   if (await getButton(page, 'Clock in').isVisible()) {
@@ -41,4 +42,19 @@ test("a worker's shift on the sample data", async ({ openPhone }) => {
   await takePhoto(page, 'Dairy fridge temperature');
   await page.mouse.wheel(0, -1000);
   await captureScreen(page, 'run-sample-reading');
+});
+
+test("a supervisor's Manage tab on the sample data", async ({ openPhone }) => {
+  await ensureSampleData();
+  const page = await openPhone();
+  await signInAsSampleSupervisor(page, 'Canal Street');
+  await waitUntilSynced(page);
+  await openNotifications(page);
+  await getButton(page, 'Mark all read').click();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Manage');
+  await getButton(page, /^On shift now/).waitFor();
+  await expect(page.getByRole('status')).toBeHidden();
+  await waitUntilSynced(page);
+  await captureScreen(page, 'manage-all-read');
 });

@@ -1,28 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import { requestAs } from '../../dev/api/account';
 import { createItem, createTemplate } from '../../dev/api/templates';
 import { SERVER_URL } from '../support/environment';
 import { test } from '../support/fixtures';
 import { completeDeliveryCheck, createOldSite, skipLocalHistory } from '../support/historySteps';
 import { openManageScreen } from '../support/manageSteps';
-import { waitUntilSynced } from '../support/notificationSteps';
+import { CORS_HEADERS, holdRequests } from '../support/network';
 import { getButton, getText, openTab, updateDevice } from '../support/phone';
 import { captureScreen } from '../support/screenshots';
+import { waitUntilSynced } from '../support/syncSteps';
 import { addMember, createSite } from '../support/tenant';
-
-const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
-
-/** Holds requests to `path`. Returns a function that answers them, and later ones, with 503. */
-async function holdRequests(page: Page, path: string) {
-  let release: () => void;
-  const released = new Promise<void>(resolve => (release = resolve));
-  await page.route(`${SERVER_URL}${path}`, async route => {
-    await released;
-    await route.fulfill({ status: 503, headers: CORS_HEADERS });
-  });
-  return () => release();
-}
 
 test('a task that is not on the phone', async ({ tenant, openPhone }) => {
   const { orgId, siteId } = tenant;

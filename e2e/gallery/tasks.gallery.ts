@@ -1,7 +1,8 @@
-import type { Page } from '@playwright/test';
 import { createEntry, pushEntries } from '../../dev/api/account';
 import { createStatusEntry } from '../../dev/sampleData/taskEntries';
+import { HOUR_MS } from '../../src/utils/durations';
 import { expect, test } from '../support/fixtures';
+import { closeSheet } from '../support/formSteps';
 import { getButton, getField, getText, updateDevice } from '../support/phone';
 import { captureScreen } from '../support/screenshots';
 import {
@@ -20,11 +21,7 @@ const LONG_TITLE =
   'Replace the flickering light above the returns cage in the rear stock room before the audit';
 
 function getTimeInHours(hourCount: number) {
-  return new Date(Date.now() + hourCount * 3_600_000).toISOString();
-}
-
-async function closeSheet(page: Page) {
-  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  return new Date(Date.now() + hourCount * HOUR_MS).toISOString();
 }
 
 test('task list and form', async ({ tenant, openPhone }) => {
@@ -68,6 +65,11 @@ test('task detail', async ({ tenant, openPhone }) => {
   await openTask(page, 'Fix: Fire exit is clear');
   await getButton(page, 'Mark done').click();
   await captureScreen(page, 'tasks-photo-required');
+
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Cancel task').click();
+  await captureScreen(page, 'tasks-cancel');
+  await closeSheet(page);
 
   await reassignTask(page, 'Maya Osei');
   await addComment(page, 'Move them to bay 2, please.');

@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
+import { fillPickers } from '../support/formSteps';
+import { openManageScreen } from '../support/manageSteps';
 import { getButton, getField, getText, updateDevice } from '../support/phone';
 import { ensureSampleData, signInAsSampleSupervisor } from '../support/sampleData';
 import { captureScreen } from '../support/screenshots';
-import { chooseCustomPeriod, fillPickers, openManageScreen } from '../support/timesheetSteps';
+import { chooseCustomPeriod } from '../support/timesheetSteps';
 
 const FLAGGED_ROW_NAME = /Outside the zone|No location/;
 

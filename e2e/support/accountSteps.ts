@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { type Account, createEntry, pushEntries } from '../../dev/api/account';
 import { type Mail, sendInvite } from '../../dev/api/invites';
 import { INBOX_URL } from './environment';
-import { getButton, getField, openTab } from './phone';
+import { openManageScreen } from './manageSteps';
+import { getButton, getField } from './phone';
 import type { Tenant } from './tenant';
 
 export function getSiteButton(page: Page, siteName: string) {
@@ -34,13 +35,8 @@ export async function enterInviteCode(page: Page, email: string, code: string) {
   await getButton(page, 'Continue').click();
 }
 
-export async function openInvites(page: Page) {
-  await openTab(page, 'Manage');
-  await getButton(page, /^Invites/).click();
-}
-
 export async function openNewInvite(page: Page) {
-  await openInvites(page);
+  await openManageScreen(page, 'Invites');
   await getButton(page, 'Invite people').click();
 }
 

@@ -1,10 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton, openTab } from './phone';
-
-export async function openInspectionPacks(page: Page) {
-  await openTab(page, 'Manage');
-  await getButton(page, /Inspection packs/).click();
-}
+import { getButton } from './phone';
 
 /** Presses a share button, and returns the download that stands in for the share sheet. */
 export async function shareFile(page: Page, buttonName: string | RegExp) {

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import type { TemplateItem } from '../../src/types/api';
+import { fillPickers } from './formSteps';
 import { getButton, getField, getText, openTab } from './phone';
 
 export interface SiteInput {
@@ -28,13 +29,23 @@ const KIND_LABELS = {
   scan: 'Scan',
 };
 
+type ManageScreenName =
+  | 'Shifts'
+  | 'Review queue'
+  | 'Timesheets'
+  | 'Inspection packs'
+  | 'Templates'
+  | 'Sites'
+  | 'Regions'
+  | 'Teams'
+  | 'People'
+  | 'Invites';
+
 /** Starts on any tab. */
-export async function openManageScreen(
-  page: Page,
-  name: 'Templates' | 'Sites' | 'Regions' | 'Teams',
-) {
+export async function openManageScreen(page: Page, name: ManageScreenName) {
   await openTab(page, 'Manage');
   await getButton(page, new RegExp(`^${name}`)).click();
+  await expect(page.getByRole('tab', { name: 'Manage' })).toBeHidden();
 }
 
 /** Starts on the site editor, and ends once the site is saved. */
@@ -97,11 +108,7 @@ export async function createTemplateThroughScreens(page: Page, template: Templat
   if (template.schedule === 'adhoc') {
     await page.getByRole('radio', { name: /^Ad hoc/ }).click();
   }
-  if (template.dueTime) {
-    await getButton(page, /^Due by:/).click();
-    await getField(page, 'Picker value').fill(template.dueTime);
-    await getButton(page, 'Set').click();
-  }
+  await fillPickers(page, { 'Due by': template.dueTime });
   await getButton(page, 'Continue to items').click();
   await getButton(page, 'Add item').click();
   for (const [index, item] of template.items.entries()) {

@@ -27,6 +27,18 @@ export async function restartApp(page: Page) {
   await waitForPreview(page);
 }
 
+/** Signs in without the Sign in screen, with `site` active if it is given. */
+export async function signInDirectly(
+  page: Page,
+  { email, password }: Pick<Account, 'email' | 'password'>,
+  site?: PhoneOptions['site'],
+) {
+  await page.evaluate(({ login, activeSite }) => window.preview.signIn(login, activeSite), {
+    login: { email, password },
+    activeSite: site && { orgId: site.orgId, siteId: site.siteId },
+  });
+}
+
 /** Opens the app in a browser profile of its own, as on a separate phone. */
 export async function launchPhone(browser: Browser, { account, site, device }: PhoneOptions = {}) {
   const context = await browser.newContext({
@@ -48,12 +60,7 @@ export async function launchPhone(browser: Browser, { account, site, device }: P
   await updateDevice(page, { showsBanners: false, ...device });
   await page.evaluate(serverUrl => window.preview.setServerUrl(serverUrl), SERVER_URL);
   if (account) {
-    const login = { email: account.email, password: account.password };
-    const activeSite = site && { orgId: site.orgId, siteId: site.siteId };
-    await page.evaluate(values => window.preview.signIn(values.login, values.activeSite), {
-      login,
-      activeSite,
-    });
+    await signInDirectly(page, account, site);
   }
   return page;
 }

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { SAMPLE_PASSWORD } from '../../dev/sampleData/logins';
 import { SAMPLE_DATA_URL } from './environment';
-import { getText } from './phone';
+import { getText, signInDirectly } from './phone';
 
 const DANA_LOGIN = { email: 'dana@example.com', password: SAMPLE_PASSWORD };
 
@@ -15,6 +15,6 @@ export async function ensureSampleData() {
 
 /** Signs in as the sample supervisor, and chooses `siteName` in the site picker. */
 export async function signInAsSampleSupervisor(page: Page, siteName: string) {
-  await page.evaluate(login => window.preview.signIn(login), DANA_LOGIN);
+  await signInDirectly(page, DANA_LOGIN);
   await getText(page, siteName).click();
 }

@@ -1,5 +1,8 @@
 import { expect, type Page } from '@playwright/test';
-import { getButton, getField, openTab } from './phone';
+import { createEntry } from '../../dev/api/account';
+import { HOUR_MS } from '../../src/utils/durations';
+import { fillPickers } from './formSteps';
+import { getButton } from './phone';
 
 export interface ShiftInput {
   person: string;
@@ -9,25 +12,11 @@ export interface ShiftInput {
   endTime?: string;
 }
 
-/** Starts on any tab. */
-export async function openShiftPlan(page: Page) {
-  await openTab(page, 'Manage');
-  await getButton(page, /^Shifts/).click();
-  await expect(getButton(page, 'Add shift')).toBeVisible();
-}
-
 /** Starts on the shift form, and does not save it. */
 export async function fillShiftForm(page: Page, { person, date, startTime, endTime }: ShiftInput) {
   await getButton(page, /^Person:/).click();
   await page.getByRole('radio', { name: person }).click();
-  for (const [label, value] of Object.entries({ Date: date, Starts: startTime, Ends: endTime })) {
-    if (value) {
-      await getButton(page, new RegExp(`^${label}:`)).click();
-      await getField(page, 'Picker value').fill(value);
-      await getButton(page, 'Set').click();
-      await expect(getField(page, 'Picker value')).toBeHidden();
-    }
-  }
+  await fillPickers(page, { Date: date, Starts: startTime, Ends: endTime });
 }
 
 /** Starts and ends on the shift plan. */
@@ -43,4 +32,17 @@ export async function copyIntoNextWeek(page: Page) {
   await getButton(page, 'Next week').click();
   await getButton(page, 'Copy last week').click();
   await getButton(page, 'Copy shifts').click();
+}
+
+/** An 8-hour shift that starts `startOffsetMs` from now. */
+export function createShiftEntry(userId: string, startOffsetMs: number) {
+  const startMs = Date.now() + startOffsetMs;
+  return createEntry('shifts', {
+    action: 'create',
+    userId,
+    scheduledStart: new Date(startMs).toISOString(),
+    scheduledEnd: new Date(startMs + 8 * HOUR_MS).toISOString(),
+    cancelled: false,
+    updatedAt: new Date().toISOString(),
+  });
 }

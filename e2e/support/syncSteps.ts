@@ -9,6 +9,10 @@ export async function waitForBadge(page: Page, label: string | RegExp) {
   await expect(getButton(page, name)).toBeVisible();
 }
 
+export async function waitUntilSynced(page: Page) {
+  await waitForBadge(page, 'Synced');
+}
+
 /** Starts on any tab. */
 export async function openSyncQueue(page: Page) {
   await getButton(page, /^Sync queue: /).click();
@@ -17,7 +21,7 @@ export async function openSyncQueue(page: Page) {
 
 /** Starts on any tab, and goes offline once the first sync has ended. */
 export async function goOffline(page: Page) {
-  await waitForBadge(page, 'Synced');
+  await waitUntilSynced(page);
   await updateDevice(page, { isOnline: false });
 }
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChevronDown } from 'react-native-feather/icons/ChevronDown';
+import { useAppSelector } from '../../hooks/app/useStore';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { sizes, spacing } from '../../styles/metrics';
 import { NotificationBell } from '../notifications/NotificationBell';
@@ -23,12 +24,14 @@ const MAX_HEADER_FONT_SCALE = 1.3;
 export function TabHeader({ children }: TabHeaderProps): ReactElement {
   const navigation = useNavigation();
   const { org, site, member } = useWorkspace();
+  // A toast would cover all but the first letters of the names.
+  const hasToast = useAppSelector(state => state.toast.current !== null);
   return (
     <HeaderBar accessory={children}>
       <Touchable
         aria-label={`Switch site: ${site.name}, ${org.name}`}
         onPress={() => navigation.navigate('SitePicker')}
-        style={styles.siteButton}
+        style={[styles.siteButton, hasToast && styles.transparent]}
       >
         <Typography
           variant="caption"
@@ -72,6 +75,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
   },
+  transparent: { opacity: 0 },
   siteName: { flexShrink: 1 },
   avatarButton: {
     width: sizes.touchTarget,

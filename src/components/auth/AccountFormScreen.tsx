@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
 import type { LeaveGuard } from '../../hooks/app/useLeaveGuard';
 import type { OnlineSubmit } from '../../hooks/app/useOnlineSubmit';
 import { spacing } from '../../styles/metrics';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { DiscardChangesSheet } from '../ui/DiscardChangesSheet';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { Column } from '../ui/Layout';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -37,7 +36,7 @@ export function AccountFormScreen({
       header={<ScreenHeader title={title} />}
       footer={
         <>
-          {errorMessage ? <Banner tone="danger" icon={AlertCircle} message={errorMessage} /> : null}
+          <ErrorBanner message={errorMessage} />
           <Button label={submitLabel} arrow loading={isSubmitting} onPress={submit} />
         </>
       }

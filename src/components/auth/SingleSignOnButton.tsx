@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
 import { Key } from 'react-native-feather/icons/Key';
 import { useAction } from '../../hooks/app/useAction';
 import { useAdapters } from '../../hooks/app/useAdapters';
@@ -10,8 +9,8 @@ import { useAuthSession } from '../../hooks/auth/useAuthSession';
 import { authorizeInBrowser } from '../../services/singleSignOn';
 import { createThemedStyles } from '../../styles/theme';
 import { describeError } from '../../utils/errorMessages';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { Column, Row } from '../ui/Layout';
 import { Typography } from '../ui/Typography';
 
@@ -47,7 +46,7 @@ export function SingleSignOnButton({ inviteCode }: SingleSignOnButtonProps): Rea
         <Typography color="textMuted">or</Typography>
         <View style={styles.rule} />
       </Row>
-      {errorMessage ? <Banner tone="danger" icon={AlertCircle} message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
       <Button
         label={`Use ${providerName}`}
         variant="secondary"

@@ -9,7 +9,7 @@ import { v4 as uuidV4 } from 'uuid';
 import type { Checklist } from '../../database/queries/checklists';
 import { useAction } from '../../hooks/app/useAction';
 import { useWriteContext } from '../../hooks/app/useWriteContext';
-import { useChecklists } from '../../hooks/checklists/useChecklists';
+import { useStartableChecklists } from '../../hooks/checklists/useStartableChecklists';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
 import { startRun } from '../../services/runs';
@@ -50,9 +50,7 @@ export function AdhocList(): ReactElement {
     navigation.navigate('ChecklistRun', { runId });
   });
 
-  const checklists = useChecklists()?.filter(
-    ({ template }) => template.active && template.siteIds.includes(site.id),
-  );
+  const checklists = useStartableChecklists();
   if (!checklists?.length) {
     return (
       <ScrollView refreshControl={refreshControl} contentContainerStyle={listStyles.scrollContent}>

@@ -3,7 +3,6 @@ import { Archive } from 'react-native-feather/icons/Archive';
 import { ChevronDown } from 'react-native-feather/icons/ChevronDown';
 import type { ChecklistHistory } from '../../hooks/checklists/useChecklistHistory';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
 import { Column } from '../ui/Layout';
@@ -23,11 +22,7 @@ export function HistoryFooter({ history }: HistoryFooterProps): ReactElement {
     return <Skeleton />;
   }
   if (nextPageSource && nextPageError) {
-    return (
-      <Card>
-        <ErrorState compact error={nextPageError} onRetry={loadNextPage} />
-      </Card>
-    );
+    return <ErrorState compact error={nextPageError} onRetry={loadNextPage} />;
   }
   const nextPageButton = nextPageSource && (
     <Button

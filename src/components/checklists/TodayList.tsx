@@ -75,7 +75,7 @@ export function TodayList(): ReactElement {
       {today && groups.length === 0 && (
         <NoChecklistsState
           title="No checklists today"
-          message="Nothing is scheduled at this site. You can start any checklist from Ad hoc."
+          message="Nothing is scheduled at this site."
         />
       )}
     </ScrollView>

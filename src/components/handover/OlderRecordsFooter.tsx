@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { ChevronDown } from 'react-native-feather/icons/ChevronDown';
 import type { OlderRecords } from '../../hooks/handover/useOlderRecords';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { ErrorState } from '../ui/ErrorState';
 import { Typography } from '../ui/Typography';
 
@@ -20,11 +19,7 @@ export function OlderRecordsFooter({ records }: OlderRecordsFooterProps): ReactE
     );
   }
   if (error && !isLoading) {
-    return (
-      <Card>
-        <ErrorState compact error={error} onRetry={loadNextPage} />
-      </Card>
-    );
+    return <ErrorState compact error={error} onRetry={loadNextPage} />;
   }
   return (
     <Button

@@ -11,6 +11,7 @@ import { formatCount } from '../../utils/text';
 import { TemplateItemList } from '../templates/TemplateItemList';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { Column } from '../ui/Layout';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -57,9 +58,7 @@ export function ImportPreview({
   );
   const { items, problems } = useMemo(() => convertSheet(sheet, options), [sheet, options]);
   const importError = getImportError(options, items.length, existingItemCount);
-  const errorBanner = importError && (
-    <Banner tone="danger" icon={AlertCircle} message={importError} />
-  );
+  const errorBanner = importError && <ErrorBanner message={importError} />;
   const isReady = importError === null && problems.length === 0 && items.length > 0;
 
   const header = (

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
 import { FileText } from 'react-native-feather/icons/FileText';
 import { MAX_TEMPLATE_ITEM_COUNT } from '../../config/limits';
 import { parsePastedText, type Worksheet } from '../../domain/itemImport/items';
@@ -9,10 +8,10 @@ import { useUserServices } from '../../hooks/app/useUserServices';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { readSheets } from '../../services/itemImport';
 import { describeError } from '../../utils/errorMessages';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { TextField } from '../ui/TextField';
@@ -82,7 +81,7 @@ export function ImportSource({
           />
         </EmptyState>
       </Card>
-      {fileError && <Banner tone="danger" icon={AlertCircle} message={fileError} />}
+      <ErrorBanner message={fileError} />
       <TextField
         label="Or paste your items"
         placeholder={'Fire exits are clear\nFloors are dry'}

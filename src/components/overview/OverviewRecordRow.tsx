@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { formatShiftHours } from '../../domain/clockText';
-import { getIncidentTitle, SEVERITY_BADGES } from '../../domain/incidents';
 import type { OverviewRecord } from '../../domain/overview';
 import { getSiteDate } from '../../domain/siteTime';
 import { describeTaskTiming, isTaskOverdue, PRIORITY_BADGES } from '../../domain/tasks';
@@ -12,6 +11,7 @@ import { useRecordSite } from '../../hooks/sites/useRecordSite';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import type { Schemas } from '../../types/api';
 import { joinDetails } from '../../utils/text';
+import { OpenIncidentRow } from '../review/OpenIncidentRow';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
@@ -108,21 +108,6 @@ function CorrectiveTaskRow({
   );
 }
 
-function OpenIncidentRow({
-  record,
-  timeFormat,
-}: RowProps<Schemas['OpenIncidentRecord']>): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <ListRow
-      title={getIncidentTitle(record)}
-      subtitle={`Reported ${timeFormat.formatDayAndTime(record.createdAt)}`}
-      accessory={<Badge {...SEVERITY_BADGES[record.severity]} />}
-      onPress={() => navigation.navigate('IncidentDetail', { incidentId: record.id })}
-    />
-  );
-}
-
 /** Shows a record's times in the zone of its own site. */
 export function OverviewRecordRow({ record }: { record: OverviewRecord }): ReactElement {
   const { timeFormat } = useRecordSite(record.siteId);
@@ -134,6 +119,6 @@ export function OverviewRecordRow({ record }: { record: OverviewRecord }): React
     case 'task':
       return <CorrectiveTaskRow record={record} timeFormat={timeFormat} />;
     case 'incident':
-      return <OpenIncidentRow record={record} timeFormat={timeFormat} />;
+      return <OpenIncidentRow incident={record} />;
   }
 }

@@ -11,12 +11,13 @@ import { IconTile } from '../ui/IconTile';
 import { RecordRow } from '../ui/RecordRow';
 
 interface OpenIncidentRowProps {
-  incident: Schemas['IncidentDocument'];
+  /** The overview's records name no reporter. */
+  incident: Omit<Schemas['OpenIncidentRecord'], 'type' | 'figure'> & { reporterId?: string };
 }
 
 export function OpenIncidentRow({ incident }: OpenIncidentRowProps): ReactElement {
   const navigation = useNavigation();
-  const reporterName = useMembers().getName(incident.reporterId);
+  const { getName } = useMembers();
   const { siteName, timeFormat } = useRecordSite(incident.siteId);
   const { label, tone } = SEVERITY_BADGES[incident.severity];
   return (
@@ -24,7 +25,7 @@ export function OpenIncidentRow({ incident }: OpenIncidentRowProps): ReactElemen
       leading={<IconTile icon={AlertTriangle} tone={tone} />}
       title={incident.description}
       subtitle={joinDetails(
-        reporterName,
+        incident.reporterId && getName(incident.reporterId),
         timeFormat.formatDayAndTime(incident.createdAt),
         siteName,
       )}

@@ -1,14 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
 import { Check } from 'react-native-feather/icons/Check';
 import { Play } from 'react-native-feather/icons/Play';
 import type { TaskRecord } from '../../database/queries/taskRecord';
 import { useOptionalLocationFix } from '../../hooks/clock/useOptionalLocationFix';
 import { useTaskActions } from '../../hooks/tasks/useTaskActions';
 import { describeError } from '../../utils/errorMessages';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { Row } from '../ui/Layout';
 import { BlockTaskSheet } from './BlockTaskSheet';
 
@@ -35,9 +34,7 @@ export function TaskStatusBar({ record, isDoneDisabled }: TaskStatusBarProps): R
 
   return (
     <>
-      {refusal?.stateKey === stateKey && (
-        <Banner tone="danger" icon={AlertCircle} message={refusal.message} />
-      )}
+      {refusal?.stateKey === stateKey && <ErrorBanner message={refusal.message} />}
       {task.status === 'blocked' ? (
         <Button label="Resume" icon={Play} onPress={startWork} />
       ) : (

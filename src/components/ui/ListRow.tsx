@@ -20,7 +20,7 @@ interface ListRowProps extends AccessibilityProps {
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row. Pass null for neither. */
   trailing?: ReactNode;
-  /** A badge or text button. It replaces the chevron, and moves under the text in a narrow layout. */
+  /** A badge or text button. It replaces the chevron, or moves under the text in a narrow layout. */
   accessory?: ReactNode;
   onPress?: () => void;
   disabled?: boolean;
@@ -41,7 +41,9 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
-  const chevron = onPress && !accessory && <Icon source={ChevronRight} color="textMuted" />;
+  const chevron = onPress && (isNarrow || !accessory) && (
+    <Icon source={ChevronRight} color="textMuted" />
+  );
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}

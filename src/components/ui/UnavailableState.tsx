@@ -13,11 +13,16 @@ interface UnavailableStateProps {
   message?: string;
 }
 
+const MESSAGES = {
+  forbidden: describeErrorCode('forbidden'),
+  not_found: 'It may have been removed, or it belongs to a site where you no longer work.',
+};
+
 /** Stands in for content that no retry can bring, and offers the way back. */
 export function UnavailableState({
   reason,
   title,
-  message = describeErrorCode(reason),
+  message = MESSAGES[reason],
 }: UnavailableStateProps): ReactElement {
   const navigation = useNavigation();
   const icon = reason === 'forbidden' ? Lock : Search;

@@ -6,6 +6,7 @@ import {
   requeueGroup,
   type SyncQueue,
 } from '../../services/sync/queue';
+import { describeErrorCode } from '../../utils/errorMessages';
 import { type Action, useAction } from '../app/useAction';
 import { useAdapters } from '../app/useAdapters';
 import { useLiveQuery } from '../app/useLiveQuery';
@@ -24,10 +25,19 @@ export interface SyncQueueControls {
 export function useSyncQueue(): SyncQueueControls {
   const { database, storageName, syncEngine, userId } = useUserServices();
   const { files, timeProvider } = useAdapters();
-  const { showSuccess } = useToast();
+  const { showSuccess, showError } = useToast();
   return {
     queue: useLiveQuery(readSyncQueue),
-    sync: useAction(syncEngine.syncNow),
+    sync: useAction(async () => {
+      await syncEngine.syncNow();
+      const { connectivity, getLastErrorCode } = syncEngine;
+      const errorCode = connectivity.isOnline() ? getLastErrorCode() : 'network_unavailable';
+      if (errorCode) {
+        showError(describeErrorCode(errorCode));
+      } else {
+        showSuccess('Sync finished');
+      }
+    }),
     retry: useAction(async (group: QueueGroup) => {
       await requeueGroup(database, group);
       void syncEngine.syncNow();

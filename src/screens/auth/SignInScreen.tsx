@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
 import { LogOut } from 'react-native-feather/icons/LogOut';
 import { BrandHeader } from '../../components/auth/BrandHeader';
 import { EmailField } from '../../components/auth/EmailField';
@@ -12,6 +11,7 @@ import { SingleSignOnButton } from '../../components/auth/SingleSignOnButton';
 import { PASSWORD_FIELD } from '../../components/auth/fieldPresets';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
+import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { Column, Row } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
@@ -60,7 +60,7 @@ export function SignInScreen(): ReactElement {
             navigation.navigate('RequestResetCode', { email: form.getValues('email') })
           }
         />
-        {errorMessage ? <Banner tone="danger" icon={AlertCircle} message={errorMessage} /> : null}
+        <ErrorBanner message={errorMessage} />
         <Column>
           <Button label="Sign in" arrow loading={isSubmitting} onPress={submit} />
           <SingleSignOnButton />

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
 import { Info } from 'react-native-feather/icons/Info';
 import { PackFields } from '../../components/exports/PackFields';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { ConnectionNotice } from '../../components/members/ConnectionNotice';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
+import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { isManager } from '../../domain/permissions';
@@ -23,7 +23,7 @@ export function NewPackScreen({ navigation }: ScreenProps<'NewPack'>): ReactElem
   }
   const footer = (
     <>
-      {errorMessage && <Banner tone="danger" icon={AlertCircle} message={errorMessage} />}
+      <ErrorBanner message={errorMessage} />
       <Button label="Create pack" loading={isSubmitting} onPress={submit} />
     </>
   );

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
 import { Lock } from 'react-native-feather/icons/Lock';
 import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { ConnectionNotice } from '../../components/members/ConnectionNotice';
@@ -11,6 +10,7 @@ import { describeMember } from '../../components/members/memberText';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { DiscardChangesSheet } from '../../components/ui/DiscardChangesSheet';
+import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import type { Member } from '../../database/schema/organisation';
@@ -28,7 +28,7 @@ function MemberForm({ member }: { member: Member }): ReactElement {
   const { submit, isSubmitting, errorMessage } = submission;
   const footer = hasChanges && (
     <>
-      {errorMessage ? <Banner tone="danger" icon={AlertCircle} message={errorMessage} /> : null}
+      <ErrorBanner message={errorMessage} />
       <Button label="Save changes" loading={isSubmitting} onPress={submit} />
     </>
   );

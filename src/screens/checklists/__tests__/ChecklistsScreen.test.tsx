@@ -26,6 +26,12 @@ it('opens on the segment that its route names', async () => {
 });
 
 describe('Today', () => {
+  it('offers the ad hoc checklists when nothing is scheduled', async () => {
+    await renderSegment('Today', context => seedTemplate(context, { schedule: 'adhoc' }));
+
+    expect(await screen.findByRole('button', { name: 'Start a checklist' })).toBeVisible();
+  });
+
   it('lists a run left unfinished on an earlier day', async () => {
     await renderSegment('Today', async context =>
       seedStoredRun(context, await seedTemplate(context), YESTERDAY, { status: 'in_progress' }),

@@ -52,6 +52,14 @@ describe('the Sync queue', () => {
     expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
   });
 
+  it('says that Sync now needs a connection', async () => {
+    await renderScreen(SyncQueueScreen, { device: { isOnline: false } });
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Sync now' }));
+
+    expect(await screen.findByText(/We could not reach the server/)).toBeOnTheScreen();
+  });
+
   it('asks before it discards', async () => {
     const { database } = await renderScreen(SyncQueueScreen, { seed: seedFailedEntry });
 
