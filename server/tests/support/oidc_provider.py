@@ -40,6 +40,9 @@ class ProviderHandler(BaseHTTPRequestHandler):
         else:
             self.send_json(400, {"error": "invalid_grant"})
 
+    def log_request(self, code="-", size="-"):
+        """Print nothing, unlike the base class, which writes each request to stderr."""
+
     def send_json(self, status, body):
         self.send_response(status)
         self.send_header("Content-Type", "application/json")
