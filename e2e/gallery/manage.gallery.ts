@@ -1,8 +1,10 @@
 import { createItem, createTemplate } from '../../dev/api/templates';
 import { test } from '../support/fixtures';
 import { fillItemForm, openManageScreen, submitSiteForm } from '../support/manageSteps';
-import { getButton, getField, openTab, updateDevice } from '../support/phone';
+import { confirmSheet } from '../support/peopleSteps';
+import { getButton, getField, getText, openTab, updateDevice } from '../support/phone';
 import { captureScreen } from '../support/screenshots';
+import { createSite } from '../support/tenant';
 
 const ITEMS = [
   createItem({ section: 'Safety', safetyCritical: true }),
@@ -53,6 +55,22 @@ test('sites and regions', async ({ tenant, openPhone }) => {
   await captureScreen(page, 'manage-region-in-use');
 });
 
+test('archived site and organisation name', async ({ tenant, openPhone }) => {
+  await createSite(tenant, { name: 'Mill Road' });
+  const page = await openPhone({ account: tenant.admin, site: tenant });
+  await openManageScreen(page, 'Sites');
+  await getButton(page, /^Mill Road/).click();
+  await getButton(page, 'Archive site').click();
+  await confirmSheet(page, 'Archive');
+  await getButton(page, 'Restore site').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'manage-site-archived');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, /^Organisation/).click();
+  await captureScreen(page, 'manage-organisation');
+});
+
 test('new template', async ({ tenant, openPhone }) => {
   const page = await openPhone({ account: tenant.admin, site: tenant });
   await openManageScreen(page, 'Templates');
@@ -94,4 +112,11 @@ test('existing templates', async ({ tenant, openPhone }) => {
   await captureScreen(page, 'manage-template-reorder');
   await getButton(page, /^First aid kit seal/).click();
   await captureScreen(page, 'manage-item-scan');
+  await getButton(page, 'Close').click();
+
+  await openTab(page, 'Details');
+  await getButton(page, 'Duplicate template').click();
+  await confirmSheet(page, 'Duplicate');
+  await getText(page, /\(copy\)$/).waitFor();
+  await captureScreen(page, 'manage-template-copy');
 });

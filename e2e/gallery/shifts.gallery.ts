@@ -1,6 +1,7 @@
 import { expect, test } from '../support/fixtures';
 import { openManageScreen } from '../support/manageSteps';
 import { getButton, getText, openTab } from '../support/phone';
+import { ensureSampleData, signInAsSampleSupervisor } from '../support/sampleData';
 import { captureScreen } from '../support/screenshots';
 import { addShift, copyIntoNextWeek, fillShiftForm } from '../support/shiftSteps';
 import { addMember } from '../support/tenant';
@@ -36,4 +37,15 @@ test('shift plan', async ({ tenant, openPhone }) => {
   await openTab(page, 'Home');
   await getButton(page, 'All shifts').click();
   await captureScreen(page, 'shifts-mine');
+});
+
+test('a planned week', async ({ openPhone }) => {
+  await ensureSampleData();
+  const page = await openPhone();
+  await signInAsSampleSupervisor(page, 'Canal Street');
+  await openShiftPlan(page);
+  await getText(page, /^Today, /).waitFor();
+  await captureScreen(page, 'shifts-this-week');
+  await getButton(page, 'Plan next week').click();
+  await captureScreen(page, 'shifts-next-week');
 });

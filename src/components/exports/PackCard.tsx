@@ -62,7 +62,7 @@ export function PackCard({
   const [retryPack] = exportsApi.useRetryPackMutation();
   const retry = useAction(() => retryPack({ orgId: org.id, packId: pack.id }).unwrap());
   const siteName = sites.find(site => site.id === pack.siteId)?.name ?? org.name;
-  const period = `${formatDate(pack.fromDate)} to ${formatDate(pack.toDate)}`;
+  const period = `${formatDate(pack.fromDate)} – ${formatDate(pack.toDate)}`;
 
   return (
     <Card>

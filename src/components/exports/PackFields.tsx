@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
+import { MapPin } from 'react-native-feather/icons/MapPin';
 import { MAX_PACK_DAY_COUNT } from '../../domain/packForm';
-import { createRecentPeriod, type Period } from '../../domain/period';
+import type { Period } from '../../domain/period';
 import type { PackForm } from '../../hooks/exports/usePackForm';
 import { useRecordSiteOptions } from '../../hooks/sites/useRecordSiteOptions';
-import { Chip } from '../ui/Chip';
+import { RecentPeriodChips } from '../reports/RecentPeriodChips';
 import { DateTimeField } from '../ui/DateTimeField';
 import { Field } from '../ui/Field';
-import { Row } from '../ui/Layout';
 import { SelectField } from '../ui/SelectField';
 
 type PackFieldsProps = Pick<PackForm, 'form' | 'today'>;
@@ -20,7 +20,7 @@ const DATE_FIELDS = [
 
 export function PackFields({ form, today }: PackFieldsProps): ReactElement {
   const siteOptions = useRecordSiteOptions();
-  const { fromDate, toDate } = useWatch({ control: form.control });
+  const [fromDate, toDate] = useWatch({ control: form.control, name: ['fromDate', 'toDate'] });
 
   // Each date's validity depends on the other, so both are validated after any change.
   function changePeriod(changes: Partial<Period>): void {
@@ -38,6 +38,7 @@ export function PackFields({ form, today }: PackFieldsProps): ReactElement {
         render={({ field }) => (
           <SelectField
             label="Site"
+            icon={MapPin}
             options={siteOptions}
             value={field.value}
             onChange={field.onChange}
@@ -45,21 +46,12 @@ export function PackFields({ form, today }: PackFieldsProps): ReactElement {
         )}
       />
       <Field label="Period">
-        <Row wrap role="radiogroup" aria-label="Period">
-          {PRESET_DAY_COUNTS.map(dayCount => {
-            const period = createRecentPeriod(today, dayCount);
-            return (
-              <Chip
-                key={dayCount}
-                role="radio"
-                fill
-                label={`${dayCount} days`}
-                selected={period.fromDate === fromDate && period.toDate === toDate}
-                onPress={() => changePeriod(period)}
-              />
-            );
-          })}
-        </Row>
+        <RecentPeriodChips
+          dayCounts={PRESET_DAY_COUNTS}
+          today={today}
+          value={{ fromDate, toDate }}
+          onChange={changePeriod}
+        />
       </Field>
       {DATE_FIELDS.map(({ name, label, hint }) => (
         <Controller

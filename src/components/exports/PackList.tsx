@@ -34,7 +34,7 @@ export function PackList(): ReactElement {
           <EmptyState
             icon={FileText}
             title="Be ready for an inspector"
-            message="A pack is one PDF of a site's checklists, with who did what and when, the photos, and how each failure was fixed."
+            message="A pack is one PDF of a site’s checklists, with who did what and when, the photos, and how each failure was fixed."
           />
         ) : (
           <Section title="Recent packs">

@@ -99,6 +99,8 @@ function CorrectiveTaskRow({
   const now = useNow();
   return (
     <ListRow
+      icon={FIGURE_STYLES.correctiveTasks.icon}
+      tone={PRIORITY_BADGES[record.priority].tone}
       title={record.title}
       subtitle={describeTaskTiming({ ...record, completedAt: null }, now, timeFormat)}
       subtitleColor={isTaskOverdue(record, now) ? 'danger' : 'textMuted'}

@@ -40,7 +40,11 @@ export function OverviewSummary({ sites, reviewCount }: OverviewSummaryProps): R
       </Row>
       <Section
         title="Checklists today"
-        action={{ label: allSitesLabel, onPress: () => navigation.navigate('Overview') }}
+        action={
+          sites.length > 1
+            ? { label: allSitesLabel, onPress: () => navigation.navigate('Overview') }
+            : undefined
+        }
       >
         <ListGroup>
           {sortWorstFirst(sites)

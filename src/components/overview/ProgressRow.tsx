@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChevronRight } from 'react-native-feather/icons/ChevronRight';
-import type { ColorName, Tone } from '../../styles/colors';
+import type { Tone } from '../../styles/colors';
 import { spacing } from '../../styles/metrics';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
@@ -12,7 +12,6 @@ import { Typography } from '../ui/Typography';
 interface ProgressRowProps {
   title: string;
   subtitle: string;
-  subtitleColor?: ColorName;
   progress: { text: string; fraction: number; tone: Tone } | null;
   onPress: () => void;
 }
@@ -21,7 +20,6 @@ interface ProgressRowProps {
 export function ProgressRow({
   title,
   subtitle,
-  subtitleColor = 'textMuted',
   progress,
   onPress,
 }: ProgressRowProps): ReactElement {
@@ -36,12 +34,16 @@ export function ProgressRow({
           <Typography variant="rowTitle" style={styles.title}>
             {title}
           </Typography>
-          {progress && <Typography variant="rowTitle">{progress.text}</Typography>}
+          {progress && (
+            <Typography variant="rowTitle" color={progress.tone === 'danger' ? 'danger' : 'text'}>
+              {progress.text}
+            </Typography>
+          )}
         </Row>
         {progress && (
           <ProgressBar label={title} fraction={progress.fraction} tone={progress.tone} />
         )}
-        <Typography variant="detail" color={subtitleColor}>
+        <Typography variant="detail" color="textMuted">
           {subtitle}
         </Typography>
       </View>

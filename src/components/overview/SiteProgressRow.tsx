@@ -32,7 +32,6 @@ export function SiteProgressRow({ site }: SiteProgressRowProps): ReactElement {
     <ProgressRow
       title={site.name}
       subtitle={describeProblems(figures) || describeProgress(site, timeFormat)}
-      subtitleColor={figures.overdue > 0 ? 'danger' : 'textMuted'}
       progress={
         percent === null
           ? null

@@ -17,7 +17,7 @@ export function DeletionEffects(): ReactElement {
             icon={User}
             tone="danger"
             title="Your name, email and sign-in"
-            subtitle="Also where your full name was typed in a note"
+            subtitle="Also your full name in typed notes"
           />
           <ListRow icon={Edit3} tone="danger" title="Your signatures" />
           <ListRow
@@ -30,7 +30,7 @@ export function DeletionEffects(): ReactElement {
             icon={Smartphone}
             tone="danger"
             title="The copy on this phone"
-            subtitle="When it next connects, if you stay signed in"
+            subtitle="When it next connects, if signed in"
           />
         </ListGroup>
       </Section>

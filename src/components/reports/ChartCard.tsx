@@ -5,6 +5,7 @@ import { List } from 'react-native-feather/icons/List';
 import type { ChartScale } from '../../domain/chartScale';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { spacing } from '../../styles/metrics';
+import { createThemedStyles } from '../../styles/theme';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
@@ -36,6 +37,7 @@ export function ChartCard({
   legend,
   ...plotProps
 }: ChartCardProps): ReactElement {
+  const styles = useStyles();
   const { formatDate } = useTimeFormat();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const [isList, setIsList] = useState(false);
@@ -76,7 +78,7 @@ export function ChartCard({
       </Row>
       {isList ? (
         [...slots].reverse().map((slot, index) => (
-          <Row key={index} accessible align="flex-start">
+          <Row key={index} accessible align="flex-start" style={styles.listRow}>
             <Column gap="none" grow>
               <Typography variant="label">{formatDate(slot.date)}</Typography>
               <Typography variant="detail" color="textMuted">
@@ -101,6 +103,9 @@ export function ChartCard({
   );
 }
 
-const styles = StyleSheet.create({
-  toggle: { marginTop: -spacing.md, marginRight: -spacing.md },
-});
+const useStyles = createThemedStyles(colors =>
+  StyleSheet.create({
+    toggle: { marginTop: -spacing.md, marginRight: -spacing.md },
+    listRow: { paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.border },
+  }),
+);

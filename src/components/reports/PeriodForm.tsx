@@ -1,15 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { MAX_REPORT_DAY_COUNT } from '../../config/limits';
-import {
-  countPeriodDays,
-  createRecentPeriod,
-  findPeriodError,
-  type Period,
-} from '../../domain/period';
+import { findPeriodError, type Period } from '../../domain/period';
 import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
 import { DateTimeField } from '../ui/DateTimeField';
-import { Row } from '../ui/Layout';
+import { RecentPeriodChips } from './RecentPeriodChips';
 
 interface PeriodFormProps {
   initialPeriod: Period;
@@ -24,18 +18,12 @@ export function PeriodForm({ initialPeriod, today, onSubmit }: PeriodFormProps):
   const error = findPeriodError(period, MAX_REPORT_DAY_COUNT);
   return (
     <>
-      <Row wrap role="radiogroup" aria-label="Recent days">
-        {PRESET_DAY_COUNTS.map(dayCount => (
-          <Chip
-            key={dayCount}
-            role="radio"
-            fill
-            label={`${dayCount} days`}
-            selected={period.toDate === today && countPeriodDays(period) === dayCount}
-            onPress={() => onSubmit(createRecentPeriod(today, dayCount))}
-          />
-        ))}
-      </Row>
+      <RecentPeriodChips
+        dayCounts={PRESET_DAY_COUNTS}
+        today={today}
+        value={period}
+        onChange={onSubmit}
+      />
       <DateTimeField
         label="First day"
         mode="date"

@@ -41,7 +41,7 @@ function describeDay(day: ReadingDay | null): ChartText {
     value: appendUnit(String(day.readingCount === 1 ? lowest : roundMean(day.mean)), limits),
     detail: joinDetails(
       lowest !== highest && `${lowest} to ${highest}`,
-      limitsText ? `Limits ${limitsText}` : 'No limits',
+      limitsText ? `Should be ${limitsText}` : 'No limits',
       failCount > 0 && `${failCount} outside`,
     ),
   };

@@ -26,7 +26,7 @@ function FailedReadingRow({ reading }: { reading: Schemas['FailedReading'] }): R
   return (
     <ListRow
       title={capitalize(formatDayAndTime(reading.answeredAt))}
-      subtitle={joinDetails(site?.name, `limits ${formatLimits(reading.limits)}`)}
+      subtitle={joinDetails(site?.name, `should be ${formatLimits(reading.limits)}`)}
       accessory={<Badge label={appendUnit(String(reading.value), reading.limits)} tone="danger" />}
       onPress={() => navigation.navigate('RunRecord', { runId: reading.runId })}
     />
@@ -40,7 +40,7 @@ export function ReadingsReport({ readings, period }: ReadingsReportProps): React
       <EmptyState
         icon={Thermometer}
         title="No readings"
-        message="Nobody recorded this item in this period. Try a longer one, or other sites."
+        message="Nobody recorded this item in this period. Try a longer one."
       />
     );
   }

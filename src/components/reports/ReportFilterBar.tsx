@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { Calendar } from 'react-native-feather/icons/Calendar';
 import { Clipboard } from 'react-native-feather/icons/Clipboard';
 import { MapPin } from 'react-native-feather/icons/MapPin';
@@ -7,10 +6,10 @@ import { countPeriodDays, type Period } from '../../domain/period';
 import { useSiteDate } from '../../hooks/checklists/useSiteDate';
 import type { ReportFilter } from '../../hooks/reports/useReportFilter';
 import { useRecordSiteOptions } from '../../hooks/sites/useRecordSiteOptions';
-import { spacing } from '../../styles/metrics';
 import { toggleValue } from '../../utils/arrays';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
+import { Row } from '../ui/Layout';
 import { OptionList } from '../ui/OptionList';
 import { Sheet } from '../ui/Sheet';
 import { PeriodForm } from './PeriodForm';
@@ -52,30 +51,30 @@ export function ReportFilterBar({ filter }: ReportFilterBarProps): ReactElement 
 
   return (
     <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.bar}
-        contentContainerStyle={styles.chips}
-      >
+      <Row gap="xs" wrap>
         <Chip
+          fill
           icon={Calendar}
           label={describePeriod({ fromDate, toDate }, today)}
           onPress={() => setOpenSheet('period')}
         />
+        {siteOptions.length > 1 && (
+          <Chip
+            fill
+            icon={MapPin}
+            label={siteIds.length > 1 ? `${siteIds.length} sites` : firstSite.label}
+            selected={siteIds.length > 0}
+            onPress={() => setOpenSheet('sites')}
+          />
+        )}
         <Chip
-          icon={MapPin}
-          label={siteIds.length > 1 ? `${siteIds.length} sites` : firstSite.label}
-          selected={siteIds.length > 0}
-          onPress={() => setOpenSheet('sites')}
-        />
-        <Chip
+          fill
           icon={Clipboard}
           label={template.label}
           selected={templateId !== null}
           onPress={() => setOpenSheet('template')}
         />
-      </ScrollView>
+      </Row>
       <Sheet visible={openSheet === 'period'} title="Period" onClose={closeSheet}>
         <PeriodForm
           initialPeriod={{ fromDate, toDate }}
@@ -109,9 +108,3 @@ export function ReportFilterBar({ filter }: ReportFilterBarProps): ReactElement 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The chips scroll to the screen's edges, past its padding.
-  bar: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -15,7 +15,7 @@ export function TrendsReport({ trends }: TrendsReportProps): ReactElement {
       <EmptyState
         icon={BarChart2}
         title="Nothing to chart yet"
-        message="No checklist fell due or was scored in this period. Try a longer one, or other sites."
+        message="No checklist fell due or was scored in this period. Try a longer one."
       />
     );
   }

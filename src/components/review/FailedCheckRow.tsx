@@ -26,13 +26,16 @@ function useTaskBadges(task: Schemas['CorrectiveTaskState'] | null): ReactElemen
     return [<Badge key="status" label="No corrective task" />];
   }
   const { label, tone } = STATUS_BADGES[task.status];
+  const isOverdue = isTaskOverdue(task, now);
   const badges = [
-    <Badge key="status" icon={Tool} label={`Fix: ${label.toLowerCase()}`} tone={tone} />,
+    <Badge
+      key="status"
+      icon={isOverdue ? Clock : Tool}
+      label={`Fix ${label.toLowerCase()}${isOverdue ? ', overdue' : ''}`}
+      tone={isOverdue ? 'danger' : tone}
+    />,
   ];
   if (isTaskOpen(task)) {
-    if (isTaskOverdue(task, now)) {
-      badges.push(<Badge key="overdue" icon={Clock} label="Overdue" tone="danger" />);
-    }
     badges.push(
       <Badge
         key="assignee"

@@ -74,7 +74,7 @@ export function TemplateEditor({
       return <Button label="Save template" {...saveProps} />;
     }
     return (
-      <Row align="stretch">
+      <Row align="stretch" wrap>
         <Button
           variant="secondary"
           disabled={items.length >= MAX_TEMPLATE_ITEM_COUNT}
@@ -163,5 +163,5 @@ export function TemplateEditor({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  footerButton: { flexGrow: 1, flexShrink: 1 },
+  footerButton: { flexGrow: 1 },
 });

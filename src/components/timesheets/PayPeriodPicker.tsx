@@ -1,17 +1,14 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
-import { ChevronLeft } from 'react-native-feather/icons/ChevronLeft';
-import { ChevronRight } from 'react-native-feather/icons/ChevronRight';
 import { stepPeriod } from '../../domain/payPeriod';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import type { PayPeriodSelection } from '../../hooks/timesheets/usePayPeriod';
 import { DateTimeField } from '../ui/DateTimeField';
 import { FieldRow } from '../ui/FieldRow';
-import { IconButton } from '../ui/IconButton';
-import { Column, Row } from '../ui/Layout';
+import { Column } from '../ui/Layout';
+import { PeriodStepper } from '../ui/PeriodStepper';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { Typography } from '../ui/Typography';
 
 interface PayPeriodPickerProps {
   selection: PayPeriodSelection;
@@ -48,28 +45,16 @@ export function PayPeriodPicker({ selection }: PayPeriodPickerProps): ReactEleme
           />
         </FieldRow>
       ) : (
-        <Row gap="none">
-          <IconButton
-            icon={ChevronLeft}
-            color="primary"
-            label={`Previous ${kind}`}
-            onPress={() => setPeriod(stepPeriod(period, kind, -1))}
-          />
-          <Column grow>
-            <Typography variant="rowTitle" align="center" aria-live="polite">
-              {kind === 'month'
-                ? format(parseISO(period.fromDate), 'MMMM yyyy')
-                : `${formatDate(period.fromDate)} – ${formatDate(period.toDate)}`}
-            </Typography>
-          </Column>
-          <IconButton
-            icon={ChevronRight}
-            color="primary"
-            label={`Next ${kind}`}
-            disabled={!hasNext}
-            onPress={() => setPeriod(stepPeriod(period, kind, 1))}
-          />
-        </Row>
+        <PeriodStepper
+          unit={kind}
+          title={
+            kind === 'month'
+              ? format(parseISO(period.fromDate), 'MMMM yyyy')
+              : `${formatDate(period.fromDate)} – ${formatDate(period.toDate)}`
+          }
+          hasNext={hasNext}
+          onStep={direction => setPeriod(stepPeriod(period, kind, direction))}
+        />
       )}
     </Column>
   );

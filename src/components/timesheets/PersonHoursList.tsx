@@ -44,7 +44,6 @@ export function PersonHoursList({
           <HoursMetrics totals={[total]} reviewFilter={reviewFilter} />
         ) : (
           <EmptyState
-            compact
             icon={Clock}
             title="No hours in this period"
             message="A shift shows here once its clock-in has synced."

@@ -72,7 +72,8 @@ export function useTemplateEditor(
   }));
   const [items, setItems] = useState(storedItems);
   const [openForm, setOpenForm] = useState<OpenForm | null>(null);
-  const [tab, setTab] = useState<TemplateEditorTab>(template ? 'items' : 'details');
+  // Only Details shows that a template is inactive, and a copy needs its name changed there.
+  const [tab, setTab] = useState<TemplateEditorTab>(template?.active ? 'items' : 'details');
   const form = useForm({
     resolver: zodResolver(templateFormSchema),
     defaultValues: initialDraft.settings,

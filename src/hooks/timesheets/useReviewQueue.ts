@@ -1,4 +1,5 @@
 import type { WorkSessionRecord } from '../../domain/timeReview';
+import type { OnlineQuery } from '../../store/api/onlineQuery';
 import { timesheetApi } from '../../store/api/timesheetApi';
 import type { Schemas } from '../../types/api';
 import { useLiveRefetch } from '../overview/useLiveRefetch';
@@ -13,12 +14,7 @@ export type QueueItem =
   | { key: string; segment: 'incidents'; incident: Schemas['IncidentDocument'] };
 
 export interface ReviewQueue {
-  query: {
-    currentData?: Schemas['ReviewQueueResponse'];
-    error?: unknown;
-    isFetching: boolean;
-    refetch: () => unknown;
-  };
+  query: OnlineQuery<Schemas['ReviewQueueResponse']>;
   /** `count` exceeds the number of items when the server shortened the list. */
   segments: Record<QueueSegment, { items: QueueItem[]; count: number }>;
 }

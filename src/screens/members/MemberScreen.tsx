@@ -14,7 +14,7 @@ import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import type { Member } from '../../database/schema/organisation';
-import { canEditMember, canRemoveMember, isManager } from '../../domain/permissions';
+import { canEditMember, canRemoveMember, isAdmin, isManager } from '../../domain/permissions';
 import { useMemberForm } from '../../hooks/members/useMemberForm';
 import { useMembers } from '../../hooks/sites/useMembers';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
@@ -26,6 +26,8 @@ function MemberForm({ member }: { member: Member }): ReactElement {
   const { member: ownMember, sites } = useWorkspace();
   const { control, hasChanges, guard, submission, remove } = useMemberForm(member);
   const { submit, isSubmitting, errorMessage } = submission;
+  const adminCount = useMembers().members.filter(other => other.active && isAdmin(other)).length;
+  const isOnlyAdmin = isAdmin(member) && adminCount === 1;
   const footer = hasChanges && (
     <>
       <ErrorBanner message={errorMessage} />
@@ -35,16 +37,23 @@ function MemberForm({ member }: { member: Member }): ReactElement {
   return (
     <Screen header={<ScreenHeader title={TITLE} />} footer={footer}>
       <PersonCard name={member.displayName} detail={describeMember(member, sites)} />
-      {canEditMember(ownMember, member) ? (
+      {canEditMember(ownMember, member) && !isOnlyAdmin ? (
         <>
           <ConnectionNotice message="Changing a role or sites, or removing someone, needs a connection." />
           <MemberAccessFields control={control} />
         </>
       ) : (
-        <Banner icon={Lock} message="Only an admin can change a supervisor or another admin." />
+        <Banner
+          icon={Lock}
+          message={
+            isAdmin(ownMember)
+              ? 'You are the only admin. Make someone else an admin first, to change your role or leave.'
+              : 'Only an admin can change a supervisor or another admin.'
+          }
+        />
       )}
       <MemberTeams member={member} />
-      {canRemoveMember(ownMember, member) && (
+      {canRemoveMember(ownMember, member) && !isOnlyAdmin && (
         <RemoveMemberButton member={member} onRemove={remove} />
       )}
       <DiscardChangesSheet guard={guard} />

@@ -35,7 +35,7 @@ export function NewInviteScreen(): ReactElement {
         control={form.control}
         name="emails"
         label="Emails"
-        hint={`Type one, or paste up to ${MAX_INVITE_COUNT}, separated by commas or lines.`}
+        hint={`Up to ${MAX_INVITE_COUNT}, separated by commas or lines.`}
         placeholder="name@example.com"
         multiline
         inputMode="email"

@@ -34,22 +34,27 @@ export function OverviewRecordsScreen({ route }: ScreenProps<'OverviewRecords'>)
   if (!isManager(member)) {
     return <UnavailableScreen title={title} />;
   }
+  const header = <ScreenHeader title={title} />;
+  if (groups.length === 0) {
+    return (
+      <Screen header={header} refreshControl={refreshControl}>
+        <OnlineContent query={query}>
+          {() => <EmptyState icon={icon} title="Nothing here" message={emptyMessage} />}
+        </OnlineContent>
+      </Screen>
+    );
+  }
   return (
-    <Screen scrollable={false} header={<ScreenHeader title={title} />}>
+    <Screen scrollable={false} header={header}>
       <GroupedList
         groups={groups}
         refreshControl={refreshControl}
         renderRow={record => <OverviewRecordRow record={record} />}
         header={
           <OnlineContent query={query}>
-            {({ records, isTruncated }) => (
-              <>
-                {records.length === 0 && (
-                  <EmptyState icon={icon} title="Nothing here" message={emptyMessage} />
-                )}
-                {isTruncated && <TruncationNotice recordCount={records.length} />}
-              </>
-            )}
+            {({ records, isTruncated }) =>
+              isTruncated && <TruncationNotice recordCount={records.length} />
+            }
           </OnlineContent>
         }
       />

@@ -12,6 +12,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { OnlineContent } from '../../components/ui/OnlineContent';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { Section } from '../../components/ui/Section';
 import { calculateFigures, type Figure } from '../../domain/overview';
 import { isManager } from '../../domain/permissions';
 import { useRefreshControl } from '../../hooks/app/useRefreshControl';
@@ -71,20 +72,22 @@ export function SiteOverviewScreen({
           </OnlineContent>
         }
         footer={
-          <ListGroup>
-            <ListRow
-              icon={Flag}
-              title="Review queue"
-              subtitle="Time, failed checks and incidents"
-              onPress={() => navigation.navigate('ReviewQueue', { siteId })}
-            />
-            <ListRow
-              icon={BarChart2}
-              title="Reports"
-              subtitle="This site over time"
-              onPress={() => navigation.navigate('Reports', { siteId })}
-            />
-          </ListGroup>
+          <Section title="More about this site">
+            <ListGroup>
+              <ListRow
+                icon={Flag}
+                title="Review queue"
+                subtitle="Time, failed checks and incidents"
+                onPress={() => navigation.navigate('ReviewQueue', { siteId })}
+              />
+              <ListRow
+                icon={BarChart2}
+                title="Reports"
+                subtitle="This site over time"
+                onPress={() => navigation.navigate('Reports', { siteId })}
+              />
+            </ListGroup>
+          </Section>
         }
       />
     </Screen>

@@ -6,6 +6,7 @@ import { FailuresReport } from '../../components/reports/FailuresReport';
 import { ReadingsReport } from '../../components/reports/ReadingsReport';
 import { ReportFilterBar } from '../../components/reports/ReportFilterBar';
 import { TrendsReport } from '../../components/reports/TrendsReport';
+import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { OnlineContent } from '../../components/ui/OnlineContent';
 import { Screen } from '../../components/ui/Screen';
@@ -28,7 +29,7 @@ const SEGMENTS: { value: Segment; label: string }[] = [
   { value: 'readings', label: 'Readings' },
 ];
 
-export function ReportsScreen({ route }: ScreenProps<'Reports'>): ReactElement {
+export function ReportsScreen({ navigation, route }: ScreenProps<'Reports'>): ReactElement {
   const { member } = useWorkspace();
   const [segment, setSegment] = useState<Segment>('trends');
   const filter = useReportFilter(route.params?.siteId);
@@ -94,7 +95,14 @@ export function ReportsScreen({ route }: ScreenProps<'Reports'>): ReactElement {
           icon={Thermometer}
           title="No number items"
           message="Add a number item to a checklist, such as a fridge temperature, to chart its readings."
-        />
+        >
+          <Button
+            label="Open templates"
+            variant="secondary"
+            compact
+            onPress={() => navigation.navigate('Templates')}
+          />
+        </EmptyState>
       )}
     </Screen>
   );

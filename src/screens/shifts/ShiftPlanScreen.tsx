@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChevronLeft } from 'react-native-feather/icons/ChevronLeft';
 import { ChevronRight } from 'react-native-feather/icons/ChevronRight';
 import { ChevronUp } from 'react-native-feather/icons/ChevronUp';
 import { Plus } from 'react-native-feather/icons/Plus';
@@ -9,13 +8,12 @@ import { UnavailableScreen } from '../../components/manage/UnavailableScreen';
 import { ShiftDay } from '../../components/shifts/ShiftDay';
 import { WeekSummary } from '../../components/shifts/WeekSummary';
 import { Button } from '../../components/ui/Button';
-import { IconButton } from '../../components/ui/IconButton';
-import { Column, Row } from '../../components/ui/Layout';
+import { Column } from '../../components/ui/Layout';
+import { PeriodStepper } from '../../components/ui/PeriodStepper';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { TextButton } from '../../components/ui/TextButton';
-import { Typography } from '../../components/ui/Typography';
 import { isManager } from '../../domain/permissions';
 import { DAYS_PER_WEEK, getWeekStart } from '../../domain/shiftPlan';
 import { addDaysToDate } from '../../domain/siteTime';
@@ -45,40 +43,13 @@ export function ShiftPlanScreen({ navigation }: ScreenProps<'ShiftPlan'>): React
   }
   const header = (
     <ScreenHeader title="Shifts">
-      <Row gap="none">
-        <IconButton
-          icon={ChevronLeft}
-          label="Previous week"
-          color="primary"
-          disabled={!plan.canShowEarlierWeek}
-          onPress={() => plan.moveWeek(-1)}
-        />
-        <Column grow gap="none">
-          <Typography
-            variant="rowTitle"
-            align="center"
-            maxFontSizeMultiplier={1.4}
-            aria-live="polite"
-          >
-            {formatDate(weekStart)} – {formatDate(addDaysToDate(weekStart, DAYS_PER_WEEK - 1))}
-          </Typography>
-          <Typography
-            variant="caption"
-            color="textMuted"
-            align="center"
-            maxFontSizeMultiplier={1.4}
-            numberOfLines={1}
-          >
-            {joinDetails(isThisWeek && 'This week', site.name)}
-          </Typography>
-        </Column>
-        <IconButton
-          icon={ChevronRight}
-          label="Next week"
-          color="primary"
-          onPress={() => plan.moveWeek(1)}
-        />
-      </Row>
+      <PeriodStepper
+        unit="week"
+        title={`${formatDate(weekStart)} – ${formatDate(addDaysToDate(weekStart, DAYS_PER_WEEK - 1))}`}
+        subtitle={joinDetails(isThisWeek && 'This week', site.name)}
+        hasPrevious={plan.canShowEarlierWeek}
+        onStep={plan.moveWeek}
+      />
     </ScreenHeader>
   );
   const addButton = (
@@ -99,12 +70,22 @@ export function ShiftPlanScreen({ navigation }: ScreenProps<'ShiftPlan'>): React
   return (
     <Screen header={header} footer={addButton} scrollable={false}>
       <FlashList
+        key={weekStart}
         data={hidesEarlierDays ? days.filter(day => day.date >= today) : days}
         keyExtractor={day => day.date}
         renderItem={({ item }) => <ShiftDay day={item} isToday={item.date === today} />}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
+        ListFooterComponent={
+          isThisWeek ? (
+            <TextButton
+              label="Plan next week"
+              icon={ChevronRight}
+              onPress={() => plan.moveWeek(1)}
+            />
+          ) : undefined
+        }
         ListHeaderComponent={
           <Column gap="xs" style={!hidesEarlierDays && styles.summary}>
             <WeekSummary plan={plan} />

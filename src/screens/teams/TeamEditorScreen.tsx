@@ -62,7 +62,7 @@ function TeamForm({ title, team, allTeams }: TeamFormProps): ReactElement {
         control={control}
         name="memberIds"
         render={({ field }) => (
-          <Section title={`People (${field.value.length})`}>
+          <Section title={`People (${field.value.length} chosen)`}>
             <OptionList
               role="checkbox"
               options={options}

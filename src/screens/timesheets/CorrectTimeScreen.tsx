@@ -22,6 +22,7 @@ import { useAction } from '../../hooks/app/useAction';
 import { useDraftGuard } from '../../hooks/app/useDraftGuard';
 import { useFormChanges } from '../../hooks/app/useFormChanges';
 import { useNow } from '../../hooks/app/useNow';
+import { useMembers } from '../../hooks/sites/useMembers';
 import { useRecordSite } from '../../hooks/sites/useRecordSite';
 import { useSaveReview } from '../../hooks/timesheets/useSaveReview';
 import type { ScreenProps } from '../../types/navigation';
@@ -30,6 +31,7 @@ export function CorrectTimeScreen({ navigation, route }: ScreenProps<'CorrectTim
   const { workSession } = route.params;
   const now = useNow();
   const { timeZone } = useRecordSite(workSession.clockIn.siteId, workSession.clockIn.deviceTime);
+  const personName = useMembers().getName(workSession.clockIn.userId);
   const saveReview = useSaveReview(workSession);
   const defaultValues = createCorrectionValues(workSession, timeZone);
   const form = useForm({
@@ -88,7 +90,7 @@ export function CorrectTimeScreen({ navigation, route }: ScreenProps<'CorrectTim
         name="reason"
         label="Reason"
         placeholder="For example, confirmed with the closing team"
-        hint="They can read this. The recorded times are kept."
+        hint={`${personName} can read this. The recorded times are kept.`}
         multiline
         maxLength={MAX_PARAGRAPH_LENGTH}
       />

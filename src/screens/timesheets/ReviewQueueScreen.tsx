@@ -13,14 +13,13 @@ import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Typography } from '../../components/ui/Typography';
 import { isManager } from '../../domain/permissions';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { QUEUE_SEGMENTS, useQueueSegment } from '../../hooks/timesheets/useQueueSegment';
 import {
   type QueueItem,
   type QueueSegment,
   useReviewQueue,
 } from '../../hooks/timesheets/useReviewQueue';
 import type { ScreenProps } from '../../types/navigation';
-
-const SEGMENTS: QueueSegment[] = ['time', 'checks', 'incidents'];
 
 const WORDING: Record<QueueSegment, { label: string; emptyTitle: string; description: string }> = {
   time: {
@@ -54,16 +53,12 @@ function renderRow(item: QueueItem): ReactElement {
 export function ReviewQueueScreen({ route }: ScreenProps<'ReviewQueue'>): ReactElement {
   const { member } = useWorkspace();
   const [siteId, setSiteId] = useState(route.params?.siteId ?? null);
-  const { query, segments } = useReviewQueue(siteId);
-  const [chosenSegment, setSegment] = useState<QueueSegment | null>(null);
-  // The first result chooses the list once, so clearing its last item does not switch lists.
-  if (chosenSegment === null && query.currentData) {
-    setSegment(SEGMENTS.find(value => segments[value].count > 0) ?? 'time');
-  }
-  const segment = chosenSegment ?? 'time';
+  const queue = useReviewQueue(siteId);
+  const { query, segments } = queue;
+  const [segment, setSegment] = useQueueSegment(queue);
   const { items, count } = segments[segment];
   const { emptyTitle, description } = WORDING[segment];
-  const options = SEGMENTS.map(value => ({
+  const options = QUEUE_SEGMENTS.map(value => ({
     value,
     label: [WORDING[value].label, segments[value].count].filter(Boolean).join('\u00a0'),
   }));

@@ -73,7 +73,6 @@ export function TimesheetsScreen({ navigation }: ScreenProps<'Timesheets'>): Rea
             <HoursMetrics totals={people} reviewFilter={reviewFilter} />
           ) : (
             <EmptyState
-              compact
               icon={Clock}
               title="No hours in this period"
               message="Nobody clocked in on these days. Choose another period."

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
 import { Check } from 'react-native-feather/icons/Check';
 import { Edit3 } from 'react-native-feather/icons/Edit3';
@@ -7,7 +8,7 @@ import { SessionHistory } from '../../components/review/SessionHistory';
 import { SessionSummaryCard } from '../../components/review/SessionSummaryCard';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
-import { Column } from '../../components/ui/Layout';
+import { Row } from '../../components/ui/Layout';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { isManager } from '../../domain/permissions';
@@ -30,18 +31,24 @@ export function WorkSessionScreen({ navigation, route }: ScreenProps<'WorkSessio
   const canApprove = workSession.needsReview && !needsEndTime(workSession);
 
   const actions = (
-    <Column gap="sm">
-      {canApprove && (
-        <Button label="Approve" icon={Check} loading={approve.isRunning} onPress={approve.run} />
-      )}
+    <Row align="stretch" wrap>
       <Button
         label="Correct times"
-        icon={Edit3}
+        icon={canApprove ? undefined : Edit3}
         variant={needsEndTime(workSession) ? 'primary' : 'secondary'}
-        compact={canApprove}
+        style={styles.action}
         onPress={() => navigation.navigate('CorrectTime', { workSession })}
       />
-    </Column>
+      {canApprove && (
+        <Button
+          label="Approve"
+          icon={Check}
+          loading={approve.isRunning}
+          style={styles.action}
+          onPress={approve.run}
+        />
+      )}
+    </Row>
   );
 
   return (
@@ -69,3 +76,7 @@ export function WorkSessionScreen({ navigation, route }: ScreenProps<'WorkSessio
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});

@@ -4,6 +4,7 @@ import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { type ScriptedServer, startScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { COLLEAGUE_ID, SITE_ID, SUPERVISOR_ID, USER_ID } from '../../../../dev/testing/workspace';
 import { SetupGuide } from '../../../components/manage/SetupGuide';
+import { members } from '../../../database/schema/organisation';
 import { createTeam } from '../../../services/teams';
 import type { Role } from '../../../types/api';
 import { TeamEditorScreen } from '../../teams/TeamEditorScreen';
@@ -61,14 +62,27 @@ it('adds a person to a second team while the first is saving', async () => {
   await waitFor(() => expect(screen.getAllByRole('switch', { checked: true })).toHaveLength(2));
 });
 
-it('tells the last admin what to do first', async () => {
-  server.refuse(`/members/${USER_ID}`, 409, 'last_admin');
+it('tells the only admin what to do first, instead of offering to leave', async () => {
   await renderMember('admin', USER_ID);
+
+  expect(await screen.findByText(/Make someone else an admin first/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Leave organisation' })).toBeNull();
+});
+
+it('says why leaving was refused when the other admin no longer counts', async () => {
+  server.refuse(`/members/${USER_ID}`, 409, 'last_admin');
+  await renderScreen(MemberScreen, {
+    role: 'admin',
+    serverUrl: server.url,
+    params: { userId: USER_ID },
+    seed: ({ database }) =>
+      database.write(transaction => transaction.update(members).set({ role: 'admin' })),
+  });
 
   await pressButton('Leave organisation');
   await pressButton('Leave');
 
-  expect(await screen.findByText(/Make someone else an admin first/)).toBeOnTheScreen();
+  expect(await screen.findByText(/An organisation needs an admin/)).toBeOnTheScreen();
 });
 
 it('does not offer a supervisor the removal of another supervisor', async () => {
