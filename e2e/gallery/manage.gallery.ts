@@ -1,7 +1,7 @@
 import { createItem, createTemplate } from '../../dev/api/templates';
 import { test } from '../support/fixtures';
+import { confirmSheet } from '../support/formSteps';
 import { fillItemForm, openManageScreen, submitSiteForm } from '../support/manageSteps';
-import { confirmSheet } from '../support/peopleSteps';
 import { getButton, getField, getText, openTab, updateDevice } from '../support/phone';
 import { captureScreen } from '../support/screenshots';
 import { createSite } from '../support/tenant';

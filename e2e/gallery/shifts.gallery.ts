@@ -19,6 +19,7 @@ test('shift plan', async ({ tenant, openPhone }) => {
   await addShift(page, { person: LONG_NAME, startTime: '22:00', endTime: '06:00' });
   await getButton(page, 'Add shift').click();
   await fillShiftForm(page, { person: LONG_NAME, startTime: '23:00', endTime: '23:00' });
+  await getButton(page, 'Save shift').click();
   await captureScreen(page, 'shifts-form-invalid');
   await fillShiftForm(page, { person: LONG_NAME, endTime: '07:00' });
   await captureScreen(page, 'shifts-form-overlap');

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { fillPickers } from '../support/formSteps';
+import { getPastDate } from '../support/historySteps';
 import { openManageScreen } from '../support/manageSteps';
 import { getButton, getField, getText, openTab, updateDevice } from '../support/phone';
 import { ensureSampleData, signInAsSampleSupervisor } from '../support/sampleData';
@@ -49,6 +50,7 @@ test('timesheets', async ({ openPhone }) => {
   await captureScreen(page, 'timesheets-week');
   await getButton(page, /^Site:/).click();
   await page.getByRole('radio', { name: 'All my sites' }).click();
+  await chooseCustomPeriod(page, getPastDate(6), getPastDate(0));
   await getButton(page, /^To review/).click();
   await captureScreen(page, 'timesheets-to-review');
   await getButton(page, 'Show all').click();

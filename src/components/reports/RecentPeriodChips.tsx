@@ -18,7 +18,7 @@ export function RecentPeriodChips({
   onChange,
 }: RecentPeriodChipsProps): ReactElement {
   return (
-    <Row gap="xs" wrap role="radiogroup" aria-label="Recent days">
+    <Row wrap role="radiogroup" aria-label="Recent days">
       {dayCounts.map(dayCount => (
         <Chip
           key={dayCount}

@@ -92,7 +92,7 @@ export function ShiftDay({ day, isToday }: ShiftDayProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  day: { paddingBottom: spacing.sm },
+  day: { paddingBottom: spacing.md },
   heading: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
   headingText: { rowGap: 0, paddingVertical: spacing.sm },
 });

@@ -44,11 +44,7 @@ export function OnlineList<Data, Item>({
       ListHeaderComponent={
         <Column style={styles.header}>
           {filters}
-          {query && (
-            <OnlineContent query={query} compact>
-              {renderSummary}
-            </OnlineContent>
-          )}
+          {query && <OnlineContent query={query}>{renderSummary}</OnlineContent>}
         </Column>
       }
       renderItem={({ item, index }) => (

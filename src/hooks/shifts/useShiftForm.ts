@@ -33,6 +33,7 @@ export interface ShiftFormState {
   setCancelled: Action<[boolean]>;
 }
 
+const END_TIME_ERROR = 'Choose an end time that differs from the start';
 const DEFAULT_TIMES = { startTime: '09:00', endTime: '17:00' };
 
 /** Edits `storedShift` as it was when the form opened, or creates a shift on `date`. */
@@ -40,7 +41,7 @@ export function useShiftForm(storedShift: Shift | undefined, date: string): Shif
   const navigation = useNavigation();
   const { org, site } = useWorkspace();
   const context = useWriteContext(org.id);
-  const { showSuccess } = useToast();
+  const { showSuccess, showError } = useToast();
   const newId = useNewId();
   const [shift] = useState(storedShift);
   const [initialValues] = useState<ShiftFormValues>(() =>
@@ -66,6 +67,8 @@ export function useShiftForm(storedShift: Shift | undefined, date: string): Shif
 
   const save = useAction(async () => {
     if (isEmpty) {
+      // On a small screen the field and its message can be out of view.
+      showError(END_TIME_ERROR);
       return;
     }
     await (shift
@@ -85,7 +88,7 @@ export function useShiftForm(storedShift: Shift | undefined, date: string): Shif
     values,
     changeValues: changes => setValues({ ...values, ...changes }),
     durationMs,
-    endTimeError: isEmpty ? 'Choose an end time that differs from the start' : undefined,
+    endTimeError: isEmpty ? END_TIME_ERROR : undefined,
     overlappingShift: isEmpty
       ? undefined
       : findOverlap({ ...assignment, id, cancelled: false }, nearbyShifts),
