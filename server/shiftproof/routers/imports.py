@@ -4,7 +4,7 @@ from fastapi import APIRouter, UploadFile
 
 from shiftproof.routers.dependencies import CallerDependency
 from shiftproof.schemas.imports import Workbook
-from shiftproof.services.spreadsheets import MAX_FILE_BYTES, read_sheets
+from shiftproof.services.spreadsheets.reader import MAX_FILE_BYTES, read_sheets
 
 router = APIRouter(prefix="/imports", tags=["imports"])
 

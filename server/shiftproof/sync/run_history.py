@@ -9,6 +9,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import ColumnElement, Text, cast, func, select
 from sqlalchemy.orm import Session
 
+from shiftproof.domain.periods import validate_period
 from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
 from shiftproof.models.audit import AuditEvent
 from shiftproof.models.media import Media
@@ -53,10 +54,7 @@ def read_run_history(
     session: Session, caller: Caller, site_id: UUID, from_date: date, to_date: date
 ) -> bytes:
     """Return a `RunHistoryResponse` as JSON. Both dates are included."""
-    day_count = (to_date - from_date).days + 1
-    if not 1 <= day_count <= MAX_HISTORY_DAY_COUNT:
-        message = f"fromDate to toDate must span 1 to {MAX_HISTORY_DAY_COUNT} days, got {day_count}"
-        raise ApiError(422, ErrorCode.INVALID_REQUEST, message)
+    validate_period(from_date, to_date, MAX_HISTORY_DAY_COUNT)
     require_site(session, caller, site_id)
 
     run_filters = (Run.site_id == site_id, Run.for_date.between(from_date, to_date))

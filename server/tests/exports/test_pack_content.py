@@ -85,6 +85,12 @@ def test_record_keeps_its_times_after_a_time_zone_change(due_run):
     assert "Completed 2 Mar 2026, 12:00 GMT" in export_text(due_run.member)
 
 
+def test_cover_names_the_earlier_time_zone(due_run):
+    edit_site(due_run.member, timezone="Asia/Tokyo")
+
+    assert "Europe/London, with days that started at 00:00" in export_text(due_run.member)
+
+
 def test_template_without_a_version_is_not_missed(old_site_admin):
     entry = create_template_entry(old_site_admin, updatedAt=NOON - timedelta(days=9))
     apply_entries(old_site_admin, [entry])

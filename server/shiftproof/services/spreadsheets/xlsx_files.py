@@ -1,99 +1,26 @@
-"""Reads CSV and XLSX files into rows of cells. The app decides what the columns mean."""
+"""Reads the visible sheets of an XLSX file, in bounded memory."""
 
-import csv
 import re
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
-from io import BytesIO, StringIO
+from io import BytesIO
 from math import isfinite
-from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile, is_zipfile
+from zipfile import ZIP_DEFLATED, ZIP_STORED, ZipFile
 
 from openpyxl import load_workbook
 from openpyxl.cell import Cell as WorksheetCell
 from openpyxl.cell import MergedCell
 from openpyxl.worksheet.worksheet import Worksheet
 
-from shiftproof.errors import ApiError, ErrorCode
-from shiftproof.schemas.imports import Sheet, SheetRow
+from shiftproof.schemas.imports import Sheet
+from shiftproof.services.spreadsheets.rows import Cell, collect_rows, create_size_error
 
-MAX_FILE_BYTES = 1_000_000
 MAX_UNZIPPED_BYTES = 10_000_000
-MAX_ROW_COUNT = 1000
-MAX_COLUMN_COUNT = 50
-# Excel's last row. Formatted blank rows can reach it.
-MAX_ROW_NUMBER = 1_048_576
 # These cover all sheets. A few bytes can stand for thousands of blank cells, or repeat a long text.
 MAX_CELL_COUNT = 2_000_000
 MAX_CHARACTER_COUNT = 10_000_000
-
-# In order of preference: labels and decimals hold commas, and seldom a tab or a semicolon.
-DELIMITERS = ("\t", ";", ",")
-# Text never holds this ASCII unit separator, so it reads a file as one column.
-NO_DELIMITER = "\x1f"
 ZERO_PADDED_FORMAT = re.compile(r"0{2,}")
 SHEET_DATA_TAG = re.compile(rb"<(\w+:)?sheetData\b")
-
-Cell = str | float
-
-
-def create_size_error(message: str) -> ApiError:
-    return ApiError(413, ErrorCode.IMPORT_TOO_LARGE, message)
-
-
-def collect_rows(records: Iterable[Sequence[Cell]]) -> list[SheetRow]:
-    """Number `records`, and drop blank ones and trailing blank cells."""
-    rows = []
-    for number, record in enumerate(records, start=1):
-        cells = [cell.strip() if isinstance(cell, str) else cell for cell in record]
-        while cells and cells[-1] == "":
-            cells.pop()
-        if cells:
-            rows.append(SheetRow(number=number, cells=cells))
-        if len(rows) > MAX_ROW_COUNT or number > MAX_ROW_NUMBER:
-            raise create_size_error(f"a sheet must have at most {MAX_ROW_COUNT} rows")
-        if len(cells) > MAX_COLUMN_COUNT:
-            raise create_size_error(f"row {number} has more than {MAX_COLUMN_COUNT} columns")
-    return rows
-
-
-def parse_csv(text: str, delimiter: str) -> tuple[list[list[str]], int | None]:
-    """Return the records before the first malformed one, and that one's row number."""
-    reader = csv.reader(
-        StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
-    )
-    records: list[list[str]] = []
-    try:
-        records.extend(reader)
-    except csv.Error:
-        return records, len(records) + 1
-    return records, None
-
-
-def count_split_records(text: str, delimiter: str) -> int:
-    """Return how many records `delimiter` splits, or 0 if it leaves most of them whole."""
-    records = [record for record in parse_csv(text, delimiter)[0] if any(record)]
-    split_count = sum(len(record) > 1 for record in records)
-    return split_count if 2 * split_count >= len(records) else 0
-
-
-def read_csv(content: bytes) -> Sheet:
-    try:
-        text = content.decode("utf-8-sig")
-    except UnicodeDecodeError as error:
-        raise ApiError(422, ErrorCode.IMPORT_NOT_UTF8, "file is not UTF-8 text") from error
-    split_counts = {NO_DELIMITER: 0} | {
-        candidate: count_split_records(text, candidate)
-        for candidate in DELIMITERS
-        if candidate in text
-    }
-    delimiter = max(split_counts, key=lambda candidate: split_counts[candidate])
-    records, malformed_row_number = parse_csv(text, delimiter)
-    return Sheet(
-        name="",
-        rows=collect_rows(records),
-        malformed_row_number=malformed_row_number,
-        uncalculated_row_number=None,
-    )
 
 
 def convert_cell(cell: WorksheetCell | MergedCell) -> Cell:
@@ -198,26 +125,4 @@ def read_xlsx(content: bytes) -> list[Sheet]:
                 ),
             )
             sheets.append(sheet)
-    return sheets
-
-
-def read_sheets(content: bytes) -> list[Sheet]:
-    """Return the sheets that have content."""
-    if len(content) > MAX_FILE_BYTES:
-        raise create_size_error(f"file must be at most {MAX_FILE_BYTES} bytes")
-    try:
-        sheets = read_xlsx(content) if is_zipfile(BytesIO(content)) else [read_csv(content)]
-    except ApiError:
-        raise
-    # openpyxl has no error type of its own: a damaged file raises whatever its parsers raise.
-    except Exception as error:
-        message = f"file is not a readable XLSX workbook: {type(error).__name__}"
-        raise ApiError(422, ErrorCode.IMPORT_UNREADABLE, message) from error
-    sheets = [
-        sheet
-        for sheet in sheets
-        if sheet.rows or sheet.malformed_row_number or sheet.uncalculated_row_number
-    ]
-    if not sheets:
-        raise ApiError(422, ErrorCode.IMPORT_EMPTY, "file has no rows")
     return sheets
