@@ -1,9 +1,11 @@
 """The requests to the OpenID Connect provider."""
 
 import logging
+import ssl
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
+from functools import cache
 
 import httpx2
 from authlib.common.errors import AuthlibBaseError
@@ -58,6 +60,12 @@ class Identity:
     display_name: str
 
 
+@cache
+def get_ssl_context() -> ssl.SSLContext:
+    """Authlib creates a client for each request, and each would load the CA certificates again."""
+    return httpx2.create_ssl_context()
+
+
 @contextmanager
 def connect_provider(settings: Settings) -> Iterator[OidcClient]:
     if settings.oidc_issuer is None:
@@ -74,6 +82,7 @@ def connect_provider(settings: Settings) -> Iterator[OidcClient]:
                 "redirect_uri": f"{settings.public_url}{CALLBACK_PATH}",
                 "code_challenge_method": "S256",
                 "timeout": PROVIDER_TIMEOUT_SECONDS,
+                "verify": get_ssl_context(),
             },
         )
     except PROVIDER_ERRORS as error:

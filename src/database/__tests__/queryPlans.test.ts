@@ -1,8 +1,8 @@
-import { SCREEN_QUERIES } from '../../../dev/testing/deviceHistory';
 import { listTableScans } from '../../../dev/testing/queryPlans';
+import { RECORD_QUERIES } from '../../../dev/testing/screenQueries';
 import { tasks } from '../schema/tasks';
 
-it.each(Object.entries(SCREEN_QUERIES))('reads %s without a table scan', async (_, query) => {
+it.each(Object.entries(RECORD_QUERIES))('reads %s without a table scan', async (_, query) => {
   expect(await listTableScans(query)).toEqual([]);
 });
 
