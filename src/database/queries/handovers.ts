@@ -142,7 +142,7 @@ export async function listFailedChecks(
     .innerJoin(responses, eq(responses.runId, runs.id))
     .where(
       and(
-        eq(runs.siteId, siteId),
+        eq(responses.siteId, siteId),
         eq(responses.result, 'fail'),
         between(responses.answeredAt, periodStart, createdAt),
       ),

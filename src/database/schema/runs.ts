@@ -47,7 +47,10 @@ export const responses = sqliteTable(
     answeredAt: text().notNull(),
     serverTime: text(),
   },
-  table => [index('responses_run_item').on(table.runId, table.itemId)],
+  table => [
+    index('responses_run_item').on(table.runId, table.itemId),
+    index('responses_site_result').on(table.siteId, table.result, table.answeredAt),
+  ],
 );
 
 export type Run = typeof runs.$inferSelect;

@@ -1,0 +1,1 @@
+CREATE INDEX `responses_site_result` ON `responses` (`siteId`,`result`,`answeredAt`);
