@@ -108,7 +108,11 @@ export const CHECKLIST_STEPS = {
       if (!stored?.items) {
         throw new StepSkippedError();
       }
-      const before = { settings: normalizeSettings(stored.template), items: stored.items };
+      const before = {
+        settings: normalizeSettings(stored.template),
+        items: stored.items,
+        versionId: stored.template.currentVersionId,
+      };
       const after = random.nextBoolean(0.5)
         ? { ...before, settings: { ...before.settings, name: text } }
         : { ...before, items: [...before.items, createItem({ label: text, critical: true })] };

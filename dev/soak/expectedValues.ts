@@ -22,10 +22,11 @@ const AUTHOR_FIELDS: Partial<Record<PushEntry['collection'], string>> = {
   templateVersions: 'createdBy',
 };
 
-/** The server corrects these times, and filters these lists. */
+/** The server corrects, filters or withholds these fields. */
 const ADJUSTED_FIELDS: Partial<Record<PushEntry['collection'], string[]>> = {
   handovers: ['createdAt', 'carriedTaskIds', 'incidentIds'],
   shifts: ['updatedAt'],
+  templateVersions: ['baseVersionId'],
 };
 
 function omitFields(fields: object, names: string[]): Fields {

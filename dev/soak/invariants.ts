@@ -98,8 +98,14 @@ async function checkEntries(
     }
     assert(outcome, `${description} is neither stored nor listed as failed`);
     if (outcome === 'superseded') {
-      const hasNotice = notices.some(notice => notice.entryId === entry.id);
+      const hasNotice = notices.some(
+        ({ entryId }) => device.writtenEntries.get(entryId)?.docId === entry.docId,
+      );
       assert(hasNotice, `${description} was superseded without a notice`);
+    }
+    if (documents.templateVersions.some(({ id, overridden }) => id === entry.docId && overridden)) {
+      const hasNotice = notices.some(({ entryId }) => entryId === entry.docId);
+      assert(hasNotice, `${description} was overridden without a notice`);
     }
     const isStored = documents[entry.collection].some(({ id }) => id === entry.docId);
     assert(isStored || deletedIds.has(entry.docId), `${description} left no document`);

@@ -5,8 +5,14 @@ import { SYNCED_TABLES } from '../../src/database/syncedTables';
 import { addComment } from '../../src/services/comments';
 import type { CapturedMedia } from '../../src/services/media/capture';
 import { requeueGroup } from '../../src/services/sync/queue';
-import { addTaskPhoto, changeTaskStatus, createTask, editTask } from '../../src/services/tasks';
-import type { Collection, Role } from '../../src/types/api';
+import {
+  addTaskPhoto,
+  changeTaskStatus,
+  createTask,
+  editTask,
+  takeTask,
+} from '../../src/services/tasks';
+import type { Collection, Role, Schemas } from '../../src/types/api';
 import { requestAs } from '../api/account';
 import { createDevice, type Device, photoContent } from './device';
 import { checkAgreement, syncUntilSettled } from './invariants';
@@ -75,6 +81,9 @@ describe('against the real server', () => {
       await changeTaskStatus(author.context, earlyTaskId, { status: 'done', locationFix: null });
       await server.restoreBackup();
 
+      await colleague.sync();
+      // The short cycle pushes before it pulls, so only the push can reveal the restore.
+      await author.sync({ isFull: false });
       await syncUntilSettled(tenant, [colleague, author]);
       documents = await pullEverything(tenant, tenant.admin);
     });
@@ -117,6 +126,28 @@ describe('against the real server', () => {
       await checkAgreement(tenant, author);
       await checkAgreement(tenant, colleague);
     });
+  });
+
+  it('tells the supervisor of a task that was done after a lost take', async () => {
+    const tenant = await createTenant(server);
+    const supervisor = await addDevice(tenant, 'supervisor', 'supervisor');
+    const taskId = await addTask(supervisor, 'Unassigned');
+    await supervisor.sync();
+    const worker = await addDevice(tenant, 'worker', 'worker');
+    await takeTask(worker.context, taskId);
+    await takeTask(supervisor.context, taskId);
+    await supervisor.sync();
+
+    await changeTaskStatus(worker.context, taskId, { status: 'done', locationFix: null });
+    await worker.sync();
+
+    const { notifications } = await requestAs<Schemas['NotificationList']>(supervisor.account, {
+      url: '/notifications',
+    });
+    assert.deepEqual(
+      notifications.map(({ kind }) => kind),
+      ['completion_lost'],
+    );
   });
 
   describe('after a change of role', () => {

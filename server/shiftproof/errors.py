@@ -76,7 +76,6 @@ class ErrorCode(StrEnum):
     # Tasks and handover
     INVALID_STATUS_TRANSITION = auto()
     TASK_PHOTO_REQUIRED = auto()
-    TASK_ALREADY_ASSIGNED = auto()
     ASSIGNEE_UNAVAILABLE = auto()
 
 

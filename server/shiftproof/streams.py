@@ -41,6 +41,7 @@ NOTIFY_LISTENERS = select(
 class StreamWriter:
     def __init__(self, session: Session, stream: Stream, inserts_in_bulk: bool) -> None:
         self.session = session
+        self.stream = stream
         self.org_id = stream.org_id
         self.site_id = None if stream.id == stream.org_id else stream.id
         self.stream_id = stream.id

@@ -87,7 +87,7 @@ def test_carried_task_is_taken_once(tenant, clock_out):
         for member in (tenant.colleague, tenant.worker)
     ]
 
-    assert outcomes == [["applied"], ["task_already_assigned"]]
+    assert outcomes == [["applied"], ["superseded"]]
 
 
 def test_handover_dated_in_the_future_does_not_outrank_a_later_reassignment(tenant, clock_out):
@@ -99,7 +99,7 @@ def test_handover_dated_in_the_future_does_not_outrank_a_later_reassignment(tena
 
     outcomes = push_entries(tenant.colleague, [create_claim(tenant.colleague, task_id)])
 
-    assert outcomes == ["task_already_assigned"]
+    assert outcomes == ["superseded"]
 
 
 def test_worker_cannot_take_a_finished_task(tenant):

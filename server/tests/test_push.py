@@ -188,3 +188,17 @@ def test_new_epoch_resets_every_cursor(database_url, tenant):
     rotate_epochs(database_url)
 
     assert pull_page(tenant.worker, cursor)["reset"] == "epoch"
+
+
+def test_push_with_a_cursor_from_before_a_restore_stores_nothing(database_url, tenant):
+    cursor = pull_page(tenant.supervisor)["cursor"]
+    rotate_epochs(database_url)
+
+    response = send_push(tenant.supervisor, [create_task_entry()], cursor=cursor)
+
+    assert response.json()["reset"] == "epoch"
+    assert pull_documents(tenant.supervisor, "tasks") == []
+
+
+def test_push_with_an_invalid_cursor_is_applied(tenant):
+    assert push_entries(tenant.supervisor, [create_task_entry()], cursor="!") == ["applied"]

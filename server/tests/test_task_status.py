@@ -12,6 +12,7 @@ from tests.support.entries import (
     get_past_time,
     push_task,
 )
+from tests.support.notifications import list_kinds
 from tests.support.rows import RowFactory, store_rows
 from tests.support.sync import apply_entries, pull_documents, push_entries
 from tests.support.time_entries import create_location_fix
@@ -63,6 +64,25 @@ def test_move_by_another_worker_is_forbidden(tenant, task_id):
     move = create_move(task_id, "open", "in_progress")
 
     assert push_entries(tenant.colleague, [move]) == ["forbidden"]
+
+
+def test_moves_after_a_lost_take_are_superseded(tenant, task_id):
+    take = create_task_edit(task_id, {"assigneeId": tenant.colleague.user_id})
+    moves = create_completion_moves(task_id, isAssignee=True)
+
+    assert push_entries(tenant.colleague, [take, *moves]) == ["superseded"] * 3
+
+
+def test_claim_to_be_the_assignee_moves_nothing(tenant, task_id):
+    push_entries(tenant.colleague, create_completion_moves(task_id, isAssignee=True))
+
+    assert pull_task(tenant)["status"] == "open"
+
+
+def test_completion_after_a_lost_take_notifies_the_supervisor(tenant, task_id):
+    push_entries(tenant.colleague, create_completion_moves(task_id, isAssignee=True))
+
+    assert list_kinds(tenant.supervisor) == ["completion_lost"]
 
 
 def test_move_outside_the_table_is_rejected(tenant, task_id):

@@ -65,7 +65,7 @@ def test_worker_cannot_take_a_colleagues_task(tenant):
 
     edit = create_task_edit(task_id, {"assigneeId": tenant.worker.user_id})
 
-    assert push_entries(tenant.worker, [edit]) == ["task_already_assigned"]
+    assert push_entries(tenant.worker, [edit]) == ["superseded"]
 
 
 def test_worker_cannot_edit_other_fields(tenant, task_id):

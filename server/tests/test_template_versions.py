@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from shiftproof.models.templates import Template, TemplateVersion
-from tests.support.sync import apply_entries, push_entries
+from tests.support.sync import apply_entries, pull_documents, push_entries
 from tests.support.templates import create_item, create_template, create_version_entry
 
 
@@ -30,6 +30,60 @@ def test_older_version_that_arrives_late_is_stored_but_not_current(tenant, templ
 
     assert session.get(TemplateVersion, entry["docId"]).number == 2
     assert str(session.get(Template, template.id).current_version_id) == template.version_id
+
+
+def publish_version(member, template, base_id, **overrides):
+    """Return the new version's id."""
+    entry = create_version_entry(template.id, [create_item()], baseVersionId=base_id, **overrides)
+    apply_entries(member, [entry])
+    return entry["docId"]
+
+
+def list_overridden_ids(tenant):
+    versions = pull_documents(tenant.admin, "templateVersions")
+    return [version["id"] for version in versions if version["overridden"]]
+
+
+def test_consecutive_versions_override_nothing(tenant, template):
+    first_id = publish_version(tenant.admin, template, template.version_id)
+
+    publish_version(tenant.supervisor, template, first_id)
+
+    assert list_overridden_ids(tenant) == []
+
+
+def test_later_concurrent_version_overrides_the_current_one(tenant, template):
+    first_id = publish_version(tenant.admin, template, template.version_id)
+
+    publish_version(tenant.supervisor, template, template.version_id)
+
+    assert list_overridden_ids(tenant) == [first_id]
+
+
+def test_earlier_concurrent_version_is_overridden_on_arrival(tenant, template):
+    earlier_time = datetime.now(UTC)
+    publish_version(tenant.admin, template, template.version_id)
+
+    late_id = publish_version(
+        tenant.supervisor, template, template.version_id, createdAt=earlier_time
+    )
+
+    assert list_overridden_ids(tenant) == [late_id]
+
+
+def test_base_of_the_current_version_is_no_longer_overridden(tenant, template):
+    first_id = publish_version(tenant.admin, template, template.version_id)
+    second_id = publish_version(tenant.supervisor, template, template.version_id)
+
+    publish_version(tenant.admin, template, first_id)
+
+    assert list_overridden_ids(tenant) == [second_id]
+
+
+def test_version_whose_base_was_discarded_overrides_nothing(tenant, template):
+    publish_version(tenant.admin, template, uuid4())
+
+    assert list_overridden_ids(tenant) == []
 
 
 def test_version_from_a_slow_clock_becomes_current(tenant, template, session):

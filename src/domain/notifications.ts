@@ -68,8 +68,8 @@ export function describeNotification(item: NotificationItem, format: TimeFormat)
       return { title: 'A critical check failed', body };
     case 'completion_lost':
       return {
-        title: 'Task was already closed',
-        body: `${actor} marked “${body}” done too late. Photos and comments were kept.`,
+        title: 'Completion not recorded',
+        body: `${actor} marked “${body}” done, but it was already closed or someone else had it. Photos and comments were kept.`,
       };
     case 'late_failure':
       return { title: 'A check failed after its task was closed', body };

@@ -166,6 +166,7 @@ export function changeTaskStatus(
         action: 'changeStatus',
         ...move,
         changedAt,
+        isAssignee: task.assigneeId === context.userId,
         locationFix: move.status === 'done' ? locationFix : null,
       });
     }

@@ -16,9 +16,15 @@ export interface TemplateDraft {
   items: TemplateItem[];
 }
 
+/** What the editor opened with. */
+export interface OpenedTemplate extends TemplateDraft {
+  /** The version whose items the user edited. */
+  versionId: string | null;
+}
+
 const COPY_SUFFIX = ' (copy)';
 
-function getQueueLabel(name: string): string {
+export function getTemplateLabel(name: string): string {
   return `Template: ${name}`;
 }
 
@@ -35,6 +41,7 @@ async function publishVersion(
   context: WriteContext,
   template: Pick<Template, 'id' | 'name' | 'version'>,
   items: TemplateItem[],
+  baseVersionId: string | null,
 ): Promise<void> {
   const id = uuidV4();
   const number = template.version + 1;
@@ -51,9 +58,9 @@ async function publishVersion(
     collection: 'templateVersions',
     docId: id,
     siteId: null,
-    payload: { action: 'create', ...fields },
+    payload: { action: 'create', ...fields, baseVersionId },
     parentIds: [template.id],
-    label: getQueueLabel(template.name),
+    label: getTemplateLabel(template.name),
   });
 }
 
@@ -79,7 +86,7 @@ async function saveSettings(
     siteId: null,
     payload: { action: 'edit', changes, updatedAt },
     parentIds: changes.siteIds,
-    label: getQueueLabel(settings.name),
+    label: getTemplateLabel(settings.name),
   });
 }
 
@@ -110,9 +117,9 @@ export function createTemplate(
       siteId: null,
       payload: { action: 'create', ...settings, updatedAt: now },
       parentIds: settings.siteIds,
-      label: getQueueLabel(settings.name),
+      label: getTemplateLabel(settings.name),
     });
-    await publishVersion(transaction, context, template, items);
+    await publishVersion(transaction, context, template, items, null);
   });
 }
 
@@ -123,11 +130,11 @@ export function createTemplate(
 export function editTemplate(
   context: WriteContext,
   templateId: string,
-  before: TemplateDraft,
+  before: OpenedTemplate,
   after: TemplateDraft,
 ): Promise<void> {
   const changes = getChangedFields(before.settings, after.settings);
-  const changedItems = getChangedFields(before, after).items;
+  const changedItems = getChangedFields<TemplateDraft>(before, after).items;
   return context.database.write(async transaction => {
     const stored = await findTemplateWithItems(transaction, templateId);
     if (!stored) {
@@ -139,7 +146,8 @@ export function editTemplate(
     if (changes.name || changedItems) {
       const template = { ...stored.template, ...changes };
       const items = changedItems ?? stored.items ?? after.items;
-      await publishVersion(transaction, context, template, items);
+      const baseVersionId = changedItems ? before.versionId : template.currentVersionId;
+      await publishVersion(transaction, context, template, items, baseVersionId);
     }
   });
 }

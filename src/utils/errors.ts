@@ -11,6 +11,7 @@ export const TRANSPORT_ERROR_CODES = [
 export type TransportErrorCode = (typeof TRANSPORT_ERROR_CODES)[number];
 
 type DeviceErrorCode =
+  | 'task_already_assigned'
   | 'server_not_found'
   | 'camera_denied'
   | 'camera_unavailable'

@@ -76,6 +76,10 @@ export class DocumentStore {
     return () => Object.assign(this, { version, records, outcomes, epoch: this.epoch + 1 });
   }
 
+  predatesRestore(cursor: string): boolean {
+    return !cursor.startsWith(`${this.epoch}:`);
+  }
+
   apply(entry: PushEntry, author: Author): Schemas['EntryOutcome'] {
     const outcome = this.outcomes.get(entry.id) ?? this.applyOnce(entry, author);
     this.outcomes.set(entry.id, outcome);

@@ -94,6 +94,10 @@ export class StandInApi {
     if (!this.canAccess(me, request.orgId, request.siteId)) {
       return createRefusal(403, 'forbidden');
     }
+    if (request.cursor && this.store.predatesRestore(request.cursor)) {
+      const body = { results: [], documents: {}, reset: 'epoch', serverTime: this.getTime() };
+      return { status: 200, body };
+    }
     const results = request.entries.map((entry): Schemas['EntryResult'] => {
       const code = this.findRejection(entry);
       return code

@@ -56,8 +56,12 @@ class TemplateVersion(SyncedRow):
     items: Mapped[list[JsonObject]]
     created_by: Mapped[UUID]
     created_at: Mapped[datetime]
+    # The version that the author edited. None for the first.
+    base_version_id: Mapped[UUID | None]
+    # True when the current version is neither this one nor based on it, directly or indirectly.
+    overridden: Mapped[bool] = mapped_column(default=False, server_default="false")
 
     @cached_property
     def items_by_id(self) -> dict[UUID, TemplateItem]:
-        """The parsed items, in display order. A version never changes, so this is cached."""
+        """The parsed items, in display order. A version's items never change, so this is cached."""
         return {item.id: item for item in map(TemplateItem.model_validate, self.items)}

@@ -106,6 +106,9 @@ class PushRequest(ApiModel):
     org_id: UUID
     site_id: UUID | None = None
     device_time: Instant
+    cursor: str | None = Field(
+        default=None, description="The stream's pull cursor, by which a restore is detected."
+    )
     # The engine validates each entry by itself, so that an invalid one cannot fail the request.
     entries: list[SkipValidation[PushEntry]] = Field(max_length=MAX_PUSH_ENTRY_COUNT)
 
@@ -127,6 +130,10 @@ class PushResponse(ApiModel):
     documents: DocumentSet = Field(
         description="The server's copy of each document that an entry names, if the caller may "
         "read it. It differs from what was sent by its derived fields and by lost conflicts."
+    )
+    reset: Literal["epoch"] | None = Field(
+        default=None,
+        description="`epoch` when the cursor predates a restore. No entry was then processed.",
     )
     server_time: Instant
 

@@ -71,6 +71,11 @@ class TaskStatusChange(ApiModel):
     from_status: TaskStatus
     status: TaskStatus
     changed_at: Instant
+    is_assignee: bool = Field(
+        default=False,
+        description="True when the device showed the caller as the assignee. If the server "
+        "disagrees, the move has lost a conflict and is superseded instead of forbidden.",
+    )
     location_fix: LocationFix | None
 
 

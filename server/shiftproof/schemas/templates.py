@@ -105,10 +105,14 @@ class TemplateVersionFields(ApiModel):
 class TemplateVersionDocument(TemplateVersionFields, Document):
     number: int
     created_by: UUID
+    overridden: bool = Field(description="True when a concurrent edit was kept instead of it.")
 
 
 class TemplateVersionCreate(TemplateVersionFields):
     action: Literal["create"]
+    base_version_id: UUID | None = Field(
+        default=None, description="The version that was edited. The default is the current one."
+    )
 
 
 class TemplateVersionEntry(Entry):

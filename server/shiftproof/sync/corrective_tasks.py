@@ -5,17 +5,19 @@ from dataclasses import asdict
 from datetime import datetime
 from uuid import UUID
 
-from shiftproof.domain.enums import NotificationKind, TaskSource, TaskStatus
+from shiftproof.domain.enums import NotificationKind, RunStatus, TaskSource, TaskStatus
 from shiftproof.domain.run_results import (
     CorrectiveTaskPlan,
     GradedAnswer,
     is_critical_failure,
     plan_corrective_tasks,
 )
-from shiftproof.models.runs import Run
+from shiftproof.domain.task_status import FINAL_STATUSES
+from shiftproof.models.runs import ItemResponse, Run
 from shiftproof.models.tasks import Task
 from shiftproof.notifications import Audience
 from shiftproof.schemas.base import Entry
+from shiftproof.schemas.templates import TemplateItem
 from shiftproof.sync.context import PushContext
 
 
@@ -69,11 +71,36 @@ def create_corrective_tasks(
             create_task(context, entry, run, plan, ended_at)
 
 
-def report_late_failure(context: PushContext, run: Run, answer: GradedAnswer) -> None:
-    """Tell the supervisors of a failed critical answer whose corrective task is already closed."""
-    if not is_critical_failure(answer):
-        return
-    for task in context.rows.list_by(Task, Task.source_run_id, run.id):
-        is_closed = task.status in (TaskStatus.DONE, TaskStatus.CANCELLED)
-        if task.source_item_id == answer.item.id and is_closed:
+def list_closed_tasks(context: PushContext, run: Run, item: TemplateItem) -> list[Task]:
+    return [
+        task
+        for task in context.rows.list_by(Task, Task.source_run_id, run.id)
+        if task.source_item_id == item.id and task.status in FINAL_STATUSES
+    ]
+
+
+def defer_failure_handling(
+    context: PushContext,
+    entry: Entry,
+    response: ItemResponse,
+    item: TemplateItem,
+    *,
+    has_changed: bool,
+) -> None:
+    """Act on a failed critical answer, unless a later entry of the batch corrects it.
+
+    A run that has ended gets the item's task. If that task is closed, the supervisors are notified.
+    """
+    run = context.rows.get(Run, response.run_id)
+    closed_tasks = list_closed_tasks(context, run, item) if has_changed else []
+
+    def handle_failure() -> None:
+        answer = GradedAnswer(item, response.result, response.note)
+        if not is_critical_failure(answer):
+            return
+        for task in closed_tasks:
             context.notify(NotificationKind.LATE_FAILURE, task, [Audience.SUPERVISORS])
+        if run.status is not RunStatus.IN_PROGRESS:
+            create_corrective_tasks(context, entry, run, [answer], response.answered_at)
+
+    context.defer_action(run.id, handle_failure)

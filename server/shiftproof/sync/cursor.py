@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import BaseModel, Field
 
 from shiftproof.errors import ApiError, ErrorCode
+from shiftproof.models.streams import Stream
 from shiftproof.schemas.base import Instant
 
 
@@ -22,6 +23,9 @@ class Cursor(BaseModel):
     # The device has every readable change up to this `sync_version`.
     version: int = Field(ge=0)
     first_pull: FirstPull | None
+
+    def predates_restore(self, stream: Stream) -> bool:
+        return self.epoch != stream.epoch or self.version > stream.version
 
 
 def encode_cursor(cursor: Cursor) -> str:

@@ -59,7 +59,7 @@ class StreamReader:
         )
 
     def find_reset_reason(self, cursor: Cursor) -> Literal["access", "epoch"] | None:
-        if cursor.epoch != self.stream.epoch or cursor.version > self.stream.version:
+        if cursor.predates_restore(self.stream):
             return "epoch"
         if cursor.access_version != self.caller.access_version:
             return "access"

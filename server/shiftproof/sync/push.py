@@ -16,7 +16,7 @@ from shiftproof.bulk_inserts import insert_records
 from shiftproof.domain.enums import EntryOutcome
 from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.models.base import SyncedRow
-from shiftproof.models.streams import AppliedEntry
+from shiftproof.models.streams import AppliedEntry, Stream
 from shiftproof.schemas.sync import (
     DocumentSet,
     EntryError,
@@ -30,6 +30,7 @@ from shiftproof.services.tenancy import Caller
 from shiftproof.streams import write_stream
 from shiftproof.sync.cache import RowCache, match_ids
 from shiftproof.sync.context import Handler, PushContext
+from shiftproof.sync.cursor import decode_cursor
 from shiftproof.sync.documents import encode_response, read_documents
 from shiftproof.sync.registry import ORG_STREAM_HANDLERS, SITE_STREAM_HANDLERS
 from shiftproof.validation import describe_validation_errors
@@ -126,6 +127,8 @@ def apply_entries(
                 continue
             new_outcomes[entry.id] = outcome
         results.append(EntryResult(entry_id=str(entry.id), outcome=outcome, error=None))
+    for doc_id in list(context.deferred_actions):
+        context.run_deferred_actions(doc_id)
     store_outcomes(context, new_outcomes)
     return results
 
@@ -159,6 +162,14 @@ def list_doc_ids(
     return doc_ids
 
 
+def has_missed_restore(request: PushRequest, stream: Stream) -> bool:
+    try:
+        return request.cursor is not None and decode_cursor(request.cursor).predates_restore(stream)
+    except ApiError:
+        # An invalid cursor is no reason to refuse the entries. The next pull replaces it.
+        return False
+
+
 def push_entries(session: Session, caller: Caller, request: PushRequest) -> bytes:
     """Apply the request's entries, commit, and return a `PushResponse` as JSON."""
     # The skew is measured before the stream lock, whose wait is not a clock error.
@@ -170,6 +181,12 @@ def push_entries(session: Session, caller: Caller, request: PushRequest) -> byte
     parsed_entries = [parse_entry(raw_entry, handlers) for raw_entry in request.entries]
 
     with write_stream(session, caller.org_id, request.site_id, inserts_in_bulk=True) as writer:
+        # The entries that the backup missed must be resent before these.
+        if has_missed_restore(request, writer.stream):
+            response = PushResponse(
+                results=[], documents=DocumentSet(), reset="epoch", server_time=server_time
+            )
+            return encode_response(response, {})
         context = PushContext(
             caller=caller,
             writer=writer,

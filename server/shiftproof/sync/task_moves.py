@@ -59,25 +59,34 @@ def record_completion(context: PushContext, task: Task, move: TaskStatusChange) 
         task.lat, task.lng = move.location_fix.lat, move.location_fix.lng
 
 
+def supersede_move(context: PushContext, task: Task, move: TaskStatusChange) -> EntryOutcome:
+    if move.status is TaskStatus.DONE and task.completed_by != context.caller.user_id:
+        recipients = (context.caller.user_id, Audience.SUPERVISORS)
+        context.notify(NotificationKind.COMPLETION_LOST, task, recipients)
+    return EntryOutcome.SUPERSEDED
+
+
 def move_task(context: PushContext, entry: TaskEntry, move: TaskStatusChange) -> EntryOutcome:
     task = context.rows.get(Task, entry.doc_id)
     moved_at = context.correct_time(entry, move.changed_at)
     is_manager = context.caller.is_manager
     is_assignee = not is_manager and was_assignee(context, entry, task, moved_at)
-    if not can_request_status(move.status, is_manager=is_manager, is_assignee=is_assignee):
+    if not can_request_status(
+        move.status, is_manager=is_manager, is_assignee=is_assignee or move.is_assignee
+    ):
         raise ForbiddenError(f"the caller may not move task {task.id} to status {move.status}")
     if not is_move_allowed(move.from_status, move.status):
         message = f"status cannot move from {move.from_status} to {move.status}"
         raise ApiError(422, ErrorCode.INVALID_STATUS_TRANSITION, message)
+    if not (is_manager or is_assignee):
+        # Only the device considered the caller the assignee, for example after a superseded take.
+        return supersede_move(context, task, move)
 
     tolerance = MAX_CORRECTION_ERROR if move.from_status is task.status else timedelta()
     is_later = moved_at + tolerance >= task.status_updated_at
     statuses = merge_status_move(task.status, move.from_status, move.status, is_later=is_later)
     if statuses is None:
-        if move.status is TaskStatus.DONE and task.completed_by != context.caller.user_id:
-            recipients = (context.caller.user_id, Audience.SUPERVISORS)
-            context.notify(NotificationKind.COMPLETION_LOST, task, recipients)
-        return EntryOutcome.SUPERSEDED
+        return supersede_move(context, task, move)
     if move.status is TaskStatus.DONE:
         check_photo_evidence(context, task)
         record_completion(context, task, move)

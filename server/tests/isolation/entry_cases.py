@@ -182,6 +182,9 @@ ORG_CASES = {
         create_version_entry(own.push_template().id, [create_item()]),
         target.push_template().version_id,
     ),
+    "templateVersions baseVersionId": lambda own, target: create_version_entry(
+        own.push_template().id, [create_item()], baseVersionId=target.push_template().version_id
+    ),
     "shifts userId": lambda own, target: create_shift_entry(target.member.user_id),
     "shifts changes.userId": lambda own, target: create_edit_entry(
         "shifts", own.push_shift(), userId=target.member.user_id

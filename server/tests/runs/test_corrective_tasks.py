@@ -1,7 +1,11 @@
 from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime, timedelta
+from uuid import UUID
 
-from tests.support.sync import apply_entries, create_entry, pull_documents, push_entries
+from shiftproof.domain.ids import derive_corrective_task_id
+from tests.support.entries import create_comment_entry, create_move
+from tests.support.notifications import list_kinds
+from tests.support.sync import apply_entries, pull_documents, push_entries
 
 
 def test_failed_critical_item_creates_a_high_priority_task_linked_to_the_run(tenant, run):
@@ -82,17 +86,47 @@ def test_colleague_failure_after_completion_creates_the_task(tenant, run, collea
     assert len(pull_documents(tenant.supervisor, "tasks")) == 1
 
 
+def test_failure_corrected_offline_creates_no_task(tenant, run, colleague_run):
+    apply_entries(tenant.worker, run.create_completed_run(4))
+    answers = [colleague_run.create_answer(0, 8), colleague_run.create_answer(0, 3)]
+
+    apply_entries(tenant.colleague, answers)
+
+    assert pull_documents(tenant.supervisor, "tasks") == []
+
+
+def test_failure_whose_correction_is_rejected_creates_the_task(tenant, run, colleague_run):
+    apply_entries(tenant.worker, run.create_completed_run(4))
+    answers = [colleague_run.create_answer(0, 8), colleague_run.create_answer(0, "three")]
+
+    push_entries(tenant.colleague, answers)
+
+    assert len(pull_documents(tenant.supervisor, "tasks")) == 1
+
+
+def test_task_of_a_superseded_completion_exists_for_the_next_entry(tenant, run, colleague_run):
+    apply_entries(tenant.worker, run.create_completed_run(4))
+    task_id = derive_corrective_task_id(run.run_id, UUID(run.template.items[0]["id"]))
+    entries = [*colleague_run.create_completed_run(8), create_comment_entry(task_id)]
+
+    assert push_entries(tenant.colleague, entries)[-1] == "applied"
+
+
+def test_failure_corrected_offline_is_not_reported_as_late(tenant, run, colleague_run):
+    apply_entries(tenant.worker, run.create_completed_run(9.5))
+    [task] = pull_documents(tenant.supervisor, "tasks")
+    apply_entries(tenant.supervisor, [create_move(task["id"], "open", "cancelled")])
+    answers = [colleague_run.create_answer(0, 8), colleague_run.create_answer(0, 3)]
+
+    apply_entries(tenant.colleague, answers)
+
+    assert "late_failure" not in list_kinds(tenant.supervisor)
+
+
 def test_repeated_completion_does_not_reopen_a_closed_task(tenant, run):
     apply_entries(tenant.worker, run.create_completed_run(9.5))
     [task] = pull_documents(tenant.supervisor, "tasks")
-    cancellation = {
-        "action": "changeStatus",
-        "fromStatus": "open",
-        "status": "cancelled",
-        "changedAt": run.instant,
-        "locationFix": None,
-    }
-    apply_entries(tenant.supervisor, [create_entry("tasks", cancellation, task["id"])])
+    apply_entries(tenant.supervisor, [create_move(task["id"], "open", "cancelled")])
 
     push_entries(tenant.worker, run.create_completed_run(9.5))
 

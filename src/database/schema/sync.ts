@@ -53,6 +53,7 @@ export const heldDocuments = sqliteTable('held_documents', {
 
 /** Entries that lost a conflict, listed until their author dismisses them. */
 export const syncNotices = sqliteTable('sync_notices', {
+  /** For an overridden template version, the id of that version. */
   entryId: text().primaryKey(),
   siteId: text(),
   collection: text().$type<PushEntry['collection']>().notNull(),

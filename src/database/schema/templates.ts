@@ -29,6 +29,7 @@ export const templateVersions = sqliteTable('template_versions', {
   items: text({ mode: 'json' }).$type<TemplateItem[]>().notNull(),
   createdBy: text().notNull(),
   createdAt: text().notNull(),
+  overridden: integer({ mode: 'boolean' }).notNull().default(false),
 });
 
 export type Template = typeof templates.$inferSelect;

@@ -1,6 +1,6 @@
 import { discardGroup } from '../../services/sync/discard';
+import { dismissNotice } from '../../services/sync/notices';
 import {
-  dismissNotice,
   type QueueGroup,
   readSyncQueue,
   requeueGroup,

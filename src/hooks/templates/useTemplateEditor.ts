@@ -35,6 +35,8 @@ export type OpenForm = { name: 'templateItem'; item: OpenItem } | { name: 'itemI
 interface TemplateChanges {
   settings: Partial<TemplateSettings> | null;
   items: TemplateItem[] | null;
+  /** The version from which `items` were edited. */
+  versionId: string | null;
   openForm: OpenForm | null;
 }
 
@@ -71,6 +73,7 @@ export function useTemplateEditor(
     items: storedItems,
   }));
   const [items, setItems] = useState(storedItems);
+  const [versionId, setVersionId] = useState(template?.currentVersionId ?? null);
   const [openForm, setOpenForm] = useState<OpenForm | null>(null);
   // Only Details shows that a template is inactive, and a copy needs its name changed there.
   const [tab, setTab] = useState<TemplateEditorTab>(template?.active ? 'items' : 'details');
@@ -83,6 +86,7 @@ export function useTemplateEditor(
   const changes: TemplateChanges = {
     settings: settingsSource.changes,
     items: items === initialDraft.items ? null : items,
+    versionId: items === initialDraft.items ? null : versionId,
     openForm,
   };
   const draftId = template?.id ?? org.id;
@@ -91,6 +95,7 @@ export function useTemplateEditor(
     restore: draft => {
       settingsSource.restore(draft.settings ?? {});
       setItems(draft.items ?? initialDraft.items);
+      setVersionId(draft.versionId ?? versionId);
       setOpenForm(draft.openForm);
     },
   });
@@ -117,7 +122,7 @@ export function useTemplateEditor(
       return;
     }
     if (template) {
-      await editTemplate(context, template.id, initialDraft, { settings, items });
+      await editTemplate(context, template.id, { ...initialDraft, versionId }, { settings, items });
     } else {
       await createTemplate(context, newTemplateId, { settings, items });
     }

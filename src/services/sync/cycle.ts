@@ -11,13 +11,14 @@ import {
   type SyncContext,
   writeAndRemoveFiles,
 } from './context';
+import { markSitesLoaded } from './cursors';
 import { selectSendableEntries } from './dependencies';
 import { requeueResentEntries } from './epoch';
 import { recordAttempt, requeueAfterOutage } from './outboxState';
 import { pruneHistory } from './prune';
 import { pullStream } from './pull';
 import { createOutboxDrain } from './push';
-import { listUnsentSites, markSitesLoaded, updateSubscriptions } from './subscriptions';
+import { listUnsentSites, updateSubscriptions } from './subscriptions';
 
 export interface CycleOptions {
   getActiveSite(): StreamAddress | null;
@@ -43,11 +44,16 @@ export function createSyncCycle(context: SyncContext, options: CycleOptions): Sy
   let streams: StreamAddress[] = [];
   let isAllStale = true;
 
+  function markStreamsStale(): void {
+    streams.forEach(stream => staleStreamIds.add(getStreamId(stream)));
+  }
+
   const drainOutbox = createOutboxDrain(context, {
     onPushed(stream, supersededEntries) {
       staleStreamIds.add(getStreamId(stream));
       supersededEntries.forEach(entry => options.onEntrySuperseded(entry));
     },
+    onNewEpoch: markStreamsStale,
   });
 
   async function requestMe(countsAsAttempt: boolean): Promise<Schemas['Me']> {
@@ -79,7 +85,7 @@ export function createSyncCycle(context: SyncContext, options: CycleOptions): Sy
       await requeueAfterOutage(transaction.connection);
       return updateSubscriptions(transaction, me.memberships, options.getActiveSite());
     });
-    streams.forEach(stream => staleStreamIds.add(getStreamId(stream)));
+    markStreamsStale();
   }
 
   async function pushEntries(countsAsAttempt: boolean): Promise<void> {
@@ -95,7 +101,7 @@ export function createSyncCycle(context: SyncContext, options: CycleOptions): Sy
       return;
     }
     if ((await pullStream(context, stream)) === 'newEpoch') {
-      streams.forEach(other => staleStreamIds.add(getStreamId(other)));
+      markStreamsStale();
       await pushEntries(false);
       await pullIfStale(stream);
     }
@@ -112,7 +118,7 @@ export function createSyncCycle(context: SyncContext, options: CycleOptions): Sy
       await refreshSubscriptions(countsAsAttempt);
     }
     await database.write(requeueResentEntries);
-    // A pull reveals a restore, after which the resent entries must precede the unsent ones.
+    // A push reveals a restore only if its stream has a cursor, so the organisations are pulled first.
     const orgStreams = isFull ? streams.filter(stream => !stream.siteId) : [];
     await runIndependentSteps([
       ...orgStreams.map(stream => () => pullIfStale(stream)),

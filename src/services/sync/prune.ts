@@ -13,10 +13,10 @@ import { comments, tasks } from '../../database/schema/tasks';
 import { matchStream, SYNCED_TABLES, type SyncedTable } from '../../database/syncedTables';
 import type { Collection } from '../../types/api';
 import type { SyncTransaction } from './context';
+import { listStoredStreams } from './cursors';
 import { deleteRows } from './documents';
 import { LAST_SERVER_CONTACT_KEY } from './enqueue';
 import { deleteExpiredSentEntries } from './epoch';
-import { listStoredStreams } from './subscriptions';
 
 const LAST_PRUNE_KEY = 'lastPrunedAt';
 

@@ -1,9 +1,6 @@
-import { eq } from 'drizzle-orm';
-import type { Connection } from '../../database/client';
 import { saveLocalValue } from '../../database/queries/localValues';
 import { listUnsentDocIds } from '../../database/queries/outbox';
-import { type StreamCursor, streamCursors } from '../../database/schema/sync';
-import { COLLECTIONS, getStreamId, type StreamAddress } from '../../database/syncedTables';
+import { COLLECTIONS, type StreamAddress } from '../../database/syncedTables';
 import type { Schemas } from '../../types/api';
 import { RefusalError } from '../../utils/errors';
 import {
@@ -12,10 +9,12 @@ import {
   type SyncTransaction,
   writeAndRemoveFiles,
 } from './context';
+import { findCursor, saveCursor } from './cursors';
 import { listDerivedTasks } from './derivedRows';
 import { deleteRows, storeDeletions, storeDocuments } from './documents';
 import { LAST_SERVER_CONTACT_KEY } from './enqueue';
 import { startNewEpoch } from './epoch';
+import { reportOverriddenVersions } from './notices';
 import { deleteStream, deleteStreamRows } from './streamRows';
 
 type Page = Schemas['PullResponse'];
@@ -32,38 +31,15 @@ function requestPage(context: SyncContext, stream: StreamAddress, cursor: string
   );
 }
 
-function findCursor(
-  context: SyncContext,
-  stream: StreamAddress,
-): Promise<StreamCursor | undefined> {
-  return context.database.read(connection =>
-    connection
-      .select()
-      .from(streamCursors)
-      .where(eq(streamCursors.streamId, getStreamId(stream)))
-      .get(),
-  );
-}
-
-async function saveCursor(
-  connection: Connection,
-  stream: StreamAddress,
-  changes: Pick<StreamCursor, 'cursor'> & Partial<StreamCursor>,
-): Promise<void> {
-  await connection
-    .insert(streamCursors)
-    .values({ streamId: getStreamId(stream), orgId: stream.orgId, isLoaded: false, ...changes })
-    .onConflictDoUpdate({ target: streamCursors.streamId, set: changes });
-}
-
-function voidCursor(context: SyncContext, stream: StreamAddress): Promise<void> {
+function clearCursor(context: SyncContext, stream: StreamAddress): Promise<void> {
   return context.database.write(connection =>
     saveCursor(connection, stream, { cursor: '', needsReload: true }),
   );
 }
 
-async function storePage(transaction: SyncTransaction, page: Page): Promise<void> {
+async function storePage(transaction: SyncTransaction, userId: string, page: Page): Promise<void> {
   await storeDeletions(transaction, page.deletions);
+  await reportOverriddenVersions(transaction.connection, userId, page.documents);
   await storeDocuments(transaction.connection, page.documents);
   await saveLocalValue(transaction.connection, LAST_SERVER_CONTACT_KEY, page.serverTime);
 }
@@ -92,7 +68,7 @@ async function pullChanges(
     return page;
   }
   await writeAndRemoveFiles(context, async transaction => {
-    await storePage(transaction, page);
+    await storePage(transaction, context.userId, page);
     const progress = page.hasMore ? {} : { isLoaded: true };
     await saveCursor(transaction.connection, stream, { cursor: page.cursor, ...progress });
     if (!page.hasMore) {
@@ -117,7 +93,9 @@ async function reloadStream(context: SyncContext, stream: StreamAddress): Promis
     for (const collection of COLLECTIONS) {
       nextPage.documents[collection]?.forEach(({ id }) => receivedIds.add(id));
     }
-    await writeAndRemoveFiles(context, transaction => storePage(transaction, nextPage));
+    await writeAndRemoveFiles(context, transaction =>
+      storePage(transaction, context.userId, nextPage),
+    );
     page = nextPage;
   }
   const changes = { cursor: page.cursor, isLoaded: true, needsReload: false };
@@ -128,7 +106,8 @@ async function reloadStream(context: SyncContext, stream: StreamAddress): Promis
 }
 
 async function pullOrReload(context: SyncContext, stream: StreamAddress): Promise<PullOutcome> {
-  const { cursor = '', needsReload = false } = (await findCursor(context, stream)) ?? {};
+  const { cursor = '', needsReload = false } =
+    (await context.database.read(connection => findCursor(connection, stream))) ?? {};
   // Before a reload, a valid cursor is still sent, because only its answer reveals a new epoch.
   const page = cursor || !needsReload ? await pullChanges(context, stream, cursor) : null;
   if (page?.reset === 'epoch') {
@@ -136,7 +115,7 @@ async function pullOrReload(context: SyncContext, stream: StreamAddress): Promis
     return 'newEpoch';
   }
   if (page?.reset) {
-    await voidCursor(context, stream);
+    await clearCursor(context, stream);
   }
   if (page?.reset || needsReload) {
     await reloadStream(context, stream);
@@ -155,7 +134,7 @@ export async function pullStream(
     if (error instanceof RefusalError && error.status === 403) {
       await writeAndRemoveFiles(context, transaction => deleteStream(transaction, stream));
     } else if (error instanceof RefusalError && error.code === 'invalid_cursor') {
-      await voidCursor(context, stream);
+      await clearCursor(context, stream);
       await reloadStream(context, stream);
     } else {
       throw error;

@@ -7,19 +7,24 @@ import { getStreamId, type StreamAddress } from '../../database/syncedTables';
 import type { PushEntry, Schemas } from '../../types/api';
 import { RefusalError, TransportError } from '../../utils/errors';
 import { requestValidated, type SyncContext, writeAndRemoveFiles } from './context';
+import { findCursor, registerStream } from './cursors';
 import { selectSendableEntries } from './dependencies';
+import { startNewEpoch } from './epoch';
 import { failEntries, recordAttempt } from './outboxState';
 import { storePushResults } from './pushResults';
-import { registerStream } from './subscriptions';
 
 /** Consecutive sendable entries of one stream. */
 interface Batch {
   stream: StreamAddress;
+  /** Null before the stream's first pull, and after a reset. */
+  cursor: string | null;
   entries: OutboxEntry[];
 }
 
 export interface PushListener {
   onPushed(stream: StreamAddress, supersededEntries: OutboxEntry[]): void;
+  /** The server was restored from backup, so every stream must be pulled again. */
+  onNewEpoch(): void;
 }
 
 /** Sends every sendable entry in order. Rejects when an entry that got no answer stays queued. */
@@ -41,7 +46,8 @@ async function readBatch(connection: Connection, batchSize: number): Promise<Bat
     .from(outbox)
     .where(inArray(outbox.id, ids))
     .orderBy(outbox.sequence);
-  return { stream: { orgId: first.orgId, siteId: first.siteId }, entries };
+  const stream = { orgId: first.orgId, siteId: first.siteId };
+  return { stream, cursor: (await findCursor(connection, stream))?.cursor || null, entries };
 }
 
 function toPushEntry(entry: OutboxEntry): PushEntry {
@@ -53,14 +59,17 @@ function sendBatch(context: SyncContext, batch: Batch): Promise<Schemas['PushRes
   const data: Schemas['PushRequest'] = {
     ...batch.stream,
     userId: context.userId,
+    cursor: batch.cursor,
     deviceTime: context.timeProvider.now().toISOString(),
     entries: batch.entries.map(toPushEntry),
   };
   return requestValidated<Schemas['PushResponse']>(
     context,
     { method: 'POST', url: '/sync/push', data },
-    ({ results }) =>
-      Array.isArray(results) && results.some(({ entryId }) => entryId === batch.entries[0]?.id),
+    ({ results, reset }) =>
+      reset === 'epoch'
+        ? batch.cursor !== null
+        : Array.isArray(results) && results.some(({ entryId }) => entryId === batch.entries[0]?.id),
   );
 }
 
@@ -81,6 +90,20 @@ function isOutage(error: TransportError): boolean {
 export function createOutboxDrain(context: SyncContext, listener: PushListener): DrainOutbox {
   const { database } = context;
   let batchSize = MAX_PUSH_ENTRY_COUNT;
+
+  async function pushBatch(batch: Batch): Promise<void> {
+    const response = await sendBatch(context, batch);
+    if (response.reset) {
+      await database.write(connection => startNewEpoch(connection, response.serverTime));
+      listener.onNewEpoch();
+      return;
+    }
+    const supersededEntries = await writeAndRemoveFiles(context, async transaction => {
+      await registerStream(transaction.connection, batch.stream);
+      return storePushResults(transaction, context.userId, batch.entries, response);
+    });
+    listener.onPushed(batch.stream, supersededEntries);
+  }
 
   /** Resolves to true when the drain can continue with the next batch. */
   async function handleFailure(
@@ -119,14 +142,8 @@ export function createOutboxDrain(context: SyncContext, listener: PushListener):
   return async function drainOutbox(countsAsAttempt) {
     let batch: Batch | null;
     while ((batch = await database.read(connection => readBatch(connection, batchSize)))) {
-      const { stream, entries } = batch;
       try {
-        const response = await sendBatch(context, batch);
-        const supersededEntries = await writeAndRemoveFiles(context, async transaction => {
-          await registerStream(transaction.connection, stream);
-          return storePushResults(transaction, entries, response);
-        });
-        listener.onPushed(stream, supersededEntries);
+        await pushBatch(batch);
       } catch (error) {
         const isRequestError = error instanceof RefusalError || error instanceof TransportError;
         if (!isRequestError || !(await handleFailure(batch, error, countsAsAttempt))) {

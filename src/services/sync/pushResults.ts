@@ -1,6 +1,6 @@
 import { inArray } from 'drizzle-orm';
 import { saveLocalValue } from '../../database/queries/localValues';
-import { outbox, type OutboxEntry, sentEntries, syncNotices } from '../../database/schema/sync';
+import { outbox, type OutboxEntry, sentEntries } from '../../database/schema/sync';
 import type { Schemas } from '../../types/api';
 import { groupBy } from '../../utils/arrays';
 import type { SyncTransaction } from './context';
@@ -11,16 +11,13 @@ import {
   storeDocuments,
 } from './documents';
 import { LAST_SERVER_CONTACT_KEY } from './enqueue';
+import { reportOverriddenVersions, reportSupersededEntries } from './notices';
 import { failEntries } from './outboxState';
-
-/** Two people who start the same daily run share it, so the later start loses nothing. */
-function isLostChange(entry: OutboxEntry): boolean {
-  return entry.payload?.action !== 'start';
-}
 
 /** Stores the server's answer to `batch`, and resolves to the entries that lost a conflict. */
 export async function storePushResults(
   transaction: SyncTransaction,
+  userId: string,
   batch: OutboxEntry[],
   response: Schemas['PushResponse'],
 ): Promise<OutboxEntry[]> {
@@ -37,6 +34,7 @@ export async function storePushResults(
     .map(({ collection, docId }) => ({ collection, id: docId }));
   await storeDeletions(transaction, deletions);
   await deleteMediaFiles(transaction, deletions);
+  await reportOverriddenVersions(connection, userId, response.documents);
   await storeDocuments(connection, response.documents);
   const acknowledgedIds = [...applied, ...superseded].map(entry => entry.id);
   await connection.delete(outbox).where(inArray(outbox.id, acknowledgedIds));
@@ -57,13 +55,6 @@ export async function storePushResults(
       .values(applied.map(entry => ({ ...entry, appliedAt: response.serverTime })))
       .onConflictDoNothing();
   }
-  const lostEntries = superseded.filter(isLostChange);
-  if (lostEntries.length > 0) {
-    await connection
-      .insert(syncNotices)
-      .values(lostEntries.map(entry => ({ ...entry, entryId: entry.id })))
-      .onConflictDoNothing();
-  }
   await saveLocalValue(connection, LAST_SERVER_CONTACT_KEY, response.serverTime);
-  return lostEntries;
+  return reportSupersededEntries(connection, superseded);
 }

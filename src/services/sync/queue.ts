@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import type { Connection, Database } from '../../database/client';
 import {
   type EntrySummary,
@@ -104,10 +104,4 @@ export function requeueGroup(database: Database, group: QueueGroup): Promise<voi
         .where(inArray(mediaUploads.mediaId, ids));
     }
   });
-}
-
-export async function dismissNotice(database: Database, entryId: string): Promise<void> {
-  await database.write(connection =>
-    connection.delete(syncNotices).where(eq(syncNotices.entryId, entryId)),
-  );
 }

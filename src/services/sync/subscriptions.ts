@@ -1,11 +1,11 @@
 import { MAX_SITE_STREAM_COUNT } from '../../config/sync';
 import type { Connection } from '../../database/client';
 import { listEntrySummaries } from '../../database/queries/outbox';
-import { streamCursors } from '../../database/schema/sync';
 import { getStreamId, type StreamAddress } from '../../database/syncedTables';
 import { canAccessSite } from '../../domain/permissions';
 import type { Schemas } from '../../types/api';
 import type { SyncTransaction } from './context';
+import { listStoredStreams } from './cursors';
 import { isSiteCreation } from './dependencies';
 import { deleteStream } from './streamRows';
 
@@ -40,14 +40,6 @@ export function selectStreams(
   ];
 }
 
-export async function listStoredStreams(connection: Connection): Promise<StreamAddress[]> {
-  const rows = await connection.select().from(streamCursors);
-  return rows.map(({ orgId, streamId }) => ({
-    orgId,
-    siteId: streamId === orgId ? null : streamId,
-  }));
-}
-
 /** Deletes the stored streams that are no longer subscribed, and resolves to those that are. */
 export async function updateSubscriptions(
   transaction: SyncTransaction,
@@ -67,26 +59,4 @@ export async function updateSubscriptions(
 export async function listUnsentSites(connection: Connection): Promise<StreamAddress[]> {
   const entries = await listEntrySummaries(connection);
   return entries.filter(isSiteCreation).map(({ orgId, docId }) => ({ orgId, siteId: docId }));
-}
-
-/** Call it when a push returns rows, because only a stream that has a cursor is ever deleted. */
-export async function registerStream(connection: Connection, stream: StreamAddress): Promise<void> {
-  await connection
-    .insert(streamCursors)
-    .values({ streamId: getStreamId(stream), orgId: stream.orgId, cursor: '', isLoaded: false })
-    .onConflictDoNothing();
-}
-
-/** A site created on this device has nothing to download, so its screens need not wait. */
-export async function markSitesLoaded(
-  connection: Connection,
-  sites: StreamAddress[],
-): Promise<void> {
-  const rows = sites.map(site => ({
-    streamId: getStreamId(site),
-    orgId: site.orgId,
-    cursor: '',
-    isLoaded: true,
-  }));
-  await connection.insert(streamCursors).values(rows).onConflictDoNothing();
 }

@@ -2,21 +2,17 @@
 
 from collections.abc import Sequence
 
-from shiftproof.domain.enums import AuditAction, EntryOutcome, RunStatus
+from shiftproof.domain.enums import AuditAction, EntryOutcome
 from shiftproof.domain.grading import grade_answer, is_valid_value
 from shiftproof.domain.ids import derive_response_id
-from shiftproof.domain.run_results import GradedAnswer
+from shiftproof.domain.run_results import GradedAnswer, is_critical_failure
 from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.models.runs import ItemResponse, Run
 from shiftproof.models.templates import TemplateVersion
 from shiftproof.schemas.runs import ResponseEntry
 from shiftproof.schemas.templates import TemplateItem
 from shiftproof.sync.context import Handler, PushContext
-from shiftproof.sync.corrective_tasks import (
-    create_corrective_tasks,
-    preload_corrective_tasks,
-    report_late_failure,
-)
+from shiftproof.sync.corrective_tasks import defer_failure_handling, preload_corrective_tasks
 
 
 def preload_rows(context: PushContext, entries: Sequence[ResponseEntry]) -> None:
@@ -91,11 +87,8 @@ def apply_entry(context: PushContext, entry: ResponseEntry) -> EntryOutcome:
     after = describe_answer(response)
     if before["result"] is not None and before != after:
         context.record_audit_event(entry, response, AuditAction.ANSWER_CHANGED, before, after)
-    graded_answer = GradedAnswer(item, response.result, response.note)
-    if before != after:
-        report_late_failure(context, run, graded_answer)
-    if run.status is not RunStatus.IN_PROGRESS:
-        create_corrective_tasks(context, entry, run, [graded_answer], answer.answered_at)
+    if is_critical_failure(GradedAnswer(item, response.result, response.note)):
+        defer_failure_handling(context, entry, response, item, has_changed=before != after)
     return EntryOutcome.APPLIED
 
 

@@ -184,6 +184,8 @@ def apply_entry(context: PushContext, entry: RunEntry) -> EntryOutcome:
         return start_run(context, entry, entry.payload)
     if entry.payload.action == "locate":
         return locate_run(context, entry, entry.payload.location_fix)
+    # The author's device created its corrective tasks here, and later entries may name them.
+    context.run_deferred_actions(entry.doc_id)
     if entry.payload.action == "complete":
         return complete_run(context, entry, entry.payload)
     return abandon_run(context, entry, entry.payload)

@@ -31,10 +31,12 @@ def check_period(scheduled_start: datetime, scheduled_end: datetime) -> None:
 
 
 def create_shift(context: PushContext, entry: ShiftEntry, payload: ShiftCreate) -> EntryOutcome:
+    user_id = context.resolve_assignee(payload.user_id)
     if context.rows.find(Shift, entry.doc_id):
         return EntryOutcome.SUPERSEDED
     check_period(payload.scheduled_start, payload.scheduled_end)
     fields = payload.model_dump(by_alias=False, exclude={"action", "updated_at"})
+    fields["user_id"] = user_id
     shift = Shift(
         id=entry.doc_id,
         org_id=context.caller.org_id,
@@ -47,7 +49,10 @@ def create_shift(context: PushContext, entry: ShiftEntry, payload: ShiftCreate) 
 
 def edit_shift(context: PushContext, entry: ShiftEntry, payload: ShiftEdit) -> EntryOutcome:
     shift = context.rows.get(Shift, entry.doc_id)
-    edit = plan_edit(shift, payload.changes, context.correct_time(entry, payload.updated_at))
+    changes = payload.changes.copy()
+    if "user_id" in changes:
+        changes["user_id"] = context.resolve_assignee(changes["user_id"])
+    edit = plan_edit(shift, changes, context.correct_time(entry, payload.updated_at))
     check_period(
         cast(datetime, edit.after.get("scheduled_start", shift.scheduled_start)),
         cast(datetime, edit.after.get("scheduled_end", shift.scheduled_end)),
@@ -57,7 +62,6 @@ def edit_shift(context: PushContext, entry: ShiftEntry, payload: ShiftEdit) -> E
 
 def apply_entry(context: PushContext, entry: ShiftEntry) -> EntryOutcome:
     context.caller.require_manager()
-    context.check_assignee(get_requested_user_id(entry))
     before = get_assignment(context, context.rows.find(Shift, entry.doc_id))
     if entry.payload.action == "create":
         outcome = create_shift(context, entry, entry.payload)

@@ -20,7 +20,6 @@ from shiftproof.schemas.organisation import (
     SiteEdit,
     SiteEntry,
 )
-from shiftproof.services.tenancy import create_caller
 from shiftproof.sync.audited_writes import save_creation, save_edit
 from shiftproof.sync.context import Handler, PushContext
 from shiftproof.sync.edits import plan_edit
@@ -48,15 +47,18 @@ def is_region_deleted(context: PushContext, region_id: UUID) -> bool:
     return bool(context.writer.session.scalar(select(has_tombstone)))
 
 
-def check_supervisor(context: PushContext, site_id: UUID, supervisor_id: UUID) -> None:
-    membership = context.get_member(supervisor_id)
-    supervisor = create_caller(membership)
-    if not (membership.active and supervisor.is_manager and supervisor.can_access_site(site_id)):
+def resolve_supervisor(context: PushContext, site_id: UUID, supervisor_id: UUID) -> UUID | None:
+    """Return None for a person who left the organisation while the device was offline."""
+    supervisor = context.find_active_member(supervisor_id)
+    if supervisor is None:
+        return None
+    if not (supervisor.is_manager and supervisor.can_access_site(site_id)):
         raise ApiError(
             422,
             ErrorCode.INVALID_ENTRY,
             f"supervisor_id {supervisor_id} must be an admin or a supervisor of site {site_id}",
         )
+    return supervisor_id
 
 
 def validate_fields(context: PushContext, entry: SiteEntry) -> SiteChanges:
@@ -67,7 +69,7 @@ def validate_fields(context: PushContext, entry: SiteEntry) -> SiteChanges:
             422, ErrorCode.INVALID_ENTRY, f"timezone must be an IANA zone, got {time_zone!r}"
         )
     if supervisor_id := fields.get("supervisor_id"):
-        check_supervisor(context, entry.doc_id, supervisor_id)
+        fields["supervisor_id"] = resolve_supervisor(context, entry.doc_id, supervisor_id)
     if region_id := fields.get("region_id"):
         if is_region_deleted(context, region_id):
             # The region was deleted while the device was offline. The rest of the entry stands.

@@ -89,14 +89,10 @@ def is_carried(context: PushContext, task: Task) -> bool:
     )
 
 
-def authorize_worker_edit(context: PushContext, task: Task, payload: TaskEdit) -> None:
-    """A worker's only edit is to take an unassigned or carried task."""
-    user_id = context.caller.user_id
-    if payload.changes != {"assignee_id": user_id}:
-        raise ForbiddenError("a worker's changes must only set assigneeId to the caller")
-    if task.assignee_id not in (None, user_id) and not is_carried(context, task):
-        message = f"task {task.id} is assigned to user_id {task.assignee_id} and is not carried"
-        raise ApiError(409, ErrorCode.TASK_ALREADY_ASSIGNED, message)
+def can_take_task(context: PushContext, task: Task) -> bool:
+    if task.status in FINAL_STATUSES:
+        return False
+    return task.assignee_id in (None, context.caller.user_id) or is_carried(context, task)
 
 
 def record_edit(context: PushContext, entry: TaskEntry, task: Task, edit: Edit) -> None:
@@ -122,11 +118,14 @@ def record_edit(context: PushContext, entry: TaskEntry, task: Task, edit: Edit) 
 def edit_task(context: PushContext, entry: TaskEntry, payload: TaskEdit) -> EntryOutcome:
     task = context.rows.get(Task, entry.doc_id)
     if not context.caller.is_manager:
-        authorize_worker_edit(context, task, payload)
-        if task.status in FINAL_STATUSES:
+        if payload.changes != {"assignee_id": context.caller.user_id}:
+            raise ForbiddenError("a worker's changes must only set assigneeId to the caller")
+        if not can_take_task(context, task):
             return EntryOutcome.SUPERSEDED
-    context.check_assignee(payload.changes.get("assignee_id"))
-    edit = plan_edit(task, payload.changes, context.correct_time(entry, payload.updated_at))
+    changes = payload.changes.copy()
+    if "assignee_id" in changes:
+        changes["assignee_id"] = context.resolve_assignee(changes["assignee_id"])
+    edit = plan_edit(task, changes, context.correct_time(entry, payload.updated_at))
     if edit.after:
         apply_edit(task, edit)
         context.save(task)

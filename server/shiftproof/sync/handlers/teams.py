@@ -29,12 +29,17 @@ def preload_rows(context: PushContext, entries: Sequence[TeamEntry]) -> None:
 def authorize_members(context: PushContext, user_ids: list[UUID]) -> None:
     """A team concerns the sites of its members, and each of those must be the caller's."""
     for user_id in user_ids:
-        member = context.get_member(user_id)
-        context.caller.require_sites(member.site_ids if member.active else [])
+        if member := context.find_active_member(user_id):
+            context.caller.require_sites(member.site_ids)
+
+
+def list_active_ids(context: PushContext, user_ids: list[UUID]) -> list[UUID]:
+    """Omit duplicates, and people who left the organisation while the device was offline."""
+    return [user_id for user_id in dict.fromkeys(user_ids) if context.find_active_member(user_id)]
 
 
 def create_team(context: PushContext, entry: TeamEntry, payload: TeamCreate) -> EntryOutcome:
-    fields = {"name": payload.name, "member_ids": list(dict.fromkeys(payload.member_ids))}
+    fields = {"name": payload.name, "member_ids": list_active_ids(context, payload.member_ids)}
     updated_at = context.correct_time(entry, payload.updated_at)
     team = Team(id=entry.doc_id, org_id=context.caller.org_id, updated_at=updated_at, **fields)
     return save_creation(context, entry, team, fields)
@@ -45,7 +50,7 @@ def edit_team(
 ) -> EntryOutcome:
     changes = payload.changes.copy()
     if "member_ids" in changes:
-        changes["member_ids"] = list(dict.fromkeys(changes["member_ids"]))
+        changes["member_ids"] = list_active_ids(context, changes["member_ids"])
     updated_at = context.correct_time(entry, payload.updated_at)
     return save_edit(context, entry, team, plan_edit(team, changes, updated_at))
 

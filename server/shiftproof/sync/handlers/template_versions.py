@@ -1,6 +1,7 @@
-"""Applies outbox entries of template versions, which are immutable."""
+"""Applies outbox entries of template versions, whose content is immutable."""
 
 from collections.abc import Sequence
+from uuid import UUID
 
 from shiftproof.domain.enums import AuditAction, EntryOutcome, ItemKind
 from shiftproof.errors import ApiError, ErrorCode
@@ -33,6 +34,26 @@ def check_items(items: Sequence[TemplateItem]) -> None:
             raise ApiError(422, ErrorCode.INVALID_ENTRY, f"items.{index}: {problem}")
 
 
+def find_base_id(context: PushContext, template: Template, base_id: UUID | None) -> UUID | None:
+    """Fall back to the current version, because the author may have discarded the base."""
+    base = context.rows.find(TemplateVersion, base_id) if base_id else None
+    return base.id if base and base.template_id == template.id else template.current_version_id
+
+
+def mark_overridden_versions(context: PushContext, template: Template) -> None:
+    """The device of an overridden version's author shows a notice when it receives the change."""
+    versions = context.rows.list_by(TemplateVersion, TemplateVersion.template_id, template.id)
+    kept_id = template.current_version_id
+    # A base has a lower number, so one descending pass follows the current version's ancestors.
+    for version in sorted(versions, key=lambda version: version.number, reverse=True):
+        is_overridden = version.id != kept_id
+        if not is_overridden:
+            kept_id = version.base_version_id
+        if version.overridden != is_overridden:
+            version.overridden = is_overridden
+            context.save(version)
+
+
 def apply_entry(context: PushContext, entry: TemplateVersionEntry) -> EntryOutcome:
     payload = entry.payload
     template = context.rows.get(Template, payload.template_id)
@@ -51,6 +72,8 @@ def apply_entry(context: PushContext, entry: TemplateVersionEntry) -> EntryOutco
         items=[item.model_dump(mode="json") for item in payload.items],
         created_by=context.caller.user_id,
         created_at=payload.created_at,
+        base_version_id=find_base_id(context, template, payload.base_version_id),
+        overridden=False,
     )
     context.save(version)
     context.record_audit_event(
@@ -64,6 +87,7 @@ def apply_entry(context: PushContext, entry: TemplateVersionEntry) -> EntryOutco
     changes = {"current_version_id": version.id, "version": version.number}
     published_at = context.correct_time(entry, payload.created_at)
     save_edit(context, entry, template, plan_edit(template, changes, published_at))
+    mark_overridden_versions(context, template)
     return EntryOutcome.APPLIED
 
 

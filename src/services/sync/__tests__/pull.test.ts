@@ -229,6 +229,22 @@ describe('a server restored from backup', () => {
     expect(server.api.store.find(newTaskId)).toMatchObject({ title: 'Renamed' });
   });
 
+  it('receives them before an unsent entry although every pull fails', async () => {
+    await phone.renameTask(taskId, 'Sent');
+    await phone.sync();
+    restoreBackup();
+    await phone.renameTask(taskId, 'Unsent');
+    server.injectFault('/sync/pull', () => createCaptivePortalPage(503));
+    const apply = jest.spyOn(server.api.store, 'apply');
+
+    await phone.sync();
+
+    expect(apply.mock.calls.map(([entry]) => entry.payload)).toMatchObject([
+      { changes: { title: 'Sent' } },
+      { changes: { title: 'Unsent' } },
+    ]);
+  });
+
   it('receives again the files that it lost', async () => {
     const photo = await phone.addPhoto(taskId);
     await phone.sync();

@@ -96,8 +96,10 @@ describe('an accepted entry', () => {
 });
 
 describe('a superseded entry', () => {
+  let taskId: string;
+
   beforeEach(async () => {
-    const taskId = saveServerTask(server);
+    taskId = saveServerTask(server);
     await phone.sync();
     await phone.renameTask(taskId, 'Mine');
     server.api.store.save('tasks', { id: taskId, title: 'Theirs', updatedAt: '2199-01-01' });
@@ -113,6 +115,14 @@ describe('a superseded entry', () => {
     await phone.sync();
 
     expect((await phone.readQueue()).notices).toMatchObject([{ label: 'Mine' }]);
+  });
+
+  it('shares its notice with a later entry of its document', async () => {
+    await phone.renameTask(taskId, 'Mine again');
+
+    await phone.sync();
+
+    expect((await phone.readQueue()).notices).toMatchObject([{ label: 'Mine again' }]);
   });
 
   it('is reported to subscribers', async () => {

@@ -1,0 +1,1 @@
+ALTER TABLE `template_versions` ADD `overridden` integer DEFAULT false NOT NULL;
