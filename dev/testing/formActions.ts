@@ -6,8 +6,12 @@ export function fillFields(valuesByLabel: Record<string, string>) {
   }
 }
 
-/** Waits until the button is enabled. */
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
+/** Waits until the control is enabled. `userEvent.press` would hold each press for 130 ms. */
+export async function pressControl(role: string, name: string | RegExp) {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
 }

@@ -5,10 +5,9 @@ import {
   type Incident,
   incidents,
 } from '../../src/database/schema/handovers';
-import { outbox } from '../../src/database/schema/sync';
 import type { NewIncident } from '../../src/services/incidents';
-import type { CapturedMedia } from '../../src/services/media/capture';
 import type { WriteContext } from '../../src/services/writeContext';
+import { createPhoto } from './photos';
 import { COLLEAGUE_ID, ORG_ID, SITE_ID } from './workspace';
 
 const SYNCED_COLUMNS = { orgId: ORG_ID, siteId: SITE_ID, syncVersion: 1 };
@@ -48,12 +47,6 @@ export async function seedIncident({ database }: WriteContext, overrides: Partia
   return incident.id;
 }
 
-function createPhoto(): CapturedMedia {
-  const id = randomUUID();
-  const capturedAt = new Date().toISOString();
-  return { id, kind: 'photo', width: 800, height: 600, capturedAt, localPath: `media/${id}.jpg` };
-}
-
 export function createNewIncident(photoCount = 0): NewIncident {
   return {
     id: randomUUID(),
@@ -62,8 +55,4 @@ export function createNewIncident(photoCount = 0): NewIncident {
     description: 'Broken glass at the door',
     photos: Array.from({ length: photoCount }, createPhoto),
   };
-}
-
-export function listOutboxEntries({ database }: WriteContext) {
-  return database.read(connection => connection.select().from(outbox).orderBy(outbox.sequence));
 }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, render, screen, waitFor } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { Text } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
@@ -9,7 +9,7 @@ import type { Database } from '../../src/database/client';
 import { NavigationRoot } from '../../src/navigation/NavigationRoot';
 import { Stack } from '../../src/navigation/Stack';
 import type { WriteContext } from '../../src/services/writeContext';
-import { getRuntime } from '../../src/store/runtime';
+import { getRuntime, waitForRehydration } from '../../src/store/runtime';
 import { serverChanged, signedIn } from '../../src/store/slices/account';
 import { siteSelected } from '../../src/store/slices/workspace';
 import type { Role, Schemas } from '../../src/types/api';
@@ -73,7 +73,7 @@ export async function renderScreen(Component: ComponentType<never>, options: Ren
   const device = createSimulatedDevice(options.device);
   const adapters = { ...createTestAdapters(device), ...options.adapters };
   const runtime = getRuntime(adapters);
-  await waitFor(() => expect(runtime.persistor.getState().bootstrapped).toBe(true));
+  await waitForRehydration(runtime);
   runtime.store.dispatch(serverChanged(serverUrl));
 
   const { database } = await runtime.userServicesRegistry.open(serverUrl, USER_ID);
@@ -107,6 +107,7 @@ export async function renderScreen(Component: ComponentType<never>, options: Ren
 
   async function mountApp() {
     render(app);
+    await waitForDatabase(database);
     await screen.findByText('Route: Tabs', { includeHiddenElements: true });
   }
 

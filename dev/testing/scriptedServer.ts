@@ -1,25 +1,35 @@
 import type { Schemas } from '../../src/types/api';
-import { startStandInServer } from '../standIns/server/standInServer';
+import { createRefusal } from '../standIns/server/routes';
+import { type StandInServer, startStandInServer } from '../standIns/server/standInServer';
 
 export interface ScriptedServer {
-  url: string;
+  readonly url: string;
   /** Sets the response to `path`. A string body is sent as HTML, and anything else as JSON. */
   respond(path: string, response: { status?: number; body: unknown }): void;
   refuse(path: string, status: number, code: Schemas['ErrorCode']): void;
   listRequestBodies(path: string): unknown[];
-  stop(): Promise<void>;
 }
 
-/** Starts the stand-in server with fixed responses, for the routes that it does not implement. */
-export async function startScriptedServer(): Promise<ScriptedServer> {
-  const server = await startStandInServer();
+/**
+ * Gives each test of the enclosing file or `describe` a new server with fixed responses. A path
+ * without one answers 404: the stand-in's own 401 would sign the user out at some point of the test.
+ */
+export function setUpScriptedServer(): ScriptedServer {
+  let server: StandInServer;
+
+  beforeEach(async () => {
+    server = await startStandInServer();
+    server.injectFault('*', () => createRefusal(404, 'not_found'));
+  });
+  afterEach(() => server.close());
+
   return {
-    url: server.url,
+    get url() {
+      return server.url;
+    },
     respond: (path, { status = 200, body }) => server.injectFault(path, () => ({ status, body })),
-    refuse: (path, status, code) =>
-      server.injectFault(path, () => ({ status, body: { code, message: code } })),
+    refuse: (path, status, code) => server.injectFault(path, () => createRefusal(status, code)),
     listRequestBodies: path =>
       server.requests.filter(request => request.path === path).map(({ body }) => JSON.parse(body)),
-    stop: server.close,
   };
 }

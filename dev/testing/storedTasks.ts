@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { handovers } from '../../src/database/schema/handovers';
 import { type Task, tasks } from '../../src/database/schema/tasks';
 import type { WriteContext } from '../../src/services/writeContext';
-import { COLLEAGUE_ID, ORG_ID, SITE_ID, SUPERVISOR_ID, USER_ID } from './workspace';
+import { ORG_ID, SITE_ID, SUPERVISOR_ID, USER_ID } from './workspace';
 
 const CREATED_AT = '2021-03-09T06:00:00.000Z';
 
@@ -39,22 +38,4 @@ export async function seedStoredTask(context: WriteContext, overrides: Partial<T
   const task = createStoredTask(overrides);
   await context.database.write(transaction => transaction.insert(tasks).values(task));
   return task.id;
-}
-
-/** Stores a handover in which the colleague carried the task over. */
-export function seedCarryingHandover(context: WriteContext, taskId: string) {
-  return context.database.write(transaction =>
-    transaction.insert(handovers).values({
-      id: randomUUID(),
-      orgId: ORG_ID,
-      siteId: SITE_ID,
-      fromUserId: COLLEAGUE_ID,
-      fromTimeEntryId: randomUUID(),
-      periodStart: CREATED_AT,
-      note: 'Busy morning',
-      carriedTaskIds: [taskId],
-      incidentIds: [],
-      createdAt: '2021-03-09T14:00:00.000Z',
-    }),
-  );
 }

@@ -52,3 +52,16 @@ export function getRuntime(adapters: Adapters): Runtime {
   runtimes.set(adapters, runtime);
   return runtime;
 }
+
+export function waitForRehydration({ persistor }: Runtime): Promise<void> {
+  return new Promise(resolve => {
+    const unsubscribe = persistor.subscribe(resolveIfLoaded);
+    function resolveIfLoaded(): void {
+      if (persistor.getState().bootstrapped) {
+        unsubscribe();
+        resolve();
+      }
+    }
+    resolveIfLoaded();
+  });
+}

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../adapters/types';
 import type { UserServices } from '../services/userServices';
-import type { Runtime } from './runtime';
+import { type Runtime, waitForRehydration } from './runtime';
 import { meReceived } from './slices/account';
 
 interface RunningSync {
@@ -58,19 +58,6 @@ export function retainSync(runtime: Runtime, services: UserServices): Unsubscrib
     }
   });
   return release;
-}
-
-function waitForRehydration({ persistor }: Runtime): Promise<void> {
-  return new Promise(resolve => {
-    const unsubscribe = persistor.subscribe(resolveIfLoaded);
-    function resolveIfLoaded(): void {
-      if (persistor.getState().bootstrapped) {
-        unsubscribe();
-        resolve();
-      }
-    }
-    resolveIfLoaded();
-  });
 }
 
 /** Holds sync for as long as `work` runs, with no screen mounted. Signed out, it does nothing. */

@@ -29,8 +29,8 @@ it.each([
   expect(parseEmailList(text)).toEqual({ emails: [JON, AMY], invalidEntries: [] });
 });
 
-it('keeps the apostrophe and the plus sign of an address', () => {
-  expect(parseEmailList("o'neil+shop@example.com").emails).toEqual(["o'neil+shop@example.com"]);
+it.each(["o'neil@example.com", 'jon+shop@example.com'])('keeps the punctuation of %s', email => {
+  expect(parseEmailList(email).emails).toEqual([email]);
 });
 
 it('names each invalid entry', () => {

@@ -42,15 +42,21 @@ it.each([
   expect(importRows(...rows)).toMatchObject({ items: [FRIDGE], problems: [] });
 });
 
-it('reads pasted lines as pass or fail items, without their list markers', () => {
+it('reads a pasted line as a required pass or fail item', () => {
+  const { items } = importSheet(parsePastedText('Sweep, then mop'));
+
+  expect(items).toMatchObject([{ label: 'Sweep, then mop', kind: 'passfail', required: true }]);
+});
+
+it('removes only the list markers of pasted lines', () => {
   const { items } = importSheet(
-    parsePastedText('1. Sweep, then mop\r\n\r\n• Empty the bins\n-18 is the freezer limit'),
+    parsePastedText('1. Sweep\r\n\r\n• Empty the bins\n-18 is the freezer limit'),
   );
 
-  expect(items).toMatchObject([
-    { label: 'Sweep, then mop', kind: 'passfail', required: true },
-    { label: 'Empty the bins' },
-    { label: '-18 is the freezer limit' },
+  expect(items.map(item => item.label)).toEqual([
+    'Sweep',
+    'Empty the bins',
+    '-18 is the freezer limit',
   ]);
 });
 

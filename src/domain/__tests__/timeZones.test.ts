@@ -1,10 +1,11 @@
 import { getDefaultTimeZone, listTimeZoneOptions } from '../timeZones';
 
-it('lists a selected alias first, under its current city name', () => {
-  expect(listTimeZoneOptions('Asia/Calcutta')[0]).toMatchObject({
-    value: 'Asia/Calcutta',
-    label: 'Kolkata (UTC+5:30)',
-  });
+it('lists a selected alias first', () => {
+  expect(listTimeZoneOptions('Asia/Calcutta')[0].value).toBe('Asia/Calcutta');
+});
+
+it('labels an alias with its current city name', () => {
+  expect(listTimeZoneOptions('Asia/Calcutta')[0].label).toBe('Kolkata (UTC+5:30)');
 });
 
 it('has no default when the phone reports a bare offset', () => {

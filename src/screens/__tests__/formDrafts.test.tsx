@@ -4,7 +4,7 @@ import {
   OTHER_SITE,
   seedOtherSite,
 } from '../../../dev/testing/attendance';
-import { pressButton } from '../../../dev/testing/formActions';
+import { pressButton, pressControl } from '../../../dev/testing/formActions';
 import { seedIncident } from '../../../dev/testing/handovers';
 import { renderScreen, waitForDatabase } from '../../../dev/testing/renderScreen';
 import { seedStoredTask } from '../../../dev/testing/storedTasks';
@@ -77,7 +77,7 @@ describe('the draft of a new task', () => {
   it('holds the chosen site', async () => {
     const { restartApp } = await renderWithDraft();
     await pressButton(/^Site:/);
-    fireEvent.press(await screen.findByRole('radio', { name: OTHER_SITE.name }));
+    await pressControl('radio', OTHER_SITE.name);
 
     await restartApp();
 

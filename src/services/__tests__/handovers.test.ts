@@ -1,16 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { createClockIn, listTimeEntries, seedClockIn } from '../../../dev/testing/attendance';
-import {
-  createNewIncident,
-  listOutboxEntries,
-  seedHandover,
-  seedIncident,
-} from '../../../dev/testing/handovers';
-import { createTask } from '../../../dev/testing/syncedPhone';
+import { createNewIncident, seedHandover, seedIncident } from '../../../dev/testing/handovers';
+import { listOutboxEntries } from '../../../dev/testing/outbox';
+import { seedStoredTask } from '../../../dev/testing/storedTasks';
 import { createWriteContext, SITE_ID, TEST_SITE, USER_ID } from '../../../dev/testing/workspace';
 import { listEntrySummaries } from '../../database/queries/outbox';
 import { handovers } from '../../database/schema/handovers';
-import { tasks } from '../../database/schema/tasks';
 import { EMPTY_TASK_FORM } from '../../domain/taskForm';
 import { type HandoverDraft, readHandoverDraft, updateHandoverDraft } from '../handoverDrafts';
 import { acknowledgeHandover } from '../handovers';
@@ -52,25 +47,27 @@ function readDraft() {
 }
 
 describe('a clock-out with a draft', () => {
-  it('queues the time entry first, and the handover after what it names', async () => {
+  it('queues each record before the handover that names it', async () => {
     await clockOutWithDraft({ newTasks: [NEW_TASK], newIncidents: [createNewIncident(1)] });
 
     const collections = (await listOutboxEntries(context)).map(entry => entry.collection);
     expect(collections).toEqual(['timeEntries', 'tasks', 'incidents', 'media', 'handovers']);
   });
 
-  it('carries the chosen tasks that are still open, and the new ones', async () => {
-    const [openTask, doneTask] = [createTask(), createTask({ status: 'done' })];
-    await context.database.write(transaction =>
-      transaction.insert(tasks).values([openTask, doneTask, createTask()]),
-    );
+  it('carries only the chosen tasks that are still open', async () => {
+    const openTaskId = await seedStoredTask(context);
+    const doneTaskId = await seedStoredTask(context, { status: 'done' });
+    await seedStoredTask(context);
 
-    const handover = await clockOutWithDraft({
-      carriedTaskIds: [openTask.id, doneTask.id],
-      newTasks: [NEW_TASK],
-    });
+    const handover = await clockOutWithDraft({ carriedTaskIds: [openTaskId, doneTaskId] });
 
-    expect(handover?.carriedTaskIds).toEqual([openTask.id, NEW_TASK.id]);
+    expect(handover?.carriedTaskIds).toEqual([openTaskId]);
+  });
+
+  it('carries its new tasks', async () => {
+    const handover = await clockOutWithDraft({ newTasks: [NEW_TASK] });
+
+    expect(handover?.carriedTaskIds).toEqual([NEW_TASK.id]);
   });
 
   it('names the incidents that the user reported during the work session', async () => {
@@ -94,16 +91,23 @@ describe('a clock-out with a draft', () => {
     expect(collections).toEqual(['timeEntries', 'handovers']);
   });
 
-  it('stores nothing and keeps the draft when one part fails', async () => {
-    const result = clockOutWithDraft({
-      newTasks: [NEW_TASK],
-      newIncidents: [createNewIncident(6)],
+  describe('of which one part fails', () => {
+    beforeEach(async () => {
+      const draft = { newTasks: [NEW_TASK], newIncidents: [createNewIncident(6)] };
+      await expect(clockOutWithDraft(draft)).rejects.toMatchObject({ code: 'media_limit_reached' });
     });
 
-    await expect(result).rejects.toMatchObject({ code: 'media_limit_reached' });
-    expect(await listTimeEntries(context)).toHaveLength(1);
-    expect(await listOutboxEntries(context)).toEqual([]);
-    expect((await readDraft()).newTasks).toEqual([NEW_TASK]);
+    it('stores no clock-out', async () => {
+      expect(await listTimeEntries(context)).toMatchObject([{ type: 'in' }]);
+    });
+
+    it('queues nothing', async () => {
+      expect(await listOutboxEntries(context)).toEqual([]);
+    });
+
+    it('keeps the draft', async () => {
+      expect((await readDraft()).newTasks).toEqual([NEW_TASK]);
+    });
   });
 
   it('deletes the draft', async () => {
@@ -134,10 +138,10 @@ describe('the draft of a work session that was closed elsewhere', () => {
     expect(await listUnsent(CLOCK_IN.id)).toEqual([]);
   });
 
-  it('sends its task, incident, photo and note once for a double tap', async () => {
+  it('sends each of its parts', async () => {
     const [draft] = await listUnsent();
 
-    await Promise.all([1, 2].map(() => sendUnsentHandover(context, draft!)));
+    await sendUnsentHandover(context, draft!);
 
     expect(await listOutboxEntries(context)).toMatchObject([
       { docId: NEW_TASK.id },
@@ -145,6 +149,14 @@ describe('the draft of a work session that was closed elsewhere', () => {
       { collection: 'media' },
       { collection: 'tasks', payload: { description: 'Bread is late' } },
     ]);
+  });
+
+  it('is sent once for a double tap', async () => {
+    const [draft] = await listUnsent();
+
+    await Promise.all([1, 2].map(() => sendUnsentHandover(context, draft!)));
+
+    expect(await listOutboxEntries(context)).toHaveLength(4);
   });
 
   it('loses its photo files when it is discarded', async () => {

@@ -1,4 +1,5 @@
-import { createNewIncident, listOutboxEntries, seedIncident } from '../../../dev/testing/handovers';
+import { createNewIncident, seedIncident } from '../../../dev/testing/handovers';
+import { listOutboxEntries } from '../../../dev/testing/outbox';
 import { createWriteContext, SITE_ID } from '../../../dev/testing/workspace';
 import {
   findIncidentDraft,
@@ -11,16 +12,25 @@ import { resolveIncident } from '../incidents';
 const TARGET = { siteId: SITE_ID };
 
 describe('submitIncidentDraft', () => {
-  it('queues one incident and its photo for a double tap', async () => {
+  it('queues a photo behind its incident', async () => {
     const context = await createWriteContext();
     const incident = createNewIncident(1);
 
-    await Promise.all([1, 2].map(() => submitIncidentDraft(context, TARGET, incident)));
+    await submitIncidentDraft(context, TARGET, incident);
 
     expect(await listOutboxEntries(context)).toMatchObject([
       { collection: 'incidents' },
       { collection: 'media', parentIds: [incident.id] },
     ]);
+  });
+
+  it('queues nothing more for a double tap', async () => {
+    const context = await createWriteContext();
+    const incident = createNewIncident(1);
+
+    await Promise.all([1, 2].map(() => submitIncidentDraft(context, TARGET, incident)));
+
+    expect(await listOutboxEntries(context)).toHaveLength(2);
   });
 
   it('refuses a sixth photo', async () => {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createItem } from '../../../dev/api/templates';
+import { seedShift } from '../../../dev/testing/attendance';
+import { listPayloads } from '../../../dev/testing/outbox';
 import {
   COLLEAGUE_ID,
   createWriteContext,
@@ -12,9 +14,9 @@ import {
 import { listTeams } from '../../database/queries/organisation';
 import { findTemplateWithItems } from '../../database/queries/templateEditing';
 import type { Team } from '../../database/schema/organisation';
-import { outbox } from '../../database/schema/sync';
 import { createDefaultSettings } from '../../domain/templateForm';
 import { renameOrg } from '../orgs';
+import { copyLastWeek } from '../shifts';
 import { setSiteArchived } from '../sites';
 import { createTeam, deleteTeam, editTeam } from '../teams';
 import { createTemplate, duplicateTemplate } from '../templates';
@@ -25,11 +27,6 @@ let context: WriteContext;
 beforeEach(async () => {
   context = await createWriteContext('admin');
 });
-
-async function listPayloads() {
-  const entries = await context.database.read(connection => connection.select().from(outbox));
-  return entries.map(entry => entry.payload);
-}
 
 async function readTeam() {
   const [team] = await context.database.read(connection => listTeams(connection, ORG_ID));
@@ -46,7 +43,7 @@ it('queues one entry when a new team is saved twice', async () => {
 
   await createTeam(context, team.id, team);
 
-  expect(await listPayloads()).toHaveLength(1);
+  expect(await listPayloads(context)).toHaveLength(1);
 });
 
 it('keeps a person who joined the team while its form was open', async () => {
@@ -68,13 +65,22 @@ it('refuses to edit a deleted team', async () => {
 it('queues a new organisation name', async () => {
   await renameOrg(context, 'Quay Foods');
 
-  expect(await listPayloads()).toMatchObject([{ changes: { name: 'Quay Foods' } }]);
+  expect(await listPayloads(context)).toMatchObject([{ changes: { name: 'Quay Foods' } }]);
 });
 
 it('queues the archiving of a site', async () => {
   await setSiteArchived(context, TEST_SITE, true);
 
-  expect(await listPayloads()).toMatchObject([{ changes: { archived: true } }]);
+  expect(await listPayloads(context)).toMatchObject([{ changes: { archived: true } }]);
+});
+
+it('adds nothing when last week is copied a second time', async () => {
+  await seedShift(context, '2027-02-02T10:00:00.000Z', '2027-02-02T18:00:00.000Z');
+  await copyLastWeek(context, TEST_SITE, '2027-02-08', [USER_ID]);
+
+  await copyLastWeek(context, TEST_SITE, '2027-02-08', [USER_ID]);
+
+  expect(await listPayloads(context)).toHaveLength(1);
 });
 
 describe('duplicateTemplate', () => {

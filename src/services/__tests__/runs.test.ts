@@ -1,4 +1,4 @@
-import { FRIDGE_ITEM, readRunTables, startTestRun } from '../../../dev/testing/runForm';
+import { FRIDGE_ITEM, readRunTables, startTestRun } from '../../../dev/testing/runs';
 import {
   COLLEAGUE_ID,
   createWriteContext,

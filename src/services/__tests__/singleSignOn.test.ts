@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { type ScriptedServer, startScriptedServer } from '../../../dev/testing/scriptedServer';
+import { setUpScriptedServer } from '../../../dev/testing/scriptedServer';
 import { authorizeInBrowser } from '../singleSignOn';
 
 jest.mock('expo-crypto', () => ({
@@ -8,14 +8,11 @@ jest.mock('expo-crypto', () => ({
     jest.requireActual('node:crypto').createHash('sha256').update(text).digest(options.encoding),
 }));
 
-let server: ScriptedServer;
+const server = setUpScriptedServer();
 
-beforeEach(async () => {
-  server = await startScriptedServer();
+beforeEach(() => {
   server.respond('/auth/oidc/start', { body: { authorizationUrl: 'https://login.example.com' } });
 });
-
-afterEach(() => server.stop());
 
 function runAuthorization(returnedUrl: string | null) {
   const browser = { returnUrl: 'shiftproof://sso', openAuthSession: async () => returnedUrl };

@@ -1,6 +1,6 @@
+import { listOutboxEntries } from '../../../dev/testing/outbox';
 import { createItem, seedTemplate } from '../../../dev/testing/templates';
 import { createWriteContext, SITE_ID } from '../../../dev/testing/workspace';
-import { outbox } from '../../database/schema/sync';
 import { createDefaultSettings } from '../../domain/templateForm';
 import { createTemplate, editTemplate, type OpenedTemplate } from '../templates';
 import type { WriteContext } from '../writeContext';
@@ -19,34 +19,48 @@ beforeEach(async () => {
   opened = { ...draft, versionId: seeded.versionId };
 });
 
-function listOutboxEntries() {
-  return context.database.read(async connection => connection.select().from(outbox));
-}
-
-it('queues one template and one version when created twice', async () => {
-  await createTemplate(context, 'new-id', draft);
+it('queues the first version behind a new template', async () => {
   await createTemplate(context, 'new-id', draft);
 
-  expect(await listOutboxEntries()).toMatchObject([
+  expect(await listOutboxEntries(context)).toMatchObject([
     { collection: 'templates' },
     { collection: 'templateVersions', parentIds: ['new-id'] },
   ]);
 });
 
+it('queues nothing more when a template is created twice', async () => {
+  await createTemplate(context, 'new-id', draft);
+
+  await createTemplate(context, 'new-id', draft);
+
+  expect(await listOutboxEntries(context)).toHaveLength(2);
+});
+
 it('queues nothing when nothing changed', async () => {
   await editTemplate(context, templateId, opened, { settings, items: [...draft.items] });
 
-  expect(await listOutboxEntries()).toEqual([]);
+  expect(await listOutboxEntries(context)).toEqual([]);
 });
 
-it('sends only the changed setting, and publishes no version', async () => {
+it('sends only the changed setting', async () => {
   const after = { ...draft, settings: { ...settings, dueTime: '09:00' } };
 
   await editTemplate(context, templateId, opened, after);
 
-  expect((await listOutboxEntries()).map(entry => entry.payload)).toEqual([
-    { action: 'edit', changes: { dueTime: '09:00' }, updatedAt: expect.any(String) },
-  ]);
+  const [entry] = await listOutboxEntries(context);
+  expect(entry.payload).toEqual({
+    action: 'edit',
+    changes: { dueTime: '09:00' },
+    updatedAt: expect.any(String),
+  });
+});
+
+it('publishes no version for a changed setting', async () => {
+  const after = { ...draft, settings: { ...settings, dueTime: '09:00' } };
+
+  await editTemplate(context, templateId, draft, after);
+
+  expect(await listOutboxEntries(context)).toMatchObject([{ collection: 'templates' }]);
 });
 
 it('keeps items that changed since the editor opened when only the name is edited', async () => {
@@ -56,7 +70,7 @@ it('keeps items that changed since the editor opened when only the name is edite
   const renamedDraft = { ...draft, settings: { ...settings, name: 'Morning' } };
   await editTemplate(context, templateId, opened, renamedDraft);
 
-  const lastEntry = (await listOutboxEntries()).at(-1);
+  const lastEntry = (await listOutboxEntries(context)).at(-1);
   expect(lastEntry?.payload).toMatchObject({ name: 'Morning', items: newerItems });
 });
 

@@ -8,10 +8,10 @@ import {
   seedOtherSite,
   seedShift,
 } from '../../../dev/testing/attendance';
+import { listOutboxEntries } from '../../../dev/testing/outbox';
 import { createWriteContext, TEST_SITE } from '../../../dev/testing/workspace';
 import { findOpenWorkSession } from '../../database/queries/attendance';
 import { timeEntries, type TimeEntry } from '../../database/schema/attendance';
-import { outbox } from '../../database/schema/sync';
 import { clockIn, clockOut, type ClockOutInput } from '../timeEntries';
 import type { WriteContext } from '../writeContext';
 
@@ -86,9 +86,7 @@ describe('clockOut', () => {
 
     await clockOut(context, input);
 
-    expect(
-      await context.database.read(connection => connection.select().from(outbox)),
-    ).toMatchObject([
+    expect(await listOutboxEntries(context)).toMatchObject([
       { collection: 'timeEntries', docId: input.id },
       { collection: 'handovers', parentIds: [input.id], payload: { note: 'All fine' } },
     ]);

@@ -1,7 +1,7 @@
 import { createWorkSessionRecord, seedClockIn } from '../../../dev/testing/attendance';
+import { listOutboxEntries } from '../../../dev/testing/outbox';
 import { createWriteContext } from '../../../dev/testing/workspace';
 import { findOpenWorkSession } from '../../database/queries/attendance';
-import { outbox } from '../../database/schema/sync';
 import { saveTimeReview } from '../timeReviews';
 
 const workSession = createWorkSessionRecord();
@@ -21,15 +21,23 @@ function findOpenSession(context, reportedClockIn) {
   );
 }
 
-it('queues one entry for a repeated save, naming the flags that the reviewer saw', async () => {
+it('queues one entry for a repeated save', async () => {
   const context = await createWriteContext();
 
   await saveTimeReview(context, APPROVAL);
   await saveTimeReview(context, APPROVAL);
 
-  expect(await context.database.read(connection => connection.select().from(outbox))).toMatchObject(
-    [{ payload: { action: 'approve', clockInFlags: ['outside_zone'], clockOutId: null } }],
-  );
+  expect(await listOutboxEntries(context)).toHaveLength(1);
+});
+
+it('names the state of the work session that the reviewer saw', async () => {
+  const context = await createWriteContext();
+
+  await saveTimeReview(context, APPROVAL);
+
+  expect(await listOutboxEntries(context)).toMatchObject([
+    { payload: { action: 'approve', clockInFlags: ['outside_zone'], clockOutId: null } },
+  ]);
 });
 
 it('leaves an approved work session open', async () => {
@@ -41,7 +49,7 @@ it('leaves an approved work session open', async () => {
   expect(await findOpenSession(context, null)).not.toBeNull();
 });
 
-it('closes a corrected work session, also when GET /me last reported it open', async () => {
+it('closes a corrected work session that GET /me last reported open', async () => {
   const context = await createWriteContext();
   await seedClockIn(context, workSession.clockIn);
 

@@ -46,7 +46,7 @@ it("leaves the screens' sync running after a background pass", async () => {
   expect(server.requests.map(request => request.path)).toContain('/me');
 });
 
-it('removes alerts and reminders on sign-out', async () => {
+it.each(['alerts', 'reminders'])('removes the %s on sign-out', async listName => {
   const { device, runtime, services } = await signIn();
   retainSync(runtime, services);
   await syncOnce(runtime);
@@ -54,5 +54,5 @@ it('removes alerts and reminders on sign-out', async () => {
 
   clearAccount(runtime.store, null);
 
-  expect(device.getState()).toMatchObject({ alerts: [], reminders: [] });
+  expect(device.getState()[listName]).toEqual([]);
 });

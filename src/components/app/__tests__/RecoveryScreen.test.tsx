@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { SITE_ID } from '../../../../dev/testing/workspace';
 import { countUnsentChanges } from '../../../database/queries/outbox';
@@ -24,7 +25,7 @@ async function causeRenderError() {
     role: 'supervisor',
     seed: context => createTask(context, { ...task, source: 'manual' }),
   });
-  fireEvent.press(await screen.findByRole('button', { name: '1 unsent' }));
+  await pressButton('1 unsent');
 }
 
 // React logs each error that a boundary catches.
@@ -40,7 +41,7 @@ it('replaces the app after a render error', async () => {
 it('reopens the app with its unsent changes', async () => {
   await causeRenderError();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Reopen Shiftproof' }));
+  await pressButton('Reopen Shiftproof');
 
   expect(await screen.findByRole('button', { name: '1 unsent' })).toBeOnTheScreen();
 });

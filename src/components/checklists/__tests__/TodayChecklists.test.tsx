@@ -1,4 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { getClockOffsetMs } from '../../../../dev/testing/attendance';
+import { pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { seedStoredAnswer, seedStoredRun } from '../../../../dev/testing/storedRuns';
 import { createItem, seedTemplate } from '../../../../dev/testing/templates';
@@ -9,13 +11,13 @@ import { TodayChecklists } from '../TodayChecklists';
 const TODAY = '2027-03-10';
 const ITEMS = [createItem(), createItem()];
 
-function setClock(instant) {
-  return { clockOffsetMs: Date.parse(instant) - Date.now() };
+function createClockChange(instant) {
+  return { clockOffsetMs: getClockOffsetMs(instant) };
 }
 
 function renderSection(seedRun = async (_context, _template): Promise<unknown> => undefined) {
   return renderScreen(TodayChecklists, {
-    device: setClock(`${TODAY}T08:00:00Z`),
+    device: createClockChange(`${TODAY}T08:00:00Z`),
     routes: ['ChecklistRun', 'RunRecord'],
     seed: async context =>
       seedRun(context, await seedTemplate(context, { dueTime: '09:00', items: ITEMS })),
@@ -23,7 +25,7 @@ function renderSection(seedRun = async (_context, _template): Promise<unknown> =
 }
 
 async function pressChecklist() {
-  fireEvent.press(await screen.findByRole('button', { name: /Opening checks/ }));
+  await pressButton(/Opening checks/);
 }
 
 it('says so when no checklist is due', async () => {
@@ -46,7 +48,7 @@ it('starts the run of a due checklist', async () => {
 
   await pressChecklist();
 
-  expect(await screen.findByText('Route: ChecklistRun')).toBeVisible();
+  await screen.findByText('Route: ChecklistRun');
   const storedRuns = await database.read(connection => connection.select().from(runs));
   expect(storedRuns).toMatchObject([{ forDate: TODAY, schedule: 'daily' }]);
 });
@@ -92,7 +94,7 @@ it('turns overdue by itself when the due time passes', async () => {
   const { device } = await renderSection();
   await screen.findByText('Due 09:00 · 2 items');
 
-  act(() => device.update(setClock(`${TODAY}T09:01:00Z`)));
+  act(() => device.update(createClockChange(`${TODAY}T09:01:00Z`)));
 
   expect(await screen.findByText('Overdue')).toBeVisible();
 });
@@ -103,7 +105,7 @@ it('starts a new day by itself after midnight', async () => {
   );
   await screen.findByText('1 of 1 done');
 
-  act(() => device.update(setClock('2027-03-11T00:01:00Z')));
+  act(() => device.update(createClockChange('2027-03-11T00:01:00Z')));
 
   expect(await screen.findByText('0 of 1 done')).toBeVisible();
 });

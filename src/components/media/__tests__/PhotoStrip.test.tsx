@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { Screen } from '../../ui/Screen';
 import { PhotoStrip } from '../PhotoStrip';
@@ -28,7 +29,7 @@ function createPhotos(count: number) {
 it('shows a photo that was taken', async () => {
   await renderScreen(PhotoForm);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Add photo' }));
+  await pressButton('Add photo');
 
   expect(await screen.findByRole('button', { name: 'View photo 1' })).toBeOnTheScreen();
 });
@@ -43,7 +44,7 @@ it('states the limit instead of offering a sixth photo', async () => {
 it('offers Open settings when the camera permission is blocked', async () => {
   await renderScreen(PhotoForm, { device: { permissions: { camera: 'blocked' } } });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Add photo' }));
+  await pressButton('Add photo');
 
   expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
 });
@@ -51,7 +52,7 @@ it('offers Open settings when the camera permission is blocked', async () => {
 it('reports a camera failure', async () => {
   await renderScreen(PhotoForm, { device: { camera: 'broken' } });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Add photo' }));
+  await pressButton('Add photo');
 
   expect(await screen.findByText(/camera could not be opened/)).toBeOnTheScreen();
 });
@@ -59,8 +60,8 @@ it('reports a camera failure', async () => {
 it('moves to the next photo in the viewer', async () => {
   await renderScreen(PhotoForm, { params: { photos: createPhotos(2) } });
 
-  await userEvent.press(screen.getByRole('button', { name: 'View photo 1' }));
-  await userEvent.press(screen.getByRole('button', { name: 'Next photo' }));
+  await pressButton('View photo 1');
+  await pressButton('Next photo');
 
   expect(screen.getByRole('heading', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
 });

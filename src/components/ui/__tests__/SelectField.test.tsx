@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { pressButton, pressControl } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { Screen } from '../Screen';
 import { SelectField } from '../SelectField';
@@ -21,8 +22,8 @@ function RegionForm() {
 it('shows the option that was chosen in its sheet', async () => {
   await renderScreen(RegionForm);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Region: North' }));
-  await userEvent.press(await screen.findByRole('radio', { name: 'South' }));
+  await pressButton('Region: North');
+  await pressControl('radio', 'South');
 
   expect(
     await screen.findByRole('button', { name: 'Region: South', includeHiddenElements: true }),

@@ -12,17 +12,33 @@ function renderBackButton() {
 }
 
 it('consumes a press while it is enabled', () => {
-  const { onPress, pressBack } = renderBackButton();
+  const { pressBack } = renderBackButton();
 
   expect(pressBack()).toBe(true);
+});
+
+it('calls onPress while it is enabled', () => {
+  const { onPress, pressBack } = renderBackButton();
+
+  pressBack();
+
   expect(onPress).toHaveBeenCalledTimes(1);
 });
 
 it('leaves a press to the navigator while it is disabled', () => {
-  const { onPress, pressBack, setEnabled } = renderBackButton();
+  const { pressBack, setEnabled } = renderBackButton();
 
   setEnabled(false);
 
   expect(pressBack()).toBe(false);
+});
+
+it('does not call onPress while it is disabled', () => {
+  const { onPress, pressBack, setEnabled } = renderBackButton();
+
+  setEnabled(false);
+
+  pressBack();
+
   expect(onPress).not.toHaveBeenCalled();
 });

@@ -1,16 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { fillFields, pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { type ScriptedServer, startScriptedServer } from '../../../../dev/testing/scriptedServer';
+import { setUpScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { ChangeServerScreen } from '../ChangeServerScreen';
 
-let server: ScriptedServer;
-
-beforeEach(async () => {
-  server = await startScriptedServer();
-});
-
-afterEach(() => server.stop());
+const server = setUpScriptedServer();
 
 async function connectToServer(address: string) {
   const { store } = await renderScreen(ChangeServerScreen, { role: null });
@@ -24,7 +18,7 @@ it('stores an address at which the API answers', async () => {
 
   const store = await connectToServer(` ${server.url}/ `);
 
-  expect(await screen.findByText('Route: Tabs')).toBeOnTheScreen();
+  await screen.findByText('Route: Tabs');
   expect(store.getState().account.serverUrl).toBe(server.url);
 });
 

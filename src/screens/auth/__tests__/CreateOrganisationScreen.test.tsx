@@ -1,16 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillFields, pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { type ScriptedServer, startScriptedServer } from '../../../../dev/testing/scriptedServer';
+import { setUpScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { CreateOrganisationScreen } from '../CreateOrganisationScreen';
 
-let server: ScriptedServer;
-
-beforeEach(async () => {
-  server = await startScriptedServer();
-});
-
-afterEach(() => server.stop());
+const server = setUpScriptedServer();
 
 async function submitName(name: string) {
   await renderScreen(CreateOrganisationScreen, { serverUrl: server.url });

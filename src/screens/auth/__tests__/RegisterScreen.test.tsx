@@ -1,16 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { fillFields, pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { type ScriptedServer, startScriptedServer } from '../../../../dev/testing/scriptedServer';
+import { setUpScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { RegisterScreen } from '../RegisterScreen';
 
-let server: ScriptedServer;
-
-beforeEach(async () => {
-  server = await startScriptedServer();
-});
-
-afterEach(() => server.stop());
+const server = setUpScriptedServer();
 
 async function fillRegistration(password = 'correct horse') {
   await renderScreen(RegisterScreen, { role: null, serverUrl: server.url });

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillFields, pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { type ScriptedServer, startScriptedServer } from '../../../../dev/testing/scriptedServer';
+import { setUpScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { ORG_ID } from '../../../../dev/testing/workspace';
 import { InviteLinkRouter } from '../../../navigation/InviteLinkRouter';
 import { FindInviteScreen } from '../FindInviteScreen';
@@ -11,13 +11,7 @@ import { JoinOrganisationScreen } from '../JoinOrganisationScreen';
 const EMAIL = 'maya@example.com';
 const CODE = 'ABCDE-23456';
 
-let server: ScriptedServer;
-
-beforeEach(async () => {
-  server = await startScriptedServer();
-});
-
-afterEach(() => server.stop());
+const server = setUpScriptedServer();
 
 function renderInviteAccount(hasAccount: boolean) {
   const params = {
@@ -122,13 +116,22 @@ it('keeps the server when the switch is declined', async () => {
   expect(store.getState().account.serverUrl).toBe('https://shifts.example.com');
 });
 
+it('says when no server answers at the address of the link', async () => {
+  server.respond('/auth/options', { body: '<h1>Not found</h1>' });
+  await renderLink(server.url);
+
+  await pressButton('Sign out and switch');
+
+  expect(await screen.findByText(/No Shiftproof server answered/)).toBeOnTheScreen();
+});
+
 it('stays signed in when no server answers at the address of the link', async () => {
   server.respond('/auth/options', { body: '<h1>Not found</h1>' });
   const { store } = await renderLink(server.url);
 
   await pressButton('Sign out and switch');
 
-  expect(await screen.findByText(/No Shiftproof server answered/)).toBeOnTheScreen();
+  await screen.findByText(/No Shiftproof server answered/);
   expect(store.getState().account.me).not.toBeNull();
 });
 

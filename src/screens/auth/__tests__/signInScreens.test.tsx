@@ -1,20 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fillFields, pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { type ScriptedServer, startScriptedServer } from '../../../../dev/testing/scriptedServer';
+import { setUpScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { USER_ID } from '../../../../dev/testing/workspace';
 import { meReceived, signedOut } from '../../../store/slices/account';
 import { EditPasswordScreen } from '../EditPasswordScreen';
 import { EnterResetCodeScreen } from '../EnterResetCodeScreen';
 import { SignInScreen } from '../SignInScreen';
 
-let server: ScriptedServer;
-
-beforeEach(async () => {
-  server = await startScriptedServer();
-});
-
-afterEach(() => server.stop());
+const server = setUpScriptedServer();
 
 function renderSignIn() {
   return renderScreen(SignInScreen, { role: null, serverUrl: server.url });
@@ -49,13 +43,22 @@ it('refuses a malformed email without a request', async () => {
   expect(server.listRequestBodies('/auth/login')).toEqual([]);
 });
 
-it('keeps the input after a wrong password', async () => {
+it('reports a wrong password', async () => {
   server.refuse('/auth/login', 401, 'invalid_credentials');
   await renderSignIn();
 
   await submitLogin();
 
   expect(await screen.findByText(/do not match/)).toBeOnTheScreen();
+});
+
+it('keeps the input after a wrong password', async () => {
+  server.refuse('/auth/login', 401, 'invalid_credentials');
+  await renderSignIn();
+
+  await submitLogin();
+
+  await screen.findByText(/do not match/);
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya@example.com');
 });
 

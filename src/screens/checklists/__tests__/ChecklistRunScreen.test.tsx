@@ -1,15 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import {
   completeAndReadTables,
-  FRIDGE_ITEM,
   getInput,
-  pressButton,
-  readRunTables,
   renderRunScreen,
-  RUN_ID,
   typeAndBlur,
 } from '../../../../dev/testing/runForm';
+import { FRIDGE_ITEM, readRunTables, RUN_ID } from '../../../../dev/testing/runs';
 import { createItem } from '../../../../dev/testing/templates';
 import { COLLEAGUE_ID, TEST_SITE } from '../../../../dev/testing/workspace';
 import * as cardModule from '../../../components/ui/Card';

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getClockOffsetMs } from '../../../../dev/testing/attendance';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { seedStoredAnswer, seedStoredRun } from '../../../../dev/testing/storedRuns';
 import { createItem, seedTemplate } from '../../../../dev/testing/templates';
@@ -11,7 +12,7 @@ const YESTERDAY_MORNING = `${YESTERDAY}T05:00:00.000Z`;
 
 async function renderSegment(name, seed) {
   const rendered = await renderScreen(ChecklistsScreen, {
-    device: { clockOffsetMs: Date.parse(NOW) - Date.now() },
+    device: { clockOffsetMs: getClockOffsetMs(NOW) },
     routes: ['ChecklistRun', 'RunRecord'],
     seed,
   });

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { FRIDGE_ITEM, RUN_ID, startTestRun } from '../../../../dev/testing/runForm';
+import { FRIDGE_ITEM, RUN_ID, startTestRun } from '../../../../dev/testing/runs';
 import { TEST_SITE } from '../../../../dev/testing/workspace';
 import { outbox } from '../../../database/schema/sync';
 import { saveAnswer } from '../../../services/responses';

@@ -8,11 +8,12 @@ import {
   seedOtherSite,
   seedShift,
 } from '../../../../dev/testing/attendance';
+import { pressButton, pressControl } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { ClockInScreen } from '../ClockInScreen';
 
 async function submitClockIn() {
-  fireEvent.press(await screen.findByRole('button', { name: /^Clock in at/ }));
+  await pressButton(/^Clock in at/);
   await screen.findByText('Route: Tabs');
 }
 
@@ -36,7 +37,7 @@ it('stores the reason of a chip', async () => {
   const device = { position: createPosition(500) };
   const { context } = await renderScreen(ClockInScreen, { device });
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'Delivery' }));
+  await pressControl('radio', 'Delivery');
   await submitClockIn();
 
   expect(await listTimeEntries(context)).toMatchObject([

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createPosition, type DeviceChanges } from '../../../../dev/standIns/simulatedDevice';
 import { getClockOffsetMs, listTimeEntries, seedClockIn } from '../../../../dev/testing/attendance';
-import { pressButton } from '../../../../dev/testing/formActions';
+import { pressButton, pressControl } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { seedTemplate } from '../../../../dev/testing/templates';
 import { readHandoverDraft } from '../../../services/handoverDrafts';
@@ -57,7 +57,7 @@ it('requires a reason outside the geofence', async () => {
 it('clocks out with a reason when the permission is denied', async () => {
   const { context } = await renderClockOut({ permissions: { location: 'blocked' } });
 
-  fireEvent.press(await screen.findByRole('radio', { name: 'GPS is not working' }));
+  await pressControl('radio', 'GPS is not working');
   await submitWithNothingToReport();
 
   await screen.findByText('Route: Tabs');

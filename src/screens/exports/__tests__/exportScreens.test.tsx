@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { OTHER_SITE } from '../../../../dev/testing/attendance';
+import { pressButton, pressControl } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { FRIDGE_ITEM, RUN_ID, startTestRun } from '../../../../dev/testing/runForm';
-import { type ScriptedServer, startScriptedServer } from '../../../../dev/testing/scriptedServer';
+import { FRIDGE_ITEM, RUN_ID, startTestRun } from '../../../../dev/testing/runs';
+import { setUpScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { TEST_SITE } from '../../../../dev/testing/workspace';
 import { sites } from '../../../database/schema/organisation';
 import { RunRecordScreen } from '../../checklists/RunRecordScreen';
@@ -23,16 +24,7 @@ const PACK = {
   sizeBytes: 2_400_000,
 };
 
-let server: ScriptedServer;
-
-beforeEach(async () => {
-  server = await startScriptedServer();
-});
-afterEach(() => server.stop());
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
+const server = setUpScriptedServer();
 
 function renderPacks(changes, role = 'supervisor') {
   server.respond('/inspection-packs', { body: [{ ...PACK, ...changes }] });
@@ -84,7 +76,7 @@ it('requests the pack of an archived site', async () => {
   });
 
   await pressButton(/^Site/);
-  await userEvent.press(await screen.findByRole('radio', { name: /Mill Road/ }));
+  await pressControl('radio', /Mill Road/);
   await pressButton('Create pack');
 
   await screen.findByText('Your pack is on the way');
@@ -110,7 +102,7 @@ describe('a refused new pack', () => {
   });
 
   it('takes a new id for another period', async () => {
-    await userEvent.press(screen.getByRole('radio', { name: '7 days' }));
+    await pressControl('radio', '7 days');
 
     expect(await countIdsAfterResubmitting()).toBe(2);
   });

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { ManageScreen } from '../ManageScreen';
 
@@ -13,7 +14,7 @@ it('hides Regions from a supervisor', async () => {
 it('opens the invites', async () => {
   await renderScreen(ManageScreen, { role: 'admin', routes: ['Invites'] });
 
-  fireEvent.press(await screen.findByRole('button', { name: /^Invites/ }));
+  await pressButton(/^Invites/);
 
   expect(await screen.findByText('Route: Invites')).toBeOnTheScreen();
 });

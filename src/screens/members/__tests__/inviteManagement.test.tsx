@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { fillFields, pressButton } from '../../../../dev/testing/formActions';
+import { fillFields, pressButton, pressControl } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { type ScriptedServer, startScriptedServer } from '../../../../dev/testing/scriptedServer';
+import { setUpScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { SITE_ID, USER_ID } from '../../../../dev/testing/workspace';
 import type { Role, Schemas } from '../../../types/api';
 import { InvitesScreen } from '../InvitesScreen';
@@ -9,13 +9,7 @@ import { NewInviteScreen } from '../NewInviteScreen';
 
 const EMAILS = ['jon@example.com', 'amy@example.com'];
 
-let server: ScriptedServer;
-
-beforeEach(async () => {
-  server = await startScriptedServer();
-});
-
-afterEach(() => server.stop());
+const server = setUpScriptedServer();
 
 async function fillInvite(role: Role = 'admin') {
   await renderScreen(NewInviteScreen, { role, serverUrl: server.url });
@@ -69,7 +63,7 @@ it('asks for no sites when inviting an admin', async () => {
 it('requires a site for a worker', async () => {
   await fillInvite();
   await pressButton('Sites: Canal Street');
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Canal Street' }));
+  await pressControl('checkbox', 'Canal Street');
   await pressButton('Done');
 
   await pressButton('Send invite');

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fillFields, pressButton } from '../../../../dev/testing/formActions';
+import { fillFields, pressButton, pressControl } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { type ScriptedServer, startScriptedServer } from '../../../../dev/testing/scriptedServer';
+import { setUpScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { COLLEAGUE_ID, SITE_ID, SUPERVISOR_ID, USER_ID } from '../../../../dev/testing/workspace';
 import { SetupGuide } from '../../../components/manage/SetupGuide';
 import { members } from '../../../database/schema/organisation';
@@ -11,13 +11,7 @@ import { TeamEditorScreen } from '../../teams/TeamEditorScreen';
 import { MemberScreen } from '../MemberScreen';
 import { PeopleScreen } from '../PeopleScreen';
 
-let server: ScriptedServer;
-
-beforeEach(async () => {
-  server = await startScriptedServer();
-});
-
-afterEach(() => server.stop());
+const server = setUpScriptedServer();
 
 function renderMember(role: Role, userId: string) {
   return renderScreen(MemberScreen, { role, serverUrl: server.url, params: { userId } });
@@ -37,7 +31,7 @@ it('sends a new role', async () => {
   server.respond(`/members/${COLLEAGUE_ID}`, { body: {} });
   await renderMember('admin', COLLEAGUE_ID);
 
-  fireEvent.press(await screen.findByRole('radio', { name: /^Supervisor/ }));
+  await pressControl('radio', /^Supervisor/);
   await pressButton('Save changes');
 
   await screen.findByText('Changes saved');

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { OTHER_SITE, seedOtherSite } from '../../../../dev/testing/attendance';
+import { pressButton, pressControl } from '../../../../dev/testing/formActions';
 import { createNotification, seedNotifications } from '../../../../dev/testing/notifications';
-import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { renderScreen, waitForDatabase } from '../../../../dev/testing/renderScreen';
 import { SITE_ID } from '../../../../dev/testing/workspace';
 import { listMutedKinds, listNotifications } from '../../../database/queries/notifications';
 import { createTarget } from '../../../domain/notifications';
@@ -37,19 +38,26 @@ describe('the list', () => {
     expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   });
 
-  it('marks what it shows as seen, and not as read', async () => {
+  it('marks what it shows as seen', async () => {
     const { database } = await renderList([createNotification()]);
 
     await waitFor(async () =>
-      expect(await database.read(listNotifications)).toMatchObject([
-        { isSeen: true, isRead: false },
-      ]),
+      expect(await database.read(listNotifications)).toMatchObject([{ isSeen: true }]),
     );
+  });
+
+  it('leaves what it shows unread', async () => {
+    const { database } = await renderList([createNotification()]);
+    await screen.findByText(/Restock till rolls/);
+
+    await waitForDatabase(database);
+
+    expect(await database.read(listNotifications)).toMatchObject([{ isRead: false }]);
   });
 
   it('empties the Unread filter on Mark all read', async () => {
     await renderList([createNotification(), createNotification()]);
-    fireEvent.press(await screen.findByRole('tab', { name: 'Unread 2' }));
+    await pressControl('tab', 'Unread 2');
 
     fireEvent.press(screen.getByRole('button', { name: 'Mark all read' }));
 
@@ -67,7 +75,7 @@ describe('a tap', () => {
   ])('on %s opens %s', async (kind, route) => {
     await renderList([createNotification({ kind })], { role: 'supervisor' });
 
-    fireEvent.press(await screen.findByRole('button', { name: /^Unread:/ }));
+    await pressButton(/^Unread:/);
 
     expect(await screen.findByText(`Route: ${route}`)).toBeOnTheScreen();
   });
@@ -108,7 +116,7 @@ describe('a tap for another site while a form is unsaved', () => {
   it('stays at the site on Keep editing', async () => {
     const { store } = await renderAndTap();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Keep editing' }));
+    await pressButton('Keep editing');
 
     expect(store.getState()).toMatchObject({
       workspace: { siteId: SITE_ID },
@@ -119,7 +127,7 @@ describe('a tap for another site while a form is unsaved', () => {
   it('opens the record on Switch site', async () => {
     await renderAndTap();
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Switch site' }));
+    await pressButton('Switch site');
 
     expect(await screen.findByText('Route: TaskDetail')).toBeOnTheScreen();
   });
@@ -129,7 +137,7 @@ describe('the settings', () => {
   it('mute every kind of a switch', async () => {
     const { database } = await renderScreen(NotificationSettingsScreen);
 
-    fireEvent.press(await screen.findByRole('switch', { name: /Shift changes/ }));
+    await pressControl('switch', /Shift changes/);
 
     await screen.findByRole('switch', { name: /Shift changes/, checked: false });
     expect(await database.read(listMutedKinds)).toEqual([
@@ -171,7 +179,7 @@ describe('the settings', () => {
       device: { permissions: { notifications: 'blocked' } },
     });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+    await pressButton('Open settings');
 
     expect(device.getState().settingsOpenCount).toBe(1);
   });

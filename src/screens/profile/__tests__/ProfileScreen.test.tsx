@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Appearance } from 'react-native';
 import { pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { type ScriptedServer, startScriptedServer } from '../../../../dev/testing/scriptedServer';
+import { setUpScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { ORG_ID, USER_ID } from '../../../../dev/testing/workspace';
 import { members } from '../../../database/schema/organisation';
 import { outbox } from '../../../database/schema/sync';
@@ -16,15 +16,7 @@ import { meReceived } from '../../../store/slices/account';
 import { DataDeletionScreen } from '../DataDeletionScreen';
 import { ProfileScreen } from '../ProfileScreen';
 
-let server: ScriptedServer;
-
-beforeEach(async () => {
-  server = await startScriptedServer();
-  // The stand-in answers an unscripted route with 401, which would sign the user out mid-test.
-  server.respond('/auth/options', { body: { registrationOpen: true } });
-});
-
-afterEach(() => server.stop());
+const server = setUpScriptedServer();
 
 async function seedUnsentChanges(context: WriteContext) {
   for (const name of ['North', 'South', 'West']) {
@@ -49,17 +41,27 @@ it('counts unsent changes before signing out', async () => {
   expect(await screen.findByText('Sign out with 3 unsent changes?')).toBeOnTheScreen();
 });
 
-it('signs out while the server is down', async () => {
-  server.respond('/auth/refresh', { status: 503, body: 'Unavailable' });
-  const { adapters, store } = await renderProfile();
+describe('signing out while the server is down', () => {
+  async function signOut() {
+    server.respond('/auth/refresh', { status: 503, body: 'Unavailable' });
+    const rendered = await renderProfile();
+    await pressButton('Sign out');
+    await pressButton('Sign out anyway');
+    await waitFor(() => expect(rendered.store.getState().account.me).toBeNull());
+    return rendered;
+  }
 
-  await pressButton('Sign out');
-  await pressButton('Sign out anyway');
+  it('records no cause for the sign-in screen to show', async () => {
+    const { store } = await signOut();
 
-  await waitFor(() =>
-    expect(store.getState().account).toMatchObject({ me: null, signOutCause: null }),
-  );
-  expect(await adapters.tokenStore.load()).toBeNull();
+    expect(store.getState().account.signOutCause).toBeNull();
+  });
+
+  it('clears the tokens', async () => {
+    const { adapters } = await signOut();
+
+    expect(await adapters.tokenStore.load()).toBeNull();
+  });
 });
 
 it('opens the site picker from an organisation', async () => {
@@ -104,6 +106,15 @@ it('names the organisation that needs another admin before deletion', async () =
   await renderScreen(DataDeletionScreen, { role: 'admin', serverUrl: server.url });
 
   expect(await screen.findByText(/last admin of Harbour Foods/)).toBeOnTheScreen();
+});
+
+it('disables Request deletion for a last admin', async () => {
+  const blockingOrgs = [{ id: ORG_ID, name: 'Harbour Foods' }];
+  server.respond('/me/deletion', { body: { dueAt: null, blockingOrgs } });
+
+  await renderScreen(DataDeletionScreen, { role: 'admin', serverUrl: server.url });
+
+  await screen.findByText(/last admin of Harbour Foods/);
   expect(screen.getByRole('button', { name: 'Request deletion' })).toBeDisabled();
 });
 

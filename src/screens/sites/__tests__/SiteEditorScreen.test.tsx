@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../dev/testing/formActions';
+import { listOutboxEntries } from '../../../../dev/testing/outbox';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { ORG_ID, SITE_ID } from '../../../../dev/testing/workspace';
-import { outbox } from '../../../database/schema/sync';
 import { SiteEditorScreen } from '../SiteEditorScreen';
 
 const NEW_SITE = { role: 'admin', params: { orgId: ORG_ID } } as const;
@@ -21,7 +22,7 @@ it.each([
   await editAndSave(label, text);
 
   await screen.findByText('Site saved');
-  const [entry] = await database.read(async connection => connection.select().from(outbox));
+  const [entry] = await listOutboxEntries({ database });
   expect(entry?.payload).toEqual({ action: 'edit', changes, updatedAt: expect.any(String) });
 });
 
@@ -37,7 +38,7 @@ it("fills the centre from the phone's location", async () => {
   const position = { lat: 52.2, lng: 0.14, accuracyM: 8 };
   await renderScreen(SiteEditorScreen, { ...NEW_SITE, device: { position } });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Use my location' }));
+  await pressButton('Use my location');
 
   expect(await screen.findByDisplayValue('52.200000, 0.140000')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { pressButton } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { SITE_ID } from '../../../../dev/testing/workspace';
 import { SyncBadge } from '../../../components/sync/SyncBadge';
@@ -47,7 +48,7 @@ describe('the Sync queue', () => {
   it('queues a failed change again on Retry', async () => {
     await renderScreen(SyncQueueScreen, { seed: seedFailedEntry });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Retry Clock-in' }));
+    await pressButton('Retry Clock-in');
 
     expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
   });
@@ -55,7 +56,7 @@ describe('the Sync queue', () => {
   it('says that Sync now needs a connection', async () => {
     await renderScreen(SyncQueueScreen, { device: { isOnline: false } });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Sync now' }));
+    await pressButton('Sync now');
 
     expect(await screen.findByText(/We could not reach the server/)).toBeOnTheScreen();
   });
@@ -63,7 +64,7 @@ describe('the Sync queue', () => {
   it('asks before it discards', async () => {
     const { database } = await renderScreen(SyncQueueScreen, { seed: seedFailedEntry });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Discard Clock-in' }));
+    await pressButton('Discard Clock-in');
 
     expect(await screen.findByText('Discard this work?')).toBeOnTheScreen();
     expect(await database.read(connection => connection.$count(outbox))).toBe(1);
@@ -72,7 +73,7 @@ describe('the Sync queue', () => {
   it('removes a dismissed notice', async () => {
     await renderScreen(SyncQueueScreen, { seed: seedNotice });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Dismiss notice for Fix the door' }));
+    await pressButton('Dismiss notice for Fix the door');
 
     await waitFor(() => expect(screen.queryByText('Fix the door')).not.toBeOnTheScreen());
   });

@@ -1,12 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { OTHER_SITE, seedOtherSite } from '../../../../dev/testing/attendance';
+import { pressButton, pressControl } from '../../../../dev/testing/formActions';
+import { listOutboxEntries } from '../../../../dev/testing/outbox';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { startScriptedServer } from '../../../../dev/testing/scriptedServer';
+import { setUpScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { createStoredTask, seedStoredTask } from '../../../../dev/testing/storedTasks';
 import { COLLEAGUE_ID, ORG_ID, SITE_ID } from '../../../../dev/testing/workspace';
 import { listOpenTasks } from '../../../database/queries/tasks';
 import { teams } from '../../../database/schema/organisation';
-import { outbox } from '../../../database/schema/sync';
 import { saveCommentDraft } from '../../../services/comments';
 import { editTask } from '../../../services/tasks';
 import { TaskDetailScreen } from '../TaskDetailScreen';
@@ -14,10 +15,6 @@ import { TaskFormScreen } from '../TaskFormScreen';
 import { TasksScreen } from '../TasksScreen';
 
 const TASK_ID = '00000000-0000-4000-8000-0000000000aa';
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
 
 function renderTask(Component, overrides = {}, role?) {
   return renderScreen(Component, {
@@ -71,8 +68,8 @@ describe('TasksScreen', () => {
   it('shows finished tasks on request', async () => {
     await renderList('worker');
 
-    await pressControl('Filter tasks');
-    await pressControl(/Finished tasks/, 'switch');
+    await pressButton('Filter tasks');
+    await pressControl('switch', /Finished tasks/);
 
     await expectTitles(['Task finished']);
   });
@@ -80,8 +77,8 @@ describe('TasksScreen', () => {
   it('filters by team', async () => {
     await renderList('supervisor');
 
-    await pressControl('Filter tasks');
-    await pressControl('Bakery', 'radio');
+    await pressButton('Filter tasks');
+    await pressControl('radio', 'Bakery');
 
     await expectTitles(['Task urgent']);
   });
@@ -91,7 +88,7 @@ describe('TaskDetailScreen', () => {
   it('shows an unsent move in the thread', async () => {
     await renderTask(TaskDetailScreen);
 
-    await pressControl('Start');
+    await pressButton('Start');
 
     expect(await screen.findByText(/Maya Osei started this task.*not sent yet/)).toBeOnTheScreen();
   });
@@ -99,8 +96,8 @@ describe('TaskDetailScreen', () => {
   it('asks for a comment before blocking', async () => {
     await renderTask(TaskDetailScreen, { status: 'in_progress' });
 
-    await pressControl('Blocked');
-    await pressControl('Mark blocked');
+    await pressButton('Blocked');
+    await pressButton('Mark blocked');
 
     expect(await screen.findByText('Write a comment first')).toBeOnTheScreen();
   });
@@ -116,7 +113,7 @@ describe('TaskDetailScreen', () => {
   it('lets a worker take an unassigned task', async () => {
     await renderTask(TaskDetailScreen, { assigneeId: null });
 
-    await pressControl('Take this task');
+    await pressButton('Take this task');
 
     expect(await screen.findByRole('button', { name: 'Start' })).toBeOnTheScreen();
   });
@@ -124,9 +121,9 @@ describe('TaskDetailScreen', () => {
   it('cancels after a confirmation', async () => {
     await renderTask(TaskDetailScreen, {}, 'supervisor');
 
-    await pressControl('More actions');
-    await pressControl('Cancel task');
-    await pressControl('Yes, cancel it');
+    await pressButton('More actions');
+    await pressButton('Cancel task');
+    await pressButton('Yes, cancel it');
 
     expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
   });
@@ -143,17 +140,13 @@ describe('TaskDetailScreen', () => {
     await renderTask(TaskDetailScreen);
 
     fireEvent.changeText(await screen.findByLabelText('Write a comment'), 'a'.repeat(2001));
-    await pressControl('Send comment');
+    await pressButton('Send comment');
 
     expect(await screen.findByText('Use 2,000 characters or fewer')).toBeOnTheScreen();
   });
 
   describe('of a task that is not on the device', () => {
-    let server;
-    beforeEach(async () => {
-      server = await startScriptedServer();
-    });
-    afterEach(() => server.stop());
+    const server = setUpScriptedServer();
 
     function renderRefusedTask(status, code) {
       server.refuse(`/tasks/${TASK_ID}/record`, status, code);
@@ -211,7 +204,7 @@ describe('TaskFormScreen', () => {
   it('creates nothing without a title', async () => {
     const { database } = await renderScreen(TaskFormScreen, { role: 'supervisor', params: {} });
 
-    await pressControl('Create task');
+    await pressButton('Create task');
 
     expect(await screen.findByText('Say what needs doing')).toBeOnTheScreen();
     expect(await database.read(connection => listOpenTasks(connection, SITE_ID))).toEqual([]);
@@ -219,13 +212,13 @@ describe('TaskFormScreen', () => {
 
   it('sends only the fields that the user changed', async () => {
     const { context, database } = await renderTask(TaskFormScreen, {}, 'supervisor');
-    await pressControl('High', 'radio');
+    await pressControl('radio', 'High');
     await editTask(context, TASK_ID, { assigneeId: COLLEAGUE_ID });
 
-    await pressControl('Save changes');
+    await pressButton('Save changes');
     await screen.findByText('Route: Tabs');
 
-    const entries = await database.read(connection => connection.select().from(outbox));
+    const entries = await listOutboxEntries({ database });
     expect(entries[1].payload.changes).toEqual({ priority: 'high' });
   });
 });

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { fillFields, pressButton } from '../../../../dev/testing/formActions';
+import { fillFields, pressButton, pressControl } from '../../../../dev/testing/formActions';
 import { renderScreen, waitForDatabase } from '../../../../dev/testing/renderScreen';
 import { createItem } from '../../../../dev/testing/templates';
 import { SITE_ID } from '../../../../dev/testing/workspace';
@@ -41,7 +41,7 @@ it('fills the expected code from a scan', async () => {
 
 it('returns to the details when a save finds them invalid', async () => {
   await renderStoredTemplate();
-  fireEvent.press(await screen.findByRole('tab', { name: 'Details' }));
+  await pressControl('tab', 'Details');
   fireEvent.changeText(screen.getByLabelText('Checklist name'), '');
   fireEvent.press(screen.getByRole('tab', { name: 'Items 1' }));
 

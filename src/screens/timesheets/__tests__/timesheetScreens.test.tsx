@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createWorkSessionRecord } from '../../../../dev/testing/attendance';
+import { pressButton } from '../../../../dev/testing/formActions';
+import { listOutboxEntries } from '../../../../dev/testing/outbox';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { startScriptedServer } from '../../../../dev/testing/scriptedServer';
+import { setUpScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { COLLEAGUE_ID, USER_ID } from '../../../../dev/testing/workspace';
 import { sites } from '../../../database/schema/organisation';
 import { outbox } from '../../../database/schema/sync';
@@ -13,28 +15,26 @@ import { WorkSessionScreen } from '../WorkSessionScreen';
 
 const workSession = createWorkSessionRecord({ userId: COLLEAGUE_ID });
 
-function listOutboxEntries(database) {
-  return database.read(connection => connection.select().from(outbox));
-}
-
 describe('with a server', () => {
-  let server;
+  const server = setUpScriptedServer();
 
-  beforeEach(async () => {
-    server = await startScriptedServer();
+  beforeEach(() => {
     const otherLists = { failedChecks: [], failedCheckCount: 0, incidents: [], incidentCount: 0 };
     server.respond('/review-queue', {
       body: { workSessions: [workSession], workSessionCount: 1, ...otherLists },
     });
   });
 
-  afterEach(() => server.stop());
-
-  it('lists a flagged entry with its cause, distance and reason', async () => {
+  it('says why an entry is flagged', async () => {
     await renderScreen(ReviewQueueScreen, { role: 'supervisor', serverUrl: server.url });
 
-    expect(await screen.findByText('Outside the zone, 500 m away')).toBeVisible();
-    expect(screen.getByText('“Delivery”')).toBeVisible();
+    expect(await screen.findByText('Outside the zone, 500 m away')).toBeOnTheScreen();
+  });
+
+  it("quotes the worker's reason for a flagged entry", async () => {
+    await renderScreen(ReviewQueueScreen, { role: 'supervisor', serverUrl: server.url });
+
+    expect(await screen.findByText('“Delivery”')).toBeOnTheScreen();
   });
 
   it('opens on the first list that has something to review', async () => {
@@ -107,7 +107,7 @@ async function approveWorkSession() {
     params: { workSession },
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Approve' }));
+  await pressButton('Approve');
 
   return database;
 }
@@ -116,13 +116,7 @@ it('queues an approval', async () => {
   const database = await approveWorkSession();
 
   await screen.findByText('Route: Tabs');
-  expect(await listOutboxEntries(database)).toMatchObject([{ payload: { action: 'approve' } }]);
-});
-
-it('goes back after an approval', async () => {
-  await approveWorkSession();
-
-  expect(await screen.findByText('Route: Tabs')).toBeOnTheScreen();
+  expect(await listOutboxEntries({ database })).toMatchObject([{ payload: { action: 'approve' } }]);
 });
 
 it('offers only a correction for a missed clock-out', async () => {
@@ -149,17 +143,38 @@ it.each([
   expect(screen.queryAllByRole('button', { name: 'Correct times' })).toHaveLength(expectedCount);
 });
 
-it('saves no correction without an end and a reason', async () => {
+it('asks for the end of a correction', async () => {
+  await renderScreen(CorrectTimeScreen, {
+    role: 'supervisor',
+    params: { workSession },
+  });
+
+  await pressButton('Save correction');
+
+  expect(await screen.findByText('Choose the time this shift ended')).toBeOnTheScreen();
+});
+
+it('asks for the reason for a correction', async () => {
+  await renderScreen(CorrectTimeScreen, {
+    role: 'supervisor',
+    params: { workSession },
+  });
+
+  await pressButton('Save correction');
+
+  expect(await screen.findByText('Say why the times are changing')).toBeOnTheScreen();
+});
+
+it('saves no incomplete correction', async () => {
   const { database } = await renderScreen(CorrectTimeScreen, {
     role: 'supervisor',
     params: { workSession },
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Save correction' }));
+  await pressButton('Save correction');
 
-  expect(await screen.findByText('Choose the time this shift ended')).toBeVisible();
-  expect(screen.getByText('Say why the times are changing')).toBeVisible();
-  expect(await listOutboxEntries(database)).toEqual([]);
+  await screen.findByText('Say why the times are changing');
+  expect(await listOutboxEntries({ database })).toEqual([]);
 });
 
 it('dates a work session in the time zone that its site had then', async () => {

@@ -111,11 +111,19 @@ it('fails a file that is missing from the phone', async () => {
   expect(await phone.countUnsent()).toEqual({ waitingCount: 0, failedCount: 1 });
 });
 
+it('fails a file after 10 attempts during an outage', async () => {
+  await phone.addPhoto(taskId);
+  server.injectFault('/media', () => createCaptivePortalPage(503));
+
+  await repeatSync(phone, 10);
+
+  expect(await phone.countUnsent()).toEqual({ waitingCount: 0, failedCount: 1 });
+});
+
 it('uploads by itself a file that failed during an outage', async () => {
   const photo = await phone.addPhoto(taskId);
   server.injectFault('/media', () => createCaptivePortalPage(503));
   await repeatSync(phone, 10);
-  expect(await phone.countUnsent()).toEqual({ waitingCount: 0, failedCount: 1 });
   server.clearFaults();
 
   await phone.sync();

@@ -127,13 +127,22 @@ describe('alerts', () => {
     expect(server.received['/notifications/receipts']).toBeUndefined();
   });
 
-  it('lists a muted kind without an alert', async () => {
-    const { device, server, endCycle, countUnread } = await startNotifier([createNotification()]);
+  it('lists a notification of a muted kind', async () => {
+    const { server, endCycle, countUnread } = await startNotifier([createNotification()]);
     server.mutedKinds = ['task_assigned'];
 
     await endCycle();
 
-    expect([await countUnread(), device.getState().alerts]).toEqual([1, []]);
+    expect(await countUnread()).toBe(1);
+  });
+
+  it('shows no alert for a muted kind', async () => {
+    const { device, server, endCycle } = await startNotifier([createNotification()]);
+    server.mutedKinds = ['task_assigned'];
+
+    await endCycle();
+
+    expect(device.getState().alerts).toEqual([]);
   });
 });
 
@@ -146,7 +155,7 @@ describe('the exchange with the server', () => {
     expect(server.received['/notifications/push-token']).toEqual({ token: SIMULATED_PUSH_TOKEN });
   });
 
-  it('keeps and later sends a receipt made offline', async () => {
+  it('keeps a receipt that was made offline', async () => {
     const { id } = createNotification();
     const phone = await startNotifier([createNotification({ id })]);
     await phone.endCycle();
@@ -158,10 +167,35 @@ describe('the exchange with the server', () => {
     await phone.endCycle();
 
     expect(await phone.countUnread()).toBe(0);
+  });
+
+  it('sends a receipt that was made offline', async () => {
+    const { id } = createNotification();
+    const phone = await startNotifier([createNotification({ id })]);
+    await phone.endCycle();
+    phone.server.isReachable = false;
+    await markNotificationsRead(phone.database, [id]);
+    await phone.endCycle();
+
+    phone.server.isReachable = true;
+    await phone.endCycle();
+
     expect(phone.server.received['/notifications/receipts'].readIds).toEqual([id]);
   });
 
-  it('keeps and later sends a preference changed offline', async () => {
+  it('keeps a preference that was changed offline', async () => {
+    const { database, server, endCycle } = await startNotifier();
+    server.isReachable = false;
+    await toggleNotificationKinds(database, ['task_due']);
+    await endCycle();
+
+    server.isReachable = true;
+    await endCycle();
+
+    expect(await database.read(listMutedKinds)).toEqual(['task_due']);
+  });
+
+  it('sends a preference that was changed offline', async () => {
     const { database, server, endCycle } = await startNotifier();
     server.isReachable = false;
     await toggleNotificationKinds(database, ['task_due']);
@@ -171,7 +205,6 @@ describe('the exchange with the server', () => {
     await endCycle();
 
     expect(server.mutedKinds).toEqual(['task_due']);
-    expect(await database.read(listMutedKinds)).toEqual(['task_due']);
   });
 
   it('drops a notification that the server no longer lists', async () => {

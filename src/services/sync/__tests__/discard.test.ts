@@ -1,7 +1,7 @@
 import { createRefusal } from '../../../../dev/standIns/server/routes';
 import type { StandInServer } from '../../../../dev/standIns/server/standInServer';
+import { createStoredTask } from '../../../../dev/testing/storedTasks';
 import {
-  createTask,
   saveServerTask,
   signInPhone,
   startServer,
@@ -136,7 +136,9 @@ describe.each([
 ] as const)('a corrective task that the device derived from $action', payload => {
   beforeEach(async () => {
     await phone.database.write(async transaction => {
-      await transaction.insert(tasks).values(createTask({ sourceRunId: 'run' }));
+      await transaction
+        .insert(tasks)
+        .values(createStoredTask({ syncVersion: 0, sourceRunId: 'run' }));
       await enqueueChange(transaction, phone.context, {
         collection: 'runs',
         docId: 'run',
