@@ -33,7 +33,7 @@ def find_failing_item(groups: Sequence[ItemResultGroup]) -> FailingItem | None:
         critical=item.critical,
         fail_count=sum(group.run_count for group in failures),
         check_count=sum(group.run_count for group in groups),
-        last_failed_run_id=max(failures, key=lambda group: group.for_date).failed_run_id,
+        last_failed_run_id=max(failures, key=lambda group: max(group.run_counts)).failed_run_id,
     )
 
 

@@ -4,7 +4,8 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Text, cast, func, select, true
+from sqlalchemy import Subquery, Text, cast, func, select, true
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import Session
 
 from shiftproof.domain.enums import ResponseResult, RunStatus
@@ -16,21 +17,24 @@ from shiftproof.services.reports.scope import ReportScope, load_versions
 
 @dataclass(frozen=True)
 class ItemResultGroup:
-    """The runs of one date in which an item had the same result."""
+    """The runs in which an item had the same result."""
 
-    for_date: date
     is_completed: bool
     item_id: UUID
     # The newest version under which the item was answered.
     version: TemplateVersion
     has_failed: bool
-    run_count: int
-    # Any one of the runs. Set only if the item failed.
+    run_counts: dict[date, int]
+    # A run of the last date. Set only if the item failed.
     failed_run_id: UUID | None
 
+    @property
+    def run_count(self) -> int:
+        return sum(self.run_counts.values())
 
-def load_item_results(session: Session, scope: ReportScope) -> list[ItemResultGroup]:
-    """Items that cannot fail, and those answered only with N/A, are omitted."""
+
+def select_daily_results(scope: ReportScope) -> Subquery:
+    """Count the runs of each date in which an item had the same result."""
     # LATERAL reads each run's answers by index, so the cost does not depend on older records.
     items = (
         select(
@@ -46,7 +50,7 @@ def load_item_results(session: Session, scope: ReportScope) -> list[ItemResultGr
         .lateral()
     )
     keys = (Run.for_date, Run.status, items.c.item_id, items.c.has_failed, items.c.version_ids)
-    rows = session.execute(
+    return (
         select(
             *keys,
             func.count().label("run_count"),
@@ -55,6 +59,22 @@ def load_item_results(session: Session, scope: ReportScope) -> list[ItemResultGr
         .join_from(Run, items, true())
         .where(scope.run_condition)
         .group_by(*keys)
+        .subquery()
+    )
+
+
+def load_item_results(session: Session, scope: ReportScope) -> list[ItemResultGroup]:
+    """Items that cannot fail, and those answered only with N/A, are omitted."""
+    days = select_daily_results(scope).c
+    keys = (days.status, days.item_id, days.has_failed, days.version_ids)
+    failed_run_ids = func.array_agg(aggregate_order_by(days.failed_run_id, days.for_date.desc()))
+    rows = session.execute(
+        select(
+            *keys,
+            func.array_agg(days.for_date).label("dates"),
+            func.array_agg(days.run_count).label("run_counts"),
+            failed_run_ids[1].label("failed_run_id"),
+        ).group_by(*keys)
     ).all()
     versions = load_versions(
         session, (version_id for row in rows for version_id in row.version_ids)
@@ -66,12 +86,11 @@ def load_item_results(session: Session, scope: ReportScope) -> list[ItemResultGr
         if any(can_fail(version.items_by_id[row.item_id]) for version in answered_versions):
             groups.append(
                 ItemResultGroup(
-                    for_date=row.for_date,
                     is_completed=row.status is RunStatus.COMPLETED,
                     item_id=row.item_id,
                     version=max(answered_versions, key=lambda version: version.number),
                     has_failed=row.has_failed,
-                    run_count=row.run_count,
+                    run_counts=dict(zip(row.dates, row.run_counts, strict=True)),
                     failed_run_id=UUID(row.failed_run_id) if row.has_failed else None,
                 )
             )

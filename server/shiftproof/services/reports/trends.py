@@ -45,7 +45,8 @@ def count_results(session: Session, scope: ReportScope) -> ResultCounts:
     for group in load_item_results(session, scope):
         if group.is_completed:
             result = ResponseResult.FAIL if group.has_failed else ResponseResult.PASS
-            counts[group.for_date, result] += group.run_count
+            for for_date, run_count in group.run_counts.items():
+                counts[for_date, result] += run_count
     return counts
 
 
