@@ -50,6 +50,17 @@ def test_photo_added_and_removed_in_one_batch_is_not_stored(tenant, response_id)
     assert pull_documents(tenant.worker, "media") == []
 
 
+def test_retry_of_a_rejected_photo_does_not_bring_it_back_after_its_removal(tenant):
+    incident = create_incident_entry()
+    photo = create_media_entry("incidents", incident["docId"])
+    entries = [photo, create_entry("media", None, photo["docId"])]
+    push_entries(tenant.worker, entries)
+
+    apply_entries(tenant.worker, [incident, *entries])
+
+    assert pull_documents(tenant.worker, "media") == []
+
+
 def test_photo_on_a_colleagues_response_is_forbidden(tenant, response_id):
     entry = create_media_entry("responses", response_id)
 

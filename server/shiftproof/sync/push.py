@@ -113,6 +113,7 @@ def apply_entries(
     )
 
     new_outcomes: dict[UUID, EntryOutcome] = {}
+    creation_errors: dict[UUID, ApiError] = {}
     results: list[EntryResult] = []
     for entry in parsed_entries:
         if isinstance(entry, EntryResult):
@@ -121,8 +122,13 @@ def apply_entries(
         outcome = earlier_outcomes.get(entry.id) or new_outcomes.get(entry.id)
         if outcome is None:
             try:
+                # A retry of a rejected creation must not follow its document's deletion.
+                if entry.op == "delete" and entry.doc_id in creation_errors:
+                    raise creation_errors[entry.doc_id]
                 outcome = handlers[entry.collection].apply(context, entry)
             except ApiError as error:
+                if entry.payload and entry.payload.action == "create":
+                    creation_errors[entry.doc_id] = error
                 results.append(create_rejection(entry.id, error))
                 continue
             new_outcomes[entry.id] = outcome
