@@ -79,6 +79,6 @@ it('bases edited items on the version that the editor opened', async () => {
 
   await editTemplate(context, templateId, opened, { settings, items: [createItem()] });
 
-  const lastEntry = (await listOutboxEntries()).at(-1);
+  const lastEntry = (await listOutboxEntries(context)).at(-1);
   expect(lastEntry?.payload).toMatchObject({ baseVersionId: opened.versionId });
 });
