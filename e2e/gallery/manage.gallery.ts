@@ -79,6 +79,8 @@ test('new template', async ({ tenant, openPhone }) => {
   await getField(page, 'Checklist name').fill('Fridge temperatures');
   await page.getByRole('checkbox', { name: 'Sunday' }).click();
   await captureScreen(page, 'manage-template-details');
+  await page.mouse.wheel(0, 2000);
+  await captureScreen(page, 'manage-template-schedule');
   await getButton(page, 'Continue to items').click();
   await captureScreen(page, 'manage-template-no-items');
   await getButton(page, 'Add item').click();

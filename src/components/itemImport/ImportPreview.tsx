@@ -87,9 +87,7 @@ export function ImportPreview({
         header={header}
         footer={<Button label="Confirm columns" arrow onPress={() => setTab('items')} />}
       >
-        {errorBanner || (
-          <Banner icon={Info} message="Check what each column of your sheet means." />
-        )}
+        {errorBanner || <Banner icon={Info} message="Check what each column means." />}
         {sheetField}
         <ColumnFields rows={sheet.rows} options={options} onChange={setOptions} />
       </Screen>

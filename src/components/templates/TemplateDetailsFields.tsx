@@ -85,6 +85,20 @@ export function TemplateDetailsFields({ control }: TemplateDetailsFieldsProps): 
         maxLength={MAX_NAME_LENGTH}
       />
       <TemplateSitesField control={control} />
+      <ListGroup>
+        <Controller
+          control={control}
+          name="active"
+          render={({ field }) => (
+            <SwitchRow
+              title="Active"
+              subtitle="When off, nobody can start it. Past runs are kept."
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </ListGroup>
       <Section title="Schedule">
         <ListGroup>
           <ChoiceRow
@@ -104,20 +118,6 @@ export function TemplateDetailsFields({ control }: TemplateDetailsFieldsProps): 
         </ListGroup>
         {schedule.value === 'daily' && <DailyFields control={control} />}
       </Section>
-      <ListGroup>
-        <Controller
-          control={control}
-          name="active"
-          render={({ field }) => (
-            <SwitchRow
-              title="Active"
-              subtitle="Switch off to stop new runs. Past runs are kept."
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      </ListGroup>
     </>
   );
 }

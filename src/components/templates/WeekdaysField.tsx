@@ -21,7 +21,8 @@ const MIN_SINGLE_ROW_WINDOW_WIDTH = 7 * sizes.touchTarget + 6 * GAP + 2 * spacin
 
 export function WeekdaysField({ values, error, onChange }: WeekdaysFieldProps): ReactElement {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < MIN_SINGLE_ROW_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_SINGLE_ROW_WINDOW_WIDTH;
   return (
     <Field label="Days" error={error}>
       <Row gap="none" wrap style={styles.days}>

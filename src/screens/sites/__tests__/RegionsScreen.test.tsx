@@ -22,6 +22,14 @@ it('renames a region', async () => {
   expect(await screen.findByRole('button', { name: 'Actions for South' })).toBeOnTheScreen();
 });
 
+it('opens a region for renaming when its row is pressed', async () => {
+  await renderRegions();
+
+  fireEvent.press(await screen.findByText('North'));
+
+  expect(await screen.findByLabelText('Region name')).toHaveDisplayValue('North');
+});
+
 it('refuses a name that another region has', async () => {
   await renderRegions();
   await pressButton('Add region');

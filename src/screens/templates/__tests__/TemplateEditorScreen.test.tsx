@@ -29,6 +29,31 @@ it('keeps the section for the next item', async () => {
   expect(screen.getByLabelText('Section')).toHaveDisplayValue('Chillers');
 });
 
+it('opens an inactive template on its details', async () => {
+  const settings = { ...createDefaultSettings(SITE_ID), name: 'Opening checks', active: false };
+
+  await renderScreen(TemplateEditorScreen, {
+    role: 'supervisor',
+    params: { templateId: 'template-id' },
+    seed: context => createTemplate(context, 'template-id', { settings, items: [createItem()] }),
+  });
+
+  expect(await screen.findByRole('switch', { name: /^Active/ })).not.toBeChecked();
+});
+
+it('returns from an import with problems to the pasted text', async () => {
+  const text = 'Item\tCritical\nFloors are dry\tmaybe';
+  await renderStoredTemplate();
+  await pressButton('Import items');
+  fireEvent.changeText(await screen.findByLabelText('Or paste your items'), text);
+  await pressButton('Preview');
+  await pressButton('Confirm columns');
+
+  await pressButton('Import again');
+
+  expect(await screen.findByLabelText('Or paste your items')).toHaveProp('value', text);
+});
+
 it('fills the expected code from a scan', async () => {
   await renderStoredTemplate();
   await pressButton('Add item');
