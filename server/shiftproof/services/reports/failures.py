@@ -43,7 +43,7 @@ def list_failing_items(session: Session, scope: ReportScope) -> list[FailingItem
     for group in load_item_results(session, scope):
         groups_by_item[group.version.template_id, group.item_id].append(group)
     items = [item for groups in groups_by_item.values() if (item := find_failing_item(groups))]
-    items.sort(key=lambda item: (-item.fail_count, item.check_count, item.label))
+    items.sort(key=lambda item: (-item.fail_count, item.check_count, item.label, item.item_id))
     return items[:MAX_FAILING_ITEM_COUNT]
 
 
