@@ -15,12 +15,12 @@ import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
 import { startRun } from '../../services/runs';
 import { spacing } from '../../styles/metrics';
 import { formatCount, includesSearchText, joinDetails } from '../../utils/text';
+import { FirstPullState } from '../sync/FirstPullState';
 import { EmptyState } from '../ui/EmptyState';
 import { KeyboardPaddedScrollView } from '../ui/KeyboardPaddedScrollView';
 import { ListGroupItem } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SearchField } from '../ui/SearchField';
-import { Skeleton } from '../ui/Skeleton';
 import { NoChecklistsState } from './NoChecklistsState';
 import { listStyles } from './listStyles';
 
@@ -60,7 +60,7 @@ export function AdhocList(): ReactElement {
             message="Checklists that are set up for this site can be started here at any time."
           />
         ) : (
-          <Skeleton />
+          <FirstPullState streamId={site.id} />
         )}
       </ScrollView>
     );

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { Archive } from 'react-native-feather/icons/Archive';
 import { ChevronDown } from 'react-native-feather/icons/ChevronDown';
 import type { ChecklistHistory } from '../../hooks/checklists/useChecklistHistory';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { FirstPullState } from '../sync/FirstPullState';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ErrorState } from '../ui/ErrorState';
@@ -17,8 +19,12 @@ interface HistoryFooterProps {
 export function HistoryFooter({ history }: HistoryFooterProps): ReactElement {
   const { days, dayCount, nextPageSource, isLoadingNextPage, nextPageError, loadNextPage } =
     history;
+  const { site } = useWorkspace();
 
-  if (!days || isLoadingNextPage) {
+  if (!days) {
+    return <FirstPullState streamId={site.id} />;
+  }
+  if (isLoadingNextPage) {
     return <Skeleton />;
   }
   if (nextPageSource && nextPageError) {

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTodayChecklists } from '../../hooks/checklists/useTodayChecklists';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
+import { FirstPullState } from '../sync/FirstPullState';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
-import { Skeleton } from '../ui/Skeleton';
 import { ChecklistGroup } from './ChecklistGroup';
 import { NoChecklistsState } from './NoChecklistsState';
 
@@ -12,12 +13,13 @@ const TITLE = 'Checklists today';
 /** The section of Home that lists the active site's daily checklists. */
 export function TodayChecklists(): ReactElement {
   const navigation = useNavigation();
+  const { site } = useWorkspace();
   const today = useTodayChecklists();
 
   if (!today) {
     return (
       <Section title={TITLE}>
-        <Skeleton />
+        <FirstPullState streamId={site.id} compact />
       </Section>
     );
   }

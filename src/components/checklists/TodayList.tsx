@@ -9,13 +9,14 @@ import {
   useTodayChecklists,
 } from '../../hooks/checklists/useTodayChecklists';
 import { useUnfinishedRuns } from '../../hooks/checklists/useUnfinishedRuns';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
+import { FirstPullState } from '../sync/FirstPullState';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Layout';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Section } from '../ui/Section';
-import { Skeleton } from '../ui/Skeleton';
 import { Typography } from '../ui/Typography';
 import { ChecklistGroup } from './ChecklistGroup';
 import { NoChecklistsState } from './NoChecklistsState';
@@ -48,6 +49,7 @@ function DayProgressCard({ rows, doneCount, totalCount }: TodayChecklistSummary)
 }
 
 export function TodayList(): ReactElement {
+  const { site } = useWorkspace();
   const today = useTodayChecklists();
   const unfinishedRows = useUnfinishedRuns();
   const refreshControl = useSyncRefreshControl();
@@ -64,7 +66,7 @@ export function TodayList(): ReactElement {
 
   return (
     <ScrollView refreshControl={refreshControl} contentContainerStyle={listStyles.scrollContent}>
-      {!today && <Skeleton />}
+      {!today && <FirstPullState streamId={site.id} />}
       {today && today.totalCount > 0 && <DayProgressCard {...today} />}
       {today &&
         groups.map(group => (

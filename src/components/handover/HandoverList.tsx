@@ -12,8 +12,8 @@ import { useIsStreamLoaded } from '../../hooks/sync/useIsStreamLoaded';
 import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
 import { spacing } from '../../styles/metrics';
 import { listStyles } from '../checklists/listStyles';
+import { FirstPullState } from '../sync/FirstPullState';
 import { EmptyState } from '../ui/EmptyState';
-import { Skeleton } from '../ui/Skeleton';
 import { HandoverCard } from './HandoverCard';
 import { OlderRecordsFooter } from './OlderRecordsFooter';
 
@@ -31,7 +31,7 @@ export function HandoverList(): ReactElement {
   if (!handovers?.length) {
     return (
       <ScrollView refreshControl={refreshControl} contentContainerStyle={listStyles.scrollContent}>
-        {isLoaded === false && <Skeleton />}
+        {isLoaded === false && <FirstPullState streamId={site.id} />}
         {isLoaded && handovers && (
           <EmptyState
             icon={Repeat}

@@ -5,6 +5,7 @@ import { listOpenTasks } from '../../database/queries/tasks';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { useIsStreamLoaded } from '../../hooks/sync/useIsStreamLoaded';
+import { useSyncErrorCode } from '../../hooks/sync/useSyncErrorCode';
 import { formatCount } from '../../utils/text';
 import { TaskRow } from '../tasks/TaskRow';
 import { ListGroup } from '../ui/ListGroup';
@@ -16,10 +17,11 @@ const TITLE = 'My tasks';
 const MAX_ROW_COUNT = 5;
 
 /** The user's open tasks at the active site, by priority. */
-export function MyTasks(): ReactElement {
+export function MyTasks(): ReactElement | null {
   const navigation = useNavigation();
   const { site, member } = useWorkspace();
   const isLoaded = useIsStreamLoaded(site.id);
+  const syncErrorCode = useSyncErrorCode();
   const siteTasks = useLiveQuery(listOpenTasks, site.id);
   const tasks = siteTasks?.filter(task => task.assigneeId === member.userId);
   const unassignedCount = siteTasks?.filter(task => task.assigneeId === null).length ?? 0;
@@ -28,6 +30,10 @@ export function MyTasks(): ReactElement {
     navigation.navigate('Tabs', { screen: 'Tasks', params: { segment } });
   }
 
+  // The checklists' section already says why the first pull failed.
+  if (isLoaded === false && syncErrorCode && !tasks?.length) {
+    return null;
+  }
   if (!tasks || (tasks.length === 0 && !isLoaded)) {
     return (
       <Section title={TITLE}>

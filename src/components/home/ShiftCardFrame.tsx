@@ -50,11 +50,7 @@ export function ShiftCardFrame({
         ) : null}
       </Row>
       <Column gap={status === 'on' ? 'none' : 'xs'}>
-        <Typography
-          variant={status === 'on' ? 'display' : sentenceVariant}
-          color="onShiftCard"
-          maxFontSizeMultiplier={1.4}
-        >
+        <Typography variant={status === 'on' ? 'display' : sentenceVariant} color="onShiftCard">
           {headline}
         </Typography>
         <Typography color="onShiftCard">{detail}</Typography>

@@ -11,10 +11,10 @@ import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
 import { spacing } from '../../styles/metrics';
 import { listStyles } from '../checklists/listStyles';
 import { OlderRecordsFooter } from '../handover/OlderRecordsFooter';
+import { FirstPullState } from '../sync/FirstPullState';
 import { EmptyState } from '../ui/EmptyState';
 import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
 import { ListGroupItem } from '../ui/ListGroup';
-import { Skeleton } from '../ui/Skeleton';
 import { Typography } from '../ui/Typography';
 import { IncidentRow } from './IncidentRow';
 
@@ -24,8 +24,9 @@ interface IncidentListProps {
 }
 
 export function IncidentList({ localIncidents }: IncidentListProps): ReactElement {
+  const { site } = useWorkspace();
   const refreshControl = useSyncRefreshControl();
-  const isLoaded = useIsStreamLoaded(useWorkspace().site.id);
+  const isLoaded = useIsStreamLoaded(site.id);
   const olderRecords = useOlderRecords('incidents');
   const olderIncidents = olderRecords.pages
     .flatMap(page => page.incidents ?? [])
@@ -56,7 +57,7 @@ export function IncidentList({ localIncidents }: IncidentListProps): ReactElemen
         refreshControl={refreshControl}
         contentContainerStyle={[listStyles.scrollContent, styles.content]}
       >
-        {isLoaded === false && <Skeleton />}
+        {isLoaded === false && <FirstPullState streamId={site.id} />}
         {isLoaded && incidents && (
           <EmptyState
             icon={Shield}

@@ -10,7 +10,7 @@ import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useMembers } from '../../hooks/sites/useMembers';
 import type { MediaSource } from '../../services/media/download';
 import { fixedColors } from '../../styles/colors';
-import { spacing } from '../../styles/metrics';
+import { sizes, spacing } from '../../styles/metrics';
 import { ColorSchemeContext } from '../../styles/theme';
 import { capitalize, joinDetails } from '../../utils/text';
 import { IconButton } from '../ui/IconButton';
@@ -62,12 +62,20 @@ export function PhotoViewer<Photo extends MediaSource>({
         >
           <Row style={styles.bar}>
             <IconButton icon={X} label="Close" onPress={onClose} />
-            <Typography role="heading" variant="heading" style={styles.fill}>
+            <Typography
+              role="heading"
+              variant="heading"
+              align="center"
+              maxFontSizeMultiplier={1.4}
+              style={styles.fill}
+            >
               Photo {index + 1} of {photos.length}
             </Typography>
-            {canRemove(photo) && (
-              <IconButton icon={Trash2} label="Remove photo" onPress={() => onRemove(photo)} />
-            )}
+            <View style={styles.action}>
+              {canRemove(photo) && (
+                <IconButton icon={Trash2} label="Remove photo" onPress={() => onRemove(photo)} />
+              )}
+            </View>
           </Row>
           <ZoomView key={photo.id} onSwipe={showAdjacentPhoto}>
             <MediaImage media={photo} fit="contain" style={styles.fill} />
@@ -103,5 +111,6 @@ export function PhotoViewer<Photo extends MediaSource>({
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: fixedColors.black },
   bar: { padding: spacing.xs },
+  action: { width: sizes.touchTarget },
   fill: { flex: 1 },
 });

@@ -2,14 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { MapPin } from 'react-native-feather/icons/MapPin';
 import { Plus } from 'react-native-feather/icons/Plus';
-import { useAction } from '../../hooks/app/useAction';
 import type { OrgChoice } from '../../hooks/sites/useSitePicker';
-import { useSyncNow } from '../../hooks/sync/useSyncNow';
-import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
+import { FirstPullState } from '../sync/FirstPullState';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { ErrorState } from '../ui/ErrorState';
-import { Skeleton } from '../ui/Skeleton';
 import { CheckAgainButton } from './CheckAgainButton';
 
 interface OrgWithoutSitesProps {
@@ -18,21 +14,11 @@ interface OrgWithoutSitesProps {
   compact?: boolean;
 }
 
-function FirstPullState({ compact }: { compact: boolean }): ReactElement {
-  const { isOnline, lastErrorCode } = useSyncStatus();
-  const retry = useAction(useSyncNow());
-  const errorCode = isOnline ? lastErrorCode : 'network_unavailable';
-  if (errorCode && !retry.isRunning) {
-    return <ErrorState error={{ code: errorCode }} compact={compact} onRetry={retry.run} />;
-  }
-  return <Skeleton rowCount={compact ? 2 : 4} />;
-}
-
 /** Says why an organisation offers no site to choose. */
 export function OrgWithoutSites({ org, compact = false }: OrgWithoutSitesProps): ReactElement {
   const navigation = useNavigation();
   if (!org.isLoaded) {
-    return <FirstPullState compact={compact} />;
+    return <FirstPullState streamId={org.orgId} compact={compact} />;
   }
   if (org.role === 'admin') {
     return (

@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Task } from '../../database/schema/tasks';
 import { SOURCE_LABELS } from '../../domain/tasks';
+import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
 import type { TaskListState } from '../../hooks/tasks/useTaskList';
 import { spacing } from '../../styles/metrics';
 import { formatCount, joinDetails } from '../../utils/text';
+import { FirstPullState } from '../sync/FirstPullState';
 import { FLOATING_BUTTON_CLEARANCE } from '../ui/FloatingButton';
 import { KeyboardPaddedScrollView } from '../ui/KeyboardPaddedScrollView';
-import { Skeleton } from '../ui/Skeleton';
 import { NoTasksState } from './NoTasksState';
 import { TaskCard } from './TaskCard';
 import { TaskFilterBar } from './TaskFilterBar';
@@ -27,6 +28,7 @@ function describeTask({ source }: Task, commentCount = 0): string {
 }
 
 export function TaskList({ list, onShowSite }: TaskListProps): ReactElement {
+  const { site } = useWorkspace();
   const refreshControl = useSyncRefreshControl();
   return (
     <FlashList
@@ -46,7 +48,7 @@ export function TaskList({ list, onShowSite }: TaskListProps): ReactElement {
         list.tasks ? (
           <NoTasksState list={list} onShowSite={onShowSite} />
         ) : (
-          <Skeleton rowCount={4} />
+          <FirstPullState streamId={site.id} />
         )
       }
       renderItem={({ item: task }) => (

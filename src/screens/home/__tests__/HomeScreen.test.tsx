@@ -93,10 +93,20 @@ it("leads a user without tasks to the site's unassigned ones", async () => {
   ).toBeVisible();
 });
 
-it('shows a skeleton for each list during the first pull', async () => {
-  await renderHome(CLOCK_IN_TIME, ({ database }) =>
-    database.write(async transaction => transaction.update(streamCursors).set({ isLoaded: false })),
+function undoFirstPull({ database }: WriteContext) {
+  return database.write(async transaction =>
+    transaction.update(streamCursors).set({ isLoaded: false }),
   );
+}
+
+it('offers Retry when the first pull has no connection', async () => {
+  await renderScreen(HomeScreen, { seed: undoFirstPull, device: { isOnline: false } });
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
+it('shows a skeleton for each list during the first pull', async () => {
+  await renderHome(CLOCK_IN_TIME, undoFirstPull);
 
   await screen.findByText('Off shift');
 
