@@ -1,12 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ChevronRight } from 'react-native-feather/icons/ChevronRight';
 import type { Tone } from '../../styles/colors';
-import { spacing } from '../../styles/metrics';
-import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
-import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
 
 interface ProgressRowProps {
@@ -24,42 +19,20 @@ export function ProgressRow({
   onPress,
 }: ProgressRowProps): ReactElement {
   return (
-    <Touchable
+    <ListRow
       aria-label={[title, progress?.text, subtitle].filter(Boolean).join(', ')}
-      onPress={() => onPress()}
-      style={styles.row}
-    >
-      <View style={styles.content}>
-        <Row align="flex-start">
-          <Typography variant="rowTitle" style={styles.title}>
-            {title}
+      title={title}
+      subtitle={subtitle}
+      figure={
+        progress && (
+          <Typography variant="rowTitle" color={progress.tone === 'danger' ? 'danger' : 'text'}>
+            {progress.text}
           </Typography>
-          {progress && (
-            <Typography variant="rowTitle" color={progress.tone === 'danger' ? 'danger' : 'text'}>
-              {progress.text}
-            </Typography>
-          )}
-        </Row>
-        {progress && (
-          <ProgressBar label={title} fraction={progress.fraction} tone={progress.tone} />
-        )}
-        <Typography variant="detail" color="textMuted">
-          {subtitle}
-        </Typography>
-      </View>
-      <Icon source={ChevronRight} color="textMuted" />
-    </Touchable>
+        )
+      }
+      onPress={onPress}
+    >
+      {progress && <ProgressBar label={title} fraction={progress.fraction} tone={progress.tone} />}
+    </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  content: { flex: 1, gap: 6 },
-  title: { flex: 1 },
-});

@@ -6,6 +6,7 @@ import type { ColorName, Tone } from '../../styles/colors';
 import { sizes, spacing } from '../../styles/metrics';
 import { Icon, type IconSource } from './Icon';
 import { IconTile } from './IconTile';
+import { Row } from './Layout';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -22,6 +23,10 @@ interface ListRowProps extends AccessibilityProps {
   trailing?: ReactNode;
   /** A badge or text button. It replaces the chevron, or moves under the text in a narrow layout. */
   accessory?: ReactNode;
+  /** Shown at the end of the title's line. */
+  figure?: ReactNode;
+  /** Content between the title and the subtitle. */
+  children?: ReactNode;
   onPress?: () => void;
   disabled?: boolean;
 }
@@ -36,6 +41,8 @@ export function ListRow({
   leading,
   trailing,
   accessory,
+  figure,
+  children,
   onPress,
   disabled,
   ...accessibilityProps
@@ -48,9 +55,13 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
-        <Typography variant="rowTitle" color={titleColor}>
-          {title}
-        </Typography>
+        <Row align="flex-start">
+          <Typography variant="rowTitle" color={titleColor} style={styles.title}>
+            {title}
+          </Typography>
+          {figure}
+        </Row>
+        {children ? <View style={styles.middle}>{children}</View> : null}
         {subtitle ? (
           <Typography variant="detail" color={subtitleColor}>
             {subtitle}
@@ -87,5 +98,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 2 },
+  title: { flex: 1 },
+  middle: { marginVertical: spacing.xs },
   stacked: { alignItems: 'flex-start', marginTop: 2 },
 });

@@ -14,7 +14,7 @@ import { Typography } from './Typography';
 
 const DURATIONS_MS = { success: 2500, error: 6000 };
 
-/** Shows the toast over the header's title, clear of content, footers, sheets and the keyboard. */
+/** Shows the toast over the header's title, clear of footers, sheets and the keyboard. */
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
