@@ -46,7 +46,8 @@ test('a change made elsewhere is announced by the socket and appears', async ({
 }) => {
   const page = await openPhone();
   const socketPromise = page.waitForEvent('websocket', socket => socket.url().includes('/ws?'));
-  await signInDirectly(page, tenant.admin, tenant);
+  const { admin, orgId, siteId } = tenant;
+  await signInDirectly(page, admin, tenant);
   const framePromise = (await socketPromise).waitForEvent('framereceived');
   await waitForBadge(page, 'Synced');
 
