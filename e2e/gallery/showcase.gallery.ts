@@ -56,5 +56,5 @@ test("a supervisor's Manage tab on the sample data", async ({ openPhone }) => {
   await getButton(page, /^On shift now/).waitFor();
   await expect(page.getByRole('status')).toBeHidden();
   await waitUntilSynced(page);
-  await captureScreen(page, 'manage-all-read');
+  await captureScreen(page, 'manage-sample');
 });
