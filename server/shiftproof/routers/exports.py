@@ -9,6 +9,7 @@ from fastapi.responses import FileResponse
 from shiftproof.exports.limits import require_exportable_size
 from shiftproof.exports.records import create_period_condition
 from shiftproof.exports.rendering import render_run
+from shiftproof.models.runs import Run
 from shiftproof.routers.dependencies import (
     CallerDependency,
     ClaimsDependency,
@@ -19,7 +20,7 @@ from shiftproof.schemas.exports import PackRequest, PackResponse
 from shiftproof.services import inspection_packs
 from shiftproof.services.managed_sites import load_managed_sites
 from shiftproof.services.tenancy import load_caller
-from shiftproof.sync.run_history import load_run
+from shiftproof.sync.lookups import load_row
 
 router = APIRouter(tags=["exports"])
 
@@ -33,7 +34,7 @@ def download_run_pdf(
     session: SessionDependency, settings: SettingsDependency, claims: ClaimsDependency, run_id: UUID
 ) -> Response:
     """Return the record of a run that the user may read, in any of their organisations."""
-    run = load_run(session, run_id)
+    run = load_row(session, Run, run_id)
     pdf = render_run(session, settings, load_caller(session, claims, run.org_id), run)
     return Response(memoryview(pdf.content), media_type=PDF_TYPE, headers=PDF_HEADERS)
 

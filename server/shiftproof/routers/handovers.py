@@ -12,7 +12,7 @@ from shiftproof.schemas.handover_history import (
     HistoryPageResponse,
     IncidentRecordResponse,
 )
-from shiftproof.sync.handover_history import (
+from shiftproof.sync.history.handovers import (
     read_handover_record,
     read_history_page,
     read_incident_record,

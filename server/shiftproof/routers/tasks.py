@@ -7,7 +7,7 @@ from fastapi import APIRouter, Response
 from shiftproof.routers.dependencies import ClaimsDependency, SessionDependency
 from shiftproof.schemas.task_record import TaskRecordResponse
 from shiftproof.schemas.tasks import TaskDocument
-from shiftproof.sync.task_history import read_task, read_task_record
+from shiftproof.sync.history.tasks import read_task, read_task_record
 
 router = APIRouter(prefix="/tasks", tags=["tasks"])
 

@@ -29,7 +29,9 @@ def preload_corrective_tasks(context: PushContext, run_ids: Sequence[UUID]) -> N
 def find_assignee_id(context: PushContext) -> UUID | None:
     """Return the site's supervisor, unless that person has since lost access to the site."""
     supervisor_id = context.get_site().supervisor_id
-    return supervisor_id if supervisor_id and context.can_be_assigned(supervisor_id) else None
+    return (
+        supervisor_id if supervisor_id and context.members.can_be_assigned(supervisor_id) else None
+    )
 
 
 def create_task(

@@ -59,6 +59,8 @@ from shiftproof.sync.visibility import (
 DocumentSchemas = dict[type[SyncedRow], type[Document]]
 # Collection name to its documents, as JSON objects joined by commas.
 EncodedDocuments = dict[str, str]
+# Selects `collection`, `documents`, `last_version` and `document_count`.
+DocumentGroups = Select[str, str, int, int]
 
 ORG_STREAM_SCHEMAS: DocumentSchemas = {
     Org: OrgDocument,
@@ -115,7 +117,7 @@ def select_documents(
     )
 
 
-def group_documents(documents: Subquery) -> Select[str, str, int, int]:
+def group_documents(documents: Subquery) -> DocumentGroups:
     """Reduce the output of `select_documents` to one row per collection."""
     return select(
         documents.c.collection,
@@ -126,9 +128,7 @@ def group_documents(documents: Subquery) -> Select[str, str, int, int]:
 
 
 @lru_cache(maxsize=128)
-def select_documents_by_id(
-    models: frozenset[type[SyncedRow]], is_manager: bool
-) -> Select[str, str, int, int]:
+def select_documents_by_id(models: frozenset[type[SyncedRow]], is_manager: bool) -> DocumentGroups:
     branches = [
         select_documents(
             model, is_manager, model.id == any_(bindparam(model.__name__, type_=ARRAY(Uuid)))

@@ -14,13 +14,12 @@ from shiftproof.services import media_files
 from shiftproof.services.tenancy import Caller
 from shiftproof.settings import Settings
 from shiftproof.streams import write_stream
+from shiftproof.sync.lookups import load_row
 from shiftproof.sync.visibility import create_read_filter, create_read_parameters
 
 
 def load_readable_media(session: Session, caller: Caller, media_id: UUID) -> Media:
-    media = session.get(Media, media_id, populate_existing=True)
-    if media is None:
-        raise ApiError(404, ErrorCode.NOT_FOUND, f"media {media_id} does not exist")
+    media = load_row(session, Media, media_id)
     is_readable = exists().where(Media.id == media_id, create_read_filter(Media, caller.is_manager))
     if media.org_id != caller.org_id or not session.scalar(
         select(is_readable), create_read_parameters(caller, media.site_id)

@@ -13,11 +13,15 @@ from shiftproof.models.streams import Stream
 from shiftproof.schemas.sync import Deletion, DocumentSet, PullResponse
 from shiftproof.services.tenancy import Caller
 from shiftproof.sync.cursor import Cursor, FirstPull, decode_cursor, encode_cursor
-from shiftproof.sync.documents import EncodedDocuments, encode_response, merge_documents
+from shiftproof.sync.documents import (
+    DocumentGroups,
+    EncodedDocuments,
+    encode_response,
+    merge_documents,
+)
 from shiftproof.sync.pull_statements import (
     CHANGED_OLD_ROOT_IDS,
     DELETIONS,
-    DocumentGroups,
     select_changes,
     select_current_records,
     select_unchanged_rows,

@@ -23,6 +23,7 @@ from shiftproof.models.streams import Tombstone
 from shiftproof.sync.documents import (
     ORG_STREAM_SCHEMAS,
     SITE_STREAM_SCHEMAS,
+    DocumentGroups,
     group_documents,
     select_documents,
 )
@@ -36,8 +37,6 @@ from shiftproof.sync.window import (
     select_current_root_ids,
     select_parent_ids,
 )
-
-DocumentGroups = Select[str, str, int, int]
 
 # Deletions share the page with documents, under this collection name.
 DELETIONS = "deletions"

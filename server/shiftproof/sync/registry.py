@@ -23,16 +23,23 @@ from shiftproof.sync.handlers import (
     time_reviews,
 )
 
-ORG_STREAM_HANDLERS: list[Handler[Any]] = [
+Handlers = dict[str, Handler[Any]]
+
+
+def index_handlers(*handlers: Handler[Any]) -> Handlers:
+    return {handler.model.collection: handler for handler in handlers}
+
+
+ORG_STREAM_HANDLERS = index_handlers(
     orgs.HANDLER,
     regions.HANDLER,
     sites.HANDLER,
     teams.HANDLER,
     templates.HANDLER,
     template_versions.HANDLER,
-]
+)
 
-SITE_STREAM_HANDLERS: list[Handler[Any]] = [
+SITE_STREAM_HANDLERS = index_handlers(
     shifts.HANDLER,
     time_entries.HANDLER,
     time_reviews.HANDLER,
@@ -44,4 +51,4 @@ SITE_STREAM_HANDLERS: list[Handler[Any]] = [
     handovers.HANDLER,
     acknowledgements.HANDLER,
     media.HANDLER,
-]
+)

@@ -31,7 +31,7 @@ def preload_moves(context: PushContext, task_ids: Sequence[UUID]) -> None:
 
 
 def was_assignee(context: PushContext, entry: TaskEntry, task: Task, moved_at: datetime) -> bool:
-    """Return whether the caller is the assignee, or still was when the device last heard."""
+    """Return whether the caller is the assignee, or was at the device's last server contact."""
     if task.assignee_id == context.caller.user_id:
         return True
     known_at = min(entry.last_server_contact_at or moved_at, moved_at)

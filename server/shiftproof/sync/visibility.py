@@ -62,14 +62,14 @@ def create_stream_filter(model: type[SyncedRow]) -> ColumnElement[bool]:
     return model.org_id == ORG_ID
 
 
-def create_own_audit_filter(model: type[TimeEntry]) -> ColumnElement[bool]:
+def create_own_time_audit_filter() -> ColumnElement[bool]:
     """Devices choose ids, so a row of another collection may have the same `doc_id`.
 
-    The row's owner must never change. A shift's does, so workers read no events of shifts.
+    This works because a time entry's owner never changes. A shift's does, so it has no such filter.
     """
     return and_(
-        AuditEvent.doc_collection == model.collection,
-        exists().where(model.id == AuditEvent.doc_id, model.user_id == READER_ID),
+        AuditEvent.doc_collection == TimeEntry.collection,
+        exists().where(TimeEntry.id == AuditEvent.doc_id, TimeEntry.user_id == READER_ID),
     )
 
 
@@ -79,7 +79,7 @@ def create_worker_filter(model: type[SyncedRow]) -> ColumnElement[bool]:
     if model is AuditEvent:
         return or_(
             AuditEvent.doc_collection.in_(SHARED_AUDIT_COLLECTIONS),
-            create_own_audit_filter(TimeEntry),
+            create_own_time_audit_filter(),
         )
     return true()
 

@@ -1,13 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { MAX_ATTEMPT_COUNT, UPLOAD_TIMEOUT_MS } from '../../config/sync';
-import { findLocalValue } from '../../database/queries/localValues';
 import { listUnsentUploads } from '../../database/queries/outbox';
 import { type MediaUpload, mediaUploads } from '../../database/schema/media';
 import type { Schemas } from '../../types/api';
 import { CodedError, RefusalError, TransportError } from '../../utils/errors';
-import { requestValidated, runIndependentSteps, type SyncContext } from '../sync/context';
-import { LAST_SERVER_CONTACT_KEY } from '../sync/enqueue';
-import { isAuthRefusal } from '../sync/push';
+import type { SyncContext } from '../sync/context';
+import { requestValidated, runIndependentSteps, isAuthRefusal } from '../sync/requests';
+import { findLastServerContact } from '../sync/serverContact';
 import { MEDIA_MIME_TYPES } from './paths';
 
 async function sendFile(context: SyncContext, upload: MediaUpload): Promise<void> {
@@ -65,9 +64,7 @@ async function uploadFile(
     }
     throw error;
   }
-  const uploadedAt = await context.database.read(connection =>
-    findLocalValue<string>(connection, LAST_SERVER_CONTACT_KEY),
-  );
+  const uploadedAt = await context.database.read(findLastServerContact);
   await updateUpload(context, upload, { state: 'uploaded', lastError: null, uploadedAt });
   return true;
 }

@@ -12,7 +12,8 @@ import {
 import { notifications } from '../../database/schema/notifications';
 import type { NotificationKind } from '../../domain/notifications';
 import type { Schemas } from '../../types/api';
-import { requestValidated, type SyncContext } from '../sync/context';
+import type { SyncContext } from '../sync/context';
+import { requestValidated } from '../sync/requests';
 
 export type InboxContext = Pick<SyncContext, 'database' | 'request'>;
 

@@ -4,8 +4,8 @@ import type { Schemas } from '../../types/api';
 import { createEmitter, type Emitter } from '../../utils/emitter';
 import { captureErrorCode } from '../../utils/errors';
 import type { ApiClient } from '../api/client';
-import { runIndependentSteps } from '../sync/context';
 import type { SyncEngine } from '../sync/engine';
+import { runIndependentSteps } from '../sync/requests';
 import { createScheduler, type Scheduler } from '../sync/scheduler';
 import { type AlertAdapters, alertNewNotifications } from './alerts';
 import {

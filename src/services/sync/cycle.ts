@@ -5,12 +5,7 @@ import type { OutboxEntry } from '../../database/schema/sync';
 import { getStreamId, type StreamAddress } from '../../database/syncedTables';
 import type { Schemas } from '../../types/api';
 import { TransportError } from '../../utils/errors';
-import {
-  requestValidated,
-  runIndependentSteps,
-  type SyncContext,
-  writeAndRemoveFiles,
-} from './context';
+import type { SyncContext } from './context';
 import { markSitesLoaded } from './cursors';
 import { selectSendableEntries } from './dependencies';
 import { requeueResentEntries } from './epoch';
@@ -18,7 +13,9 @@ import { recordAttempt, requeueAfterOutage } from './outboxState';
 import { pruneHistory } from './prune';
 import { pullStream } from './pull';
 import { createOutboxDrain } from './push';
+import { requestValidated, runIndependentSteps } from './requests';
 import { listUnsentSites, updateSubscriptions } from './subscriptions';
+import { writeAndRemoveFiles } from './transaction';
 
 export interface CycleOptions {
   getActiveSite(): StreamAddress | null;

@@ -1,4 +1,4 @@
-import { eq, inArray } from 'drizzle-orm';
+import { desc, eq, inArray } from 'drizzle-orm';
 import type { Connection } from '../../database/client';
 import {
   type EntrySummary,
@@ -6,13 +6,16 @@ import {
   listUnsentUploads,
 } from '../../database/queries/outbox';
 import { heldDocuments, outbox, streamCursors } from '../../database/schema/sync';
+import { templates, templateVersions } from '../../database/schema/templates';
 import { getStreamId, splitForStatements, SYNCED_TABLES } from '../../database/syncedTables';
 import { markUploadDiscarded } from '../media/records';
 import type { WriteContext } from '../writeContext';
-import { type DeviceStorage, type SyncTransaction, writeAndRemoveFiles } from './context';
-import { isRunEnding, listDerivedTasks, restoreCurrentVersions } from './derivedRows';
-import { deleteMediaFiles, deleteRows, type DocumentKey, releaseHeldDocuments } from './documents';
+import type { DeviceStorage } from './context';
+import { isRunEnding, listDerivedTasks } from './derivedTasks';
+import { releaseHeldDocuments } from './documents';
 import type { QueueGroup } from './queue';
+import { deleteMediaFiles, deleteRows, type DocumentKey } from './rowDeletion';
+import { type SyncTransaction, writeAndRemoveFiles } from './transaction';
 
 /** The queue spans organisations, so each upload names its own. */
 type DiscardAuthor = Omit<WriteContext, 'orgId'>;
@@ -75,6 +78,32 @@ async function planDiscard(connection: Connection, entryIds: Set<string>): Promi
   return { entries, removedDocuments: [...removedDocuments.values()] };
 }
 
+/** Points each template whose current version was just removed at the newest one that remains. */
+async function restoreCurrentVersions(
+  connection: Connection,
+  removedDocuments: DocumentKey[],
+): Promise<void> {
+  const versionIds = removedDocuments
+    .filter(({ collection }) => collection === 'templateVersions')
+    .map(({ id }) => id);
+  const affectedTemplates = await connection
+    .select({ id: templates.id })
+    .from(templates)
+    .where(inArray(templates.currentVersionId, versionIds));
+  for (const { id } of affectedTemplates) {
+    const newest = await connection
+      .select({ currentVersionId: templateVersions.id, version: templateVersions.number })
+      .from(templateVersions)
+      .where(eq(templateVersions.templateId, id))
+      .orderBy(desc(templateVersions.number))
+      .get();
+    await connection
+      .update(templates)
+      .set(newest ?? { currentVersionId: null, version: 0 })
+      .where(eq(templates.id, id));
+  }
+}
+
 async function discardEntries(transaction: SyncTransaction, entryIds: string[]): Promise<void> {
   const { connection } = transaction;
   const { entries, removedDocuments } = await planDiscard(connection, new Set(entryIds));
@@ -110,7 +139,7 @@ async function discardUploads(
   );
 }
 
-/** Gives up a failed group, and returns its rows to the server's state. The caller starts a cycle. */
+/** Deletes a failed group, and returns its rows to the server's state. The caller starts a cycle. */
 export function discardGroup(
   context: DeviceStorage & DiscardAuthor,
   group: QueueGroup,

@@ -18,7 +18,7 @@ export interface SyncEngine {
   events: SyncEvents;
   /** Starts syncing. The returned function stops it and aborts the requests in flight. */
   start(options: StartOptions): Unsubscribe;
-  /** Resolves when a full cycle has ended, well or not. While stopped, it resolves at once. */
+  /** Resolves when a full cycle has succeeded or failed. While stopped, it resolves at once. */
   syncNow(): Promise<void>;
   /** The same for a pass over the pending files, which no cycle waits for. */
   uploadNow(): Promise<void>;

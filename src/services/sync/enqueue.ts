@@ -1,11 +1,9 @@
 import { v4 as uuidV4 } from 'uuid';
 import type { Connection } from '../../database/client';
-import { findLocalValue } from '../../database/queries/localValues';
 import { outbox } from '../../database/schema/sync';
 import type { PushEntry } from '../../types/api';
 import type { WriteContext } from '../writeContext';
-
-export const LAST_SERVER_CONTACT_KEY = 'lastServerContactAt';
+import { findLastServerContact } from './serverContact';
 
 export interface Change<Name extends PushEntry['collection']> {
   collection: Name;
@@ -33,6 +31,6 @@ export async function enqueueChange<Name extends PushEntry['collection']>(
     op: change.payload === null ? 'delete' : 'upsert',
     parentIds: change.parentIds ?? [],
     createdAt: context.timeProvider.now().toISOString(),
-    lastServerContactAt: await findLocalValue<string>(transaction, LAST_SERVER_CONTACT_KEY),
+    lastServerContactAt: await findLastServerContact(transaction),
   });
 }

@@ -6,7 +6,8 @@ import { getLastSequence } from '../../database/queries/outbox';
 import { mediaUploads } from '../../database/schema/media';
 import { heldDocuments, outbox, sentEntries, streamCursors } from '../../database/schema/sync';
 import { splitForStatements, SYNCED_TABLES } from '../../database/syncedTables';
-import { LAST_SERVER_CONTACT_KEY } from './enqueue';
+import { PENDING_UPLOAD_STATE, QUEUED_ENTRY_STATE } from './outboxState';
+import { findLastServerContact } from './serverContact';
 
 /** The outbox entries that were queued when the last restore was detected. */
 interface Resend {
@@ -32,7 +33,7 @@ function getResendCutoff(serverTime: string): string {
 
 /**
  * Handles a server restored from backup, which changes the epoch of every stream: queues the recent
- * entries and files again in their original order, and voids every cursor and version.
+ * entries and files again in their original order, and clears every cursor and version.
  */
 export async function startNewEpoch(connection: Connection, serverTime: string): Promise<void> {
   await deleteExpiredSentEntries(connection, serverTime);
@@ -40,10 +41,10 @@ export async function startNewEpoch(connection: Connection, serverTime: string):
     await connection.insert(outbox).values(entries).onConflictDoNothing();
   }
   // An entry or a file may have been refused only because the backup lacks its parent.
-  await connection.update(outbox).set({ state: 'queued', attempts: 0, lastError: null });
+  await connection.update(outbox).set(QUEUED_ENTRY_STATE);
   await connection
     .update(mediaUploads)
-    .set({ state: 'pending', attempts: 0, lastError: null })
+    .set(PENDING_UPLOAD_STATE)
     .where(
       or(
         eq(mediaUploads.state, 'failed'),
@@ -66,7 +67,7 @@ export async function startNewEpoch(connection: Connection, serverTime: string):
  */
 export async function requeueResentEntries(connection: Connection): Promise<void> {
   const resend = await findLocalValue<Resend>(connection, RESEND_KEY);
-  const serverTime = await findLocalValue<string>(connection, LAST_SERVER_CONTACT_KEY);
+  const serverTime = await findLastServerContact(connection);
   if (resend && serverTime && resend.startedAt >= getResendCutoff(serverTime)) {
     await connection
       .update(outbox)

@@ -1,4 +1,5 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { SQLiteUpdateSetSource } from 'drizzle-orm/sqlite-core';
 import { MAX_ATTEMPT_COUNT } from '../../config/sync';
 import type { Connection } from '../../database/client';
 import { mediaUploads } from '../../database/schema/media';
@@ -6,36 +7,39 @@ import { outbox } from '../../database/schema/sync';
 import { splitForStatements } from '../../database/syncedTables';
 import { TRANSPORT_ERROR_CODES } from '../../utils/errors';
 
-/** Records a refusal, which fails the entries at once. */
-export async function failEntries(
+/** The state of an entry that has not been sent yet. */
+export const QUEUED_ENTRY_STATE = { state: 'queued', attempts: 0, lastError: null } as const;
+export const PENDING_UPLOAD_STATE = { state: 'pending', attempts: 0, lastError: null } as const;
+
+export async function updateEntries(
   connection: Connection,
   entryIds: string[],
-  errorCode: string,
+  changes: SQLiteUpdateSetSource<typeof outbox>,
 ): Promise<void> {
   for (const ids of splitForStatements(entryIds)) {
-    await connection
-      .update(outbox)
-      .set({ state: 'failed', attempts: sql`${outbox.attempts} + 1`, lastError: errorCode })
-      .where(inArray(outbox.id, ids));
+    await connection.update(outbox).set(changes).where(inArray(outbox.id, ids));
   }
 }
 
-/** Records an attempt that got no answer, which fails an entry only when it is the last one. */
-export async function recordAttempt(
+/** Records a refusal, which fails the entries at once. */
+export function failEntries(
   connection: Connection,
   entryIds: string[],
   errorCode: string,
 ): Promise<void> {
-  for (const ids of splitForStatements(entryIds)) {
-    await connection
-      .update(outbox)
-      .set({
-        state: sql`iif(${outbox.attempts} + 1 >= ${MAX_ATTEMPT_COUNT}, 'failed', 'queued')`,
-        attempts: sql`${outbox.attempts} + 1`,
-        lastError: errorCode,
-      })
-      .where(inArray(outbox.id, ids));
-  }
+  const attempts = sql`${outbox.attempts} + 1`;
+  return updateEntries(connection, entryIds, { state: 'failed', attempts, lastError: errorCode });
+}
+
+/** Records an attempt that got no answer, which fails an entry only when it is the last one. */
+export function recordAttempt(
+  connection: Connection,
+  entryIds: string[],
+  errorCode: string,
+): Promise<void> {
+  const attempts = sql`${outbox.attempts} + 1`;
+  const state = sql`iif(${attempts} >= ${MAX_ATTEMPT_COUNT}, 'failed', 'queued')`;
+  return updateEntries(connection, entryIds, { state, attempts, lastError: errorCode });
 }
 
 /**

@@ -12,11 +12,11 @@ import { responses, runs } from '../../database/schema/runs';
 import { comments, tasks } from '../../database/schema/tasks';
 import { matchStream, SYNCED_TABLES, type SyncedTable } from '../../database/syncedTables';
 import type { Collection } from '../../types/api';
-import type { SyncTransaction } from './context';
 import { listStoredStreams } from './cursors';
-import { deleteRows } from './documents';
-import { LAST_SERVER_CONTACT_KEY } from './enqueue';
 import { deleteExpiredSentEntries } from './epoch';
+import { deleteRows } from './rowDeletion';
+import { findLastServerContact } from './serverContact';
+import type { SyncTransaction } from './transaction';
 
 const LAST_PRUNE_KEY = 'lastPrunedAt';
 
@@ -101,7 +101,7 @@ function listChildRules(connection: Connection, cutoff: string): PruneRule[] {
  */
 export async function pruneHistory(transaction: SyncTransaction): Promise<void> {
   const { connection } = transaction;
-  const serverTime = await findLocalValue<string>(connection, LAST_SERVER_CONTACT_KEY);
+  const serverTime = await findLastServerContact(connection);
   const lastPrunedAtMs = (await findLocalValue<number>(connection, LAST_PRUNE_KEY)) ?? 0;
   if (!serverTime || Date.parse(serverTime) - lastPrunedAtMs < PRUNE_INTERVAL_MS) {
     return;

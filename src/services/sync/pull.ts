@@ -1,21 +1,18 @@
-import { saveLocalValue } from '../../database/queries/localValues';
 import { listUnsentDocIds } from '../../database/queries/outbox';
 import { COLLECTIONS, type StreamAddress } from '../../database/syncedTables';
 import type { Schemas } from '../../types/api';
 import { RefusalError } from '../../utils/errors';
-import {
-  requestValidated,
-  type SyncContext,
-  type SyncTransaction,
-  writeAndRemoveFiles,
-} from './context';
+import type { SyncContext } from './context';
 import { findCursor, saveCursor } from './cursors';
-import { listDerivedTasks } from './derivedRows';
-import { deleteRows, storeDeletions, storeDocuments } from './documents';
-import { LAST_SERVER_CONTACT_KEY } from './enqueue';
+import { listDerivedTasks } from './derivedTasks';
+import { storeDeletions, storeDocuments } from './documents';
 import { startNewEpoch } from './epoch';
 import { reportOverriddenVersions } from './notices';
+import { requestValidated } from './requests';
+import { deleteRows } from './rowDeletion';
+import { saveLastServerContact } from './serverContact';
 import { deleteStream, deleteStreamRows } from './streamRows';
+import { type SyncTransaction, writeAndRemoveFiles } from './transaction';
 
 type Page = Schemas['PullResponse'];
 
@@ -41,7 +38,7 @@ async function storePage(transaction: SyncTransaction, userId: string, page: Pag
   await storeDeletions(transaction, page.deletions);
   await reportOverriddenVersions(transaction.connection, userId, page.documents);
   await storeDocuments(transaction.connection, page.documents);
-  await saveLocalValue(transaction.connection, LAST_SERVER_CONTACT_KEY, page.serverTime);
+  await saveLastServerContact(transaction.connection, page.serverTime);
 }
 
 /** A task that is still unconfirmed after its completion was settled does not exist on the server. */

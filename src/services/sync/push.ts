@@ -6,12 +6,14 @@ import { outbox, type OutboxEntry } from '../../database/schema/sync';
 import { getStreamId, type StreamAddress } from '../../database/syncedTables';
 import type { PushEntry, Schemas } from '../../types/api';
 import { RefusalError, TransportError } from '../../utils/errors';
-import { requestValidated, type SyncContext, writeAndRemoveFiles } from './context';
+import type { SyncContext } from './context';
 import { findCursor, registerStream } from './cursors';
 import { selectSendableEntries } from './dependencies';
 import { startNewEpoch } from './epoch';
 import { failEntries, recordAttempt } from './outboxState';
 import { storePushResults } from './pushResults';
+import { requestValidated, isAuthRefusal } from './requests';
+import { writeAndRemoveFiles } from './transaction';
 
 /** Consecutive sendable entries of one stream. */
 interface Batch {
@@ -71,11 +73,6 @@ function sendBatch(context: SyncContext, batch: Batch): Promise<Schemas['PushRes
         ? batch.cursor !== null
         : Array.isArray(results) && results.some(({ entryId }) => entryId === batch.entries[0]?.id),
   );
-}
-
-/** These refusals concern who is signed in, and say nothing about the entries. */
-export function isAuthRefusal(error: RefusalError): boolean {
-  return error.status === 401 || error.code === 'user_mismatch';
 }
 
 function mayDependOnBatchSize(error: RefusalError | TransportError): boolean {

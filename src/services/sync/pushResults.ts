@@ -1,18 +1,13 @@
 import { inArray } from 'drizzle-orm';
-import { saveLocalValue } from '../../database/queries/localValues';
 import { outbox, type OutboxEntry, sentEntries } from '../../database/schema/sync';
 import type { Schemas } from '../../types/api';
 import { groupBy } from '../../utils/arrays';
-import type { SyncTransaction } from './context';
-import {
-  deleteMediaFiles,
-  releaseHeldDocuments,
-  storeDeletions,
-  storeDocuments,
-} from './documents';
-import { LAST_SERVER_CONTACT_KEY } from './enqueue';
+import { releaseHeldDocuments, storeDeletions, storeDocuments } from './documents';
 import { reportOverriddenVersions, reportSupersededEntries } from './notices';
 import { failEntries } from './outboxState';
+import { deleteMediaFiles } from './rowDeletion';
+import { saveLastServerContact } from './serverContact';
+import type { SyncTransaction } from './transaction';
 
 /** Stores the server's answer to `batch`, and resolves to the entries that lost a conflict. */
 export async function storePushResults(
@@ -55,6 +50,6 @@ export async function storePushResults(
       .values(applied.map(entry => ({ ...entry, appliedAt: response.serverTime })))
       .onConflictDoNothing();
   }
-  await saveLocalValue(connection, LAST_SERVER_CONTACT_KEY, response.serverTime);
+  await saveLastServerContact(connection, response.serverTime);
   return reportSupersededEntries(connection, superseded);
 }

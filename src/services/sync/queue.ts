@@ -6,11 +6,12 @@ import {
   listUnsentUploads,
 } from '../../database/queries/outbox';
 import { type MediaUpload, mediaUploads } from '../../database/schema/media';
-import { outbox, type SyncNotice, syncNotices } from '../../database/schema/sync';
+import { type SyncNotice, syncNotices } from '../../database/schema/sync';
 import { splitForStatements } from '../../database/syncedTables';
 import type { PushEntry } from '../../types/api';
 import { groupBy } from '../../utils/arrays';
 import { findBlockingEntries } from './dependencies';
+import { PENDING_UPLOAD_STATE, QUEUED_ENTRY_STATE, updateEntries } from './outboxState';
 
 /** The unsent entries or files of one piece of work, which the user retries or discards together. */
 export interface QueueGroup {
@@ -91,16 +92,11 @@ export async function readSyncQueue(connection: Connection): Promise<SyncQueue> 
 /** Queues a failed group again. The caller starts a cycle. */
 export function requeueGroup(database: Database, group: QueueGroup): Promise<void> {
   return database.write(async connection => {
-    for (const ids of splitForStatements(group.entryIds)) {
-      await connection
-        .update(outbox)
-        .set({ state: 'queued', attempts: 0, lastError: null })
-        .where(inArray(outbox.id, ids));
-    }
+    await updateEntries(connection, group.entryIds, QUEUED_ENTRY_STATE);
     for (const ids of splitForStatements(group.mediaIds)) {
       await connection
         .update(mediaUploads)
-        .set({ state: 'pending', attempts: 0, lastError: null })
+        .set(PENDING_UPLOAD_STATE)
         .where(inArray(mediaUploads.mediaId, ids));
     }
   });

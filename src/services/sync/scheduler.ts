@@ -4,7 +4,7 @@ import { RETRY_DELAYS_MS } from '../../config/sync';
 export interface Scheduler {
   /** Runs the job once more. Resolves when a run that started after this call has ended. */
   requestRun(): Promise<void>;
-  /** The same, and it takes the place of the pending retry. */
+  /** The same, and it replaces the pending retry. */
   retryNow(): Promise<void>;
 }
 

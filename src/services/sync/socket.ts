@@ -16,7 +16,7 @@ interface SocketOptions {
 }
 
 export interface RealtimeSocket {
-  /** Call it after a cycle, whose requests refresh an expired token. It waits out the backoff. */
+  /** Call it after a cycle, whose requests refresh an expired token. During backoff it does nothing. */
   connect(): Promise<void>;
   /** Closes the socket and clears the backoff, so that the next `connect` opens a new one. */
   disconnect(): void;

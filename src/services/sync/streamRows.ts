@@ -7,9 +7,10 @@ import {
   type StreamAddress,
   SYNCED_TABLES,
 } from '../../database/syncedTables';
-import type { SyncTransaction } from './context';
-import { listDerivedTasks } from './derivedRows';
-import { type DocumentKey, storeDeletions } from './documents';
+import { listDerivedTasks } from './derivedTasks';
+import { storeDeletions } from './documents';
+import type { DocumentKey } from './rowDeletion';
+import type { SyncTransaction } from './transaction';
 
 /** Deletes the stream's rows except `keptIds`. A row with unsent work stays until that is settled. */
 export async function deleteStreamRows(

@@ -4,10 +4,10 @@ import { listEntrySummaries } from '../../database/queries/outbox';
 import { getStreamId, type StreamAddress } from '../../database/syncedTables';
 import { canAccessSite } from '../../domain/permissions';
 import type { Schemas } from '../../types/api';
-import type { SyncTransaction } from './context';
 import { listStoredStreams } from './cursors';
 import { isSiteCreation } from './dependencies';
 import { deleteStream } from './streamRows';
+import type { SyncTransaction } from './transaction';
 
 type Membership = Schemas['OwnMembership'];
 

@@ -21,7 +21,7 @@ def get_requested_user_id(entry: ShiftEntry) -> UUID | None:
 
 
 def preload_rows(context: PushContext, entries: Sequence[ShiftEntry]) -> None:
-    context.load_members(get_requested_user_id(entry) for entry in entries)
+    context.members.load_members(get_requested_user_id(entry) for entry in entries)
 
 
 def check_period(scheduled_start: datetime, scheduled_end: datetime) -> None:
@@ -31,7 +31,7 @@ def check_period(scheduled_start: datetime, scheduled_end: datetime) -> None:
 
 
 def create_shift(context: PushContext, entry: ShiftEntry, payload: ShiftCreate) -> EntryOutcome:
-    user_id = context.resolve_assignee(payload.user_id)
+    user_id = context.members.resolve_assignee(payload.user_id)
     if context.rows.find(Shift, entry.doc_id):
         return EntryOutcome.SUPERSEDED
     check_period(payload.scheduled_start, payload.scheduled_end)
@@ -51,7 +51,7 @@ def edit_shift(context: PushContext, entry: ShiftEntry, payload: ShiftEdit) -> E
     shift = context.rows.get(Shift, entry.doc_id)
     changes = payload.changes.copy()
     if "user_id" in changes:
-        changes["user_id"] = context.resolve_assignee(changes["user_id"])
+        changes["user_id"] = context.members.resolve_assignee(changes["user_id"])
     edit = plan_edit(shift, changes, context.correct_time(entry, payload.updated_at))
     check_period(
         cast(datetime, edit.after.get("scheduled_start", shift.scheduled_start)),

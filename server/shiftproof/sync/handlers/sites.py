@@ -23,7 +23,7 @@ from shiftproof.schemas.organisation import (
 from shiftproof.sync.audited_writes import save_creation, save_edit
 from shiftproof.sync.context import Handler, PushContext
 from shiftproof.sync.edits import plan_edit
-from shiftproof.sync.schedule_history import record_archive_change
+from shiftproof.sync.schedule_periods import record_archive_change
 
 
 @cache
@@ -49,7 +49,7 @@ def is_region_deleted(context: PushContext, region_id: UUID) -> bool:
 
 def resolve_supervisor(context: PushContext, site_id: UUID, supervisor_id: UUID) -> UUID | None:
     """Return None for a person who left the organisation while the device was offline."""
-    supervisor = context.find_active_member(supervisor_id)
+    supervisor = context.members.find_active_member(supervisor_id)
     if supervisor is None:
         return None
     if not (supervisor.is_manager and supervisor.can_access_site(site_id)):
@@ -131,7 +131,7 @@ def preload_rows(context: PushContext, entries: Sequence[SiteEntry]) -> None:
     requests = [get_requested_fields(entry.payload) for entry in entries]
     context.rows.load(Org, [entry.doc_id for entry in entries])
     context.rows.load(Region, [fields.get("region_id") for fields in requests])
-    context.load_members(fields.get("supervisor_id") for fields in requests)
+    context.members.load_members(fields.get("supervisor_id") for fields in requests)
 
 
 HANDLER = Handler(Site, apply_entry, preload_rows)

@@ -29,7 +29,7 @@ def get_requested_assignee_id(entry: TaskEntry) -> UUID | None:
 
 
 def preload_rows(context: PushContext, entries: Sequence[TaskEntry]) -> None:
-    context.load_members(get_requested_assignee_id(entry) for entry in entries)
+    context.members.load_members(get_requested_assignee_id(entry) for entry in entries)
     moved_ids = [entry.doc_id for entry in entries if entry.payload.action == "changeStatus"]
     preload_moves(context, moved_ids)
     edited_ids = [entry.doc_id for entry in entries if entry.payload.action == "edit"]
@@ -51,7 +51,9 @@ def create_task(context: PushContext, entry: TaskEntry, payload: TaskCreate) -> 
         message = f"docId {entry.doc_id} is a UUIDv5, which is reserved for corrective tasks"
         raise ApiError(422, ErrorCode.INVALID_ENTRY, message)
     # If the assignee left the site while the device was offline, the task stands unassigned.
-    is_assigned = payload.assignee_id is not None and context.can_be_assigned(payload.assignee_id)
+    is_assigned = payload.assignee_id is not None and context.members.can_be_assigned(
+        payload.assignee_id
+    )
     updated_at = context.correct_time(entry, payload.created_at)
     task = Task(
         id=entry.doc_id,
@@ -124,7 +126,7 @@ def edit_task(context: PushContext, entry: TaskEntry, payload: TaskEdit) -> Entr
             return EntryOutcome.SUPERSEDED
     changes = payload.changes.copy()
     if "assignee_id" in changes:
-        changes["assignee_id"] = context.resolve_assignee(changes["assignee_id"])
+        changes["assignee_id"] = context.members.resolve_assignee(changes["assignee_id"])
     edit = plan_edit(task, changes, context.correct_time(entry, payload.updated_at))
     if edit.after:
         apply_edit(task, edit)

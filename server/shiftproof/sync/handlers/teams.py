@@ -23,19 +23,23 @@ def list_requested_member_ids(entry: TeamEntry) -> list[UUID]:
 def preload_rows(context: PushContext, entries: Sequence[TeamEntry]) -> None:
     id_lists = [list_requested_member_ids(entry) for entry in entries]
     id_lists += [team.member_ids for team in context.rows.list_loaded(Team)]
-    context.load_members(user_id for user_ids in id_lists for user_id in user_ids)
+    context.members.load_members(user_id for user_ids in id_lists for user_id in user_ids)
 
 
 def authorize_members(context: PushContext, user_ids: list[UUID]) -> None:
     """A team concerns the sites of its members, and each of those must be the caller's."""
     for user_id in user_ids:
-        if member := context.find_active_member(user_id):
+        if member := context.members.find_active_member(user_id):
             context.caller.require_sites(member.site_ids)
 
 
 def list_active_ids(context: PushContext, user_ids: list[UUID]) -> list[UUID]:
     """Omit duplicates, and people who left the organisation while the device was offline."""
-    return [user_id for user_id in dict.fromkeys(user_ids) if context.find_active_member(user_id)]
+    return [
+        user_id
+        for user_id in dict.fromkeys(user_ids)
+        if context.members.find_active_member(user_id)
+    ]
 
 
 def create_team(context: PushContext, entry: TeamEntry, payload: TeamCreate) -> EntryOutcome:

@@ -17,7 +17,7 @@ from shiftproof.services.tenancy import Caller
 from shiftproof.sync.audited_writes import save_creation, save_edit
 from shiftproof.sync.context import Handler, PushContext
 from shiftproof.sync.edits import plan_edit
-from shiftproof.sync.schedule_history import append_schedule_period
+from shiftproof.sync.schedule_periods import append_schedule_period
 
 
 def require_template_access(caller: Caller, site_ids: Sequence[UUID]) -> None:

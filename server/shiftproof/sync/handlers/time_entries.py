@@ -4,8 +4,6 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
-
 from shiftproof.domain.enums import EntryOutcome, NotificationKind, TimeEntryFlag, TimeEntryType
 from shiftproof.domain.geofence import MAX_FIX_ACCURACY_M, evaluate_geofence
 from shiftproof.domain.work_sessions import (
@@ -28,14 +26,13 @@ GEOFENCE_ATTRIBUTES = {"lat", "lng", "radius_m"}
 
 
 def preload_shifts(context: PushContext, start: datetime, end: datetime) -> None:
-    query = select(Shift).where(
+    context.rows.load_where(
+        Shift,
         Shift.site_id == context.writer.site_id,
         Shift.user_id == context.caller.user_id,
         Shift.scheduled_start <= end + MAX_SHIFT_OFFSET,
         Shift.scheduled_end >= start - MAX_SHIFT_OFFSET,
     )
-    for shift in context.writer.session.scalars(query):
-        context.rows.add(shift)
 
 
 def preload_rows(context: PushContext, entries: Sequence[TimeEntryEntry]) -> None:

@@ -114,18 +114,32 @@ describe('Discard', () => {
 
     expect(await phone.listRows('templates')).toMatchObject([{ currentVersionId: 'synced' }]);
   });
+});
 
-  it('removes a never-synced row with its dependants and their files', async () => {
+describe('Discard of a never-synced row', () => {
+  let localPath: string;
+
+  beforeEach(async () => {
     const taskId = await phone.addTask();
     await syncWithRejection();
     await phone.addComment(taskId);
-    const photo = await phone.addPhoto(taskId);
-
+    ({ localPath } = await phone.addPhoto(taskId));
     await phone.discardFailedGroup();
+  });
 
+  it('removes the row', async () => {
     expect(await phone.listRows('tasks')).toEqual([]);
+  });
+
+  it('removes its dependants', async () => {
     expect(await phone.listRows('comments')).toEqual([]);
-    expect(await phone.files.getUri(photo.localPath)).toBeNull();
+  });
+
+  it('removes their files', async () => {
+    expect(await phone.files.getUri(localPath)).toBeNull();
+  });
+
+  it('leaves nothing unsent', async () => {
     expect(await phone.countUnsent()).toEqual({ waitingCount: 0, failedCount: 0 });
   });
 });

@@ -12,10 +12,9 @@ import {
 } from '../../../../dev/testing/syncedPhone';
 import { ORG_ID, SITE_ID, TEST_SITE } from '../../../../dev/testing/workspace';
 import { isStreamLoaded } from '../../../database/queries/streams';
-import { streamCursors } from '../../../database/schema/sync';
+import { type StreamCursor, streamCursors } from '../../../database/schema/sync';
 import { tasks } from '../../../database/schema/tasks';
 import { storeDocuments } from '../documents';
-import { selectStreams } from '../subscriptions';
 
 let server: StandInServer;
 let phone: SyncedPhone;
@@ -38,20 +37,26 @@ describe('a pull', () => {
     expect(await phone.listRows('tasks')).toHaveLength(1300);
   });
 
-  it('leaves a stream unloaded until its last page', async () => {
-    server.api.store.pageSize = 1;
-    saveServerTask(server);
-    saveServerTask(server);
-    server.injectFault('/sync/pull', ({ query }, handle) =>
-      query.has('since') ? 'drop' : handle(),
-    );
+  describe('that is interrupted after its first page', () => {
+    beforeEach(async () => {
+      server.api.store.pageSize = 1;
+      saveServerTask(server);
+      saveServerTask(server);
+      server.injectFault('/sync/pull', ({ query }, handle) =>
+        query.has('since') ? 'drop' : handle(),
+      );
+      await phone.sync();
+    });
 
-    await phone.sync();
+    it('keeps that page', async () => {
+      expect(await phone.listRows('tasks')).toHaveLength(1);
+    });
 
-    expect(await phone.listRows('tasks')).toHaveLength(1);
-    expect(await phone.database.read(connection => isStreamLoaded(connection, SITE_ID))).toBe(
-      false,
-    );
+    it('leaves the stream unloaded', async () => {
+      const isLoaded = await phone.database.read(connection => isStreamLoaded(connection, SITE_ID));
+
+      expect(isLoaded).toBe(false);
+    });
   });
 
   it('applies a deletion', async () => {
@@ -75,27 +80,35 @@ describe('a pull', () => {
     expect(await phone.listRows('tasks')).toMatchObject([{ title: 'New' }]);
   });
 
-  it('keeps the cursor and a concurrent write when storing a page fails halfway', async () => {
-    await phone.sync();
-    const cursors = await listCursors();
-    const taskId = saveServerTask(server);
-    server.api.store.save('comments', { id: 'no-body', orgId: ORG_ID, siteId: SITE_ID, taskId });
-    server.injectFault('/sync/push', () => createCaptivePortalPage(503));
-    server.injectFault('/sync/pull', ({ query }, handle) => {
-      if (query.has('siteId')) {
-        void phone.addTask('Concurrent');
-      }
-      return handle();
+  describe('whose page fails to store halfway', () => {
+    let cursors: StreamCursor[];
+
+    beforeEach(async () => {
+      await phone.sync();
+      cursors = await listCursors();
+      const taskId = saveServerTask(server);
+      server.api.store.save('comments', { id: 'no-body', orgId: ORG_ID, siteId: SITE_ID, taskId });
+      server.injectFault('/sync/push', () => createCaptivePortalPage(503));
+      server.injectFault('/sync/pull', ({ query }, handle) => {
+        if (query.has('siteId')) {
+          void phone.addTask('Concurrent');
+        }
+        return handle();
+      });
+      const errorLog = jest.spyOn(console, 'error').mockImplementation(() => {});
+      await phone.sync();
+      errorLog.mockRestore();
     });
-    const errorLog = jest.spyOn(console, 'error').mockImplementation(() => {});
 
-    await phone.sync();
+    it('keeps the cursor', async () => {
+      expect(await listCursors()).toEqual(cursors);
+    });
 
-    errorLog.mockRestore();
-    expect(await listCursors()).toEqual(cursors);
-    expect(new Set((await phone.listRows('tasks')).map(task => task.title))).toEqual(
-      new Set(['Concurrent']),
-    );
+    it('keeps only a concurrent write', async () => {
+      expect(new Set((await phone.listRows('tasks')).map(task => task.title))).toEqual(
+        new Set(['Concurrent']),
+      );
+    });
   });
 
   it.each([200, 403])('deletes nothing when a captive portal answers %i', async status => {
@@ -119,6 +132,18 @@ describe('a pull', () => {
 
     expect(await phone.listRows('tasks')).toHaveLength(1);
   });
+});
+
+it('deletes the pushed rows of a site that is lost before its first pull', async () => {
+  await phone.addTask();
+  server.injectFault('/sync/pull', () => createCaptivePortalPage(503));
+  await phone.sync();
+  server.clearFaults();
+  setMembership(server, []);
+
+  await phone.sync();
+
+  expect(await phone.listRows('tasks')).toEqual([]);
 });
 
 describe('a change of access', () => {
@@ -172,6 +197,13 @@ describe('a change of access', () => {
     await phone.sync();
 
     expect(await phone.listRows('sites')).toEqual([]);
+  });
+
+  it('removes the cursors of an organisation that the user has left', async () => {
+    setMembership(server, null);
+
+    await phone.sync();
+
     expect(await listCursors()).toEqual([]);
   });
 
@@ -207,102 +239,4 @@ describe('a change of access', () => {
 
     expect(await phone.listRows('tasks')).toHaveLength(2);
   });
-});
-
-describe('a server restored from backup', () => {
-  let taskId: string;
-  let restoreBackup: () => void;
-
-  beforeEach(async () => {
-    taskId = saveServerTask(server, { title: 'In the backup' });
-    restoreBackup = server.api.store.createBackup();
-  });
-
-  it('receives again the entries that it lost, in order', async () => {
-    const newTaskId = await phone.addTask();
-    await phone.renameTask(newTaskId, 'Renamed');
-    await phone.sync();
-    restoreBackup();
-
-    await phone.sync();
-
-    expect(server.api.store.find(newTaskId)).toMatchObject({ title: 'Renamed' });
-  });
-
-  it('receives them before an unsent entry although every pull fails', async () => {
-    await phone.renameTask(taskId, 'Sent');
-    await phone.sync();
-    restoreBackup();
-    await phone.renameTask(taskId, 'Unsent');
-    server.injectFault('/sync/pull', () => createCaptivePortalPage(503));
-    const apply = jest.spyOn(server.api.store, 'apply');
-
-    await phone.sync();
-
-    expect(apply.mock.calls.map(([entry]) => entry.payload)).toMatchObject([
-      { changes: { title: 'Sent' } },
-      { changes: { title: 'Unsent' } },
-    ]);
-  });
-
-  it('receives again the files that it lost', async () => {
-    const photo = await phone.addPhoto(taskId);
-    await phone.sync();
-    restoreBackup();
-    server.api.files.clear();
-
-    await phone.sync();
-
-    expect(server.api.files.has(photo.id)).toBe(true);
-  });
-
-  it('does not receive entries older than 7 days', async () => {
-    const newTaskId = await phone.addTask();
-    await phone.sync();
-    restoreBackup();
-    server.api.getTime = () => new Date(Date.now() + 8 * 86_400_000);
-
-    await phone.sync();
-
-    expect(server.api.store.find(newTaskId)).toBeUndefined();
-  });
-
-  it('replaces rows although its versions are lower', async () => {
-    server.api.store.save('tasks', { id: taskId, title: 'After the backup' });
-    await phone.sync();
-    restoreBackup();
-
-    await phone.sync();
-
-    expect(await phone.listRows('tasks')).toMatchObject([{ title: 'In the backup' }]);
-  });
-});
-
-describe('selectStreams', () => {
-  it("takes the active site and then the user's own, up to 10", () => {
-    const siteIds = Array.from({ length: 12 }, (_, index) => `site-${index}`);
-    const membership = {
-      orgId: ORG_ID,
-      orgName: '',
-      role: 'worker' as const,
-      siteIds,
-      teamIds: [],
-    };
-
-    const streams = selectStreams([membership], { orgId: ORG_ID, siteId: 'site-11' }, []);
-
-    expect(streams.map(stream => stream.siteId)).toEqual([null, 'site-11', ...siteIds.slice(0, 9)]);
-  });
-});
-
-it('deletes the pushed rows of a site that is lost before its first pull', async () => {
-  await phone.addTask();
-  server.injectFault('/sync/pull', () => createCaptivePortalPage(503));
-  await phone.sync();
-  server.clearFaults();
-  setMembership(server, []);
-
-  await phone.sync();
-
-  expect(await phone.listRows('tasks')).toEqual([]);
 });

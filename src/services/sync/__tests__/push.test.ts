@@ -66,21 +66,32 @@ describe('an accepted entry', () => {
     expect(await phone.listRows('tasks')).toMatchObject([{ id: taskId, status: 'done' }]);
   });
 
-  it('does not replace a value that changed while it was in flight', async () => {
-    const taskId = saveServerTask(server);
-    await phone.sync();
-    await phone.renameTask(taskId, '4');
-    server.injectFault('/sync/push', async (_, handle) => {
-      server.injectFault('/sync/push', () => 'drop');
-      await phone.renameTask(taskId, '7');
-      return handle();
+  describe('whose document changes while it is in flight', () => {
+    let taskId: string;
+
+    beforeEach(async () => {
+      taskId = saveServerTask(server);
+      await phone.sync();
+      await phone.renameTask(taskId, '4');
+      server.injectFault('/sync/push', async (_, handle) => {
+        server.injectFault('/sync/push', () => 'drop');
+        await phone.renameTask(taskId, '7');
+        return handle();
+      });
+      await phone.sync();
     });
 
-    await phone.sync();
+    it('reaches the server', () => {
+      expect(server.api.store.find(taskId)).toMatchObject({ title: '4' });
+    });
 
-    expect(server.api.store.find(taskId)).toMatchObject({ title: '4' });
-    expect(await phone.listRows('tasks')).toMatchObject([{ title: '7' }]);
-    expect(await phone.listEntries()).toMatchObject([{ label: '7', state: 'queued' }]);
+    it('does not replace the newer value', async () => {
+      expect(await phone.listRows('tasks')).toMatchObject([{ title: '7' }]);
+    });
+
+    it('leaves the newer entry queued', async () => {
+      expect(await phone.listEntries()).toMatchObject([{ label: '7', state: 'queued' }]);
+    });
   });
 
   it('carries the server time of the last contact', async () => {

@@ -10,10 +10,8 @@ from sqlalchemy import ColumnElement, Text, cast, func, select
 from sqlalchemy.orm import Session
 
 from shiftproof.domain.periods import validate_period
-from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
 from shiftproof.models.audit import AuditEvent
 from shiftproof.models.media import Media
-from shiftproof.models.organisation import Site
 from shiftproof.models.runs import ItemResponse, Run
 from shiftproof.models.tasks import Task
 from shiftproof.models.templates import TemplateVersion
@@ -21,14 +19,9 @@ from shiftproof.schemas.run_history import AnswerResult, RunHistoryResponse, Run
 from shiftproof.schemas.sync import DocumentSet
 from shiftproof.services.tenancy import Caller
 from shiftproof.sync.documents import encode_response, read_documents
+from shiftproof.sync.lookups import require_site
 
 MAX_HISTORY_DAY_COUNT = 31
-
-
-def require_site(session: Session, caller: Caller, site_id: UUID) -> None:
-    caller.require_sites([site_id])
-    if session.scalar(select(Site.org_id).where(Site.id == site_id)) != caller.org_id:
-        raise ForbiddenError(f"site_id {site_id} is not in org_id {caller.org_id}")
 
 
 def read_results(
@@ -66,13 +59,6 @@ def read_run_history(
     )
     response = RunHistoryResponse(documents=DocumentSet(), results=[])
     return encode_response(response, documents, results=orjson.Fragment(results_json))
-
-
-def load_run(session: Session, run_id: UUID) -> Run:
-    run = session.get(Run, run_id)
-    if run is None:
-        raise ApiError(404, ErrorCode.NOT_FOUND, f"run_id {run_id} does not exist")
-    return run
 
 
 def read_run_record(session: Session, caller: Caller, run: Run) -> bytes:

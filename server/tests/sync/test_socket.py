@@ -117,13 +117,21 @@ def test_ended_membership_closes_with_4403(tenant, session):
         assert receive_close_code(socket) == 4403
 
 
-def test_lost_listener_closes_sockets_and_then_reconnects(tenant, session):
+def test_lost_listener_closes_with_1013(tenant, session):
     with open_socket(tenant.worker) as socket:
         session.execute(TERMINATE_LISTENER)
+
         assert receive_close_code(socket) == 1013
+
+
+def test_events_resume_after_a_lost_listener(tenant, session):
+    with open_socket(tenant.worker) as socket:
+        session.execute(TERMINATE_LISTENER)
+        receive_close_code(socket)
 
     with open_socket(tenant.worker) as socket:
         task_id = push_task(tenant.admin)
+
         assert receive_site_event(socket)["docId"] == task_id
 
 

@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from shiftproof.domain.enums import Role
-from shiftproof.sync.handover_history import PAGE_SIZE
+from shiftproof.sync.history.handovers import PAGE_SIZE
 from tests.support.rows import RowFactory, store_rows
 from tests.support.tenants import create_member
 

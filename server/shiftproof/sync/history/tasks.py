@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from shiftproof.errors import ApiError, ErrorCode, ForbiddenError
+from shiftproof.errors import ForbiddenError
 from shiftproof.models.audit import AuditEvent
 from shiftproof.models.handovers import Handover
 from shiftproof.models.media import Media
@@ -15,14 +15,13 @@ from shiftproof.schemas.task_record import TaskRecordResponse
 from shiftproof.services.tenancy import Caller, load_callers
 from shiftproof.services.tokens import TokenClaims
 from shiftproof.sync.documents import encode_response, read_documents
+from shiftproof.sync.lookups import load_row
 
 
 def load_task(session: Session, claims: TokenClaims, task_id: UUID) -> tuple[Task, Caller]:
     """Return the task, and the caller's membership of its organisation."""
     callers = load_callers(session, claims)
-    task = session.get(Task, task_id)
-    if task is None:
-        raise ApiError(404, ErrorCode.NOT_FOUND, f"task {task_id} does not exist")
+    task = load_row(session, Task, task_id)
     if task.org_id not in callers:
         raise ForbiddenError(f"task {task_id} belongs to another organisation")
     return task, callers[task.org_id]

@@ -1,9 +1,8 @@
-import { and, desc, eq, inArray, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Connection } from '../../database/client';
 import { type EntrySummary, listEntrySummaries } from '../../database/queries/outbox';
 import { tasks } from '../../database/schema/tasks';
-import { templates, templateVersions } from '../../database/schema/templates';
-import type { DocumentKey } from './documents';
+import type { DocumentKey } from './rowDeletion';
 
 export interface DerivedTask extends DocumentKey {
   sourceRunId: string | null;
@@ -33,30 +32,4 @@ export async function listDerivedTasks(
     collection: 'tasks',
     isAwaited: entries.some(entry => isRunEnding(entry) && entry.docId === row.sourceRunId),
   }));
-}
-
-/** Points each template whose current version was just removed at the newest one that remains. */
-export async function restoreCurrentVersions(
-  connection: Connection,
-  removedDocuments: DocumentKey[],
-): Promise<void> {
-  const versionIds = removedDocuments
-    .filter(({ collection }) => collection === 'templateVersions')
-    .map(({ id }) => id);
-  const affectedTemplates = await connection
-    .select({ id: templates.id })
-    .from(templates)
-    .where(inArray(templates.currentVersionId, versionIds));
-  for (const { id } of affectedTemplates) {
-    const newest = await connection
-      .select({ currentVersionId: templateVersions.id, version: templateVersions.number })
-      .from(templateVersions)
-      .where(eq(templateVersions.templateId, id))
-      .orderBy(desc(templateVersions.number))
-      .get();
-    await connection
-      .update(templates)
-      .set(newest ?? { currentVersionId: null, version: 0 })
-      .where(eq(templates.id, id));
-  }
 }

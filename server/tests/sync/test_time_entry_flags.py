@@ -21,10 +21,15 @@ def store_entries(member, entries, **overrides):
     return documents[entries[-1]["docId"]]
 
 
-def test_clock_in_inside_the_geofence_is_not_flagged(tenant):
+def test_clock_in_records_its_distance_from_the_site(tenant):
     document = store_entries(tenant.worker, [create_clock_in()])
 
     assert document["distanceM"] == pytest.approx(40, abs=0.01)
+
+
+def test_clock_in_inside_the_geofence_is_not_flagged(tenant):
+    document = store_entries(tenant.worker, [create_clock_in()])
+
     assert (document["insideFence"], document["flagged"], document["flags"]) == (True, False, [])
 
 

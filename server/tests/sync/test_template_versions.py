@@ -13,25 +13,6 @@ def template(tenant):
     return create_template(tenant.admin, [create_item()])
 
 
-def test_new_version_gets_the_next_number_and_becomes_current(tenant, template, session):
-    entry = create_version_entry(template.id, [create_item()])
-
-    apply_entries(tenant.supervisor, [entry])
-
-    row = session.get(Template, template.id)
-    assert (str(row.current_version_id), row.version) == (entry["docId"], 2)
-
-
-def test_older_version_that_arrives_late_is_stored_but_not_current(tenant, template, session):
-    yesterday = datetime.now(UTC) - timedelta(days=1)
-    entry = create_version_entry(template.id, [create_item()], createdAt=yesterday)
-
-    apply_entries(tenant.admin, [entry])
-
-    assert session.get(TemplateVersion, entry["docId"]).number == 2
-    assert str(session.get(Template, template.id).current_version_id) == template.version_id
-
-
 def publish_version(member, template, base_id, **overrides):
     """Return the new version's id."""
     entry = create_version_entry(template.id, [create_item()], baseVersionId=base_id, **overrides)
@@ -42,6 +23,29 @@ def publish_version(member, template, base_id, **overrides):
 def list_overridden_ids(tenant):
     versions = pull_documents(tenant.admin, "templateVersions")
     return [version["id"] for version in versions if version["overridden"]]
+
+
+def test_new_version_gets_the_next_number_and_becomes_current(tenant, template, session):
+    entry = create_version_entry(template.id, [create_item()])
+
+    apply_entries(tenant.supervisor, [entry])
+
+    row = session.get(Template, template.id)
+    assert (str(row.current_version_id), row.version) == (entry["docId"], 2)
+
+
+@pytest.fixture
+def late_version_id(tenant, template):
+    yesterday = datetime.now(UTC) - timedelta(days=1)
+    return publish_version(tenant.admin, template, template.version_id, createdAt=yesterday)
+
+
+def test_older_version_that_arrives_late_is_stored(late_version_id, session):
+    assert session.get(TemplateVersion, late_version_id).number == 2
+
+
+def test_older_version_that_arrives_late_is_not_current(late_version_id, template, session):
+    assert str(session.get(Template, template.id).current_version_id) == template.version_id
 
 
 def test_consecutive_versions_override_nothing(tenant, template):

@@ -7,7 +7,6 @@ from sqlalchemy import select, union
 from sqlalchemy.orm import Session
 
 from shiftproof.domain.enums import ResponseResult
-from shiftproof.errors import ApiError, ErrorCode
 from shiftproof.models.handovers import Acknowledgement, Handover, Incident
 from shiftproof.models.media import Media
 from shiftproof.models.runs import ItemResponse, Run
@@ -22,7 +21,7 @@ from shiftproof.schemas.sync import DocumentSet
 from shiftproof.services.tenancy import Caller, load_caller
 from shiftproof.services.tokens import TokenClaims
 from shiftproof.sync.documents import encode_response, read_documents
-from shiftproof.sync.run_history import require_site
+from shiftproof.sync.lookups import load_row, require_site
 from shiftproof.sync.window import WINDOW_LENGTH
 
 PAGE_SIZE = 50
@@ -71,9 +70,7 @@ def list_period_run_ids(session: Session, handover: Handover) -> list[UUID]:
 
 def read_handover_record(session: Session, claims: TokenClaims, handover_id: UUID) -> bytes:
     """Return a `HandoverRecordResponse` as JSON."""
-    handover = session.get(Handover, handover_id)
-    if handover is None:
-        raise ApiError(404, ErrorCode.NOT_FOUND, f"handover_id {handover_id} does not exist")
+    handover = load_row(session, Handover, handover_id)
     caller = load_caller(session, claims, handover.org_id)
     run_ids = list_period_run_ids(session, handover)
     response_ids = select(ItemResponse.id).where(ItemResponse.run_id.in_(run_ids))
@@ -108,9 +105,7 @@ def read_handover_record(session: Session, claims: TokenClaims, handover_id: UUI
 
 def read_incident_record(session: Session, claims: TokenClaims, incident_id: UUID) -> bytes:
     """Return an `IncidentRecordResponse` as JSON."""
-    incident = session.get(Incident, incident_id)
-    if incident is None:
-        raise ApiError(404, ErrorCode.NOT_FOUND, f"incident_id {incident_id} does not exist")
+    incident = load_row(session, Incident, incident_id)
     media_ids = select(Media.id).where(Media.parent_id == incident_id)
     documents = read_documents(
         session,
