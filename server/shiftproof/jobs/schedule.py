@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session
 
 from shiftproof.jobs.assignment_mail import mail_unseen_assignments
 from shiftproof.jobs.broker import purge_broker_messages
-from shiftproof.jobs.credentials import purge_expired_credentials
+from shiftproof.jobs.credentials import purge_ended_auth_sessions, purge_expired_credentials
 from shiftproof.jobs.deletions import delete_due_accounts
 from shiftproof.jobs.inspection_packs import build_queued_packs, purge_expired_packs
 from shiftproof.jobs.mail import send_pending_mail
@@ -37,6 +37,7 @@ def list_jobs(settings: JobSettings) -> list[Job]:
         Job(send_pending_mail, settings.job_poll_interval_seconds),
         Job(purge_broker_messages, 60),
         Job(purge_expired_credentials, 300),
+        Job(purge_ended_auth_sessions, 3600),
         Job(build_queued_packs, settings.job_poll_interval_seconds),
         Job(purge_expired_packs, 600),
         Job(deliver_notifications, settings.job_poll_interval_seconds),

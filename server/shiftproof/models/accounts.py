@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shiftproof.models.base import Base
@@ -35,4 +35,6 @@ class AuthSession(Base):
     # The device's installation token. Null until it registers, and once the session is revoked.
     push_token: Mapped[str | None] = mapped_column(index=True)
     created_at: Mapped[datetime]
+    # When the newest refresh token was issued. The row is purged once that token has expired.
+    refreshed_at: Mapped[datetime] = mapped_column(server_default=func.now())
     revoked_at: Mapped[datetime | None]

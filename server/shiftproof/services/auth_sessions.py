@@ -26,7 +26,8 @@ def create_token_pair(settings: Settings, auth_session: AuthSession, generation:
 
 
 def start_auth_session(session: Session, settings: Settings, user: User) -> SignInResponse:
-    auth_session = AuthSession(user_id=user.id, created_at=datetime.now(UTC))
+    now = datetime.now(UTC)
+    auth_session = AuthSession(user_id=user.id, created_at=now, refreshed_at=now)
     session.add(auth_session)
     session.commit()
     tokens = create_token_pair(settings, auth_session, generation=0)
@@ -68,6 +69,7 @@ def refresh_auth_session(session: Session, settings: Settings, refresh_token: st
     if claims.generation < auth_session.used_generation:
         raise ApiError(401, ErrorCode.INVALID_TOKEN, "refresh token is superseded")
     auth_session.used_generation = claims.generation
+    auth_session.refreshed_at = datetime.now(UTC)
     session.commit()
     return create_token_pair(settings, auth_session, claims.generation + 1)
 
