@@ -41,7 +41,7 @@ def test_no_table_holds_a_single_word_name_that_nobody_typed(tenant, session):
     assert find_tables_containing(session, "Quartey", tenant.org_id) == []
 
 
-@pytest.mark.parametrize("name", ["May", "A B", "Test Colleague", "Canal Street"])
+@pytest.mark.parametrize("name", ["May", "A B", "山田太郎", "Test Colleague", "Canal Street"])
 def test_name_that_can_mean_something_else_stays_in_typed_text(tenant, name):
     rename_user(tenant.worker, name)
     push_task(tenant.admin, title=f"Order for {name}")

@@ -17,7 +17,7 @@ export function DeletionEffects(): ReactElement {
             icon={User}
             tone="danger"
             title="Your name, email and sign-in"
-            subtitle="Also your full name in typed notes"
+            subtitle="Your name may stay in notes that people typed"
           />
           <ListRow icon={Edit3} tone="danger" title="Your signatures" />
           <ListRow
