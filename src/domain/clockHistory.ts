@@ -15,13 +15,15 @@ export function getPastSiteDate(site: SiteClocks, instant: Date): string {
   return getSiteDate(instant, timezone, dayStart);
 }
 
-/** A due time that had passed when the site's clock was changed does not move. */
-export function getPastDueInstant(site: SiteClocks, date: string, dueTime: string | null): Date {
-  for (const clock of site.clockHistory) {
-    const dueAt = getDueInstant(date, dueTime, clock.timezone, clock.dayStart);
-    if (dueAt <= new Date(clock.replacedAt)) {
-      return dueAt;
+/** A change of clock moves no due time that had passed, and moves none into the past. */
+export function getSiteDueInstant(site: SiteClocks, date: string, dueTime: string | null): Date {
+  let dueAt = getDueInstant(date, dueTime, site.timezone, site.dayStart);
+  for (const clock of [...site.clockHistory].reverse()) {
+    const earlierDueAt = getDueInstant(date, dueTime, clock.timezone, clock.dayStart);
+    const replacedAt = new Date(clock.replacedAt);
+    if (earlierDueAt <= replacedAt || dueAt <= replacedAt) {
+      dueAt = earlierDueAt;
     }
   }
-  return getDueInstant(date, dueTime, site.timezone, site.dayStart);
+  return dueAt;
 }

@@ -1,6 +1,6 @@
 import type { Schemas } from '../types/api';
-import { getPastDueInstant, type SiteClocks } from './clockHistory';
-import { getDueInstant, getIsoWeekday, getSiteDate } from './siteTime';
+import { getSiteDueInstant, type SiteClocks } from './clockHistory';
+import { getIsoWeekday, getSiteDate } from './siteTime';
 
 type SchedulePeriod = Schemas['SchedulePeriod'];
 type ScheduleFields = Omit<SchedulePeriod, 'effectiveFrom'>;
@@ -59,7 +59,7 @@ function findPastSchedule(
   date: string,
   isCompleted: boolean,
 ): SchedulePeriod | undefined {
-  const dayEnd = getPastDueInstant(site, date, null);
+  const dayEnd = getSiteDueInstant(site, date, null);
   const latestFirst = template.scheduleHistory
     .filter(period => new Date(period.effectiveFrom) < dayEnd)
     .reverse();
@@ -68,7 +68,7 @@ function findPastSchedule(
       isScheduled(period, site.id, date) &&
       (isCompleted ||
         period === latestFirst[0] ||
-        findPeriodBefore(template, getPastDueInstant(site, date, period.dueTime)) === period),
+        findPeriodBefore(template, getSiteDueInstant(site, date, period.dueTime)) === period),
   );
 }
 
@@ -84,8 +84,7 @@ export function findOccurrence(
   isCompleted: boolean,
   now: Date,
 ): Occurrence | null {
-  const { timezone, dayStart } = site;
-  const hasDayEnded = date < getSiteDate(now, timezone, dayStart);
+  const hasDayEnded = date < getSiteDate(now, site.timezone, site.dayStart);
   const isPast = hasDayEnded || site.archived;
   const fields = isPast ? findPastSchedule(template, site, date, isCompleted) : template;
   if (!fields || !isScheduled(fields, site.id, date)) {
@@ -93,9 +92,7 @@ export function findOccurrence(
   }
 
   const { dueTime } = fields;
-  const dueAt = isPast
-    ? getPastDueInstant(site, date, dueTime)
-    : getDueInstant(date, dueTime, timezone, dayStart);
+  const dueAt = getSiteDueInstant(site, date, dueTime);
   if (isCompleted) {
     return { state: 'done', dueTime, dueAt };
   }

@@ -1,10 +1,14 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { MINUTE_MS } from '../utils/durations';
+import { getClockAt, type SiteClocks } from './clockHistory';
 import { addDaysToDate, getSiteDate, getSiteTimeOfDay } from './siteTime';
 
 /** A `Date` or an ISO timestamp. */
 type Instant = Date | string;
+
+/** A fixed time zone, or a site, which shows each instant in the zone that it had then. */
+export type DisplayZone = string | SiteClocks;
 
 export interface TimeFormat {
   /** `14:00` to "14:00" or "2:00 pm". */
@@ -30,9 +34,13 @@ export function formatDuration(durationMs: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
-/** `today` is the calendar date in `timeZone`. */
+function getTimeZoneAt(zone: DisplayZone, instant: Date): string {
+  return typeof zone === 'string' ? zone : getClockAt(zone, instant).timezone;
+}
+
+/** `today` is the calendar date in `zone`. */
 export function createTimeFormat(
-  timeZone: string,
+  zone: DisplayZone,
   uses24HourClock: boolean,
   today: string,
 ): TimeFormat {
@@ -48,7 +56,8 @@ export function createTimeFormat(
   }
 
   function formatTime(instant: Instant): string {
-    return formatTimeOfDay(getSiteTimeOfDay(new Date(instant), timeZone));
+    const time = new Date(instant);
+    return formatTimeOfDay(getSiteTimeOfDay(time, getTimeZoneAt(zone, time)));
   }
 
   function formatDate(date: string): string {
@@ -61,7 +70,8 @@ export function createTimeFormat(
   }
 
   function formatDayAndTime(instant: Instant): string {
-    return `${formatDay(getSiteDate(new Date(instant), timeZone))} ${formatTime(instant)}`;
+    const time = new Date(instant);
+    return `${formatDay(getSiteDate(time, getTimeZoneAt(zone, time)))} ${formatTime(time)}`;
   }
 
   return { formatTimeOfDay, formatTime, formatDate, formatDay, formatDayAndTime };

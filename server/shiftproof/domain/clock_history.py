@@ -14,13 +14,14 @@ def get_time_zone_at(site: Site, instant: datetime) -> str:
     return site.timezone
 
 
-def get_past_due_instant(site: Site, site_date: date, due_time: str | None) -> datetime:
-    """A due time that had passed when the site's clock was changed does not move."""
-    for clock in site.earlier_clocks:
-        due_at = get_due_instant(site_date, due_time, clock.timezone, clock.day_start)
-        if due_at <= clock.replaced_at:
-            return due_at
-    return get_due_instant(site_date, due_time, site.timezone, site.day_start)
+def get_site_due_instant(site: Site, site_date: date, due_time: str | None) -> datetime:
+    """A change of clock moves no due time that had passed, and moves none into the past."""
+    due_at = get_due_instant(site_date, due_time, site.timezone, site.day_start)
+    for clock in reversed(site.earlier_clocks):
+        earlier_due_at = get_due_instant(site_date, due_time, clock.timezone, clock.day_start)
+        if min(earlier_due_at, due_at) <= clock.replaced_at:
+            due_at = earlier_due_at
+    return due_at
 
 
 def record_clock_change(site: Site, previous_clock: EarlierClock) -> None:

@@ -5,9 +5,9 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from shiftproof.domain.clock_history import get_past_due_instant
+from shiftproof.domain.clock_history import get_site_due_instant
 from shiftproof.domain.enums import Schedule
-from shiftproof.domain.site_time import get_due_instant, get_site_date
+from shiftproof.domain.site_time import get_site_date
 from shiftproof.models.organisation import Site
 from shiftproof.schemas.templates import ScheduleFields, SchedulePeriod, TemplateDocument
 
@@ -56,14 +56,14 @@ def find_past_schedule(
     template: TemplateDocument, site: Site, site_date: date, is_completed: bool
 ) -> SchedulePeriod | None:
     """Withdrawing a checklist after its completion or its due time keeps that day's occurrence."""
-    day_end = get_past_due_instant(site, site_date, None)
+    day_end = get_site_due_instant(site, site_date, None)
     periods = [period for period in template.schedule_history if period.effective_from < day_end]
     for period in reversed(periods):
         if not is_scheduled(period, site.id, site_date):
             continue
         if is_completed or period is periods[-1]:
             return period
-        due_at = get_past_due_instant(site, site_date, period.due_time)
+        due_at = get_site_due_instant(site, site_date, period.due_time)
         if find_period_before(template, due_at) is period:
             return period
     return None
@@ -88,10 +88,7 @@ def find_occurrence(
     if fields is None or not is_scheduled(fields, site.id, site_date):
         return None
 
-    if is_past:
-        due_at = get_past_due_instant(site, site_date, fields.due_time)
-    else:
-        due_at = get_due_instant(site_date, fields.due_time, site.timezone, site.day_start)
+    due_at = get_site_due_instant(site, site_date, fields.due_time)
     if is_completed:
         state = OccurrenceState.DONE
     elif not has_day_ended:

@@ -7,7 +7,7 @@ import { Slash } from 'react-native-feather/icons/Slash';
 import { X } from 'react-native-feather/icons/X';
 import type { ChecklistRow, ChecklistState } from '../../database/projections/checklistRows';
 import type { RunOverview } from '../../database/projections/runOverviews';
-import { getSiteDate } from '../../domain/siteTime';
+import { getPastSiteDate } from '../../domain/clockHistory';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useMembers } from '../../hooks/sites/useMembers';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
@@ -52,7 +52,7 @@ function useSubtitle({ state, date, dueTime, checklist, overview }: ChecklistRow
   const actorId = run.endedBy ?? run.userId;
   const byActor = `by ${actorId === member.userId ? 'you' : getName(actorId)}`;
   if (run.completedAt) {
-    const isLaterDay = getSiteDate(new Date(run.completedAt), site.timezone, site.dayStart) > date;
+    const isLaterDay = getPastSiteDate(site, new Date(run.completedAt)) > date;
     const time = isLaterDay ? formatDayAndTime(run.completedAt) : formatTime(run.completedAt);
     return joinDetails(`Done ${time} ${byActor}`, failCount > 0 && `${failCount}\u00a0failed`);
   }

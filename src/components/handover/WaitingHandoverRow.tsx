@@ -16,7 +16,7 @@ interface WaitingHandoverRowProps {
 export function WaitingHandoverRow({ site }: WaitingHandoverRowProps): ReactElement | null {
   const navigation = useNavigation();
   const { getName } = useMembers();
-  const { formatDayAndTime } = useTimeFormat(site.timezone);
+  const { formatDayAndTime } = useTimeFormat(site);
   const handovers = useWaitingHandovers(site.id);
   const [latest] = handovers;
   if (!latest) {

@@ -22,7 +22,7 @@ interface ReadingsReportProps {
 function FailedReadingRow({ reading }: { reading: Schemas['FailedReading'] }): ReactElement {
   const navigation = useNavigation();
   const site = useWorkspace().sites.find(({ id }) => id === reading.siteId);
-  const { formatDayAndTime } = useTimeFormat(site?.timezone);
+  const { formatDayAndTime } = useTimeFormat(site);
   return (
     <ListRow
       title={capitalize(formatDayAndTime(reading.answeredAt))}

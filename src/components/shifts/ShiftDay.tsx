@@ -41,7 +41,7 @@ export function ShiftDay({ day, isToday }: ShiftDayProps): ReactElement {
   const navigation = useNavigation();
   const { site } = useWorkspace();
   const { getName } = useMembers();
-  const timeFormat = useTimeFormat();
+  const timeFormat = useTimeFormat(site.timezone);
   const dateText = timeFormat.formatDate(day.date);
   const activeShifts = day.shifts.filter(shift => !shift.cancelled);
   const totalText = joinDetails(

@@ -18,5 +18,6 @@ export function useRecordSite(siteId: string, recordedAt?: string): RecordSite {
   const site = sites.find(({ id }) => id === siteId);
   const clocks = site ?? activeSite;
   const { timezone: timeZone } = recordedAt ? getClockAt(clocks, new Date(recordedAt)) : clocks;
-  return { siteName: site?.name ?? 'Another site', timeZone, timeFormat: useTimeFormat(timeZone) };
+  const timeFormat = useTimeFormat(recordedAt ? timeZone : clocks);
+  return { siteName: site?.name ?? 'Another site', timeZone, timeFormat };
 }

@@ -7,6 +7,6 @@ export function useQueueItemContext(item: { siteId: string | null; createdAt: st
   const site = useOrgDirectories()
     .flatMap(directory => directory.sites)
     .find(({ id }) => id === item.siteId);
-  const { formatDayAndTime } = useTimeFormat(site?.timezone);
+  const { formatDayAndTime } = useTimeFormat(site);
   return joinDetails(site?.name, formatDayAndTime(item.createdAt));
 }

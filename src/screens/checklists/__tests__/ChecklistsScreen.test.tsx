@@ -3,6 +3,7 @@ import { getClockOffsetMs } from '../../../../dev/testing/attendance';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { seedStoredAnswer, seedStoredRun } from '../../../../dev/testing/storedRuns';
 import { createItem, seedTemplate } from '../../../../dev/testing/templates';
+import { sites } from '../../../database/schema/organisation';
 import { runs } from '../../../database/schema/runs';
 import { ChecklistsScreen } from '../ChecklistsScreen';
 
@@ -97,6 +98,20 @@ describe('History', () => {
     });
 
     expect(await screen.findByText('50%')).toBeVisible();
+  });
+
+  it('shows a completion in the time zone that the site had then', async () => {
+    const clockHistory = [{ timezone: 'Europe/London', dayStart: '00:00', replacedAt: NOW }];
+    await renderSegment('History', async context => {
+      await seedStoredRun(context, await seedTemplate(context), YESTERDAY, {
+        completedAt: `${YESTERDAY}T18:00:00.000Z`,
+      });
+      await context.database.write(transaction =>
+        transaction.update(sites).set({ timezone: 'Asia/Tokyo', clockHistory }),
+      );
+    });
+
+    expect(await screen.findByText(/^Done 18:00 /)).toBeVisible();
   });
 
   it('shows a checklist that nobody started as missed', async () => {

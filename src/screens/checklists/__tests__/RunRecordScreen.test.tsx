@@ -168,6 +168,20 @@ it("shows another site's run in that site's time zone", async () => {
   expect(await screen.findByText('Tue 9 Mar 2021 01:10')).toBeVisible();
 });
 
+it('shows a run in the time zone that its site had then', async () => {
+  const clockHistory = [
+    { timezone: 'Europe/London', dayStart: '00:00', replacedAt: '2021-04-01T00:00:00.000Z' },
+  ];
+  await renderRecord({
+    seed: ({ database }) =>
+      database.write(transaction =>
+        transaction.update(sites).set({ timezone: 'America/Los_Angeles', clockHistory }),
+      ),
+  });
+
+  expect(await screen.findByText('Tue 9 Mar 2021 06:10')).toBeVisible();
+});
+
 it('leads to the checklist while the run is in progress', async () => {
   await renderRecord({ run: { status: 'in_progress' } });
 
