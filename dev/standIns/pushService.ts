@@ -1,5 +1,6 @@
 import type { PushAlert, PushService } from '../../src/adapters/types';
 import { createEmitter } from '../../src/utils/emitter';
+import { subscribeToDeviceEvent } from './deviceEvents';
 import type { SimulatedDevice } from './simulatedDevice';
 
 export const SIMULATED_PUSH_TOKEN = 'simulated-installation';
@@ -43,17 +44,7 @@ export function createPushService(device: SimulatedDevice): PushService {
       tokens.emit(SIMULATED_PUSH_TOKEN);
     },
     onToken: tokens.subscribe,
-    onOpen(listener) {
-      function deliverTap(): void {
-        const { tappedTarget } = device.getState();
-        if (tappedTarget) {
-          device.update({ tappedTarget: null });
-          listener(tappedTarget);
-        }
-      }
-      deliverTap();
-      return device.subscribe(deliverTap);
-    },
+    onOpen: listener => subscribeToDeviceEvent(device, 'tappedTarget', listener),
     onShiftServiceStart: () => () => undefined,
     showAlert: async alert => postAlert(device, alert),
     async replaceReminders(reminders) {

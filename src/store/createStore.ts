@@ -6,7 +6,7 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { PERSIST, persistReducer, REHYDRATE } from 'redux-persist';
+import { FLUSH, PERSIST, persistReducer, REHYDRATE } from 'redux-persist';
 import { serverApi, type StoreDependencies } from './api/serverApi';
 import { accountSlice } from './slices/account';
 import { inviteLinkSlice } from './slices/inviteLink';
@@ -47,7 +47,7 @@ export function createStore(dependencies: StoreDependencies): Store {
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: dependencies },
-        serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] },
+        serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] },
       }).concat(serverApi.middleware),
   });
 }

@@ -1,6 +1,7 @@
 import { createNewIncident, seedIncident } from '../../../dev/testing/handovers';
 import { listOutboxEntries } from '../../../dev/testing/outbox';
 import { createWriteContext, SITE_ID } from '../../../dev/testing/workspace';
+import { findFormDraft, storeFormDraft } from '../formDrafts';
 import {
   findIncidentDraft,
   findInterruptedIncidentTarget,
@@ -84,6 +85,21 @@ describe('resolveIncident', () => {
     const result = resolveIncident(context, await seedIncident(context), 'Fixed');
 
     await expect(result).rejects.toMatchObject({ code: 'forbidden' });
+  });
+
+  it('deletes the draft of the note', async () => {
+    const context = await createWriteContext('supervisor');
+    const incidentId = await seedIncident(context);
+    await context.database.write(transaction =>
+      storeFormDraft(transaction, 'incidentResolution', incidentId, {}),
+    );
+
+    await resolveIncident(context, incidentId, 'Seal replaced');
+
+    const draft = await context.database.read(connection =>
+      findFormDraft(connection, 'incidentResolution', incidentId),
+    );
+    expect(draft).toBeNull();
   });
 
   it('keeps the first resolution', async () => {
