@@ -44,7 +44,7 @@ test('a planned week', async ({ openPhone }) => {
   await ensureSampleData();
   const page = await openPhone();
   await signInAsSampleSupervisor(page, 'Canal Street');
-  await openShiftPlan(page);
+  await openManageScreen(page, 'Shifts');
   await getText(page, /^Today, /).waitFor();
   await captureScreen(page, 'shifts-this-week');
   await getButton(page, 'Plan next week').click();
