@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
-import { streamCursors } from '../../database/schema/sync';
+import { eq, sql } from 'drizzle-orm';
+import type { Connection } from '../../database/client';
+import { heldDocuments, streamCursors } from '../../database/schema/sync';
 import {
   getStreamId,
   listStreamCollections,
@@ -11,6 +12,15 @@ import { listDerivedTasks } from './derivedTasks';
 import { storeDeletions } from './documents';
 import type { DocumentKey } from './rowDeletion';
 import type { SyncTransaction } from './transaction';
+
+function listHeldKeys(connection: Connection, stream: StreamAddress): Promise<DocumentKey[]> {
+  const { collection, docId, document } = heldDocuments;
+  const streamId = sql`coalesce(json_extract(${document}, '$.siteId'), json_extract(${document}, '$.orgId'))`;
+  return connection
+    .select({ collection, id: docId })
+    .from(heldDocuments)
+    .where(eq(streamId, getStreamId(stream)));
+}
 
 /** Deletes the stream's rows except `keptIds`. A row with unsent work stays until that is settled. */
 export async function deleteStreamRows(
@@ -32,6 +42,12 @@ export async function deleteStreamRows(
       .map(({ id }) => ({ collection, id }));
     await storeDeletions(transaction, keys);
   }
+  // A held document whose row is deleted or derived would otherwise return when it is released.
+  const heldKeys = await listHeldKeys(connection, stream);
+  await storeDeletions(
+    transaction,
+    heldKeys.filter(({ id }) => !keptIds.has(id)),
+  );
 }
 
 export async function deleteStream(

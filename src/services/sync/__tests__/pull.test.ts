@@ -12,8 +12,10 @@ import {
 } from '../../../../dev/testing/syncedPhone';
 import { ORG_ID, SITE_ID, TEST_SITE } from '../../../../dev/testing/workspace';
 import { isStreamLoaded } from '../../../database/queries/streams';
+import { media } from '../../../database/schema/media';
 import { type StreamCursor, streamCursors } from '../../../database/schema/sync';
 import { tasks } from '../../../database/schema/tasks';
+import { removeMedia } from '../../media/records';
 import { storeDocuments } from '../documents';
 
 let server: StandInServer;
@@ -181,6 +183,23 @@ describe('a change of access', () => {
     expect((await phone.readQueue()).groups).toMatchObject([
       { label: 'Unsent', failureCode: 'forbidden' },
     ]);
+  });
+
+  it("does not restore a lost site's photo when its refused removal is discarded", async () => {
+    await phone.addPhoto(taskId);
+    await phone.sync();
+    await phone.database.write(async transaction => {
+      const [photo] = await transaction.select().from(media);
+      await removeMedia(transaction, phone.context, photo, 'Photo');
+    });
+    server.api.findRejection = () => 'evidence_locked';
+    await phone.sync();
+    setMembership(server, []);
+    await phone.sync();
+
+    await phone.discardFailedGroup();
+
+    expect(await phone.listRows('media')).toEqual([]);
   });
 
   it('removes a stream for which the API answers 403', async () => {
