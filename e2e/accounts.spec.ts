@@ -1,10 +1,66 @@
-import { inviteExistingAccount } from '../dev/api/invites';
-import { getSiteButton } from './support/accountSteps';
+import { inviteExistingAccount, parseInviteCode, waitForMail } from '../dev/api/invites';
+import {
+  enterInviteCode,
+  getSiteButton,
+  openNewInvite,
+  signIn,
+  signInWithProvider,
+  signOut,
+} from './support/accountSteps';
+import { clockIn } from './support/clockSteps';
 import { INBOX_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { confirmSheet } from './support/formSteps';
 import { getButton, getField, openTab } from './support/phone';
-import { createSite, createTenant } from './support/tenant';
+import { createEmailAddress, createSite, createTenant, TEST_PASSWORD } from './support/tenant';
+
+test('an admin invites a worker, who joins with the mailed code and clocks in', async ({
+  tenant,
+  openPhone,
+}) => {
+  const email = createEmailAddress();
+  const adminPage = await openPhone({ account: tenant.admin, site: tenant });
+  await openNewInvite(adminPage);
+  await getField(adminPage, 'Emails').fill(email);
+  await getButton(adminPage, 'Send invite').click();
+  const code = parseInviteCode(await waitForMail(INBOX_URL, email));
+
+  const page = await openPhone();
+  await enterInviteCode(page, email, code.toLowerCase());
+  await getField(page, 'Your name').fill('Maya Osei');
+  await getField(page, 'Password').fill(TEST_PASSWORD);
+  await getButton(page, 'Join').click();
+  await clockIn(page);
+
+  await expect(getSiteButton(page, 'Canal Street')).toBeVisible();
+});
+
+test('a user signs in through the OIDC provider', async ({ tenant, openPhone }) => {
+  const page = await openPhone();
+
+  await signInWithProvider(page, tenant.admin.email);
+
+  await expect(getSiteButton(page, 'Canal Street')).toBeVisible();
+});
+
+test('a user resets a forgotten password with the mailed code', async ({ tenant, openPhone }) => {
+  const { email } = tenant.admin;
+  const password = 'a brand new password';
+  const page = await openPhone();
+
+  await getButton(page, 'Forgot password?').click();
+  await expect(getButton(page, 'Send code')).toBeVisible();
+  await getField(page, 'Email').fill(email);
+  await getButton(page, 'Send code').click();
+  const mail = await waitForMail(INBOX_URL, email);
+  await getField(page, 'Reset code').fill(/^Your reset code: (\S+)$/m.exec(mail.text)![1]!);
+  await getField(page, 'New password').fill(password);
+  await getButton(page, 'Save and sign in').click();
+  await signOut(page);
+  await signIn(page, { email, password });
+
+  await expect(getSiteButton(page, 'Canal Street')).toBeVisible();
+});
 
 test('a user changes their name', async ({ tenant, openPhone }) => {
   const page = await openPhone({ account: tenant.admin, site: tenant });

@@ -1,14 +1,12 @@
 import type { Page } from '@playwright/test';
-import { parseInviteCode, waitForMail } from '../dev/api/invites';
+import { waitForMail } from '../dev/api/invites';
 import {
   enterInviteCode,
   getSiteButton,
   inviteWorker,
   openInvitePage,
-  openNewInvite,
   readAppLink,
 } from './support/accountSteps';
-import { clockIn } from './support/clockSteps';
 import { INBOX_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { getButton, getField, restartApp, updateDevice } from './support/phone';
@@ -21,27 +19,6 @@ async function relaunchWithLink(page: Page, url: string | null) {
   }, url);
   await restartApp(page);
 }
-
-test('an admin invites a worker, who joins with the mailed code and clocks in', async ({
-  tenant,
-  openPhone,
-}) => {
-  const email = createEmailAddress();
-  const adminPage = await openPhone({ account: tenant.admin, site: tenant });
-  await openNewInvite(adminPage);
-  await getField(adminPage, 'Emails').fill(email);
-  await getButton(adminPage, 'Send invite').click();
-  const code = parseInviteCode(await waitForMail(INBOX_URL, email));
-
-  const page = await openPhone();
-  await enterInviteCode(page, email, code.toLowerCase());
-  await getField(page, 'Your name').fill('Maya Osei');
-  await getField(page, 'Password').fill(TEST_PASSWORD);
-  await getButton(page, 'Join').click();
-  await clockIn(page);
-
-  await expect(getSiteButton(page, 'Canal Street')).toBeVisible();
-});
 
 test('an invite link asks before it connects a new phone, and the worker joins', async ({
   tenant,
