@@ -2,6 +2,7 @@ import { loadAttendance } from './attendance';
 import { loadCorrectiveFixes } from './correctiveTasks';
 import { loadHandovers } from './handovers';
 import { loadIncidents } from './incidents';
+import { silenceOldNotifications } from './notifications';
 import { createHarbourFoods, createLanternCoffee } from './organisations';
 import type { SampleServices } from './people';
 import { loadRuns } from './runs';
@@ -35,6 +36,8 @@ export async function loadSampleData(services: SampleServices): Promise<void> {
     ...retailer.sites.map(site => loadStoreHistory(site, retailer.templates)),
     ...cafe.sites.map(site => loadCafeHistory(site, cafe.templates)),
   ]);
-  await backdateServerTimes(services.databaseUrl, retailer.orgId);
-  await backdateServerTimes(services.databaseUrl, cafe.orgId);
+  for (const { orgId } of [retailer, cafe]) {
+    await backdateServerTimes(services.databaseUrl, orgId);
+    await silenceOldNotifications(services.databaseUrl, orgId);
+  }
 }

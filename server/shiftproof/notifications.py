@@ -35,8 +35,9 @@ from shiftproof.models.organisation import Membership, Site
 MAX_ALERT_AGE = timedelta(hours=24)
 MAIL_DELAY = timedelta(minutes=10)
 
-# An event older than MAX_ALERT_AGE is dropped, except these, which are listed without an alert.
-KINDS_LISTED_WHEN_LATE = {
+# An event older than MAX_ALERT_AGE is dropped, except these, which ask their recipient to act.
+KINDS_KEPT_WHEN_LATE = {
+    NotificationKind.TASK_ASSIGNED,
     NotificationKind.CORRECTIVE_TASK_CREATED,
     NotificationKind.SERIOUS_INCIDENT,
 }
@@ -144,7 +145,6 @@ def is_late(event: NotificationEvent, now: datetime) -> bool:
 def describe_group(group: list[NotificationEvent], now: datetime) -> dict[str, object]:
     """Return the columns of the notification that stands for the events of `group`."""
     event = group[-1]
-    is_silent = is_late(event, now)
     has_one_actor = all(other.actor_id == event.actor_id for other in group)
     return {
         "id": uuid4(),
@@ -156,8 +156,6 @@ def describe_group(group: list[NotificationEvent], now: datetime) -> dict[str, o
         "actor_id": event.actor_id if has_one_actor else None,
         "occurrence_id": event.occurrence_id,
         "created_at": now,
-        "delivered_at": now if is_silent else None,
-        "seen_at": now if is_silent else None,
         "mail_due_at": now + MAIL_DELAY if event.kind in ASSIGNMENT_KINDS else None,
     }
 
@@ -168,7 +166,7 @@ def store_notifications(
     """Add the notifications of one site's `events` to the caller's transaction."""
     now = datetime.now(UTC)
     events = [
-        event for event in events if event.kind in KINDS_LISTED_WHEN_LATE or not is_late(event, now)
+        event for event in events if event.kind in KINDS_KEPT_WHEN_LATE or not is_late(event, now)
     ]
     if not events:
         return
