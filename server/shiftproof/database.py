@@ -1,5 +1,6 @@
 """Engine and session construction, named locks, and the errors that mean an outage."""
 
+import orjson
 import psycopg
 from sqlalchemy import create_engine, exc, func, select
 from sqlalchemy.orm import Session, sessionmaker
@@ -40,6 +41,8 @@ def create_session_factory(database_url: str) -> sessionmaker[Session]:
         pool_pre_ping=True,
         # Bound parameters contain password hashes and user text, which must not reach the log.
         hide_parameters=True,
+        # jsonb returns 1e20 as an integer. orjson cannot write such an int, and reads a float.
+        json_deserializer=orjson.loads,
         # JIT compilation of a pull's statement takes longer than running it.
         connect_args={"options": "-c timezone=UTC -c jit=off", **CONNECTION_TIMEOUTS},
     )

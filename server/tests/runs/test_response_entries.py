@@ -47,6 +47,12 @@ def test_changed_answer_is_audited(tenant, run):
     )
 
 
+def test_stored_number_beyond_64_bits_can_be_corrected(tenant, run):
+    apply_entries(tenant.worker, [run.create_answer(0, 1e20)])
+
+    assert push_entries(tenant.worker, [run.create_answer(0, 4)]) == ["applied"]
+
+
 def test_older_answer_from_a_second_phone_is_superseded(tenant, run):
     apply_entries(tenant.worker, [run.create_answer(0, 9)])
     older_answer = run.create_answer(0, 4, answeredAt=run.instant - timedelta(hours=1))
