@@ -4,9 +4,9 @@ import type { WriteContext } from '../../src/services/writeContext';
 import type { Schemas } from '../../src/types/api';
 import { ORG_ID, SITE_ID } from './workspace';
 
-type NotificationItem = Schemas['NotificationItem'];
+type InboxEntry = Schemas['InboxEntry'];
 
-export function createNotification(overrides: Partial<NotificationItem> = {}): NotificationItem {
+export function createNotification(overrides: Partial<InboxEntry> = {}): InboxEntry {
   return {
     id: randomUUID(),
     orgId: ORG_ID,
@@ -28,7 +28,7 @@ export function createNotification(overrides: Partial<NotificationItem> = {}): N
 }
 
 /** Stores `notifications` as a fetch would. */
-export function seedNotifications({ database }: WriteContext, notifications: NotificationItem[]) {
+export function seedNotifications({ database }: WriteContext, notifications: InboxEntry[]) {
   const request = async <Body>() => ({ notifications, mutedKinds: [] }) as Body;
   return pullInbox({ database, request });
 }

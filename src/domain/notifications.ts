@@ -5,7 +5,7 @@ import { getSiteDate } from './siteTime';
 import type { TimeFormat } from './timeFormat';
 
 export type NotificationKind = Schemas['NotificationKind'];
-type NotificationItem = Schemas['NotificationItem'];
+type InboxEntry = Schemas['InboxEntry'];
 
 export interface NotificationText {
   title: string;
@@ -30,22 +30,12 @@ export const DESTINATIONS: Record<NotificationKind, NotificationDestination> = {
   entry_to_review: 'reviews',
 };
 
-export function createTarget({
-  id,
-  orgId,
-  siteId,
-  kind,
-  docId,
-}: NotificationItem): NotificationTarget {
+export function createTarget({ id, orgId, siteId, kind, docId }: InboxEntry): NotificationTarget {
   return { destination: DESTINATIONS[kind], orgId, siteId, docId, notificationId: id };
 }
 
 /** Names the date, because an alert that says "today" may be read tomorrow. */
-function describeShifts(
-  item: NotificationItem,
-  verb: string,
-  format: TimeFormat,
-): NotificationText {
+function describeShifts(item: InboxEntry, verb: string, format: TimeFormat): NotificationText {
   const { itemCount, shiftStart, shiftEnd, timezone } = item;
   if (itemCount > 1 || !shiftStart || !shiftEnd) {
     return { title: `${formatCount(itemCount, 'shift')} ${verb}`, body: 'Check your shift plan' };
@@ -56,7 +46,7 @@ function describeShifts(
 }
 
 /** `format` is for the notification's time zone. */
-export function describeNotification(item: NotificationItem, format: TimeFormat): NotificationText {
+export function describeNotification(item: InboxEntry, format: TimeFormat): NotificationText {
   const actor = item.actorName ?? 'A colleague';
   const body = item.subject ?? '';
   switch (item.kind) {

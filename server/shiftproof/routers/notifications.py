@@ -9,8 +9,8 @@ from shiftproof.routers.dependencies import (
     get_user,
 )
 from shiftproof.schemas.notifications import (
+    MutedNotifications,
     NotificationList,
-    NotificationPreferences,
     NotificationReceipts,
     PreferenceChanges,
     PushTokenRequest,
@@ -44,9 +44,9 @@ def mark_notifications(
 @router.post("/preferences")
 def change_notification_preferences(
     session: SessionDependency, user: UserDependency, changes: PreferenceChanges
-) -> NotificationPreferences:
+) -> MutedNotifications:
     store_preferences(session, user.id, changes)
-    return NotificationPreferences(muted_kinds=list_muted_kinds(session, user.id))
+    return MutedNotifications(muted_kinds=list_muted_kinds(session, user.id))
 
 
 @router.put("/push-token", status_code=204, dependencies=[Depends(get_user)])

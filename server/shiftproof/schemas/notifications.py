@@ -12,7 +12,7 @@ from shiftproof.schemas.sync import RealtimeEvent
 KindList = Annotated[list[NotificationKind], Field(max_length=len(NotificationKind))]
 
 
-class NotificationItem(ApiModel):
+class InboxEntry(ApiModel):
     id: UUID
     org_id: UUID
     site_id: UUID
@@ -32,12 +32,12 @@ class NotificationItem(ApiModel):
     is_read: bool
 
 
-class NotificationPreferences(ApiModel):
+class MutedNotifications(ApiModel):
     muted_kinds: list[NotificationKind]
 
 
-class NotificationList(NotificationPreferences):
-    notifications: list[NotificationItem]
+class NotificationList(MutedNotifications):
+    notifications: list[InboxEntry]
 
 
 class NotificationReceipts(ApiModel):

@@ -16,7 +16,7 @@ from shiftproof.models.organisation import Membership, Site
 from shiftproof.models.tasks import Task
 from shiftproof.models.templates import Template
 from shiftproof.schemas.notifications import (
-    NotificationItem,
+    InboxEntry,
     NotificationReceipts,
     PreferenceChanges,
 )
@@ -49,7 +49,7 @@ def create_unmuted_condition() -> ColumnElement[bool]:
     )
 
 
-def list_user_notifications(session: Session, user_id: UUID) -> list[NotificationItem]:
+def list_user_notifications(session: Session, user_id: UUID) -> list[InboxEntry]:
     """Return the newest notifications, from every organisation."""
     actor = aliased(Membership)
     subject = func.coalesce(Task.title, Template.name, Incident.description)
@@ -84,7 +84,7 @@ def list_user_notifications(session: Session, user_id: UUID) -> list[Notificatio
         .order_by(Notification.created_at.desc(), Notification.id)
         .limit(MAX_LISTED_COUNT)
     )
-    return [NotificationItem.model_validate(dict(row)) for row in rows.mappings()]
+    return [InboxEntry.model_validate(dict(row)) for row in rows.mappings()]
 
 
 def store_receipts(session: Session, user_id: UUID, receipts: NotificationReceipts) -> None:

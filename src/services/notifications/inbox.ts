@@ -129,7 +129,7 @@ export async function sendPreferences(context: InboxContext): Promise<void> {
     mute: listChangedKinds(sentChanges, false),
     unmute: listChangedKinds(sentChanges, true),
   };
-  const { mutedKinds } = await requestValidated<Schemas['NotificationPreferences']>(
+  const { mutedKinds } = await requestValidated<Schemas['MutedNotifications']>(
     context,
     { method: 'POST', url: '/notifications/preferences', data },
     body => Array.isArray(body.mutedKinds),
