@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { after, before, describe, it } from 'node:test';
+import { after, before, beforeEach, describe, it } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { findTemplateWithItems } from '../../src/database/queries/templateEditing';
+import { templates } from '../../src/database/schema/templates';
 import { SYNCED_TABLES } from '../../src/database/syncedTables';
+import { normalizeSettings } from '../../src/domain/templateForm';
 import { addComment } from '../../src/services/comments';
 import type { CapturedMedia } from '../../src/services/media/capture';
 import { requeueGroup } from '../../src/services/sync/queue';
@@ -12,15 +16,20 @@ import {
   editTask,
   takeTask,
 } from '../../src/services/tasks';
+import { editTemplate } from '../../src/services/templates';
 import type { Collection, Role, Schemas } from '../../src/types/api';
 import { requestAs } from '../api/account';
+import { createItem } from '../api/templates';
 import { createDevice, type Device, photoContent } from './device';
-import { checkAgreement, syncUntilSettled } from './invariants';
+import { checkAgreement, checkInvariants, syncUntilSettled } from './invariants';
 import { startTestServer, type TestServer } from './server';
 import { pullEverything, type ServerDocuments } from './serverState';
 import { planShiftNow } from './shiftSteps';
 import { buildTask } from './taskSteps';
 import { addMember, createTenant, setMemberAccess, type Tenant } from './tenant';
+
+// A corrected time includes its push's latency, so edits closer than this may swap order.
+const CLOCK_CORRECTION_MARGIN_MS = 100;
 
 let server: TestServer;
 
@@ -41,6 +50,24 @@ async function addPhoto(device: Device, taskId: string): Promise<CapturedMedia> 
   const photo = await device.capturePhoto();
   await addTaskPhoto(device.context, taskId, photo);
   return photo;
+}
+
+async function addTemplateItem({ context }: Device): Promise<void> {
+  const [template] = await context.database.read(connection => connection.select().from(templates));
+  assert(template);
+  const stored = await context.database.read(connection =>
+    findTemplateWithItems(connection, template.id),
+  );
+  assert(stored?.items);
+  const opened = {
+    settings: normalizeSettings(template),
+    items: stored.items,
+    versionId: template.currentVersionId,
+  };
+  await editTemplate(context, template.id, opened, {
+    ...opened,
+    items: [...opened.items, createItem()],
+  });
 }
 
 function countRows(device: Device, collection: Collection): Promise<number> {
@@ -148,6 +175,44 @@ describe('against the real server', () => {
       notifications.map(({ kind }) => kind),
       ['completion_lost'],
     );
+  });
+
+  // Two managers rarely edit the same thing in a random seed.
+  describe('two supervisors lose nothing unnoticed', () => {
+    let tenant: Tenant;
+    let first: Device;
+    let second: Device;
+
+    beforeEach(async () => {
+      tenant = await createTenant(server);
+      first = await addDevice(tenant, 'first', 'supervisor');
+      second = await addDevice(tenant, 'second', 'supervisor');
+    });
+
+    it('when the earlier of two task edits arrives last', async () => {
+      const taskId = await addTask(first, 'Original');
+      await syncUntilSettled(tenant, [first, second]);
+      for (const device of [first, second]) {
+        await editTask(device.context, taskId, { title: device.name });
+        await device.recordEntries();
+        await sleep(CLOCK_CORRECTION_MARGIN_MS);
+      }
+
+      await checkInvariants(tenant, [second, first]);
+    });
+
+    it("when both edit a template's items", async () => {
+      for (const device of [first, second]) {
+        await setMemberAccess(tenant, device.account, {
+          role: 'supervisor',
+          siteIds: tenant.siteIds,
+        });
+        await addTemplateItem(device);
+        await device.recordEntries();
+      }
+
+      await checkInvariants(tenant, [first, second]);
+    });
   });
 
   describe('after a change of role', () => {
