@@ -110,7 +110,14 @@ async function discardEntries(transaction: SyncTransaction, entryIds: string[]):
   for (const ids of splitForStatements(entries.map(entry => entry.id))) {
     await connection.delete(outbox).where(inArray(outbox.id, ids));
   }
-  await deleteMediaFiles(transaction, removedDocuments);
+  // The server still expects the file of a record whose creation it has applied.
+  const uncreatedIds = new Set(
+    entries.filter(({ action }) => action === 'create').map(({ docId }) => docId),
+  );
+  await deleteMediaFiles(
+    transaction,
+    removedDocuments.filter(({ id }) => uncreatedIds.has(id)),
+  );
   await deleteRows(transaction, removedDocuments);
   await releaseHeldDocuments(transaction);
   await restoreCurrentVersions(connection, removedDocuments);

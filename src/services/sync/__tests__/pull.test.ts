@@ -185,21 +185,31 @@ describe('a change of access', () => {
     ]);
   });
 
-  it("does not restore a lost site's photo when its refused removal is discarded", async () => {
-    await phone.addPhoto(taskId);
-    await phone.sync();
-    await phone.database.write(async transaction => {
-      const [photo] = await transaction.select().from(media);
-      await removeMedia(transaction, phone.context, photo, 'Photo');
+  describe("when the refused removal of a lost site's unsent photo is discarded", () => {
+    let localPath: string;
+
+    beforeEach(async () => {
+      server.injectFault('/media', () => createCaptivePortalPage(503));
+      ({ localPath } = await phone.addPhoto(taskId));
+      await phone.sync();
+      await phone.database.write(async transaction => {
+        const [photo] = await transaction.select().from(media);
+        await removeMedia(transaction, phone.context, photo, 'Photo');
+      });
+      server.api.findRejection = () => 'evidence_locked';
+      await phone.sync();
+      setMembership(server, []);
+      await phone.sync();
+      await phone.discardFailedGroup();
     });
-    server.api.findRejection = () => 'evidence_locked';
-    await phone.sync();
-    setMembership(server, []);
-    await phone.sync();
 
-    await phone.discardFailedGroup();
+    it('does not restore its row', async () => {
+      expect(await phone.listRows('media')).toEqual([]);
+    });
 
-    expect(await phone.listRows('media')).toEqual([]);
+    it('keeps the file that the server still expects', async () => {
+      expect(await phone.files.getUri(localPath)).not.toBeNull();
+    });
   });
 
   it('removes a stream for which the API answers 403', async () => {
