@@ -55,7 +55,8 @@ export function listBackendProcesses(options: BackendOptions): ProcessDefinition
       env,
     },
     { name: 'worker', command: `${CELERY_COMMAND} worker`, cwd: 'server', env },
-    { name: 'beat', command: `${CELERY_COMMAND} beat`, cwd: 'server', env },
+    // Without `exec`, SIGTERM ends the shell, and a later SIGKILL no longer reaches its child.
+    { name: 'beat', command: `exec ${CELERY_COMMAND} beat`, cwd: 'server', env },
     { name: 'oidc', command: 'npx tsx dev/services/oidcProvider.mts', env },
     {
       name: 'mail',

@@ -20,6 +20,7 @@ export const EXPO_ENVIRONMENT = {
 };
 
 const STARTUP_TIMEOUT_MS = 120_000;
+const STOP_TIMEOUT_MS = 15_000;
 
 function isAnswering(url: string): Promise<boolean> {
   return fetch(url).then(
@@ -53,6 +54,11 @@ export function startProcesses(definitions: ProcessDefinition[]): ProcessGroup {
     ended,
     stop() {
       commands.forEach(command => command.kill());
+      // Celery beat keeps running if SIGTERM interrupts one of its database calls.
+      setTimeout(
+        () => commands.forEach(command => command.kill('SIGKILL')),
+        STOP_TIMEOUT_MS,
+      ).unref();
       return ended;
     },
     waitForUrl: url => waitForUrl(url, commands),
