@@ -20,6 +20,7 @@ import {
   listHandoverOverviews,
 } from '../../src/database/queries/handovers';
 import {
+  countUnresolvedIncidents,
   findIncidentRecord,
   listIncidents,
   listWorkSessionIncidents,
@@ -118,7 +119,7 @@ export const RECORD_QUERIES: Queries = {
     await getRunSyncState(connection, RUN_ID);
   },
   run_record: connection => findRunRecord(connection, RUN_ID),
-  handover_list: connection => listHandoverOverviews(connection, SITE_ID),
+  handover_list: connection => listHandoverOverviews(connection, SITE_ID, 30),
   async handover_record(connection) {
     await findHandoverRecord(connection, `handover-${SHIFT_START}`);
     await listFailedChecks(connection, {
@@ -127,7 +128,10 @@ export const RECORD_QUERIES: Queries = {
       createdAt: SHIFT_END,
     });
   },
-  incident_list: connection => listIncidents(connection, SITE_ID),
+  async incident_list(connection) {
+    await countUnresolvedIncidents(connection, SITE_ID);
+    await listIncidents(connection, SITE_ID, 30);
+  },
   incident_record: connection => findIncidentRecord(connection, `incident-${TODAY}`),
   shift_plan: connection => listSiteShifts(connection, [SITE_ID], addDaysToDate(TODAY, -7), TODAY),
   shift_editor: connection => findShift(connection, `shift-${TODAY}`),

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Repeat } from 'react-native-feather/icons/Repeat';
 import { listHandoverOverviews } from '../../database/queries/handovers';
 import { appendOlderRecords } from '../../domain/handovers';
-import { useLiveQuery } from '../../hooks/app/useLiveQuery';
+import { usePagedQuery } from '../../hooks/app/usePagedQuery';
 import { useOlderRecords } from '../../hooks/handover/useOlderRecords';
 import { useWaitingHandovers } from '../../hooks/handover/useWaitingHandovers';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
@@ -21,11 +21,12 @@ export function HandoverList(): ReactElement {
   const { site } = useWorkspace();
   const refreshControl = useSyncRefreshControl();
   const isLoaded = useIsStreamLoaded(site.id);
-  const localHandovers = useLiveQuery(listHandoverOverviews, site.id);
+  const local = usePagedQuery(listHandoverOverviews, site.id);
   const olderRecords = useOlderRecords('handovers');
   const olderHandovers = olderRecords.pages.flatMap(page => page.handovers ?? []);
-  const handovers = localHandovers && appendOlderRecords(localHandovers, olderHandovers);
-  const footer = <OlderRecordsFooter records={olderRecords} />;
+  const handovers =
+    local.rows && appendOlderRecords(local.rows, local.hasNextPage ? [] : olderHandovers);
+  const footer = local.hasNextPage ? null : <OlderRecordsFooter records={olderRecords} />;
   const waitingIds = useWaitingHandovers(site.id).map(({ id }) => id);
 
   if (!handovers?.length) {
@@ -57,6 +58,7 @@ export function HandoverList(): ReactElement {
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       contentContainerStyle={listStyles.listContent}
+      onEndReached={local.loadNextPage}
       ListFooterComponent={footer}
     />
   );

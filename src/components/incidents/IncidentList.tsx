@@ -2,8 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Shield } from 'react-native-feather/icons/Shield';
-import type { IncidentOverview } from '../../database/queries/incidents';
+import { type IncidentOverview, listIncidents } from '../../database/queries/incidents';
 import { appendOlderRecords } from '../../domain/handovers';
+import { usePagedQuery } from '../../hooks/app/usePagedQuery';
 import { useOlderRecords } from '../../hooks/handover/useOlderRecords';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { useIsStreamLoaded } from '../../hooks/sync/useIsStreamLoaded';
@@ -18,21 +19,18 @@ import { ListGroupItem } from '../ui/ListGroup';
 import { Typography } from '../ui/Typography';
 import { IncidentRow } from './IncidentRow';
 
-interface IncidentListProps {
-  /** Unresolved first. Undefined while loading. */
-  localIncidents: IncidentOverview[] | undefined;
-}
-
-export function IncidentList({ localIncidents }: IncidentListProps): ReactElement {
+export function IncidentList(): ReactElement {
   const { site } = useWorkspace();
   const refreshControl = useSyncRefreshControl();
   const isLoaded = useIsStreamLoaded(site.id);
+  const local = usePagedQuery(listIncidents, site.id);
   const olderRecords = useOlderRecords('incidents');
   const olderIncidents = olderRecords.pages
     .flatMap(page => page.incidents ?? [])
     .map(incident => ({ ...incident, photoCount: incident.mediaIds.length }));
-  const incidents = localIncidents && appendOlderRecords(localIncidents, olderIncidents);
-  const footer = <OlderRecordsFooter records={olderRecords} />;
+  const incidents =
+    local.rows && appendOlderRecords(local.rows, local.hasNextPage ? [] : olderIncidents);
+  const footer = local.hasNextPage ? null : <OlderRecordsFooter records={olderRecords} />;
 
   function renderItem({ item, index }: { item: IncidentOverview; index: number }): ReactElement {
     const isFirst = incidents?.[index - 1]?.resolved !== item.resolved;
@@ -80,6 +78,7 @@ export function IncidentList({ localIncidents }: IncidentListProps): ReactElemen
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
+      onEndReached={local.loadNextPage}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
     />

@@ -52,18 +52,19 @@ const MAX_COLLEAGUE_HANDOVER_COUNT = 200;
 export async function listHandoverOverviews(
   connection: Connection,
   siteId: string,
+  limit: number,
 ): Promise<HandoverOverview[]> {
-  const isAtSite = eq(handovers.siteId, siteId);
   const rows = await connection
     .select()
     .from(handovers)
-    .where(isAtSite)
-    .orderBy(desc(handovers.createdAt));
+    .where(eq(handovers.siteId, siteId))
+    .orderBy(desc(handovers.createdAt))
+    .limit(limit);
+  const handoverIds = rows.map(({ id }) => id);
   const readers = await connection
     .select({ handoverId: acknowledgements.handoverId, userId: acknowledgements.userId })
-    .from(handovers)
-    .innerJoin(acknowledgements, eq(acknowledgements.handoverId, handovers.id))
-    .where(isAtSite)
+    .from(acknowledgements)
+    .where(inArray(acknowledgements.handoverId, handoverIds))
     .orderBy(acknowledgements.createdAt);
   const readersByHandoverId = groupBy(readers, ({ handoverId }) => handoverId);
   return rows.map(handover => ({

@@ -1,4 +1,4 @@
-import { and, count, desc, eq, getTableColumns, gte, inArray, lte, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, inArray, lte, type SQL } from 'drizzle-orm';
 import type { Connection } from '../client';
 import { type Incident, incidents } from '../schema/handovers';
 import { type Media, media } from '../schema/media';
@@ -14,22 +14,46 @@ export interface IncidentRecord {
   photos: Media[];
 }
 
+function selectOverviews(connection: Connection, condition: SQL | undefined) {
+  const photoCount = connection.$count(media, eq(media.parentId, incidents.id));
+  return connection
+    .select({ ...getTableColumns(incidents), photoCount })
+    .from(incidents)
+    .where(condition);
+}
+
 function listIncidentsWhere(
   connection: Connection,
   condition: SQL | undefined,
 ): Promise<IncidentOverview[]> {
-  return connection
-    .select({ ...getTableColumns(incidents), photoCount: count(media.id) })
-    .from(incidents)
-    .leftJoin(media, eq(media.parentId, incidents.id))
-    .where(condition)
-    .groupBy(incidents.id)
-    .orderBy(incidents.resolved, desc(incidents.createdAt));
+  return selectOverviews(connection, condition).orderBy(
+    incidents.resolved,
+    desc(incidents.createdAt),
+  );
+}
+
+function matchIncidents(siteId: string, resolved: boolean): SQL | undefined {
+  return and(eq(incidents.siteId, siteId), eq(incidents.resolved, resolved));
 }
 
 /** Unresolved first, then newest first, as in every list of this file. */
-export function listIncidents(connection: Connection, siteId: string): Promise<IncidentOverview[]> {
-  return listIncidentsWhere(connection, eq(incidents.siteId, siteId));
+export async function listIncidents(
+  connection: Connection,
+  siteId: string,
+  limit: number,
+): Promise<IncidentOverview[]> {
+  // Each statement reads one index range and stops at its limit. A single one sorts every row.
+  const listNewest = (resolved: boolean, rowCount: number): Promise<IncidentOverview[]> =>
+    selectOverviews(connection, matchIncidents(siteId, resolved))
+      .orderBy(desc(incidents.createdAt))
+      .limit(rowCount);
+  const unresolvedIncidents = await listNewest(false, limit);
+  const resolvedIncidents = await listNewest(true, limit - unresolvedIncidents.length);
+  return [...unresolvedIncidents, ...resolvedIncidents];
+}
+
+export function countUnresolvedIncidents(connection: Connection, siteId: string): Promise<number> {
+  return connection.$count(incidents, matchIncidents(siteId, false));
 }
 
 export function listIncidentsById(
@@ -46,11 +70,7 @@ export function listUnresolvedIncidents(
 ): Promise<IncidentOverview[]> {
   return listIncidentsWhere(
     connection,
-    and(
-      eq(incidents.siteId, siteId),
-      eq(incidents.resolved, false),
-      lte(incidents.createdAt, reportedUntil),
-    ),
+    and(matchIncidents(siteId, false), lte(incidents.createdAt, reportedUntil)),
   );
 }
 

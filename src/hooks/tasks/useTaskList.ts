@@ -6,6 +6,7 @@ import type { Task } from '../../database/schema/tasks';
 import { isTaskOverdue, matchesTaskFilter, type TaskFilter } from '../../domain/tasks';
 import { useLiveQuery } from '../app/useLiveQuery';
 import { useNow } from '../app/useNow';
+import { usePagedQuery } from '../app/usePagedQuery';
 import { useWorkspace } from '../sites/useWorkspace';
 import { useIsStreamLoaded } from '../sync/useIsStreamLoaded';
 
@@ -31,32 +32,7 @@ export interface TaskListState {
   loadNextPage: () => void;
 }
 
-const PAGE_SIZE = 30;
-
-/** Reads finished tasks a page at a time. The earlier pages stay while the next one loads. */
-function useFinishedTasks(
-  siteId: string,
-  filter: TaskFilter | null,
-): [tasks: Task[] | undefined, loadNextPage: () => void] {
-  const filterKey = JSON.stringify(filter);
-  const [paging, setPaging] = useState<{ filterKey: string; loadedTasks: Task[] }>();
-  const loadedTasks = paging?.filterKey === filterKey ? paging.loadedTasks : undefined;
-  const limit = (loadedTasks?.length ?? 0) + PAGE_SIZE;
-  const tasks = useLiveQuery(
-    listFinishedTasks,
-    siteId,
-    filter ?? { assigneeIds: [], searchText: '' },
-    limit,
-  );
-
-  function loadNextPage(): void {
-    if (tasks?.length === limit) {
-      setPaging({ filterKey, loadedTasks: tasks });
-    }
-  }
-
-  return [tasks ?? loadedTasks, loadNextPage];
-}
+const NO_TASKS_FILTER: TaskFilter = { assigneeIds: [], searchText: '' };
 
 export function useTaskList(segment: TaskSegment): TaskListState {
   const { org, site, member } = useWorkspace();
@@ -76,9 +52,10 @@ export function useTaskList(segment: TaskSegment): TaskListState {
   const ownFilter = { assigneeIds: [member.userId], searchText };
   const siteFilter = { assigneeIds: team?.memberIds ?? null, searchText };
   const segmentFilter = segment === 'mine' ? ownFilter : siteFilter;
-  const [finishedTasks, loadNextPage] = useFinishedTasks(
+  const { rows: finishedTasks, loadNextPage } = usePagedQuery(
+    listFinishedTasks,
     site.id,
-    showsFinished ? segmentFilter : null,
+    showsFinished ? segmentFilter : NO_TASKS_FILTER,
   );
   const finishedTaskIds = (finishedTasks ?? []).map(({ id }) => id);
   const commentCounts = useLiveQuery(countTaskComments, site.id, finishedTaskIds);

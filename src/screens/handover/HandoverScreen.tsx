@@ -7,7 +7,7 @@ import { IncidentList } from '../../components/incidents/IncidentList';
 import { FloatingButton } from '../../components/ui/FloatingButton';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { listIncidents } from '../../database/queries/incidents';
+import { countUnresolvedIncidents } from '../../database/queries/incidents';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import type { TabParams } from '../../types/navigation';
@@ -19,8 +19,7 @@ export function HandoverScreen({
   const navigation = useNavigation();
   const { site } = useWorkspace();
   const segment = route.params?.segment ?? 'handovers';
-  const incidents = useLiveQuery(listIncidents, site.id);
-  const unresolvedCount = incidents?.filter(({ resolved }) => !resolved).length;
+  const unresolvedCount = useLiveQuery(countUnresolvedIncidents, site.id);
   const options = [
     { value: 'handovers', label: 'Handovers' },
     { value: 'incidents', label: unresolvedCount ? `Incidents ${unresolvedCount}` : 'Incidents' },
@@ -42,7 +41,7 @@ export function HandoverScreen({
         <HandoverList />
       ) : (
         <>
-          <IncidentList localIncidents={incidents} />
+          <IncidentList />
           <FloatingButton
             label="Report incident"
             onPress={() => navigation.navigate('IncidentForm', { siteId: site.id })}
