@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { FormName } from '../../services/formDrafts';
 import { type DraftSource, useDraft } from './useDraft';
 import { type LeaveGuard, useLeaveGuard } from './useLeaveGuard';
@@ -11,13 +12,26 @@ export function useDraftGuard<Changes>(
 ): LeaveGuard {
   const { showSuccess } = useToast();
   const guard = useLeaveGuard(changes !== null);
+  const [isRestored, setIsRestored] = useState(false);
   const deleteDraft = useDraft(formName, subjectId, {
     changes,
     restore: storedChanges => {
       restore(storedChanges);
-      showSuccess('Your unsaved changes are back');
+      setIsRestored(true);
     },
   });
+
+  // Newer edits may have replaced every field of the draft.
+  const announceRestoredChanges = useEffectEvent(() => {
+    if (changes !== null) {
+      showSuccess('Your unsaved changes are back');
+    }
+  });
+  useEffect(() => {
+    if (isRestored) {
+      announceRestoredChanges();
+    }
+  }, [isRestored]);
 
   return {
     ...guard,

@@ -2,15 +2,27 @@ import { type FieldValues, type UseFormReturn, useWatch } from 'react-hook-form'
 import { getChangedFields, hasFields } from '../../utils/changedFields';
 import type { DraftSource } from './useDraft';
 
-/** Returns only the changed fields, so that restoring them keeps a colleague's edit of the rest. */
+export interface FormChanges<Values> {
+  /** The values that the form opened with. */
+  initialValues: Values;
+  changedValues: Partial<Values>;
+}
+
+/** Restores only the changed fields, and of those only the ones that nobody has saved since. */
 export function useFormChanges<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
-): DraftSource<Partial<Values>> {
+): DraftSource<FormChanges<Values>> {
+  const initialValues = form.formState.defaultValues as Values;
   const values = useWatch({ control: form.control }) as Values;
-  const changes = getChangedFields(form.formState.defaultValues as Values, values);
+  const changedValues = getChangedFields(initialValues, values);
   return {
-    changes: hasFields(changes) ? changes : null,
-    restore: storedChanges =>
-      form.reset({ ...form.getValues(), ...storedChanges }, { keepDefaultValues: true }),
+    changes: hasFields(changedValues) ? { initialValues, changedValues } : null,
+    restore: draft => {
+      const newerValues = getChangedFields(draft.initialValues, initialValues);
+      form.reset(
+        { ...form.getValues(), ...draft.changedValues, ...newerValues },
+        { keepDefaultValues: true },
+      );
+    },
   };
 }

@@ -16,7 +16,7 @@ import { createTemplate, editTemplate, type TemplateDraft } from '../../services
 import type { TemplateItem } from '../../types/api';
 import { type Action, useAction } from '../app/useAction';
 import { useDraftGuard } from '../app/useDraftGuard';
-import { useFormChanges } from '../app/useFormChanges';
+import { type FormChanges, useFormChanges } from '../app/useFormChanges';
 import { useInputSaver } from '../app/useInputSaver';
 import type { LeaveGuard } from '../app/useLeaveGuard';
 import { useNewId } from '../app/useNewId';
@@ -33,7 +33,7 @@ export type OpenForm = { name: 'templateItem'; item: OpenItem } | { name: 'itemI
 
 /** A null part is unchanged, so that restoring the rest keeps a colleague's edit of it. */
 interface TemplateChanges {
-  settings: Partial<TemplateSettings> | null;
+  settings: FormChanges<TemplateSettings> | null;
   items: TemplateItem[] | null;
   /** The version from which `items` were edited. */
   versionId: string | null;
@@ -93,7 +93,9 @@ export function useTemplateEditor(
   const guard = useDraftGuard('template', draftId, {
     changes: Object.values(changes).some(Boolean) ? changes : null,
     restore: draft => {
-      settingsSource.restore(draft.settings ?? {});
+      if (draft.settings) {
+        settingsSource.restore(draft.settings);
+      }
       setItems(draft.items ?? initialDraft.items);
       setVersionId(draft.versionId ?? versionId);
       setOpenForm(draft.openForm);

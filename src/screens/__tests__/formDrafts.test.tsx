@@ -84,6 +84,14 @@ describe('the draft of a new task', () => {
     expect(await screen.findByRole('button', { name: 'Site: Mill Road' })).toBeOnTheScreen();
   });
 
+  it('is announced when it is restored', async () => {
+    const { restartApp } = await renderWithDraft();
+
+    await restartApp();
+
+    expect(await screen.findByText('Your unsaved changes are back')).toBeOnTheScreen();
+  });
+
   it('is guarded against leaving once it is restored', async () => {
     const { restartApp } = await renderWithDraft();
     await restartApp();
@@ -122,4 +130,33 @@ it('keeps a later edit of a field that the draft did not change', async () => {
 
   await screen.findByDisplayValue(TEXT);
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Order till rolls');
+});
+
+it('keeps a later edit of a field that the draft also changed', async () => {
+  const { restartApp, context } = await renderScreen(TaskFormScreen, {
+    role: 'supervisor',
+    params: { taskId: 'task' },
+    seed: seedContext => seedStoredTask(seedContext, { id: 'task' }),
+  });
+  await typeText('Description (optional)');
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Count till rolls');
+  await editTask(context, 'task', { title: 'Order till rolls' });
+
+  await restartApp();
+
+  await screen.findByDisplayValue(TEXT);
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Order till rolls');
+});
+
+it("does not offer an earlier shift's handover task", async () => {
+  const params = { clockInId: 'earlier', siteId: SITE_ID };
+  const { restartApp, database } = await renderScreen(HandoverTaskScreen, { params });
+  await typeText('Title');
+  params.clockInId = 'later';
+
+  await restartApp();
+
+  await screen.findByLabelText('Title');
+  await waitForDatabase(database);
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
 });

@@ -46,7 +46,7 @@ function HandoverTaskForm({ siteId, clockInId, editedTask }: HandoverTaskFormPro
     resolver: zodResolver(taskFormSchema),
     defaultValues: editedTask ? getTaskFormValues(editedTask) : EMPTY_TASK_FORM,
   });
-  const guard = useDraftGuard('handoverTask', editedTask?.id ?? siteId, useFormChanges(form));
+  const guard = useDraftGuard('handoverTask', editedTask?.id ?? clockInId, useFormChanges(form));
 
   const save = useAction(async (values: TaskFormValues) => {
     const task: NewTask = { ...values, id: editedTask?.id ?? newId, siteId, source: 'handover' };
