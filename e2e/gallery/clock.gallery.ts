@@ -2,11 +2,13 @@ import { pushEntries } from '../../dev/api/account';
 import { createItem, createTemplate } from '../../dev/api/templates';
 import { createPosition } from '../../dev/standIns/simulatedDevice';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/utils/durations';
-import { clockIn, openClockIn, openClockOut } from '../support/clockSteps';
+import { clockIn, clockOut, openClockIn, openClockOut } from '../support/clockSteps';
 import { expect, test } from '../support/fixtures';
+import { addHandoverTask } from '../support/handoverSteps';
 import { getButton, getField, getText, updateDevice } from '../support/phone';
 import { captureScreen } from '../support/screenshots';
 import { createShiftEntry } from '../support/shiftSteps';
+import { waitUntilSynced } from '../support/syncSteps';
 import type { Tenant } from '../support/tenant';
 
 async function createDailyTemplates(tenant: Tenant) {
@@ -85,4 +87,22 @@ test('a missed clock-out', async ({ tenant, openPhone }) => {
   await getButton(page, 'Enter when I left').click();
   await getButton(page, 'Hand over and clock out').click();
   await captureScreen(page, 'clock-out-missed');
+});
+
+test('a shift that a second phone starts and ends', async ({ tenant, openPhone }) => {
+  const page = await openPhone({ account: tenant.admin, site: tenant });
+  const secondPage = await openPhone({ account: tenant.admin, site: tenant });
+  await openClockIn(page);
+  await clockIn(secondPage);
+  await expect(getText(page, /^You are already on shift/)).toBeVisible();
+  await captureScreen(page, 'clock-in-already-on-shift');
+
+  await getButton(page, 'Clock out').click();
+  await getField(page, 'Note for next shift').fill('Dairy fridge engineer is booked for 16:00.');
+  await addHandoverTask(page, 'Call the plumber');
+  await getButton(page, 'Back').click();
+  await clockOut(secondPage);
+  await waitUntilSynced(secondPage);
+  await getButton(page, 'Discard').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'home-unsent-handover');
 });

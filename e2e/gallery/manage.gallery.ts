@@ -71,6 +71,26 @@ test('archived site and organisation name', async ({ tenant, openPhone }) => {
   await captureScreen(page, 'manage-organisation');
 });
 
+test('an archived site in the pickers of records', async ({ tenant, openPhone }) => {
+  await createSite(tenant, { name: 'Mill Road', archived: true });
+  const page = await openPhone({ account: tenant.admin, site: tenant });
+
+  async function capturePicker(buttonName: RegExp, name: string) {
+    await getButton(page, buttonName).click();
+    await getText(page, 'Archived').waitFor();
+    await captureScreen(page, name);
+    await page.reload();
+  }
+
+  await openManageScreen(page, 'Timesheets');
+  await capturePicker(/^Site:/, 'timesheets-archived-site');
+  await openManageScreen(page, 'Inspection packs');
+  await getButton(page, 'New pack').click();
+  await capturePicker(/^Site:/, 'exports-archived-site');
+  await openManageScreen(page, 'Reports');
+  await capturePicker(/^(All sites|Canal Street)$/, 'reports-archived-site');
+});
+
 test('new template', async ({ tenant, openPhone }) => {
   const page = await openPhone({ account: tenant.admin, site: tenant });
   await openManageScreen(page, 'Templates');

@@ -33,6 +33,7 @@ type ManageScreenName =
   | 'Shifts'
   | 'Review queue'
   | 'Timesheets'
+  | 'Reports'
   | 'Inspection packs'
   | 'Templates'
   | 'Sites'

@@ -2,6 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Clock } from 'react-native-feather/icons/Clock';
 import type { OpenWorkSession } from '../../database/queries/attendance';
+import { formatClockInTime } from '../../domain/clockText';
+import { useNow } from '../../hooks/app/useNow';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { Button } from '../ui/Button';
@@ -15,7 +17,9 @@ export function AlreadyOnShift({ workSession }: AlreadyOnShiftProps): ReactEleme
   const navigation = useNavigation();
   const activeSite = useWorkspace().site;
   const { site, clockIn } = workSession;
-  const clockInTime = useTimeFormat(site.timezone).formatDayAndTime(clockIn.deviceTime);
+  const now = useNow();
+  const timeFormat = useTimeFormat(site.timezone);
+  const clockInTime = formatClockInTime(clockIn.deviceTime, now, site.timezone, timeFormat);
   const nextStep = site.id === activeSite.id ? 'again' : `at ${activeSite.name}`;
   return (
     <EmptyState

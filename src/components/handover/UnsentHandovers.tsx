@@ -1,4 +1,9 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
+import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
+import { FileText } from 'react-native-feather/icons/FileText';
+import { Send } from 'react-native-feather/icons/Send';
 import { getIncidentTitle } from '../../domain/incidents';
 import { useAction } from '../../hooks/app/useAction';
 import { useAdapters } from '../../hooks/app/useAdapters';
@@ -15,6 +20,10 @@ import {
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { IconTile } from '../ui/IconTile';
+import { Row } from '../ui/Layout';
+import { ListGroup } from '../ui/ListGroup';
+import { ListRow } from '../ui/ListRow';
 import { TextButton } from '../ui/TextButton';
 import { Typography } from '../ui/Typography';
 
@@ -38,20 +47,37 @@ function UnsentHandoverCard({ draft }: { draft: StoredHandoverDraft }): ReactEle
   });
   return (
     <Card>
-      <Typography variant="rowTitle">Your handover was not sent</Typography>
+      <Row>
+        <IconTile icon={Send} tone="warning" />
+        <Typography role="heading" variant="rowTitle" style={styles.title}>
+          Your handover was not sent
+        </Typography>
+      </Row>
       <Typography color="textMuted">
         Your shift at {siteName ?? 'another site'} was ended elsewhere, so this is still only on
         your phone.
       </Typography>
-      {draft.newIncidents.map(incident => (
-        <Typography key={incident.id}>Incident: {getIncidentTitle(incident)}</Typography>
-      ))}
-      {draft.newTasks.map(task => (
-        <Typography key={task.id}>Task: {task.title}</Typography>
-      ))}
-      {draft.note.trim() !== '' && (
-        <Typography numberOfLines={4}>Note (becomes a task): {draft.note.trim()}</Typography>
-      )}
+      <ListGroup>
+        {draft.newIncidents.map(incident => (
+          <ListRow
+            key={incident.id}
+            icon={AlertTriangle}
+            tone="warning"
+            title={getIncidentTitle(incident)}
+            subtitle="Incident"
+          />
+        ))}
+        {draft.newTasks.map(task => (
+          <ListRow key={task.id} icon={CheckCircle} title={task.title} subtitle="Task" />
+        ))}
+        {draft.note.trim() !== '' && (
+          <ListRow icon={FileText} title="Your note, as a task">
+            <Typography variant="detail" color="textMuted" numberOfLines={4}>
+              {draft.note.trim()}
+            </Typography>
+          </ListRow>
+        )}
+      </ListGroup>
       <Button label="Send now" compact loading={send.isRunning} onPress={send.run} />
       <TextButton label="Discard" color="textMuted" onPress={() => setIsConfirming(true)} />
       <ConfirmSheet
@@ -77,3 +103,7 @@ export function UnsentHandovers({ openClockInId }: UnsentHandoversProps): ReactE
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flex: 1 },
+});
