@@ -1,9 +1,12 @@
+import { pushEntries } from '../../dev/api/account';
+import { DAY_MS } from '../../src/utils/durations';
 import { expect, test } from '../support/fixtures';
 import { openManageScreen } from '../support/manageSteps';
-import { getButton, getText, openTab } from '../support/phone';
+import { openNotifications } from '../support/notificationSteps';
+import { getButton, getText, openTab, updateDevice } from '../support/phone';
 import { ensureSampleData, signInAsSampleSupervisor } from '../support/sampleData';
 import { captureScreen } from '../support/screenshots';
-import { addShift, copyIntoNextWeek, fillShiftForm } from '../support/shiftSteps';
+import { addShift, copyIntoNextWeek, createShiftEntry, fillShiftForm } from '../support/shiftSteps';
 import { addMember } from '../support/tenant';
 
 const LONG_NAME = 'Alexandria Montgomery-Featherstonehaugh';
@@ -38,6 +41,27 @@ test('shift plan', async ({ tenant, openPhone }) => {
   await openTab(page, 'Home');
   await getButton(page, 'All shifts').click();
   await captureScreen(page, 'shifts-mine');
+});
+
+test('the shift of a notification', async ({ tenant, openPhone }) => {
+  const account = await addMember(tenant, { displayName: 'Jon Park', role: 'worker' });
+  const entries = Array.from({ length: 20 }, (_, index) =>
+    createShiftEntry(account.userId, (index + 1) * DAY_MS),
+  );
+  await pushEntries(tenant.admin, tenant, entries);
+  await pushEntries(tenant.admin, tenant, [createShiftEntry(account.userId, 12.5 * DAY_MS)]);
+  const page = await openPhone({ account, site: tenant });
+  await openNotifications(page);
+  await getButton(page, /Shift added/).click();
+  await expect(getText(page, 'Updated')).toBeInViewport();
+  await captureScreen(page, 'shifts-notified');
+
+  await updateDevice(page, { uses24HourClock: false });
+  await page.reload();
+  await getText(page, /^Off shift$/).waitFor();
+  await captureScreen(page, 'home-twelve-hour-clock');
+  await getButton(page, 'All shifts').click();
+  await captureScreen(page, 'shifts-twelve-hour-clock');
 });
 
 test('a planned week', async ({ openPhone }) => {

@@ -171,7 +171,16 @@ export interface DateTimePickerProps {
 }
 
 export type NotificationDestination =
-  'task' | 'handover' | 'incident' | 'shifts' | 'reviews' | 'checklists' | 'home' | 'notifications';
+  | 'task'
+  | 'handover'
+  | 'incident'
+  | 'shift'
+  | 'shifts'
+  | 'review'
+  | 'reviews'
+  | 'run'
+  | 'home'
+  | 'notifications';
 
 /** What a tap on a notification opens. */
 export interface NotificationTarget {

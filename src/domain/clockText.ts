@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../utils/durations';
 import type { GeofenceResult } from './geofence';
 import { getSiteDate } from './siteTime';
-import { formatDuration, type TimeFormat } from './timeFormat';
+import { formatDuration, formatTimeRange, type TimeFormat } from './timeFormat';
 import type { ClockLocation, ShiftHours } from './workSession';
 
 /** Returns "42 m", "1.3 km" or "26 km", with a no-break space. */
@@ -31,13 +31,12 @@ export function describeClockLocation({ insideFence, flags }: ClockLocation): st
 
 /** Returns "06:00 – 14:00". */
 export function formatShiftHours(shift: ShiftHours, { formatTime }: TimeFormat): string {
-  return `${formatTime(shift.scheduledStart)} – ${formatTime(shift.scheduledEnd)}`;
+  return formatTimeRange(formatTime(shift.scheduledStart), formatTime(shift.scheduledEnd));
 }
 
 /** Returns "today 06:00 – 14:00". */
 export function formatShiftDayAndHours(shift: ShiftHours, timeFormat: TimeFormat): string {
-  const end = timeFormat.formatTime(shift.scheduledEnd);
-  return `${timeFormat.formatDayAndTime(shift.scheduledStart)} – ${end}`;
+  return `${timeFormat.formatDayOf(shift.scheduledStart)} ${formatShiftHours(shift, timeFormat)}`;
 }
 
 /** Returns "at 05:58" on the site's current date, and "yesterday 18:30" on another. */

@@ -2,7 +2,7 @@ import type { NotificationDestination, NotificationTarget } from '../adapters/ty
 import type { Schemas } from '../types/api';
 import { formatCount } from '../utils/text';
 import { getSiteDate } from './siteTime';
-import type { TimeFormat } from './timeFormat';
+import { formatTimeRange, type TimeFormat } from './timeFormat';
 
 export type NotificationKind = Schemas['NotificationKind'];
 type InboxEntry = Schemas['InboxEntry'];
@@ -19,19 +19,28 @@ export const DESTINATIONS: Record<NotificationKind, NotificationDestination> = {
   corrective_task_created: 'task',
   completion_lost: 'task',
   late_failure: 'task',
-  shift_added: 'shifts',
-  shift_changed: 'shifts',
-  shift_cancelled: 'shifts',
+  shift_added: 'shift',
+  shift_changed: 'shift',
+  shift_cancelled: 'shift',
   shift_starting: 'home',
-  checklist_due: 'checklists',
-  checklist_overdue: 'checklists',
+  checklist_due: 'run',
+  checklist_overdue: 'run',
   handover_waiting: 'handover',
   serious_incident: 'incident',
-  entry_to_review: 'reviews',
+  entry_to_review: 'review',
 };
 
-export function createTarget({ id, orgId, siteId, kind, docId }: InboxEntry): NotificationTarget {
-  return { destination: DESTINATIONS[kind], orgId, siteId, docId, notificationId: id };
+/** A notification about several records opens their list. */
+const LIST_DESTINATIONS: Partial<Record<NotificationDestination, NotificationDestination>> = {
+  shift: 'shifts',
+  review: 'reviews',
+};
+
+export function createTarget(item: InboxEntry): NotificationTarget {
+  const { id, orgId, siteId, kind, docId, itemCount } = item;
+  const listDestination = itemCount > 1 ? LIST_DESTINATIONS[DESTINATIONS[kind]] : undefined;
+  const destination = listDestination ?? DESTINATIONS[kind];
+  return { destination, orgId, siteId, docId, notificationId: id };
 }
 
 /** Names the date, because an alert that says "today" may be read tomorrow. */
@@ -41,7 +50,7 @@ function describeShifts(item: InboxEntry, verb: string, format: TimeFormat): Not
     return { title: `${formatCount(itemCount, 'shift')} ${verb}`, body: 'Check your shift plan' };
   }
   const date = format.formatDate(getSiteDate(new Date(shiftStart), timezone));
-  const hours = `${format.formatTime(shiftStart)} – ${format.formatTime(shiftEnd)}`;
+  const hours = formatTimeRange(format.formatTime(shiftStart), format.formatTime(shiftEnd));
   return { title: `Shift ${verb}`, body: `${date}, ${hours}` };
 }
 

@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { MINUTE_MS } from '../utils/durations';
+import { preventLineBreaks } from '../utils/text';
 import { getClockAt, type SiteClocks } from './clockHistory';
 import { addDaysToDate, getSiteDate, getSiteTimeOfDay } from './siteTime';
 
@@ -19,6 +20,8 @@ export interface TimeFormat {
   formatDate: (date: string) => string;
   /** `YYYY-MM-DD` to "today", "yesterday", "tomorrow" or "Mon 4 Jan". */
   formatDay: (date: string) => string;
+  /** An instant to its day at the site, as `formatDay` words it. */
+  formatDayOf: (instant: Instant) => string;
   /** An instant to "today 06:24" or "Mon 4 Jan 06:24". */
   formatDayAndTime: (instant: Instant) => string;
 }
@@ -32,6 +35,15 @@ export function formatDuration(durationMs: number): string {
     return `${minutes} min`;
   }
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/**
+ * Returns "06:00 – 14:00", which stays on one line: U+2060 forbids a break after the dash. A range
+ * of 12-hour times can be wider than a line of large text, so it may break there, and only there.
+ */
+export function formatTimeRange(startTime: string, endTime: string): string {
+  const separator = endTime.includes(' ') ? '\u00a0– ' : '\u00a0–\u2060\u00a0';
+  return [startTime, endTime].map(preventLineBreaks).join(separator);
 }
 
 function getTimeZoneAt(zone: DisplayZone, instant: Date): string {
@@ -69,12 +81,16 @@ export function createTimeFormat(
     return dayNames[date] ?? formatDate(date);
   }
 
-  function formatDayAndTime(instant: Instant): string {
+  function formatDayOf(instant: Instant): string {
     const time = new Date(instant);
-    return `${formatDay(getSiteDate(time, getTimeZoneAt(zone, time)))} ${formatTime(time)}`;
+    return formatDay(getSiteDate(time, getTimeZoneAt(zone, time)));
   }
 
-  return { formatTimeOfDay, formatTime, formatDate, formatDay, formatDayAndTime };
+  function formatDayAndTime(instant: Instant): string {
+    return `${formatDayOf(instant)} ${formatTime(instant)}`;
+  }
+
+  return { formatTimeOfDay, formatTime, formatDate, formatDay, formatDayOf, formatDayAndTime };
 }
 
 export function createSiteTimeFormat(

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../utils/durations';
 import { formatDistance } from './clockText';
 import { type Access, canManageSites, isAdmin } from './permissions';
 import { getSiteDate } from './siteTime';
-import { formatDuration, type TimeFormat } from './timeFormat';
+import { formatDuration, formatTimeRange, type TimeFormat } from './timeFormat';
 
 export type WorkSessionRecord = Schemas['WorkSessionRecord'];
 
@@ -76,5 +76,7 @@ export function formatSessionTimes(
   }
   const isSameDate =
     getSiteDate(new Date(start), timeZone) === getSiteDate(new Date(end), timeZone);
-  return `${formatTime(start)} – ${isSameDate ? formatTime(end) : formatDayAndTime(end)}`;
+  return isSameDate
+    ? formatTimeRange(formatTime(start), formatTime(end))
+    : `${formatTime(start)} – ${formatDayAndTime(end)}`;
 }

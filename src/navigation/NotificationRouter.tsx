@@ -1,4 +1,4 @@
-import { type NavigationProp, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useContext, useEffect, useEffectEvent } from 'react';
 import type { NotificationTarget } from '../adapters/types';
 import { ConfirmSheet } from '../components/ui/ConfirmSheet';
@@ -9,37 +9,10 @@ import { useToast } from '../hooks/app/useToast';
 import { UserServicesContext, useUserServices } from '../hooks/app/useUserServices';
 import { useNotificationPrompt } from '../hooks/notifications/useNotificationPrompt';
 import { useOrgDirectories, WorkspaceContext } from '../hooks/sites/useWorkspace';
-import { prepareTarget } from '../services/notifications/prepareTarget';
+import { prepareTarget, type TargetRecord } from '../services/notifications/prepareTarget';
 import { notificationTapHandled, notificationTapped } from '../store/slices/notificationTap';
 import { siteSelected } from '../store/slices/workspace';
-import type { AppParamList } from '../types/navigation';
-
-type Navigation = Pick<NavigationProp<AppParamList>, 'navigate'>;
-
-function openTarget(navigation: Navigation, { destination, docId }: NotificationTarget): void {
-  switch (destination) {
-    case 'task':
-      return navigation.navigate('TaskDetail', { taskId: docId });
-    case 'handover':
-      return navigation.navigate('HandoverDetail', { handoverId: docId });
-    case 'incident':
-      return navigation.navigate('IncidentDetail', { incidentId: docId });
-    case 'shifts':
-      return navigation.navigate('MyShifts');
-    case 'reviews':
-      return navigation.navigate('ReviewQueue');
-    case 'notifications':
-      return navigation.navigate('Notifications');
-    case 'checklists':
-      return navigation.navigate(
-        'Tabs',
-        { screen: 'Checklists', params: { segment: 'today' } },
-        { pop: true },
-      );
-    case 'home':
-      return navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
-  }
-}
+import { openTarget } from './openTarget';
 
 /** The list covers every site, so it needs no switch. */
 function needsSiteSwitch(target: NotificationTarget, activeSiteId: string | undefined): boolean {
@@ -68,7 +41,7 @@ function SignedInRouter(): ReactElement {
         org.id === orgId &&
         sites.some(site => site.id === siteId && !site.archived) &&
         canAccessSite(member, siteId) &&
-        (destination !== 'reviews' || isManager(member)),
+        (isManager(member) || (destination !== 'review' && destination !== 'reviews')),
     ),
   );
 
@@ -94,11 +67,14 @@ function SignedInRouter(): ReactElement {
     }
     let isCancelled = false;
     void prepareTarget(services, target)
-      .catch(console.error)
-      .then(() => {
+      .catch((error): TargetRecord => {
+        console.error(error);
+        return {};
+      })
+      .then(record => {
         if (!isCancelled) {
           dispatch(notificationTapHandled());
-          openTarget(navigation, target);
+          openTarget(navigation, target, record);
         }
       });
     return () => {

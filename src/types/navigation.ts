@@ -60,7 +60,7 @@ export type AppParamList = {
   // Shifts
   ShiftPlan: undefined;
   ShiftEditor: { date: string; shiftId?: string; serverShift?: Schemas['ShiftDocument'] };
-  MyShifts: undefined;
+  MyShifts: { shiftId: string } | undefined;
 
   // Exports
   InspectionPack: undefined;

@@ -14,6 +14,10 @@ export function joinDetails(...details: (string | false | null | undefined)[]): 
   return details.filter(Boolean).join(' · ');
 }
 
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 const MAX_LISTED_NAME_COUNT = 3;
 
 /** Returns "A, B" or "A, B, C and 2 more". */

@@ -53,12 +53,14 @@ def list_user_notifications(session: Session, user_id: UUID) -> list[InboxEntry]
     """Return the newest notifications, from every organisation."""
     actor = aliased(Membership)
     subject = func.coalesce(Task.title, Template.name, Incident.description)
+    # An overdue checklist is named by its template, and opens that day's run.
+    opened_doc_id = func.coalesce(Notification.occurrence_id, Notification.doc_id)
     query = select_readable_notifications(
         Notification.id,
         Notification.org_id,
         Notification.site_id,
         Notification.kind,
-        Notification.doc_id,
+        opened_doc_id.label("doc_id"),
         Notification.item_count,
         Notification.created_at,
         Notification.seen_at.is_not(None).label("is_seen"),

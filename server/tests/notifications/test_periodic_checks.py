@@ -1,8 +1,10 @@
 from datetime import UTC, datetime, timedelta
+from uuid import UUID
 
 import pytest
 import time_machine
 
+from shiftproof.domain.ids import derive_daily_run_id
 from shiftproof.domain.site_time import get_site_instant
 from shiftproof.jobs.missed_clock_outs import flag_missed_clock_outs
 from shiftproof.jobs.overdue_checklists import report_overdue_checklists
@@ -45,6 +47,14 @@ def test_overdue_checklist_notifies_the_supervisor_once(session, tenant):
         "checklist_overdue",
         "Opening checks",
     )
+
+
+def test_overdue_checklist_refers_to_the_run_of_that_day(session, tenant, template):
+    check_checklists_at(session, "09:01")
+
+    [notification] = list_notifications(tenant.supervisor)
+    run_id = derive_daily_run_id(UUID(template.id), UUID(notification["siteId"]), SITE_DATE)
+    assert notification["docId"] == str(run_id)
 
 
 @pytest.mark.usefixtures("template")

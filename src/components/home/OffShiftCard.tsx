@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { LogIn } from 'react-native-feather/icons/LogIn';
-import { describeShiftTiming, formatShiftDayAndHours } from '../../domain/clockText';
+import { describeShiftTiming, formatShiftHours } from '../../domain/clockText';
 import { useNow } from '../../hooks/app/useNow';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import { useNextShift } from '../../hooks/home/useNextShift';
@@ -25,7 +25,10 @@ export function OffShiftCard(): ReactElement {
   let detail = `Clock in when you arrive at ${site.name}`;
   if (shift) {
     const showsCountdown = Date.parse(shift.scheduledStart) - now.getTime() < COUNTDOWN_LIMIT_MS;
-    headline = capitalize(formatShiftDayAndHours(shift, timeFormat));
+    const hours = formatShiftHours(shift, timeFormat);
+    // 12-hour times, which contain a space, do not fit beside the day.
+    const separator = hours.includes(' ') ? '\n' : ' ';
+    headline = capitalize(timeFormat.formatDayOf(shift.scheduledStart)) + separator + hours;
     detail = showsCountdown ? describeShiftTiming(shift, now) : `Your next shift at ${site.name}`;
   }
   return (

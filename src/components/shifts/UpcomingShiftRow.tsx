@@ -8,7 +8,12 @@ import { Badge } from '../ui/Badge';
 import { ListRow } from '../ui/ListRow';
 import { describeShiftHours } from './shiftText';
 
-export function UpcomingShiftRow({ shift, site }: UpcomingShift): ReactElement {
+interface UpcomingShiftRowProps extends UpcomingShift {
+  /** Marks the shift of a tapped notification. */
+  isUpdated?: boolean;
+}
+
+export function UpcomingShiftRow({ shift, site, isUpdated }: UpcomingShiftRowProps): ReactElement {
   const timeFormat = useTimeFormat(site.timezone);
   const date = getSiteDate(new Date(shift.scheduledStart), site.timezone);
   return (
@@ -18,7 +23,13 @@ export function UpcomingShiftRow({ shift, site }: UpcomingShift): ReactElement {
       title={capitalize(timeFormat.formatDay(date))}
       titleColor={shift.cancelled ? 'textMuted' : 'text'}
       subtitle={joinDetails(describeShiftHours(shift, site.timezone, timeFormat), site.name)}
-      accessory={shift.cancelled && <Badge label="Cancelled" tone="danger" />}
+      accessory={
+        shift.cancelled ? (
+          <Badge label="Cancelled" tone="danger" />
+        ) : (
+          isUpdated && <Badge label="Updated" tone="warning" />
+        )
+      }
     />
   );
 }

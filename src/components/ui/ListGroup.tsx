@@ -10,14 +10,29 @@ interface ListGroupProps {
 interface ListGroupItemProps {
   isFirst: boolean;
   isLast: boolean;
+  isHighlighted?: boolean;
   children: ReactNode;
 }
 
 /** One row of an outlined group. A virtualised list renders these directly. */
-export function ListGroupItem({ isFirst, isLast, children }: ListGroupItemProps): ReactElement {
+export function ListGroupItem({
+  isFirst,
+  isLast,
+  isHighlighted,
+  children,
+}: ListGroupItemProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>{children}</View>
+    <View
+      style={[
+        styles.item,
+        isFirst && styles.first,
+        isLast && styles.last,
+        isHighlighted && styles.highlighted,
+      ]}
+    >
+      {children}
+    </View>
   );
 }
 
@@ -48,6 +63,7 @@ const useStyles = createThemedStyles(colors =>
       borderTopLeftRadius: radius.card,
       borderTopRightRadius: radius.card,
     },
+    highlighted: { backgroundColor: colors.primaryTint },
     last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   }),
 );

@@ -2,14 +2,24 @@ import { desc, eq } from 'drizzle-orm';
 import type { NotificationTarget } from '../../adapters/types';
 import type { NotificationKind } from '../../domain/notifications';
 import type { Connection } from '../client';
+import { shifts } from '../schema/attendance';
 import { handovers, incidents } from '../schema/handovers';
 import { notifications, type StoredNotification } from '../schema/notifications';
+import { runs } from '../schema/runs';
 import { tasks } from '../schema/tasks';
 import { findLocalValue } from './localValues';
 
 /** The server's list. Its presence also shows that notifications have been fetched once. */
 export const MUTED_KINDS_KEY = 'notifications:mutedKinds';
 export const UNSENT_PREFERENCES_KEY = 'notifications:unsentPreferences';
+
+const TARGET_TABLES = {
+  task: tasks,
+  handover: handovers,
+  incident: incidents,
+  shift: shifts,
+  run: runs,
+};
 
 /** Whether each kind was switched on or off. */
 export type PreferenceChanges = Partial<Record<NotificationKind, boolean>>;
@@ -52,9 +62,9 @@ export async function isTargetMissing(
   connection: Connection,
   { destination, docId }: NotificationTarget,
 ): Promise<boolean> {
-  if (destination !== 'task' && destination !== 'handover' && destination !== 'incident') {
+  if (!(destination in TARGET_TABLES)) {
     return false;
   }
-  const table = { task: tasks, handover: handovers, incident: incidents }[destination];
+  const table = TARGET_TABLES[destination as keyof typeof TARGET_TABLES];
   return (await connection.$count(table, eq(table.id, docId))) === 0;
 }

@@ -4,7 +4,11 @@ import { Stack } from '../Stack';
 
 export const runRoutes = (
   <>
-    <Stack.Screen name="ChecklistRun" component={ChecklistRunScreen} />
+    <Stack.Screen
+      name="ChecklistRun"
+      component={ChecklistRunScreen}
+      getId={({ params }) => params.runId}
+    />
     <Stack.Screen name="RunSummary" component={RunSummaryScreen} />
   </>
 );

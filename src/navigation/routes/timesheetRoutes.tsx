@@ -9,7 +9,11 @@ import { Stack } from '../Stack';
 export const timesheetRoutes = (
   <>
     <Stack.Screen name="ReviewQueue" component={ReviewQueueScreen} />
-    <Stack.Screen name="WorkSession" component={WorkSessionScreen} />
+    <Stack.Screen
+      name="WorkSession"
+      component={WorkSessionScreen}
+      getId={({ params }) => params.workSession.clockIn.id}
+    />
     <Stack.Screen name="CorrectTime" component={CorrectTimeScreen} />
     <Stack.Screen name="Timesheets" component={TimesheetsScreen} />
     <Stack.Screen name="PersonHours" component={PersonHoursScreen} />

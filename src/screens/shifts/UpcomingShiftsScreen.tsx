@@ -13,8 +13,9 @@ import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { useIsStreamLoaded } from '../../hooks/sync/useIsStreamLoaded';
 import { useSyncRefreshControl } from '../../hooks/sync/useSyncRefreshControl';
 import { spacing } from '../../styles/metrics';
+import type { ScreenProps } from '../../types/navigation';
 
-export function UpcomingShiftsScreen(): ReactElement {
+export function UpcomingShiftsScreen({ route }: ScreenProps<'MyShifts'>): ReactElement {
   const isLoaded = useIsStreamLoaded(useWorkspace().site.id);
   const refreshControl = useSyncRefreshControl();
   const shifts = useUpcomingShifts();
@@ -34,14 +35,24 @@ export function UpcomingShiftsScreen(): ReactElement {
       </Screen>
     );
   }
+  const updatedIndex = shifts.findIndex(({ shift }) => shift.id === route.params?.shiftId);
   return (
     <Screen header={header} scrollable={false}>
       <FlashList
+        // The shift can arrive after the list has opened, and `initialScrollIndex` is read once.
+        key={shifts[updatedIndex]?.shift.id}
+        initialScrollIndex={updatedIndex > 0 ? updatedIndex : undefined}
+        // No row is focusable, so a hardware keyboard needs the list itself to scroll it.
+        tabIndex={0}
         data={shifts}
         keyExtractor={({ shift }) => shift.id}
         renderItem={({ item, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={index === shifts.length - 1}>
-            <UpcomingShiftRow {...item} />
+          <ListGroupItem
+            isHighlighted={index === updatedIndex}
+            isFirst={index === 0}
+            isLast={index === shifts.length - 1}
+          >
+            <UpcomingShiftRow {...item} isUpdated={index === updatedIndex} />
           </ListGroupItem>
         )}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -26,7 +26,7 @@ it('shows the next shift while off shift', async () => {
     seedShift(context, '2027-01-11T06:00:00.000Z', '2027-01-11T14:00:00.000Z'),
   );
 
-  expect(await screen.findByText('Tomorrow 06:00 – 14:00')).toBeVisible();
+  expect(await screen.findByText('Tomorrow 06:00 –\u2060 14:00')).toBeVisible();
 });
 
 it('advances the timer while on shift', async () => {

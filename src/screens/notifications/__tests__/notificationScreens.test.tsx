@@ -1,10 +1,19 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { OTHER_SITE, seedOtherSite } from '../../../../dev/testing/attendance';
+import {
+  createClockIn,
+  createWorkSessionRecord,
+  OTHER_SITE,
+  seedOtherSite,
+} from '../../../../dev/testing/attendance';
 import { pressButton, pressControl } from '../../../../dev/testing/formActions';
 import { createNotification, seedNotifications } from '../../../../dev/testing/notifications';
 import { renderScreen, waitForDatabase } from '../../../../dev/testing/renderScreen';
+import { readRunTables, RUN_ID, startTestRun } from '../../../../dev/testing/runs';
+import { setUpScriptedServer } from '../../../../dev/testing/scriptedServer';
+import { createItem } from '../../../../dev/testing/templates';
 import { SITE_ID } from '../../../../dev/testing/workspace';
 import { listMutedKinds, listNotifications } from '../../../database/queries/notifications';
+import { runs } from '../../../database/schema/runs';
 import { createTarget } from '../../../domain/notifications';
 import { useLeaveGuard } from '../../../hooks/app/useLeaveGuard';
 import { NotificationRouter } from '../../../navigation/NotificationRouter';
@@ -26,7 +35,16 @@ function renderList(notifications, options = {}) {
       await seedOtherSite(context);
       await seedNotifications(context, notifications);
     },
-    routes: ['TaskDetail', 'HandoverDetail', 'IncidentDetail', 'MyShifts', 'ReviewQueue'],
+    routes: [
+      'TaskDetail',
+      'HandoverDetail',
+      'IncidentDetail',
+      'MyShifts',
+      'ReviewQueue',
+      'WorkSession',
+      'ChecklistRun',
+      'RunRecord',
+    ],
     ...options,
   });
 }
@@ -71,7 +89,6 @@ describe('a tap', () => {
     ['handover_waiting', 'HandoverDetail'],
     ['serious_incident', 'IncidentDetail'],
     ['shift_added', 'MyShifts'],
-    ['entry_to_review', 'ReviewQueue'],
   ])('on %s opens %s', async (kind, route) => {
     await renderList([createNotification({ kind })], { role: 'supervisor' });
 
@@ -97,6 +114,73 @@ describe('a tap', () => {
     );
 
     expect(await screen.findByText('This is no longer available to you.')).toBeOnTheScreen();
+  });
+});
+
+describe('a tap on a time entry to review', () => {
+  const server = setUpScriptedServer();
+  const workSession = { ...createWorkSessionRecord(), clockOut: createClockIn({ type: 'out' }) };
+
+  beforeEach(() => server.respond('/review-queue', { body: { workSessions: [workSession] } }));
+
+  async function tapNotification(overrides) {
+    const notification = createNotification({ kind: 'entry_to_review', ...overrides });
+    await renderList([notification], { role: 'supervisor', serverUrl: server.url });
+    await pressButton(/^Unread:/);
+  }
+
+  it.each(['clockIn', 'clockOut'])('opens the work session of its %s', async entryName => {
+    await tapNotification({ docId: workSession[entryName].id });
+
+    expect(await screen.findByText('Route: WorkSession')).toBeOnTheScreen();
+  });
+
+  it('opens the queue when it stands for several entries', async () => {
+    await tapNotification({ docId: workSession.clockIn.id, itemCount: 2 });
+
+    expect(await screen.findByText('Route: ReviewQueue')).toBeOnTheScreen();
+  });
+
+  it('opens the queue when the entry has been reviewed', async () => {
+    await tapNotification({ docId: 'reviewed' });
+
+    expect(await screen.findByText('Route: ReviewQueue')).toBeOnTheScreen();
+  });
+
+  it('opens the queue when the request fails', async () => {
+    server.respond('/review-queue', { status: 502, body: 'Bad gateway' });
+
+    await tapNotification({ docId: workSession.clockIn.id });
+
+    expect(await screen.findByText('Route: ReviewQueue')).toBeOnTheScreen();
+  });
+});
+
+describe('a tap on an overdue checklist', () => {
+  const notification = createNotification({ kind: 'checklist_overdue', docId: RUN_ID });
+
+  it.each([
+    ['in_progress', 'ChecklistRun'],
+    ['completed', 'RunRecord'],
+  ])('whose run is %s opens %s', async (status, route) => {
+    const { context, database } = await renderList([notification]);
+    await act(async () => {
+      await startTestRun(context, [createItem()]);
+      await database.write(transaction => transaction.update(runs).set({ status }));
+    });
+
+    await pressButton(/^Unread:/);
+
+    expect(await screen.findByText(`Route: ${route}`)).toBeOnTheScreen();
+  });
+
+  it('starts no run', async () => {
+    const { context } = await renderList([notification]);
+
+    await pressButton(/^Unread:/);
+
+    await screen.findByText('Route: Tabs');
+    expect((await readRunTables(context)).runs).toEqual([]);
   });
 });
 

@@ -124,5 +124,18 @@ it('keeps the plan from a worker', async () => {
 it("lists a worker's next shift", async () => {
   await renderScreen(UpcomingShiftsScreen, { device, seed: seedTuesdayShift });
 
-  expect(await screen.findByText('10:00 – 18:00 · 8 h · Canal Street')).toBeOnTheScreen();
+  expect(await screen.findByText('10:00 –\u2060 18:00 · 8 h · Canal Street')).toBeOnTheScreen();
+});
+
+it('marks the shift of a tapped notification', async () => {
+  const params = { shiftId: '' };
+  await renderScreen(UpcomingShiftsScreen, {
+    device,
+    params,
+    seed: async context => {
+      params.shiftId = await seedTuesdayShift(context);
+    },
+  });
+
+  expect(await screen.findByText('Updated')).toBeOnTheScreen();
 });
