@@ -31,6 +31,8 @@ class PushContext:
     clock_skew: timedelta
     # Keyed by the id of the document that the actions concern.
     deferred_actions: dict[UUID, list[Callable[[], None]]] = field(default_factory=dict)
+    # The documents that this batch deleted, and earlier deletions that a handler preloaded.
+    deleted_ids: set[UUID] = field(default_factory=set)
 
     def get_site(self) -> Site:
         """Return the site whose stream is being written."""
@@ -43,6 +45,7 @@ class PushContext:
     def delete(self, row: SyncedRow) -> None:
         self.writer.delete(row)
         self.rows.remove(row)
+        self.deleted_ids.add(row.id)
 
     def defer_action(self, doc_id: UUID, action: Callable[[], None]) -> None:
         """Run `action` after the batch's last entry, unless a handler runs it earlier.

@@ -2,7 +2,7 @@ from dataclasses import replace
 
 import pytest
 
-from tests.support.entries import push_task
+from tests.support.entries import push_region, push_task
 from tests.support.sockets import open_socket, receive_close_code
 
 
@@ -41,3 +41,14 @@ def test_outsider_receives_no_event_of_the_site(name, owner, worker_records, out
         events = receive_events_until(socket, last_task_id)
 
     assert str(owner.site_id) not in {event["siteId"] for event in events}
+
+
+def test_foreign_admin_receives_no_event_of_the_org_stream(owner, outsiders):
+    foreign_admin = outsiders["foreign admin"]
+    with open_socket(foreign_admin) as socket:
+        push_region(owner.admin)
+        last_task_id = push_task(foreign_admin)
+
+        events = receive_events_until(socket, last_task_id)
+
+    assert {event["orgId"] for event in events} == {str(foreign_admin.org_id)}

@@ -88,7 +88,10 @@ BODIES = {
     "deeply nested": (lambda: b"[" * 1_000_000, MALFORMED_JSON),
     "millions of objects": (lambda: b"[" + b"{}," * 2_700_000 + b"{}]", INVALID_REQUEST),
     "number of a million digits": (lambda: b"1" * 1_000_000, MALFORMED_JSON),
-    "long email address": (lambda: json.dumps({"email": "a" * 8_000_000}), INVALID_REQUEST),
+    "long email address": (
+        lambda: json.dumps({"email": "a" * 8_000_000 + "@example.com", "password": "a"}),
+        INVALID_REQUEST,
+    ),
     "lone surrogate": (
         lambda: json.dumps({"email": "a@example.com", "password": "\ud83d"}),
         INVALID_REQUEST,

@@ -8,6 +8,7 @@ from shiftproof.models.audit import AuditEvent
 from shiftproof.models.organisation import Org, Region, Site
 from shiftproof.models.streams import Stream
 from tests.support.entries import create_site_entry, push_region
+from tests.support.statements import count_statements
 from tests.support.sync import apply_entries, create_edit_entry, create_entry, push_entries
 
 
@@ -70,6 +71,26 @@ def test_site_in_a_region_deleted_meanwhile_is_stored_without_one(tenant, sessio
     apply_entries(tenant.admin, [entry])
 
     assert session.get(Site, entry["docId"]).region_id is None
+
+
+def test_site_in_a_region_deleted_in_the_same_batch_is_stored_without_one(tenant, session):
+    region_id = push_region(tenant.admin)
+    entry = create_site_entry(regionId=region_id)
+
+    apply_entries(tenant.admin, [create_entry("regions", None, region_id), entry])
+
+    assert session.get(Site, entry["docId"]).region_id is None
+
+
+def test_statement_count_does_not_grow_with_sites_in_a_deleted_region(app, tenant):
+    region_id = push_region(tenant.admin)
+    apply_entries(tenant.admin, [create_entry("regions", None, region_id)])
+
+    def count_push_statements(site_count):
+        entries = [create_site_entry(regionId=region_id) for _ in range(site_count)]
+        return count_statements(app, lambda: apply_entries(tenant.admin, entries))
+
+    assert count_push_statements(8) == count_push_statements(2)
 
 
 def test_worker_cannot_be_a_sites_supervisor(tenant):

@@ -6,7 +6,7 @@ from typing import cast
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 
 from shiftproof.domain.clock_history import record_clock_change
 from shiftproof.domain.enums import EntryOutcome
@@ -38,13 +38,16 @@ def get_requested_fields(payload: SiteCreate | SiteEdit) -> SiteChanges:
     return cast(SiteChanges, payload.model_dump(by_alias=False, exclude={"action", "updated_at"}))
 
 
-def is_region_deleted(context: PushContext, region_id: UUID) -> bool:
-    if context.rows.find(Region, region_id):
-        return False
-    has_tombstone = exists().where(
-        Tombstone.stream_id == context.writer.stream_id, Tombstone.doc_id == region_id
+def load_deleted_region_ids(context: PushContext, region_ids: list[UUID]) -> None:
+    """Add to `context.deleted_ids` those of `region_ids` that an earlier push deleted."""
+    query = select(Tombstone.doc_id).where(
+        Tombstone.stream_id == context.writer.stream_id, Tombstone.doc_id.in_(region_ids)
     )
-    return bool(context.writer.session.scalar(select(has_tombstone)))
+    context.deleted_ids.update(context.writer.session.scalars(query))
+
+
+def is_region_deleted(context: PushContext, region_id: UUID) -> bool:
+    return context.rows.find(Region, region_id) is None and region_id in context.deleted_ids
 
 
 def resolve_supervisor(context: PushContext, site_id: UUID, supervisor_id: UUID) -> UUID | None:
@@ -130,7 +133,9 @@ def apply_entry(context: PushContext, entry: SiteEntry) -> EntryOutcome:
 def preload_rows(context: PushContext, entries: Sequence[SiteEntry]) -> None:
     requests = [get_requested_fields(entry.payload) for entry in entries]
     context.rows.load(Org, [entry.doc_id for entry in entries])
-    context.rows.load(Region, [fields.get("region_id") for fields in requests])
+    if region_ids := [region_id for fields in requests if (region_id := fields.get("region_id"))]:
+        context.rows.load(Region, region_ids)
+        load_deleted_region_ids(context, region_ids)
     context.members.load_members(fields.get("supervisor_id") for fields in requests)
 
 
