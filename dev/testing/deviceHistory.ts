@@ -6,6 +6,7 @@ import { responses, runs } from '../../src/database/schema/runs';
 import { comments, tasks } from '../../src/database/schema/tasks';
 import { addDaysToDate } from '../../src/domain/siteTime';
 import type { WriteContext } from '../../src/services/writeContext';
+import { MINUTE_MS } from '../../src/utils/durations';
 import type { PublishedTemplate } from '../api/templates';
 import { createStoredTask } from './storedTasks';
 import { createItem, seedTemplate } from './templates';
@@ -15,6 +16,10 @@ export const TODAY = '2026-06-15';
 export const YESTERDAY = addDaysToDate(TODAY, -1);
 const SHIFT_HOURS = ['06', '12', '18'];
 const SITE_COLUMNS = { orgId: ORG_ID, siteId: SITE_ID, syncVersion: 1 };
+
+function addMinutes(instant: string, minuteCount: number) {
+  return new Date(Date.parse(instant) + minuteCount * MINUTE_MS).toISOString();
+}
 
 async function insertRun(connection: Connection, template: PublishedTemplate, instant: string) {
   const runId = `run-${instant}`;
@@ -76,12 +81,12 @@ async function insertWorkSession(connection: Connection, date: string) {
 }
 
 /** The tasks of the last two days are open. */
-async function insertTasks(connection: Connection, date: string) {
-  const dayTasks = Array.from({ length: 10 }, (_, index) =>
+async function insertTasks(connection: Connection, date: string, taskCount: number) {
+  const dayTasks = Array.from({ length: taskCount }, (_, index) =>
     createStoredTask({
       id: `task-${date}-${index}`,
       status: date >= YESTERDAY ? 'open' : 'done',
-      statusUpdatedAt: `${date}T12:0${index}:00.000Z`,
+      statusUpdatedAt: addMinutes(`${date}T12:00:00.000Z`, index),
     }),
   );
   await connection.insert(tasks).values(dayTasks);
@@ -92,31 +97,37 @@ async function insertTasks(connection: Connection, date: string) {
 }
 
 /** The incidents of the last two days are unresolved. */
-function insertIncident(connection: Connection, date: string) {
+function insertIncident(connection: Connection, instant: string) {
   return connection.insert(incidents).values({
     ...SITE_COLUMNS,
-    id: `incident-${date}`,
+    id: `incident-${instant}`,
     reporterId: USER_ID,
     severity: 'low',
     description: 'Spill',
-    createdAt: `${date}T07:00:00.000Z`,
-    resolved: date < YESTERDAY,
+    createdAt: instant,
+    resolved: instant < YESTERDAY,
   });
 }
 
-/** Stores, for each day, a work session, an incident, 3 runs, 3 handovers and 10 tasks. */
-export async function seedHistory(context: WriteContext, dayCount: number) {
+/**
+ * Stores, for each day, the user's work session, and `recordMultiplier` times an incident, 3 runs,
+ * 3 handovers and 10 tasks.
+ */
+export async function seedHistory(context: WriteContext, dayCount: number, recordMultiplier = 1) {
   const items = Array.from({ length: 12 }, () => createItem());
   const template = await seedTemplate(context, { items });
   await context.database.write(async transaction => {
     for (let age = dayCount - 1; age >= 0; age--) {
       const date = addDaysToDate(TODAY, -age);
       await insertWorkSession(transaction, date);
-      await insertTasks(transaction, date);
-      await insertIncident(transaction, date);
-      for (const hour of SHIFT_HOURS) {
-        await insertRun(transaction, template, `${date}T${hour}:00:00.000Z`);
-        await insertHandover(transaction, `${date}T${hour}:00:00.000Z`);
+      await insertTasks(transaction, date, 10 * recordMultiplier);
+      for (let index = 0; index < recordMultiplier; index++) {
+        await insertIncident(transaction, addMinutes(`${date}T07:00:00.000Z`, index));
+        for (const hour of SHIFT_HOURS) {
+          const instant = addMinutes(`${date}T${hour}:00:00.000Z`, index);
+          await insertRun(transaction, template, instant);
+          await insertHandover(transaction, instant);
+        }
       }
     }
   });

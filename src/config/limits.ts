@@ -18,3 +18,6 @@ export const MAX_PAY_PERIOD_DAY_COUNT = 35;
 export const DELETION_DELAY_DAYS = 14;
 /** Android refuses more pending triggers than this. */
 export const MAX_REMINDER_COUNT = 50;
+
+/** The rows that a long list reads from SQLite at a time. */
+export const PAGE_SIZE = 30;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { CheckCircle } from 'react-native-feather/icons/CheckCircle';
-import { listOpenTasks } from '../../database/queries/tasks';
+import { ALL_OPEN_TASKS, countUnassignedTasks, listTasks } from '../../database/queries/tasks';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 import { useIsStreamLoaded } from '../../hooks/sync/useIsStreamLoaded';
@@ -22,9 +22,9 @@ export function MyTasks(): ReactElement | null {
   const { site, member } = useWorkspace();
   const isLoaded = useIsStreamLoaded(site.id);
   const syncErrorCode = useSyncErrorCode();
-  const siteTasks = useLiveQuery(listOpenTasks, site.id);
-  const tasks = siteTasks?.filter(task => task.assigneeId === member.userId);
-  const unassignedCount = siteTasks?.filter(task => task.assigneeId === null).length ?? 0;
+  const filter = { ...ALL_OPEN_TASKS, assigneeIds: [member.userId] };
+  const tasks = useLiveQuery(listTasks, site.id, filter, MAX_ROW_COUNT);
+  const unassignedCount = useLiveQuery(countUnassignedTasks, site.id) ?? 0;
 
   function openTasks(segment: 'mine' | 'site'): void {
     navigation.navigate('Tabs', { screen: 'Tasks', params: { segment } });
@@ -63,7 +63,7 @@ export function MyTasks(): ReactElement | null {
   return (
     <Section title={TITLE} action={{ label: 'See all', onPress: () => openTasks('mine') }}>
       <ListGroup>
-        {tasks.slice(0, MAX_ROW_COUNT).map(task => (
+        {tasks.map(task => (
           <TaskRow key={task.id} task={task} />
         ))}
       </ListGroup>

@@ -1,5 +1,7 @@
 import { and, between, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
-import { createRecentPeriod } from '../../domain/period';
+import { PAGE_SIZE } from '../../config/limits';
+import { countPeriodDays, createRecentPeriod } from '../../domain/period';
+import { addDaysToDate } from '../../domain/siteTime';
 import type { Connection } from '../client';
 import type { RunDetail } from '../projections/runAnswers';
 import { createRunOverviews, type RunOverview } from '../projections/runOverviews';
@@ -77,15 +79,32 @@ export function listRunOverviews(
   );
 }
 
-/** `dayCount` includes `today`. */
+/**
+ * Reads `loadedDayCount` days and one more page, which ends with the day of its last run or at
+ * `maxDayCount`. Both counts include `today`.
+ */
 export async function readRecentRuns(
   connection: Connection,
   siteId: string,
   today: string,
-  dayCount: number,
+  loadedDayCount: number,
+  maxDayCount: number,
 ): Promise<RecentRuns> {
-  const { fromDate } = createRecentPeriod(today, dayCount);
-  return { dayCount, overviews: await listRunOverviews(connection, siteId, fromDate, today) };
+  const earliestDate = createRecentPeriod(today, maxDayCount).fromDate;
+  const pageStartDate = addDaysToDate(today, -loadedDayCount);
+  const lastRun = await connection
+    .select({ forDate: runs.forDate })
+    .from(runs)
+    .where(and(eq(runs.siteId, siteId), between(runs.forDate, earliestDate, pageStartDate)))
+    .orderBy(desc(runs.forDate))
+    .limit(1)
+    .offset(PAGE_SIZE - 1)
+    .get();
+  const fromDate = lastRun?.forDate ?? earliestDate;
+  return {
+    dayCount: countPeriodDays({ fromDate, toDate: today }),
+    overviews: await listRunOverviews(connection, siteId, fromDate, today),
+  };
 }
 
 /** Newest first. */

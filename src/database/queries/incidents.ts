@@ -14,22 +14,20 @@ export interface IncidentRecord {
   photos: Media[];
 }
 
-function selectOverviews(connection: Connection, condition: SQL | undefined) {
-  const photoCount = connection.$count(media, eq(media.parentId, incidents.id));
-  return connection
-    .select({ ...getTableColumns(incidents), photoCount })
-    .from(incidents)
-    .where(condition);
-}
+const NO_LIMIT = -1;
 
 function listIncidentsWhere(
   connection: Connection,
   condition: SQL | undefined,
+  limit = NO_LIMIT,
 ): Promise<IncidentOverview[]> {
-  return selectOverviews(connection, condition).orderBy(
-    incidents.resolved,
-    desc(incidents.createdAt),
-  );
+  const photoCount = connection.$count(media, eq(media.parentId, incidents.id));
+  return connection
+    .select({ ...getTableColumns(incidents), photoCount })
+    .from(incidents)
+    .where(condition)
+    .orderBy(incidents.resolved, desc(incidents.createdAt))
+    .limit(limit);
 }
 
 function matchIncidents(siteId: string, resolved: boolean): SQL | undefined {
@@ -44,9 +42,7 @@ export async function listIncidents(
 ): Promise<IncidentOverview[]> {
   // Each statement reads one index range and stops at its limit. A single one sorts every row.
   const listNewest = (resolved: boolean, rowCount: number): Promise<IncidentOverview[]> =>
-    selectOverviews(connection, matchIncidents(siteId, resolved))
-      .orderBy(desc(incidents.createdAt))
-      .limit(rowCount);
+    listIncidentsWhere(connection, matchIncidents(siteId, resolved), rowCount);
   const unresolvedIncidents = await listNewest(false, limit);
   const resolvedIncidents = await listNewest(true, limit - unresolvedIncidents.length);
   return [...unresolvedIncidents, ...resolvedIncidents];

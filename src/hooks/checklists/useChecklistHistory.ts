@@ -2,12 +2,13 @@ import { useMemo, useState } from 'react';
 import { HISTORY_WINDOW_MS } from '../../config/sync';
 import { createHistoryDays, type HistoryDay } from '../../database/projections/checklistRows';
 import { createRunOverviews } from '../../database/projections/runOverviews';
-import { readRecentRuns, type RecentRuns } from '../../database/queries/checklists';
+import { readRecentRuns } from '../../database/queries/checklists';
 import { getPastSiteDate } from '../../domain/clockHistory';
 import { addDaysToDate } from '../../domain/siteTime';
 import { HISTORY_PAGE_DAY_COUNT, runHistoryApi } from '../../store/api/runHistoryApi';
 import { DAY_MS } from '../../utils/durations';
 import { useAdapters } from '../app/useAdapters';
+import { useLastResult } from '../app/useLastResult';
 import { useLiveQuery } from '../app/useLiveQuery';
 import { useWorkspace } from '../sites/useWorkspace';
 import { useChecklists } from './useChecklists';
@@ -28,25 +29,18 @@ export interface ChecklistHistory {
   loadNextPage: () => void;
 }
 
-/** Keeps the loaded days on screen while a longer period is being read. */
-function useRecentRuns(siteId: string, today: string, dayCount: number): RecentRuns | undefined {
-  const history = useLiveQuery(readRecentRuns, siteId, today, dayCount);
-  const [lastHistory, setLastHistory] = useState(history);
-  if (history && history !== lastHistory) {
-    setLastHistory(history);
-  }
-  return history ?? lastHistory;
-}
-
 /** Pages through the active site's runs and missed checklists: SQLite first, then the server. */
 export function useChecklistHistory(): ChecklistHistory {
   const { org, site } = useWorkspace();
   const { timeProvider } = useAdapters();
   const today = useSiteDate();
   const checklists = useChecklists();
-  const [localDayCount, setLocalDayCount] = useState(HISTORY_PAGE_DAY_COUNT);
+  const [loadedDayCount, setLoadedDayCount] = useState(0);
   const [isServerRequested, setIsServerRequested] = useState(false);
-  const local = useRecentRuns(site.id, today, localDayCount);
+  const maxDayCount = Math.min(loadedDayCount + HISTORY_PAGE_DAY_COUNT, LOCAL_DAY_COUNT);
+  const local = useLastResult(
+    useLiveQuery(readRecentRuns, site.id, today, loadedDayCount, maxDayCount),
+  );
   const server = runHistoryApi.useListRunHistoryInfiniteQuery(
     { orgId: org.id, siteId: site.id, toDate: addDaysToDate(today, -LOCAL_DAY_COUNT) },
     { skip: !isServerRequested },
@@ -65,8 +59,10 @@ export function useChecklistHistory(): ChecklistHistory {
 
   function loadNextPage(): void {
     if (dayCount < LOCAL_DAY_COUNT) {
-      setLocalDayCount(dayCount + HISTORY_PAGE_DAY_COUNT);
+      setLoadedDayCount(dayCount);
     } else if (!isServerRequested) {
+      // A new run must not shorten the device's last page, because the server's days follow it.
+      setLoadedDayCount(LOCAL_DAY_COUNT);
       setIsServerRequested(true);
     } else {
       void (serverPages ? server.fetchNextPage() : server.refetch());

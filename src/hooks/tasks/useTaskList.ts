@@ -1,9 +1,15 @@
 import { useState } from 'react';
 import { listTeams } from '../../database/queries/organisation';
-import { countTaskComments, listFinishedTasks, listOpenTasks } from '../../database/queries/tasks';
+import {
+  ALL_OPEN_TASKS,
+  countOpenTasks,
+  countTaskComments,
+  listTasks,
+  type TaskListFilter,
+} from '../../database/queries/tasks';
 import type { Team } from '../../database/schema/organisation';
 import type { Task } from '../../database/schema/tasks';
-import { isTaskOverdue, matchesTaskFilter, type TaskFilter } from '../../domain/tasks';
+import { useLastResult } from '../app/useLastResult';
 import { useLiveQuery } from '../app/useLiveQuery';
 import { useNow } from '../app/useNow';
 import { usePagedQuery } from '../app/usePagedQuery';
@@ -32,7 +38,9 @@ export interface TaskListState {
   loadNextPage: () => void;
 }
 
-const NO_TASKS_FILTER: TaskFilter = { assigneeIds: [], searchText: '' };
+function useOpenTaskCount(siteId: string, filter: TaskListFilter): number | undefined {
+  return useLastResult(useLiveQuery(countOpenTasks, siteId, filter));
+}
 
 export function useTaskList(segment: TaskSegment): TaskListState {
   const { org, site, member } = useWorkspace();
@@ -43,31 +51,30 @@ export function useTaskList(segment: TaskSegment): TaskListState {
     showsFinished: false,
   });
   const isLoaded = useIsStreamLoaded(site.id);
-  const openTasks = useLiveQuery(listOpenTasks, site.id);
   const teams = useLiveQuery(listTeams, org.id) ?? [];
   const team = teams.find(({ id }) => id === view.teamId);
 
   const { searchText } = view;
   const showsFinished = view.showsFinished && segment !== 'overdue';
-  const ownFilter = { assigneeIds: [member.userId], searchText };
-  const siteFilter = { assigneeIds: team?.memberIds ?? null, searchText };
-  const segmentFilter = segment === 'mine' ? ownFilter : siteFilter;
-  const { rows: finishedTasks, loadNextPage } = usePagedQuery(
-    listFinishedTasks,
-    site.id,
-    showsFinished ? segmentFilter : NO_TASKS_FILTER,
-  );
-  const finishedTaskIds = (finishedTasks ?? []).map(({ id }) => id);
-  const commentCounts = useLiveQuery(countTaskComments, site.id, finishedTaskIds);
-
-  const siteTasks = (openTasks ?? []).filter(task => matchesTaskFilter(task, siteFilter));
-  const segments = {
-    mine: (openTasks ?? []).filter(task => matchesTaskFilter(task, ownFilter)),
-    site: siteTasks,
-    overdue: siteTasks.filter(task => isTaskOverdue(task, now)),
+  const commonFilter = { searchText, isFinished: false, overdueAt: null };
+  const siteFilter = { ...commonFilter, assigneeIds: team?.memberIds ?? null };
+  const filters = {
+    mine: { ...commonFilter, assigneeIds: [member.userId] },
+    site: siteFilter,
+    overdue: { ...siteFilter, overdueAt: now.toISOString() },
   };
-  const isReady = openTasks !== undefined && (isLoaded || openTasks.length > 0);
-  const tasks = showsFinished ? finishedTasks : segments[segment];
+  const { rows: tasks, loadNextPage } = usePagedQuery(listTasks, site.id, {
+    ...filters[segment],
+    isFinished: showsFinished,
+  });
+  const taskIds = (tasks ?? []).map(({ id }) => id);
+  const commentCounts = useLastResult(useLiveQuery(countTaskComments, taskIds));
+  const ownCount = useOpenTaskCount(site.id, filters.mine);
+  const siteCount = useOpenTaskCount(site.id, filters.site);
+  const overdueCount = useOpenTaskCount(site.id, filters.overdue);
+  // A task created before the site's first pull is shown at once.
+  const hasOpenTasks = Boolean(useOpenTaskCount(site.id, ALL_OPEN_TASKS));
+  const isReady = overdueCount !== undefined && (isLoaded || hasOpenTasks);
 
   return {
     segment,
@@ -77,7 +84,7 @@ export function useTaskList(segment: TaskSegment): TaskListState {
     team,
     tasks: isReady ? tasks : undefined,
     counts: isReady
-      ? { mine: segments.mine.length, site: siteTasks.length, overdue: segments.overdue.length }
+      ? { mine: ownCount ?? 0, site: siteCount ?? 0, overdue: overdueCount }
       : undefined,
     commentCounts,
     loadNextPage,

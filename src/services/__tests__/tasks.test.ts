@@ -5,7 +5,7 @@ import { createPhoto } from '../../../dev/testing/photos';
 import { seedStoredTask } from '../../../dev/testing/storedTasks';
 import { COLLEAGUE_ID, createWriteContext, SITE_ID, USER_ID } from '../../../dev/testing/workspace';
 import { findTaskRecord } from '../../database/queries/taskRecord';
-import { listFinishedTasks } from '../../database/queries/tasks';
+import { ALL_OPEN_TASKS, listTasks } from '../../database/queries/tasks';
 import { EMPTY_TASK_FORM } from '../../domain/taskForm';
 import { addComment, getCommentDraft, saveCommentDraft } from '../comments';
 import { findFormDraft, storeFormDraft } from '../formDrafts';
@@ -220,7 +220,7 @@ it('searches finished tasks beyond the first page', async () => {
   await seedStoredTask(context, { status: 'done', statusUpdatedAt: '2021-03-10T06:00:00.000Z' });
 
   const matches = await context.database.read(connection =>
-    listFinishedTasks(connection, SITE_ID, { assigneeIds: null, searchText: 'CAFE' }, 1),
+    listTasks(connection, SITE_ID, { ...ALL_OPEN_TASKS, isFinished: true, searchText: 'CAFE' }, 1),
   );
 
   expect(matches).toMatchObject([{ title: 'Clean the café' }]);

@@ -2,9 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { act, screen } from '@testing-library/react-native';
 import { seedHandover, seedIncident } from '../../../../dev/testing/handovers';
 import { renderScreen, waitForDatabase } from '../../../../dev/testing/renderScreen';
+import { PAGE_SIZE } from '../../../config/limits';
 import type { Database } from '../../../database/client';
 import { sites } from '../../../database/schema/organisation';
-import { PAGE_SIZE } from '../../../hooks/app/usePagedQuery';
 import type { WriteContext } from '../../../services/writeContext';
 import { HandoverScreen } from '../HandoverScreen';
 
