@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Connection } from '../../src/database/client';
 import { shifts, timeEntries } from '../../src/database/schema/attendance';
 import { acknowledgements, handovers, incidents } from '../../src/database/schema/handovers';
-import { responses, runs } from '../../src/database/schema/runs';
+import { responses, type Run, runs } from '../../src/database/schema/runs';
 import { comments, tasks } from '../../src/database/schema/tasks';
 import { addDaysToDate } from '../../src/domain/siteTime';
 import type { WriteContext } from '../../src/services/writeContext';
@@ -21,7 +21,12 @@ function addMinutes(instant: string, minuteCount: number) {
   return new Date(Date.parse(instant) + minuteCount * MINUTE_MS).toISOString();
 }
 
-async function insertRun(connection: Connection, template: PublishedTemplate, instant: string) {
+async function insertRun(
+  connection: Connection,
+  template: PublishedTemplate,
+  instant: string,
+  schedule: Run['schedule'],
+) {
   const runId = `run-${instant}`;
   const columns = { ...SITE_COLUMNS, templateVersionId: template.versionId, userId: USER_ID };
   await connection.insert(runs).values({
@@ -29,7 +34,7 @@ async function insertRun(connection: Connection, template: PublishedTemplate, in
     id: runId,
     templateId: template.templateId,
     templateVersion: 1,
-    schedule: 'adhoc',
+    schedule,
     forDate: instant.slice(0, 10),
     status: 'completed',
     startedAt: instant,
@@ -111,7 +116,7 @@ function insertIncident(connection: Connection, instant: string) {
 
 /**
  * Stores, for each day, the user's work session, and `recordMultiplier` times an incident, 3 runs,
- * 3 handovers and 10 tasks.
+ * 3 handovers and 10 tasks. The first 3 runs are daily, and the others ad hoc.
  */
 export async function seedHistory(context: WriteContext, dayCount: number, recordMultiplier = 1) {
   const items = Array.from({ length: 12 }, () => createItem());
@@ -125,7 +130,7 @@ export async function seedHistory(context: WriteContext, dayCount: number, recor
         await insertIncident(transaction, addMinutes(`${date}T07:00:00.000Z`, index));
         for (const hour of SHIFT_HOURS) {
           const instant = addMinutes(`${date}T${hour}:00:00.000Z`, index);
-          await insertRun(transaction, template, instant);
+          await insertRun(transaction, template, instant, index === 0 ? 'daily' : 'adhoc');
           await insertHandover(transaction, instant);
         }
       }

@@ -10,7 +10,7 @@ import {
 import {
   findRunRecord,
   listChecklists,
-  listRunOverviews,
+  listDailyRunOverviews,
   listUnfinishedRunOverviews,
   readRecentRuns,
 } from '../../src/database/queries/checklists';
@@ -93,7 +93,7 @@ export const RECORD_QUERIES: Queries = {
     await listUserShifts(connection, USER_ID, ORG_ID, YESTERDAY);
     await listColleagueHandovers(connection, SITE_ID, USER_ID, YESTERDAY);
     await listChecklists(connection, ORG_ID);
-    await listRunOverviews(connection, SITE_ID, TODAY, TODAY);
+    await listDailyRunOverviews(connection, SITE_ID, TODAY);
     await listTasks(connection, SITE_ID, OWN_TASKS, 5);
     await countUnassignedTasks(connection, SITE_ID);
   },

@@ -79,6 +79,18 @@ export function listRunOverviews(
   );
 }
 
+/** Lists the runs of the site's daily checklists on `date`. */
+export function listDailyRunOverviews(
+  connection: Connection,
+  siteId: string,
+  date: string,
+): Promise<RunOverview[]> {
+  return listOverviewsWhere(
+    connection,
+    and(eq(runs.siteId, siteId), eq(runs.forDate, date), eq(runs.schedule, 'daily')),
+  );
+}
+
 /**
  * Reads `loadedDayCount` days and one more page, which ends with the day of its last run or at
  * `maxDayCount`. Both counts include `today`.

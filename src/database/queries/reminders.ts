@@ -32,7 +32,7 @@ async function readSiteWork(
   const today = getSiteDate(now, site.timezone, site.dayStart);
   const lastDate = addDaysToDate(today, CHECKLIST_DAY_COUNT - 1);
   const ownTasks = await connection
-    .select()
+    .select({ id: tasks.id, title: tasks.title, dueAt: tasks.dueAt })
     .from(tasks)
     .where(
       and(

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { type ChecklistRow, createDayRows } from '../../database/projections/checklistRows';
-import { listRunOverviews } from '../../database/queries/checklists';
+import { listDailyRunOverviews } from '../../database/queries/checklists';
 import { useLiveQuery } from '../app/useLiveQuery';
 import { useNow } from '../app/useNow';
 import { useWorkspace } from '../sites/useWorkspace';
@@ -20,14 +20,13 @@ export function useTodayChecklists(): TodayChecklistSummary | undefined {
   const now = useNow();
   const today = useSiteDate();
   const checklists = useChecklists();
-  const overviews = useLiveQuery(listRunOverviews, site.id, today, today);
+  const overviews = useLiveQuery(listDailyRunOverviews, site.id, today);
 
   return useMemo(() => {
     if (!checklists || !overviews) {
       return undefined;
     }
-    const dailyOverviews = overviews.filter(({ run }) => run.schedule === 'daily');
-    const dayRows = createDayRows(site, today, checklists, dailyOverviews, now);
+    const dayRows = createDayRows(site, today, checklists, overviews, now);
     const openRows = dayRows.filter(row => row.state === 'due' || row.state === 'overdue');
     const doneRows = dayRows.filter(row => row.state === 'done');
     const rows = [...openRows, ...doneRows];
