@@ -6,6 +6,7 @@ import { Plus } from 'react-native-feather/icons/Plus';
 import { User } from 'react-native-feather/icons/User';
 import { sumShiftDurationsMs } from '../../domain/shiftPlan';
 import { formatDuration } from '../../domain/timeFormat';
+import { useIsLargeText } from '../../hooks/app/useTextScale';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import type { ShiftPlanDay } from '../../hooks/shifts/useShiftPlan';
 import { useMembers } from '../../hooks/sites/useMembers';
@@ -42,6 +43,7 @@ export function ShiftDay({ day, isToday }: ShiftDayProps): ReactElement {
   const { site } = useWorkspace();
   const { getName } = useMembers();
   const timeFormat = useTimeFormat(site.timezone);
+  const isLargeText = useIsLargeText();
   const dateText = timeFormat.formatDate(day.date);
   const activeShifts = day.shifts.filter(shift => !shift.cancelled);
   const totalText = joinDetails(
@@ -52,7 +54,7 @@ export function ShiftDay({ day, isToday }: ShiftDayProps): ReactElement {
     <View style={styles.day}>
       <ListGroup>
         <Row style={styles.heading}>
-          <Row grow wrap style={styles.headingText}>
+          <Row grow wrap style={[styles.headingText, isLargeText && styles.stacked]}>
             <Typography role="heading" variant="rowTitle" color={isToday ? 'primary' : 'text'}>
               {isToday ? `Today, ${dateText}` : dateText}
             </Typography>
@@ -95,4 +97,5 @@ const styles = StyleSheet.create({
   day: { paddingBottom: spacing.md },
   heading: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
   headingText: { rowGap: 0, paddingVertical: spacing.sm },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch' },
 });

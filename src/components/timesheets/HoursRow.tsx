@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UploadCloud } from 'react-native-feather/icons/UploadCloud';
 import { formatMinutes, formatSessionTimes } from '../../domain/timeReview';
+import { useTextScale } from '../../hooks/app/useTextScale';
 import { useRecordSite } from '../../hooks/sites/useRecordSite';
 import { radius, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
@@ -24,12 +25,16 @@ interface HoursRowProps {
   hasUnsentReview: boolean;
 }
 
+// Fits the widest date at the default text size, so that every row's text starts in line.
+const DATE_WIDTH = 48;
+
 export function HoursRow({
   workSession,
   daySessions,
   hasUnsentReview,
 }: HoursRowProps): ReactElement {
   const styles = useStyles();
+  const dateWidth = DATE_WIDTH * useTextScale() + 2 * spacing.xs;
   const navigation = useNavigation();
   const { clockIn, siteDate, end, workedMinutes, overlapMinutes } = workSession;
   const { siteName, timeZone, timeFormat } = useRecordSite(clockIn.siteId, clockIn.deviceTime);
@@ -41,7 +46,7 @@ export function HoursRow({
   return (
     <RecordRow
       leading={
-        <View style={styles.date}>
+        <View style={[styles.date, { minWidth: dateWidth }]}>
           <Typography variant="caption" color="primary">
             {format(parseISO(siteDate), 'EEE')}
           </Typography>
@@ -66,7 +71,6 @@ export function HoursRow({
 const useStyles = createThemedStyles(colors =>
   StyleSheet.create({
     date: {
-      minWidth: 56,
       alignItems: 'center',
       padding: spacing.xs,
       borderRadius: radius.tile,

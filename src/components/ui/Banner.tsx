@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/app/useAnnouncement';
+import { useIsLargeText } from '../../hooks/app/useTextScale';
 import { type Tone, TONE_COLORS } from '../../styles/colors';
 import { radius, spacing } from '../../styles/metrics';
 import { useColors } from '../../styles/theme';
@@ -27,6 +28,7 @@ export function Banner({
   const { foreground, background } = TONE_COLORS[tone];
   const color = tone === 'primary' ? 'onPrimaryContainer' : foreground;
   const isAlert = tone === 'danger';
+  const isStacked = useIsLargeText();
   useAnnouncement(isAlert ? `${title ?? ''} ${message}` : undefined);
   return (
     <View
@@ -34,15 +36,18 @@ export function Banner({
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       {icon && <Icon source={icon} color={color} />}
-      <Typography color={color} style={styles.message}>
-        {title ? (
-          <Typography variant="bodyStrong" color={color}>
-            {title}{' '}
-          </Typography>
-        ) : null}
-        {message}
-      </Typography>
-      {action}
+      <View style={styles.content}>
+        <Typography color={color}>
+          {title ? (
+            <Typography variant="bodyStrong" color={color}>
+              {title}{' '}
+            </Typography>
+          ) : null}
+          {message}
+        </Typography>
+        {isStacked && action ? <View style={styles.stackedAction}>{action}</View> : null}
+      </View>
+      {!isStacked && action}
     </View>
   );
 }
@@ -55,5 +60,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radius.card,
   },
-  message: { flex: 1 },
+  content: { flex: 1 },
+  stackedAction: { alignItems: 'flex-start' },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Check } from 'react-native-feather/icons/Check';
+import { useTextScale } from '../../hooks/app/useTextScale';
 import { radius, sizes, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { Icon, type IconSource } from './Icon';
@@ -26,6 +27,7 @@ export function Chip({
   fill = false,
 }: ChipProps): ReactElement {
   const styles = useStyles();
+  const textScale = useTextScale();
   const color = selected ? 'primary' : 'text';
   return (
     <Touchable
@@ -33,9 +35,14 @@ export function Chip({
       aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}
       onPress={() => onPress()}
-      style={[styles.chip, fill && styles.fill, selected && styles.selected]}
+      style={[
+        styles.chip,
+        { gap: spacing.xs * textScale },
+        fill && styles.fill,
+        selected && styles.selected,
+      ]}
     >
-      {icon && <Icon source={icon} size={16} color={color} />}
+      {icon && <Icon source={icon} size={16 * textScale} color={color} />}
       <Typography variant="label" color={color} style={styles.label}>
         {label}
       </Typography>
@@ -50,7 +57,6 @@ const useStyles = createThemedStyles(colors =>
       maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.xs,
       paddingHorizontal: spacing.lg,
       borderRadius: radius.pill,
       borderWidth: 1,

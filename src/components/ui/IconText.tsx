@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useTextScale } from '../../hooks/app/useTextScale';
 import type { ColorName } from '../../styles/colors';
-import { MAX_FONT_SCALE, textStyles } from '../../styles/typography';
+import { textStyles } from '../../styles/typography';
 import { Icon, type IconSource } from './Icon';
 import { Row } from './Layout';
 import { Typography } from './Typography';
@@ -22,7 +23,7 @@ export function IconText({
   color = 'textMuted',
   iconColor = color,
 }: IconTextProps): ReactElement {
-  const scale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const scale = useTextScale();
   return (
     <Row align="flex-start">
       <View style={[styles.icon, { height: textStyles.detail.lineHeight * scale }]}>

@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 2 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   middle: { marginVertical: spacing.xs },
   stacked: { alignItems: 'flex-start', marginTop: 2 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChevronRight } from 'react-native-feather/icons/ChevronRight';
+import { useTextScale } from '../../hooks/app/useTextScale';
 import { spacing } from '../../styles/metrics';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
@@ -31,13 +32,15 @@ export function RecordRow({
   quote,
   onPress,
 }: RecordRowProps): ReactElement {
+  // Larger text fits fewer characters on a line, so the limit grows with it.
+  const maxLineCount = Math.ceil(MAX_TEXT_LINE_COUNT * useTextScale());
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       {leading}
       <Column gap="xs" grow>
         <Column gap="none">
           <Row justify="space-between" gap="none" wrap style={styles.heading}>
-            <Typography variant="rowTitle" numberOfLines={MAX_TEXT_LINE_COUNT} style={styles.title}>
+            <Typography variant="rowTitle" numberOfLines={maxLineCount} style={styles.title}>
               {title}
             </Typography>
             {value ? <Typography variant="rowTitle">{value}</Typography> : null}
@@ -52,7 +55,7 @@ export function RecordRow({
           </Row>
         )}
         {quote ? (
-          <Typography variant="detail" numberOfLines={MAX_TEXT_LINE_COUNT}>
+          <Typography variant="detail" numberOfLines={maxLineCount}>
             {quote}
           </Typography>
         ) : null}

@@ -21,6 +21,7 @@ import { signInSchema } from '../../domain/accountForms';
 import { formatServerUrl } from '../../domain/serverUrl';
 import { useOnlineSubmit } from '../../hooks/app/useOnlineSubmit';
 import { useAppSelector } from '../../hooks/app/useStore';
+import { useTextScale } from '../../hooks/app/useTextScale';
 import { useAuthOptions } from '../../hooks/auth/useAuthOptions';
 import { useAuthSession } from '../../hooks/auth/useAuthSession';
 import { spacing } from '../../styles/metrics';
@@ -31,6 +32,7 @@ export function SignInScreen(): ReactElement {
   const { serverUrl, signOutCause } = useAppSelector(state => state.account);
   const canRegister = useAuthOptions()?.registrationOpen ?? true;
   const { signIn } = useAuthSession();
+  const textScale = useTextScale();
   const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: '', password: '' },
@@ -67,7 +69,7 @@ export function SignInScreen(): ReactElement {
         </Column>
       </Column>
       <Column gap="none">
-        <Row gap="xs" justify="center" wrap>
+        <Row gap="none" justify="center" wrap style={{ columnGap: spacing.xs * textScale }}>
           <Typography color="textMuted">New here?</Typography>
           <TextButton label="Use an invite" onPress={() => navigation.navigate('AcceptInvite')} />
           {canRegister && (
