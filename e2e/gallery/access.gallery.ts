@@ -28,6 +28,10 @@ test('invites', async ({ tenant, openPhone }) => {
   await captureScreen(page, 'access-invites-empty');
 
   await getButton(page, 'Invite people').click();
+  await page.getByRole('radio', { name: /^Supervisor/ }).click();
+  await captureScreen(page, 'access-invite-supervisor', getButton(page, /^Sites:/));
+
+  await page.getByRole('radio', { name: /^Worker/ }).click();
   await getField(page, 'Emails').fill('Jon Park <jon@example.com>; Amy Wu, sam@example');
   await getButton(page, 'Send invite').click();
   await expect(getText(page, 'Not a valid email')).toBeVisible();

@@ -28,6 +28,7 @@ test('sites and regions', async ({ tenant, openPhone }) => {
   await openManageScreen(page, 'Sites');
   await getButton(page, 'Add site').click();
   await captureScreen(page, 'manage-site-new');
+  await captureScreen(page, 'manage-site-routine', getButton(page, /^Supervisor:/));
   await getField(page, 'Centre').fill('Mill Road, Cambridge');
   await getField(page, 'Radius').fill('12');
   await getButton(page, 'Save site').click();
@@ -99,8 +100,11 @@ test('new template', async ({ tenant, openPhone }) => {
   await getField(page, 'Checklist name').fill('Fridge temperatures');
   await page.getByRole('checkbox', { name: 'Sunday' }).click();
   await captureScreen(page, 'manage-template-details');
-  await page.mouse.wheel(0, 2000);
-  await captureScreen(page, 'manage-template-schedule');
+  await captureScreen(
+    page,
+    'manage-template-schedule',
+    page.getByRole('checkbox', { name: 'Thursday' }),
+  );
   await getButton(page, 'Continue to items').click();
   await captureScreen(page, 'manage-template-no-items');
   await getButton(page, 'Add item').click();

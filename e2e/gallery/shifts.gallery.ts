@@ -23,7 +23,7 @@ test('shift plan', async ({ tenant, openPhone }) => {
   await getButton(page, 'Add shift').click();
   await fillShiftForm(page, { person: LONG_NAME, startTime: '23:00', endTime: '23:00' });
   await getButton(page, 'Save shift').click();
-  await captureScreen(page, 'shifts-form-invalid');
+  await captureScreen(page, 'shifts-form-invalid', getButton(page, /^Ends:/));
   await fillShiftForm(page, { person: LONG_NAME, endTime: '07:00' });
   await captureScreen(page, 'shifts-form-overlap');
   await getButton(page, 'Save shift').click();

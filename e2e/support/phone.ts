@@ -11,6 +11,7 @@ export interface PhoneOptions {
   device?: DeviceChanges;
 }
 
+export const SMALL_VIEWPORT = { width: 320, height: 568 };
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 async function waitForPreview(page: Page) {

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
 import type { OpenWorkSession } from '../../database/queries/attendance';
 import { getSiteDate, getSiteInstant, getSiteTimeOfDay } from '../../domain/siteTime';
@@ -10,6 +10,7 @@ import type { HandoverForm } from '../../hooks/clock/useHandoverForm';
 import { UnfinishedChecklistsBanner } from '../handover/UnfinishedChecklistsBanner';
 import { Banner } from '../ui/Banner';
 import { DateTimeField } from '../ui/DateTimeField';
+import type { FieldHandle } from '../ui/Field';
 import { FieldRow } from '../ui/FieldRow';
 import { Section } from '../ui/Section';
 import { ClockOutLayout } from './ClockOutLayout';
@@ -41,6 +42,7 @@ export function MissedClockOutForm({
   const [date, setDate] = useState(getSiteDate(suggestedTime, site.timezone));
   const [timeOfDay, setTimeOfDay] = useState<string | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const timeRef = useRef<FieldHandle>(null);
 
   const statedTime = timeOfDay ? getSiteInstant(date, timeOfDay, site.timezone) : null;
   const error = getStatedTimeError(statedTime, new Date(clockIn.deviceTime), now);
@@ -48,7 +50,11 @@ export function MissedClockOutForm({
 
   function handleSubmit(): void {
     setIsSubmitted(true);
-    void handover.submit.run(statedTime && !error ? { statedTime } : null);
+    if (statedTime && !error) {
+      void handover.submit.run({ statedTime });
+    } else {
+      timeRef.current?.focus();
+    }
   }
 
   return (
@@ -69,6 +75,7 @@ export function MissedClockOutForm({
             onChange={setDate}
           />
           <DateTimeField
+            ref={timeRef}
             label="Time"
             mode="time"
             value={timeOfDay}

@@ -60,6 +60,7 @@ export function PackFields({ form, today }: PackFieldsProps): ReactElement {
           name={name}
           render={({ field, fieldState }) => (
             <DateTimeField
+              ref={field.ref}
               mode="date"
               label={label}
               hint={hint}

@@ -13,14 +13,18 @@ interface MemberAccessFieldsProps {
 export function MemberAccessFields({ control }: MemberAccessFieldsProps): ReactElement {
   const { member } = useWorkspace();
   const role = useController({ control, name: 'role' }).field;
-  const { field: siteIds, fieldState } = useController({ control, name: 'siteIds' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'siteIds' });
   return (
     <>
       {isAdmin(member) && <RoleField value={role.value} onChange={role.onChange} />}
       {role.value !== 'admin' && (
         <SitesField
-          values={siteIds.value}
-          onChange={siteIds.onChange}
+          ref={ref}
+          values={value}
+          onChange={onChange}
           hint="Leaving a site unassigns their open tasks and future shifts there."
           error={fieldState.error?.message}
         />

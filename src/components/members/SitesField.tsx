@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { MapPin } from 'react-native-feather/icons/MapPin';
 import { listAvailableSites } from '../../domain/siteChoices';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
-import type { FieldProps } from '../ui/Field';
+import type { FocusableFieldProps } from '../ui/Field';
 import { MultiSelectField } from '../ui/MultiSelectField';
 
-interface SitesFieldProps extends Pick<FieldProps, 'hint' | 'error'> {
+interface SitesFieldProps extends Pick<FocusableFieldProps, 'hint' | 'error' | 'ref'> {
   values: string[];
   onChange: (siteIds: string[]) => void;
 }

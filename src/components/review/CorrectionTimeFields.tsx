@@ -19,7 +19,10 @@ export function CorrectionTimeFields({
   onChanged,
 }: CorrectionTimeFieldsProps): ReactElement {
   const date = useController({ control, name: `${boundary}Date` });
-  const time = useController({ control, name: `${boundary}Time` });
+  const {
+    field: { ref, value: time, onChange: changeTime },
+    fieldState,
+  } = useController({ control, name: `${boundary}Time` });
   const label = boundary === 'start' ? 'Start' : 'End';
   return (
     <FieldRow>
@@ -34,13 +37,14 @@ export function CorrectionTimeFields({
         }}
       />
       <DateTimeField
+        ref={ref}
         label={`${label} time`}
         mode="time"
-        value={time.field.value}
+        value={time}
         initialValue={initialTime}
-        error={time.fieldState.error?.message}
+        error={fieldState.error?.message}
         onChange={value => {
-          time.field.onChange(value);
+          changeTime(value);
           onChanged();
         }}
       />

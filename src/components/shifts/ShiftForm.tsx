@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { AlertTriangle } from 'react-native-feather/icons/AlertTriangle';
 import { Clock } from 'react-native-feather/icons/Clock';
 import { Moon } from 'react-native-feather/icons/Moon';
@@ -19,6 +19,7 @@ import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { DateTimeField } from '../ui/DateTimeField';
 import { DiscardChangesSheet } from '../ui/DiscardChangesSheet';
+import type { FieldHandle } from '../ui/Field';
 import { FieldRow } from '../ui/FieldRow';
 import { PickerField } from '../ui/PickerField';
 import { Screen } from '../ui/Screen';
@@ -49,7 +50,8 @@ export function ShiftForm({ shift, date }: ShiftFormProps): ReactElement {
   const { site, member } = useWorkspace();
   const { getName } = useMembers();
   const [openSheet, setOpenSheet] = useState<'person' | 'cancel' | null>(null);
-  const form = useShiftForm(shift, date);
+  const endTimeRef = useRef<FieldHandle>(null);
+  const form = useShiftForm(shift, date, () => endTimeRef.current?.focus());
   const { values, changeValues, setCancelled } = form;
   const disabled = shift?.cancelled ?? false;
   const closeSheet = (): void => setOpenSheet(null);
@@ -94,6 +96,7 @@ export function ShiftForm({ shift, date }: ShiftFormProps): ReactElement {
           onChange={startTime => changeValues({ startTime })}
         />
         <DateTimeField
+          ref={endTimeRef}
           label="Ends"
           mode="time"
           value={values.endTime}

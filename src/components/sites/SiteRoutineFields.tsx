@@ -39,7 +39,11 @@ export function SiteRoutineFields({
           <SelectField
             label="Supervisor"
             icon={User}
-            hint="Gets the corrective task when a critical check fails."
+            hint={
+              field.value
+                ? 'Gets the corrective task when a critical check fails.'
+                : 'Without one, the corrective task for a failed critical check is left unassigned.'
+            }
             options={[{ value: null, label: 'No supervisor' }, ...supervisorOptions]}
             value={field.value}
             onChange={field.onChange}
@@ -51,6 +55,7 @@ export function SiteRoutineFields({
         name="timezone"
         render={({ field, fieldState }) => (
           <SelectField
+            ref={field.ref}
             label="Time zone"
             icon={Globe}
             hint="Due times follow this zone, with its daylight saving."

@@ -22,20 +22,19 @@ interface TemplateDetailsFieldsProps {
 const INITIAL_DUE_TIME = '09:00';
 
 function TemplateSitesField({ control }: TemplateDetailsFieldsProps): ReactElement {
-  const { field, fieldState } = useController({ control, name: 'siteIds' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'siteIds' });
   const siteIds = useManagedSites().map(site => site.id);
-  const unselectedIds = siteIds.filter(id => !field.value.includes(id));
+  const unselectedIds = siteIds.filter(id => !value.includes(id));
   return (
     <>
-      <SitesField
-        error={fieldState.error?.message}
-        values={field.value}
-        onChange={field.onChange}
-      />
+      <SitesField ref={ref} error={fieldState.error?.message} values={value} onChange={onChange} />
       {siteIds.length > 1 && unselectedIds.length > 0 && (
         <TextButton
           label={`Use at all ${siteIds.length} sites`}
-          onPress={() => field.onChange([...field.value, ...unselectedIds])}
+          onPress={() => onChange([...value, ...unselectedIds])}
           style={styles.shortcut}
         />
       )}
@@ -44,14 +43,18 @@ function TemplateSitesField({ control }: TemplateDetailsFieldsProps): ReactEleme
 }
 
 function DailyFields({ control }: TemplateDetailsFieldsProps): ReactElement {
-  const weekdays = useController({ control, name: 'weekdays' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'weekdays' });
   const { field: dueTime } = useController({ control, name: 'dueTime' });
   return (
     <>
       <WeekdaysField
-        values={weekdays.field.value}
-        error={weekdays.fieldState.error?.message}
-        onChange={weekdays.field.onChange}
+        ref={ref}
+        values={value}
+        error={fieldState.error?.message}
+        onChange={onChange}
       />
       <DateTimeField
         label="Due by"

@@ -4,27 +4,30 @@ import { ALL_WEEKDAYS } from '../../domain/templateForm';
 import { radius, sizes, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
 import { toggleValue } from '../../utils/arrays';
-import { Field } from '../ui/Field';
+import { Field, type FocusableFieldProps } from '../ui/Field';
 import { Row } from '../ui/Layout';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
 import { getShortWeekdayName, getWeekdayName } from './templateText';
 
-interface WeekdaysFieldProps {
+interface WeekdaysFieldProps extends Pick<FocusableFieldProps, 'error' | 'ref'> {
   values: number[];
-  error?: string;
   onChange: (values: number[]) => void;
 }
 
 const GAP = 3;
 const MIN_SINGLE_ROW_WINDOW_WIDTH = 7 * sizes.touchTarget + 6 * GAP + 2 * spacing.lg;
 
-export function WeekdaysField({ values, error, onChange }: WeekdaysFieldProps): ReactElement {
+export function WeekdaysField({
+  values,
+  onChange,
+  ...fieldProps
+}: WeekdaysFieldProps): ReactElement {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_SINGLE_ROW_WINDOW_WIDTH;
   return (
-    <Field label="Days" error={error}>
+    <Field label="Days" {...fieldProps}>
       <Row gap="none" wrap style={styles.days}>
         {ALL_WEEKDAYS.map(weekday => {
           const isSelected = values.includes(weekday);

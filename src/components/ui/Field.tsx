@@ -1,9 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useImperativeHandle,
+  useRef,
+} from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AlertCircle } from 'react-native-feather/icons/AlertCircle';
 import { useAnnouncement } from '../../hooks/app/useAnnouncement';
 import { radius, sizes, spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
+import { ScrollToFieldContext } from './FormScrollView';
 import { IconText } from './IconText';
 import { Column } from './Layout';
 import { Typography } from './Typography';
@@ -16,17 +24,41 @@ export interface FieldProps {
   error?: string;
 }
 
+/** What react-hook-form calls on the first invalid field, for a control that is no text input. */
+export interface FieldHandle {
+  /** Scrolls the field into view, and has the screen reader repeat its error. */
+  focus: () => void;
+}
+
+export interface FocusableFieldProps extends FieldProps {
+  ref?: Ref<FieldHandle>;
+}
+
 /** The label above a control, and its hint or error below. */
 export function Field({
   label,
   hideLabel = false,
   hint,
   error,
+  ref,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+}: FocusableFieldProps & { children: ReactNode }): ReactElement {
+  const viewRef = useRef<View>(null);
+  const scrollToField = useContext(ScrollToFieldContext);
   useAnnouncement(error);
+  useImperativeHandle(ref, () => ({
+    focus() {
+      if (viewRef.current) {
+        void scrollToField?.(viewRef.current);
+      }
+      if (error) {
+        AccessibilityInfo.announceForAccessibility(error);
+      }
+    },
+  }));
+
   return (
-    <Column gap="sm">
+    <Column ref={viewRef} gap="sm">
       {!hideLabel && <Typography variant="label">{label}</Typography>}
       {children}
       {error ? (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { type FlexStyle, View, type ViewProps } from 'react-native';
 import { spacing } from '../../styles/metrics';
 
@@ -9,6 +9,7 @@ interface LayoutProps extends ViewProps {
   wrap?: boolean;
   /** Fills the remaining space of its parent. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 export function Column({

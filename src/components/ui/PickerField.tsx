@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChevronDown } from 'react-native-feather/icons/ChevronDown';
 import { spacing } from '../../styles/metrics';
-import { Field, type FieldProps, useFieldBoxStyles } from './Field';
+import { Field, type FocusableFieldProps, useFieldBoxStyles } from './Field';
 import { Icon, type IconSource } from './Icon';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
-export interface PickerFieldProps extends FieldProps {
+export interface PickerFieldProps extends FocusableFieldProps {
   /** The chosen value in the user's words. Empty shows the placeholder. */
   valueText?: string;
   placeholder?: string;

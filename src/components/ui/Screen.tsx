@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, useContext, useState } from 'react';
 import { type RefreshControlProps, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../styles/metrics';
 import { createThemedStyles } from '../../styles/theme';
+import { FormScrollView } from './FormScrollView';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -36,15 +37,14 @@ export function Screen({
     <View style={[styles.fill, styles[background], !header && { paddingTop: insets.top }]}>
       {header}
       {scrollable ? (
-        <KeyboardAwareScrollView
+        <FormScrollView
           bottomOffset={(footer ? footerHeight : 0) + spacing.xl}
-          keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           style={styles.fill}
           contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + contentInset }]}
         >
           {children}
-        </KeyboardAwareScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.fill, { paddingBottom: contentInset }]}>{children}</View>
       )}

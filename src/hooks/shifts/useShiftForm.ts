@@ -37,11 +37,15 @@ const END_TIME_ERROR = 'Choose an end time that differs from the start';
 const DEFAULT_TIMES = { startTime: '09:00', endTime: '17:00' };
 
 /** Edits `storedShift` as it was when the form opened, or creates a shift on `date`. */
-export function useShiftForm(storedShift: Shift | undefined, date: string): ShiftFormState {
+export function useShiftForm(
+  storedShift: Shift | undefined,
+  date: string,
+  onInvalid: () => void,
+): ShiftFormState {
   const navigation = useNavigation();
   const { org, site } = useWorkspace();
   const context = useWriteContext(org.id);
-  const { showSuccess, showError } = useToast();
+  const { showSuccess } = useToast();
   const newId = useNewId();
   const [shift] = useState(storedShift);
   const [initialValues] = useState<ShiftFormValues>(() =>
@@ -67,8 +71,7 @@ export function useShiftForm(storedShift: Shift | undefined, date: string): Shif
 
   const save = useAction(async () => {
     if (isEmpty) {
-      // On a small screen the field and its message can be out of view.
-      showError(END_TIME_ERROR);
+      onInvalid();
       return;
     }
     await (shift

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useState } from 'react';
-import { type Control, type FieldErrors, useForm } from 'react-hook-form';
+import { type Control, useForm } from 'react-hook-form';
 import type { OrgDirectory } from '../../database/queries/organisation';
 import type { Site } from '../../database/schema/organisation';
 import {
@@ -34,7 +34,7 @@ export function useSiteEditor(directory: OrgDirectory, site: Site | undefined): 
   const dispatch = useAppDispatch();
   const context = useWriteContext(orgId);
   const activeSite = useContext(WorkspaceContext)?.site;
-  const { showSuccess, showError } = useToast();
+  const { showSuccess } = useToast();
   const newSiteId = useNewId();
   const [initialSite] = useState(site);
   const { control, handleSubmit, formState } = useForm({
@@ -59,13 +59,6 @@ export function useSiteEditor(directory: OrgDirectory, site: Site | undefined): 
     }
   }
 
-  // A picker cannot take focus, so its error may be out of view.
-  function reportTimeZoneError({ timezone }: FieldErrors<SiteFormValues>): void {
-    if (timezone) {
-      showError('Choose a time zone for this site.');
-    }
-  }
-
-  const save = useAction(() => handleSubmit(saveSite, reportTimeZoneError)());
+  const save = useAction(() => handleSubmit(saveSite)());
   return { siteId: initialSite?.id ?? newSiteId, control, guard, save };
 }

@@ -13,10 +13,16 @@ import { useInviteForm } from '../../hooks/invites/useInviteForm';
 import { useTeamSummaries } from '../../hooks/members/useTeamSummaries';
 import { useWorkspace } from '../../hooks/sites/useWorkspace';
 
+const SUPERVISOR_HINT =
+  'Once they join, edit the site to make them its supervisor, or corrective tasks stay unassigned.';
+
 export function NewInviteScreen(): ReactElement {
   const workspace = useWorkspace();
   const { form, submission, guard } = useInviteForm();
-  const role = useWatch({ control: form.control, name: 'role' });
+  const [role, siteIds] = useWatch({ control: form.control, name: ['role', 'siteIds'] });
+  const hasUnsupervisedSite = workspace.sites.some(
+    site => siteIds.includes(site.id) && !site.supervisorId,
+  );
   const teamOptions = (useTeamSummaries() ?? [])
     .filter(({ isEditable }) => isEditable)
     .map(({ team }) => ({ value: team.id, label: team.name }));
@@ -56,8 +62,10 @@ export function NewInviteScreen(): ReactElement {
           name="siteIds"
           render={({ field, fieldState }) => (
             <SitesField
+              ref={field.ref}
               values={field.value}
               onChange={field.onChange}
+              hint={role === 'supervisor' && hasUnsupervisedSite ? SUPERVISOR_HINT : undefined}
               error={fieldState.error?.message}
             />
           )}

@@ -3,6 +3,7 @@ import { fillFields, pressButton, pressControl } from '../../../../dev/testing/f
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { setUpScriptedServer } from '../../../../dev/testing/scriptedServer';
 import { SITE_ID, USER_ID } from '../../../../dev/testing/workspace';
+import { sites } from '../../../database/schema/organisation';
 import type { Role, Schemas } from '../../../types/api';
 import { InvitesScreen } from '../InvitesScreen';
 import { NewInviteScreen } from '../NewInviteScreen';
@@ -44,6 +45,20 @@ it('invites workers to the active site by default', async () => {
   expect(server.listRequestBodies('/invites')).toMatchObject([
     { emails: EMAILS, role: 'worker', siteIds: [SITE_ID] },
   ]);
+});
+
+it('says that an invite does not fill the vacant supervisor of a site', async () => {
+  await renderScreen(NewInviteScreen, {
+    role: 'admin',
+    seed: ({ database }) =>
+      database.write(async transaction => {
+        await transaction.update(sites).set({ supervisorId: null });
+      }),
+  });
+
+  await pressControl('radio', /^Supervisor/);
+
+  expect(await screen.findByText(/corrective tasks stay unassigned/)).toBeVisible();
 });
 
 it('offers a supervisor no choice of role', async () => {

@@ -49,6 +49,12 @@ it("defaults to the phone's time zone", async () => {
   expect(await screen.findByRole('button', { name: /^Time zone: New York/ })).toBeOnTheScreen();
 });
 
+it('says that a site without a supervisor leaves corrective tasks unassigned', async () => {
+  await renderScreen(SiteEditorScreen, NEW_SITE);
+
+  expect(await screen.findByText(/corrective task .* is left unassigned/)).toBeOnTheScreen();
+});
+
 it('does not let a supervisor create a site', async () => {
   await renderScreen(SiteEditorScreen, { ...NEW_SITE, role: 'supervisor' });
 
