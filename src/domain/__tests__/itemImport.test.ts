@@ -48,6 +48,12 @@ it('reads a pasted line as a required pass or fail item', () => {
   expect(items).toMatchObject([{ label: 'Sweep, then mop', kind: 'passfail', required: true }]);
 });
 
+it.each(['-----', '```'])('skips the separator line %s', separator => {
+  const { items } = importSheet(parsePastedText(`Sweep\n${separator}\nMop`));
+
+  expect(items.map(item => item.label)).toEqual(['Sweep', 'Mop']);
+});
+
 it('removes only the list markers of pasted lines', () => {
   const { items } = importSheet(
     parsePastedText('1. Sweep\r\n\r\n• Empty the bins\n-18 is the freezer limit'),

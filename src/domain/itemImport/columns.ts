@@ -72,11 +72,16 @@ function countHeadings(row: SheetRow): number {
   return mapHeadings(row).filter(Boolean).length;
 }
 
+/** A divider such as "-----" or a Markdown code fence. */
+function isSeparatorRow(row: SheetRow): boolean {
+  return row.cells.every(cell => /^[-=_*`\s]*$/.test(String(cell)));
+}
+
 export function listDataRows(
   rows: readonly SheetRow[],
   headerRowNumber: number | null,
 ): SheetRow[] {
-  return rows.filter(row => row.number > (headerRowNumber ?? 0));
+  return rows.filter(row => row.number > (headerRowNumber ?? 0) && !isSeparatorRow(row));
 }
 
 /** With no heading for the label, the first other column that holds words is taken for it. */
