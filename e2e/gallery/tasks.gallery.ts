@@ -72,6 +72,8 @@ test('task detail', async ({ tenant, openPhone }) => {
   await closeSheet(page);
 
   await reassignTask(page, 'Maya Osei');
+  // This line arrives with the next pull, and moves the Send button.
+  await expect(getText(page, /assigned this task to Maya Osei/)).toBeVisible();
   await addComment(page, 'Move them to bay 2, please.');
   await getButton(page, 'Start').click();
   await getButton(page, 'Blocked').click();

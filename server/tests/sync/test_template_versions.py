@@ -65,7 +65,7 @@ def test_later_concurrent_version_overrides_the_current_one(tenant, template):
 
 
 def test_earlier_concurrent_version_is_overridden_on_arrival(tenant, template):
-    earlier_time = datetime.now(UTC)
+    earlier_time = datetime.now(UTC) - timedelta(minutes=1)
     publish_version(tenant.admin, template, template.version_id)
 
     late_id = publish_version(
