@@ -52,8 +52,8 @@ import {
   countUnassignedTasks,
   findTask,
   listCorrectiveTasks,
-  listOpenTasks,
   listTasks,
+  readCarriableTasks,
 } from '../../src/database/queries/tasks';
 import {
   findTemplateWithItems,
@@ -100,7 +100,7 @@ export const RECORD_QUERIES: Queries = {
   clock_in: connection => findShiftForClockIn(connection, USER_ID, SITE_ID, SHIFT_START),
   async clock_out(connection) {
     await readHandoverDraft(connection, CLOCK_IN_ID);
-    await listOpenTasks(connection, SITE_ID);
+    await readCarriableTasks(connection, SITE_ID, USER_ID, 5);
     await listWorkSessionIncidents(connection, {
       siteId: SITE_ID,
       userId: USER_ID,

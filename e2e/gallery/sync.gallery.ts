@@ -37,6 +37,7 @@ test('waiting and failed', async ({ tenant, openPhone }) => {
   await openChecklist(page, CHECKLIST_NAME);
   await takePhoto(page, 'Delivery note');
   await getButton(page, /^(Back|Close)$/).click();
+  await expect(getText(page, /^Clocked in at Canal Street/)).toBeHidden();
   await captureScreen(page, 'sync-badge-waiting');
   await openSyncQueue(page);
   await captureScreen(page, 'sync-waiting');

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Plus } from 'react-native-feather/icons/Plus';
-import { listOpenTasks } from '../../database/queries/tasks';
+import { readCarriableTasks } from '../../database/queries/tasks';
 import type { Task } from '../../database/schema/tasks';
 import { describeTaskTiming, PRIORITY_BADGES } from '../../domain/tasks';
+import { useLastResult } from '../../hooks/app/useLastResult';
 import { useLiveQuery } from '../../hooks/app/useLiveQuery';
 import { useNow } from '../../hooks/app/useNow';
+import { useRowLimit } from '../../hooks/app/useRowLimit';
 import { useTimeFormat } from '../../hooks/app/useTimeFormat';
 import type { HandoverForm } from '../../hooks/clock/useHandoverForm';
 import { useMembers } from '../../hooks/sites/useMembers';
@@ -13,10 +15,10 @@ import { toggleValue } from '../../utils/arrays';
 import { joinDetails } from '../../utils/text';
 import { Button } from '../ui/Button';
 import { ChoiceRow } from '../ui/ChoiceRow';
-import { ExpandableGroup } from '../ui/ExpandableGroup';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
+import { ShowMoreRow } from '../ui/ShowMoreRow';
 import { DraftActions } from './DraftActions';
 
 interface DraftTasksProps {
@@ -31,9 +33,12 @@ export function DraftTasks({
   const now = useNow();
   const timeFormat = useTimeFormat();
   const { getName } = useMembers();
-  const openTasks = useLiveQuery(listOpenTasks, clockIn.siteId) ?? [];
-  const ownTasks = openTasks.filter(task => task.assigneeId === clockIn.userId);
-  const otherTasks = openTasks.filter(task => task.assigneeId !== clockIn.userId);
+  const { rowLimit, raiseRowLimit } = useRowLimit();
+  const page = useLastResult(
+    useLiveQuery(readCarriableTasks, clockIn.siteId, clockIn.userId, rowLimit),
+  );
+  const openTasks = page?.tasks ?? [];
+  const hiddenCount = (page?.totalCount ?? 0) - openTasks.length;
 
   function describeTask(task: Task): string {
     return joinDetails(
@@ -58,8 +63,8 @@ export function DraftTasks({
   return (
     <Section title={openTasks.length > 0 ? 'Carry over tasks' : 'Leave for next shift'}>
       {openTasks.length > 0 && (
-        <ExpandableGroup>
-          {[...ownTasks, ...otherTasks].map(task => (
+        <ListGroup>
+          {openTasks.map(task => (
             <ChoiceRow
               key={task.id}
               role="checkbox"
@@ -69,7 +74,8 @@ export function DraftTasks({
               onPress={() => toggleTask(task.id)}
             />
           ))}
-        </ExpandableGroup>
+          {hiddenCount > 0 && <ShowMoreRow hiddenCount={hiddenCount} onPress={raiseRowLimit} />}
+        </ListGroup>
       )}
       {draft.newTasks.length > 0 && (
         <ListGroup>

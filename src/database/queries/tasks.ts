@@ -16,6 +16,12 @@ export interface TaskListFilter extends TaskFilter {
   overdueAt: string | null;
 }
 
+export interface TaskPage {
+  tasks: Task[];
+  /** Includes the tasks past the limit. */
+  totalCount: number;
+}
+
 type TaskQuery = PromiseLike<Task[]> & { limit(rowCount: number): PromiseLike<Task[]> };
 
 export const ALL_OPEN_TASKS: TaskListFilter = {
@@ -51,6 +57,22 @@ function matchFilteredOpenTasks(siteId: string, filter: TaskListFilter): SQL | u
 export async function listOpenTasks(connection: Connection, siteId: string): Promise<Task[]> {
   const rows = await connection.select().from(tasks).where(matchOpenTasks(siteId));
   return rows.sort(compareTasks);
+}
+
+/** Reads the open tasks that a handover can carry, those of `userId` first. */
+export async function readCarriableTasks(
+  connection: Connection,
+  siteId: string,
+  userId: string,
+  limit: number,
+): Promise<TaskPage> {
+  const rows = await connection
+    .select()
+    .from(tasks)
+    .where(matchOpenTasks(siteId))
+    .orderBy(desc(sql`${tasks.assigneeId} is ${userId}`), ...OPEN_TASK_ORDER)
+    .limit(limit);
+  return { tasks: rows, totalCount: await countOpenTasks(connection, siteId, ALL_OPEN_TASKS) };
 }
 
 export async function listCorrectiveTasks(connection: Connection, runId: string): Promise<Task[]> {

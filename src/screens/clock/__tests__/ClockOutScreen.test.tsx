@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPosition, type DeviceChanges } from '../../../../dev/standIns/simulatedDevice';
 import { getClockOffsetMs, listTimeEntries, seedClockIn } from '../../../../dev/testing/attendance';
 import { pressButton, pressControl } from '../../../../dev/testing/formActions';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { seedStoredTask } from '../../../../dev/testing/storedTasks';
 import { seedTemplate } from '../../../../dev/testing/templates';
 import { readHandoverDraft } from '../../../services/handoverDrafts';
 import { ClockOutScreen } from '../ClockOutScreen';
@@ -62,6 +63,37 @@ it('clocks out with a reason when the permission is denied', async () => {
 
   await screen.findByText('Route: Tabs');
   expect((await listTimeEntries(context))[1]).toMatchObject({ type: 'out', flags: ['no_fix'] });
+});
+
+describe('with 7 open tasks', () => {
+  function renderWithTasks() {
+    return renderScreen(ClockOutScreen, {
+      device: { clockOffsetMs: getClockOffsetMs('2027-01-11T14:04:00Z') },
+      async seed(context) {
+        await seedClockIn(context, CLOCK_IN);
+        for (let index = 0; index < 6; index += 1) {
+          await seedStoredTask(context, { priority: 'high', assigneeId: null });
+        }
+        await seedStoredTask(context, { title: 'Own task', priority: 'low' });
+      },
+    });
+  }
+
+  it("lists the user's own task first", async () => {
+    await renderWithTasks();
+
+    const [firstRow] = await screen.findAllByRole('checkbox');
+
+    expect(firstRow).toHaveTextContent(/Own task/);
+  });
+
+  it('lists the remaining tasks after Show more', async () => {
+    await renderWithTasks();
+
+    await pressButton('Show more (2)');
+
+    await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(7));
+  });
 });
 
 describe('after 16 hours', () => {
